@@ -1,0 +1,86 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+
+/** Data goes one way. Each zone names what a folder must not import, and why. */
+const zones = [
+  { target: 'rules', from: ['server', 'app'], message: 'The rules import nothing of ours.' },
+  { target: 'app', from: 'server', message: 'The app knows the server by its generated types.' },
+  { target: 'server', from: 'app', message: 'The server knows nothing of the app.' },
+  {
+    target: 'server/src/import/readers',
+    from: ['server/src/db', 'server/src/archive'],
+    message: 'A reader knows its format and nothing of the database.',
+  },
+  {
+    target: 'server/src/controllers',
+    from: 'server/src/db',
+    message: 'A controller validates, calls one function and replies.',
+  },
+  {
+    target: 'app/src/views',
+    from: 'app/src/lib/api/client.ts',
+    message: 'A screen knows hooks and nothing of HTTP.',
+  },
+];
+
+const notInHermes = 'Hermes, the engine on phones, lacks this.';
+const hermesGaps = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Iterator' },
+  { object: 'crypto' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Date', property: 'parse' },
+].map(gap => ({ ...gap, message: notInHermes }));
+
+const iteratorHelper =
+  'CallExpression[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+  '[callee.object.callee.object.name!="Object"]' +
+  '[callee.property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]';
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'app/src/lib/api/schema.d.ts']),
+  expo,
+  {
+    settings: {
+      'import/resolver': {
+        typescript: { project: '*/tsconfig.json', noWarnOnMultipleProjects: true },
+      },
+      'import/ignore': ['node_modules'],
+    },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      // The type checker does these, and faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: Object.assign({}, ...tseslint.configs.recommended.map(config => config.rules)),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['app/src/**', 'rules/src/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-properties': ['error', ...hermesGaps],
+      'no-restricted-syntax': ['error', { selector: iteratorHelper, message: notInHermes }],
+      'no-restricted-imports': ['error', { patterns: ['node:*'] }],
+    },
+  },
+);

@@ -1,0 +1,20 @@
+/** Lowest first. */
+export const EVENT_LEVELS = [
+  'local',
+  'regional',
+  'national-tour',
+  'national-championship',
+] as const;
+export type EventLevel = (typeof EVENT_LEVELS)[number];
+
+export const EVENT_STATUSES = ['scheduled', 'live', 'final'] as const;
+export type EventStatus = (typeof EVENT_STATUSES)[number];
+
+/** `dnf` is an entrant who started and has no time; `dns` never started, or has not yet. */
+export const RESULT_STATUSES = ['finished', 'dnf', 'dns', 'dsq'] as const;
+export type ResultStatus = (typeof RESULT_STATUSES)[number];
+
+/** The season of an ISO date is its year. */
+export function seasonOf(date: string): number {
+  return Number(date.slice(0, 4));
+}

@@ -1,0 +1,26 @@
+/** Letters that Unicode does not take apart into a base and an accent. */
+const PLAIN: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+};
+const UNSPLIT = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
+
+/** Text without case, accents or apostrophes, as words: "Jérôme O'Dell-Roy" is jerome, odell, roy. */
+export function foldedWords(text: string): string[] {
+  return (
+    text
+      .replace(/['’‘`´ʼ]/g, '')
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/\p{M}/gu, '')
+      .replace(UNSPLIT, letter => PLAIN[letter] ?? letter)
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  );
+}

@@ -1,0 +1,114 @@
+import type { EventLevel, EventStatus, ResultStatus } from '@autocross/rules/event';
+
+export interface EventDetails {
+  name: string;
+  /** ISO dates. `endDate` equals `date` for a one-day event. */
+  date: string;
+  endDate: string;
+  /** Empty where unknown, like `region`. */
+  locationName: string;
+  region: string;
+  level: EventLevel;
+  rated: boolean;
+  status: EventStatus;
+}
+
+/** A class's entries are the rows from `start` up to `end`, in finishing order. */
+export interface EventClass {
+  code: string;
+  name: string;
+  counted: boolean;
+  indexed: boolean;
+  start: number;
+  end: number;
+  /** Entrants who started. */
+  fieldSize: number;
+}
+
+export interface ArchivedEvent extends EventDetails {
+  id: number;
+  sourceFile: string;
+  sourceFormat: string;
+  /** Changes whenever this event's results do. */
+  edition: number;
+  classes: readonly EventClass[];
+  /** Entrants who started, or who are listed while the event is not final. */
+  entrantCount: number;
+  /** Entries that have an overall PAX position. */
+  overallFieldSize: number;
+  /** The driver in each row, and 0 where the file gave no name. */
+  driverIds: Int32Array;
+}
+
+/** One row of an event. Entries are made on demand, so compare `event` and `row`, not objects. */
+export interface Entry {
+  event: ArchivedEvent;
+  row: number;
+  class: EventClass;
+  driverId: number;
+  /** The class's own code, except in an indexed group that names the car's class. */
+  carClass: string;
+  car: string;
+  status: ResultStatus;
+  position: number | null;
+  trophy: boolean;
+  timeMs: number | null;
+  paxMs: number | null;
+  /** The time that decided the class: PAX time in an indexed group. */
+  classMs: number | null;
+  overallPosition: number | null;
+  /** Started, in a counted class of a final, rated event: the entries that make a career. */
+  counts: boolean;
+  /** Held before the event. */
+  ratingBefore: number;
+  /** Null for an entry that was not rated. A driver in two classes has a change from each. */
+  ratingDelta: number | null;
+  /** Null where the file had totals only. */
+  runTally: RunTally | null;
+}
+
+export interface RunTally {
+  /** Timed runs and DNFs. */
+  runs: number;
+  cleanRuns: number;
+  cones: number;
+  /** What `timeMs` would have been had cones cost nothing. */
+  coneFreeMs: number | null;
+}
+
+export interface Driver {
+  id: number;
+  /** The best spelling seen, or a neutral label for a hidden driver. */
+  name: string;
+  /** Empty where unknown. */
+  region: string;
+  /** The other spellings that the driver has raced under; none for a hidden driver. */
+  spellings: readonly string[];
+  hidden: boolean;
+  /** Set once this ID only redirects. */
+  mergedInto: number | null;
+}
+
+/**
+ * Every event, driver and rating at one moment, in memory. It never changes: an import makes a
+ * new one, in which unchanged events and drivers are the same objects as before.
+ */
+export interface Archive {
+  /** Rises with every change, and is the same in every process on one database. */
+  revision: number;
+  /** Oldest first: by date, then name. */
+  events: readonly ArchivedEvent[];
+  /** Every driver with an entry, by ID. */
+  drivers: readonly Driver[];
+  event(id: number): ArchivedEvent | undefined;
+  /** Follows merges. A driver whose events were all deleted is still found, with no entries. */
+  driver(id: number): Driver | undefined;
+  rating(driverId: number): number;
+  entry(event: ArchivedEvent, row: number): Entry;
+  /** A class's entries, in finishing order. */
+  entriesIn(event: ArchivedEvent, eventClass: EventClass): Entry[];
+  /** A driver's entries of every kind, oldest first. */
+  entriesOf(driverId: number): Entry[];
+  /** 1 for each row whose entry `counts`, for scans too wide to make entries. */
+  countingRows(event: ArchivedEvent): Uint8Array;
+}
