@@ -28,6 +28,8 @@ export interface Roll {
   appearancesOf(signatureId: number): Appearance[];
   /** The stored record, without following merges. */
   driver(id: number): Driver | undefined;
+  /** Every stored record, by ID. */
+  drivers: readonly (Driver | undefined)[];
   /** IDs above this are free. */
   lastDriverId: number;
 }
