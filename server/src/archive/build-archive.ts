@@ -1,0 +1,91 @@
+import { RESULT_STATUSES } from '@autocross/rules/event';
+import { START_RATING } from '../ratings/elo';
+import { replay } from '../ratings/replay';
+import type { Archive, ArchivedEvent, Driver, Entry, EventClass, RunTally } from './archive';
+import { UNKNOWN_SAVING } from './line-up-results';
+import type { Lineup } from './lineup';
+import { classMsOf, classOfRow, inDateOrder, type LoadedEvent } from './loaded-event';
+import { indexRows } from './row-index';
+
+export interface ArchiveSource {
+  revision: number;
+  events: Iterable<LoadedEvent>;
+  /** Both by ID. */
+  drivers: readonly (Driver | undefined)[];
+  labels: readonly string[];
+}
+
+function runTallyOf(lineup: Lineup, row: number): RunTally | null {
+  if (!lineup.runs[row]) return null;
+  const saving = lineup.coneFreeSavingMs[row]!;
+  return {
+    runs: lineup.runs[row],
+    cleanRuns: lineup.cleanRuns[row]!,
+    cones: lineup.cones[row]!,
+    coneFreeMs: saving === UNKNOWN_SAVING ? null : lineup.timeMs[row]! - saving,
+  };
+}
+
+export async function buildArchive(source: ArchiveSource): Promise<Archive> {
+  const { revision, labels } = source;
+  const events = inDateOrder(source.events);
+  const drivers = source.drivers.slice();
+  const indexById = new Map(events.map((event, index) => [event.id, index]));
+  const rated = await replay(events, drivers.length);
+  const driverRows = await indexRows(events, event => event.driverIds, drivers.length);
+
+  function indexOf(event: ArchivedEvent): number {
+    const index = indexById.get(event.id);
+    if (index === undefined) throw new RangeError(`Event ${event.id} is not in this archive.`);
+    return index;
+  }
+
+  function entryAt(index: number, row: number, inClass?: EventClass): Entry {
+    const event = events[index]!;
+    const { lineup } = event;
+    const { before, delta } = rated.events[index]!;
+    const eventClass = inClass ?? classOfRow(event, row);
+    return {
+      event,
+      row,
+      class: eventClass,
+      driverId: event.driverIds[row]!,
+      carClass: labels[lineup.carClass[row]!]!,
+      car: labels[lineup.car[row]!]!,
+      status: RESULT_STATUSES[lineup.status[row]!]!,
+      position: lineup.position[row] || null,
+      trophy: lineup.trophy[row] === 1,
+      timeMs: lineup.timeMs[row] || null,
+      paxMs: lineup.paxMs[row] || null,
+      classMs: classMsOf(event, eventClass, row) || null,
+      overallPosition: lineup.overallPosition[row] || null,
+      counts: event.counting[row] === 1,
+      ratingBefore: before[row]!,
+      ratingDelta: Number.isNaN(delta[row]) ? null : delta[row]!,
+      runTally: runTallyOf(lineup, row),
+    };
+  }
+
+  return {
+    revision,
+    events,
+    drivers: drivers.filter((driver): driver is Driver => !!driver && driverRows.has(driver.id)),
+    event: id => events[indexById.get(id) ?? -1],
+    driver(id) {
+      let driver = drivers[id];
+      while (driver?.mergedInto) driver = drivers[driver.mergedInto];
+      return driver;
+    },
+    rating: driverId => rated.ratings[driverId] ?? START_RATING,
+    entry: (event, row) => entryAt(indexOf(event), row),
+    entriesIn(event, eventClass) {
+      const index = indexOf(event);
+      const entries = [];
+      for (let row = eventClass.start; row < eventClass.end; row++)
+        entries.push(entryAt(index, row, eventClass));
+      return entries;
+    },
+    entriesOf: driverId => driverRows.map(driverId, entryAt),
+    countingRows: event => events[indexOf(event)]!.counting,
+  };
+}

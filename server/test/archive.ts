@@ -1,0 +1,74 @@
+import { buildArchive } from '../src/archive/build-archive';
+import { lineUpResults } from '../src/archive/line-up-results';
+import { loadEvent } from '../src/archive/loaded-event';
+import { scoreEvent } from '../src/import/score-event';
+
+/** `['Ann', 50.1]`, `['Ann', null]` for a DNF, or with more ParsedEntry fields in third place. */
+export function entryOf([name, seconds, more = {}]) {
+  return {
+    name,
+    town: null,
+    memberNumber: null,
+    region: null,
+    car: 'Mazda Miata',
+    number: '1',
+    carClass: null,
+    position: null,
+    trophy: null,
+    status: seconds === null ? 'dnf' : null,
+    timeMs: seconds === null ? null : Math.round(seconds * 1000),
+    paxMs: null,
+    index: null,
+    runs: [],
+    ...more,
+  };
+}
+
+/**
+ * An archive with no database, from `[{ date, classes: { AS: [['Ann', 50.1], …] }, …details }]`.
+ * Drivers are numbered from 1 as they first appear; `driverDetails` adds fields by name. Every
+ * class has an index of 0.8, but for TO, which is time only.
+ */
+export async function archiveOf(events, driverDetails = {}) {
+  const labels = [''];
+  const names = [''];
+  const idIn = (list, text) => (list.includes(text) ? list.indexOf(text) : list.push(text) - 1);
+  const ids = { label: text => idIn(labels, text), signature: entry => idIn(names, entry.name) };
+  const loaded = events.map(({ classes, ...details }, index) => {
+    const parsed = Object.entries(classes).map(([code, entries]) => ({
+      code,
+      name: null,
+      counted: code !== 'TO',
+      indexed: false,
+      entries: entries.map(entryOf),
+    }));
+    const lineup = lineUpResults(scoreEvent(parsed, () => 0.8).classes, ids);
+    const stored = {
+      id: index + 1,
+      name: `Event ${index + 1}`,
+      endDate: details.date,
+      locationName: '',
+      region: '',
+      level: 'local',
+      rated: true,
+      status: 'final',
+      sourceFile: 'results.json',
+      sourceFormat: 'AXR',
+      edition: 1,
+      fingerprint: String(index),
+      lineup,
+      driverIds: lineup.signature,
+      ...details,
+    };
+    return loadEvent(stored, labels);
+  });
+  const plain = { region: '', spellings: [], hidden: false, mergedInto: null };
+  const drivers = names.map((name, id) =>
+    id ? { id, name, ...plain, ...driverDetails[name] } : undefined,
+  );
+  return buildArchive({ revision: 1, events: loaded, drivers, labels });
+}
+
+export function idOf(archive, name) {
+  return archive.drivers.find(driver => driver.name === name).id;
+}
