@@ -1,0 +1,15 @@
+// One file a feature. Its name is the first part of a key: t('common.retry').
+export { default as common } from './common.json';
+export { default as titles } from './titles.json';
+
+// Accounts and Home
+
+// Drivers and rankings
+
+// Profiles
+
+// Events
+
+// Tools and the notebook
+
+// Rivals and contests

@@ -1,0 +1,44 @@
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import { enUS } from 'date-fns/locale/en-US';
+import { parseISO } from 'date-fns/parseISO';
+
+const counts = new Intl.NumberFormat('en-US');
+
+/** 1018 → "1,018" */
+export function formatCount(count: number): string {
+  return counts.format(count);
+}
+
+/** 1665.22 → "1665" */
+export function formatRating(rating: number): string {
+  return String(Math.round(rating));
+}
+
+/** 0.256 → "26%" */
+export function formatPercent(share: number, decimals = 0): string {
+  return `${(share * 100).toFixed(decimals)}%`;
+}
+
+/** 12.4 → "+12", -3 → "−3", and what rounds to nothing → "0". */
+export function formatSigned(value: number, decimals = 0): string {
+  const size = Math.abs(value).toFixed(decimals);
+  if (Number(size) === 0) return size;
+  return `${value > 0 ? '+' : '−'}${size}`;
+}
+
+/** 22 → "22nd" */
+export function formatOrdinal(place: number): string {
+  return enUS.localize.ordinalNumber(place);
+}
+
+/** "2026-09-08" → "Sep 8, 2026", in every time zone. */
+export function formatDate(isoDate: string, pattern = 'MMM d, yyyy'): string {
+  return format(parseISO(isoDate), pattern);
+}
+
+/** A moment in the phone's time zone: "2:05 PM" today, otherwise "Sep 8, 2:05 PM". */
+export function formatMoment(moment: number | string): string {
+  const date = typeof moment === 'string' ? parseISO(moment) : moment;
+  return format(date, isToday(date) ? 'h:mm a' : 'MMM d, h:mm a');
+}

@@ -1,0 +1,58 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '~/hooks/use-theme';
+import { linking, stackPaths } from './linking';
+import { screenLayout, sharedOptions } from './options';
+import type { StackName, StackRoutes } from './routes';
+import * as scenes from './scenes';
+import { Tabs } from './tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const screens: Partial<Record<StackName, unknown>> = scenes;
+const names = (Object.keys(stackPaths) as StackName[]).filter(name => screens[name]);
+
+export function Router(): ReactElement {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const theme = useMemo<Theme>(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        primary: colors.accent,
+        background: colors.ground,
+        card: colors.brand,
+        text: colors.text,
+        border: colors.hairline,
+        notification: colors.danger,
+      },
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: options => t('common.pageTitle', { title: options?.title }) }}
+    >
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ ...sharedOptions(colors), headerBackButtonDisplayMode: 'minimal' }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+        {names.map(name => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={screens[name] as ComponentType}
+            options={{ title: t(`titles.${name}`) }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,63 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Why a guest is asked to sign in. */
+export type SignInReason = 'claim' | 'rivals' | 'picks' | 'notebook' | 'account' | 'expired';
+
+// Params are strings, because each of them is also part of a URL.
+export type TabRoutes = {
+  Home: undefined;
+  Events: undefined;
+  Drivers: { q?: string } | undefined;
+  Tools: undefined;
+  Notebook: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  SignIn: { reason?: SignInReason } | undefined;
+  SignUp: { reason?: SignInReason } | undefined;
+  MagicLink: { token?: string } | undefined;
+  ClaimProfile: undefined;
+  Account: undefined;
+  StoredData: undefined;
+
+  Ranking: { region?: string; classCode?: string; driverId?: string } | undefined;
+
+  DriverProfile: { driverId: string };
+  Compare: { driverId: string; otherId?: string };
+  HowRatingsWork: undefined;
+
+  EventResults: { eventId: string; classCode?: string };
+
+  PaxCalculator: undefined;
+  HeadToHead: undefined;
+  NotebookEvent: { notebookEventId: string };
+  NotebookEventEditor: { notebookEventId?: string } | undefined;
+  RunEditor: { notebookEventId: string; runId?: string };
+
+  Rivals: undefined;
+  Contests: undefined;
+  Contest: { contestId: string };
+
+  NotFound: undefined;
+};
+
+export type TabName = keyof TabRoutes;
+export type StackName = Exclude<keyof StackRoutes, 'Tabs'>;
+
+export type ScreenProps<Name extends StackName> = NativeStackScreenProps<StackRoutes, Name>;
+export type TabProps<Name extends TabName> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,61 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '~/hooks/use-theme';
+import { fonts } from '~/lib/theme';
+import { Icon } from '~/views/components/icon';
+import { screenLayout, sharedOptions } from './options';
+import type { TabName, TabRoutes } from './routes';
+import * as scenes from './scenes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const tabs = [
+  { name: 'Home', icon: 'home' },
+  { name: 'Events', icon: 'flag' },
+  { name: 'Drivers', icon: 'people' },
+  { name: 'Tools', icon: 'calculator' },
+  { name: 'Notebook', icon: 'book' },
+] as const;
+
+const screens: Partial<Record<TabName, unknown>> = scenes;
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenLayout={screenLayout}
+      screenOptions={{
+        ...sharedOptions(colors),
+        tabBarStyle: { backgroundColor: colors.brand, borderTopWidth: 0, height: 56 + bottom },
+        tabBarActiveTintColor: colors.onBrand,
+        tabBarInactiveTintColor: colors.onBrand,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+        tabBarAllowFontScaling: false,
+        tabBarHideOnKeyboard: true,
+      }}
+    >
+      {tabs
+        .filter(({ name }) => screens[name])
+        .map(({ name, icon }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={screens[name] as ComponentType}
+            options={{
+              title: t(`titles.${name}`),
+              tabBarIcon: ({ focused }) => (
+                <Icon name={focused ? icon : `${icon}-outline`} size={22} color="onBrand" />
+              ),
+            }}
+          />
+        ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,16 @@
+import { QueryClient } from '@tanstack/react-query';
+import { statusOf } from '~/lib/api/error';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // Always try: a request that fails says so, where a paused one would load for ever.
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      staleTime: 30_000,
+      gcTime: 24 * 60 * 60_000,
+      retry: (failures, error) => failures < 1 && (statusOf(error) ?? 0) >= 500,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});

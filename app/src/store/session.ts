@@ -1,0 +1,48 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { storedAs } from './storage';
+
+export interface User {
+  id: string;
+  email: string;
+  driverId: string | null;
+  pressureUnit: 'psi' | 'bar';
+  tempUnit: 'F' | 'C';
+  createdAt: string;
+}
+
+interface Session {
+  token: string | null;
+  user: User | null;
+  /** Set when the server refused the token, until the next sign-in. */
+  expired: { email: string } | null;
+}
+
+const guest: Session = { token: null, user: null, expired: null };
+
+export const useSessionStore = create<Session>()(persist(() => guest, storedAs('session', 1)));
+
+/** The signed-in user, or null for a guest. Right offline too. */
+export function useUser(): User | null {
+  return useSessionStore(session => session.user);
+}
+
+export function startSession(token: string, user: User): void {
+  useSessionStore.setState({ token, user, expired: null });
+}
+
+/** A late reply about someone who has since signed out changes nothing. */
+export function updateUser(user: User): void {
+  if (useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });
+}
+
+export function endSession(): void {
+  useSessionStore.setState(guest);
+}
+
+export function expireSession(refusedToken: string): void {
+  const { token, user } = useSessionStore.getState();
+  if (user && token === refusedToken) {
+    useSessionStore.setState({ ...guest, expired: { email: user.email } });
+  }
+}

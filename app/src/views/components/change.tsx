@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { formatSigned } from '~/lib/format';
+import { Text, type TextProps } from './text';
+
+interface Props extends TextProps {
+  value: number;
+  decimals?: number;
+}
+
+/** A rise in green or a fall in red, with its sign. */
+export function Change({ value, decimals = 0, size = 14, ...rest }: Props): ReactElement {
+  const shown = formatSigned(value, decimals);
+  const color = shown.startsWith('0') ? 'quiet' : value > 0 ? 'rise' : 'fall';
+  return (
+    <Text size={size} color={color} bold {...rest}>
+      {shown}
+    </Text>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '~/hooks/use-theme';
+import { space } from '~/lib/theme';
+
+interface Props {
+  visible: boolean;
+  label: string;
+  onClose: () => void;
+  place: 'center' | 'flex-end';
+  children: ReactNode;
+}
+
+/** What sheets and dialogs stand on: it dims the screen, avoids the keyboard and closes on a tap. */
+export function Overlay({ visible, label, onClose, place, children }: Props): ReactElement | null {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.ground,
+          { backgroundColor: colors.scrim, justifyContent: place, paddingTop: top + space.xl },
+        ]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ ground: { flex: 1, alignItems: 'center' } });

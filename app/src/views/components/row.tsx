@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useLargeText, useTheme } from '~/hooks/use-theme';
+import { space, TARGET } from '~/lib/theme';
+import { Icon } from './icon';
+import { Text, type TextProps } from './text';
+
+export interface RowProps {
+  title: ReactNode;
+  subtitle?: ReactNode;
+  /** A badge or an icon. */
+  left?: ReactNode;
+  /** The figure at the right, and the smaller one under it. With large text they go below. */
+  value?: ReactNode;
+  subvalue?: ReactNode;
+  /** After the figures: a mark or an icon. */
+  right?: ReactNode;
+  chevron?: boolean;
+  /** For the user and their rivals. */
+  tinted?: boolean;
+  onPress?: () => void;
+  onPressIn?: () => void;
+  /** Read in place of the row's text. */
+  spokenLabel?: string;
+  testID?: string;
+}
+
+/** A full-width row of two lines. Each slot takes a string, which it styles, or an element. */
+export function Row(props: RowProps): ReactElement {
+  const { title, subtitle, left, value, subvalue, right, chevron, tinted, onPress, testID } = props;
+  const { colors } = useTheme();
+  const stacked = useLargeText();
+  const look = {
+    backgroundColor: tinted ? colors.tint : colors.surface,
+    borderColor: colors.hairline,
+  };
+
+  const figures = (value != null || subvalue != null) && (
+    <View style={stacked ? styles.figuresBelow : styles.figures}>
+      {slot(value, { bold: true })}
+      {slot(subvalue, { size: 14, color: 'quiet' })}
+    </View>
+  );
+  const content = (
+    <>
+      {left}
+      <View style={styles.lines}>
+        {slot(title, {})}
+        {slot(subtitle, { size: 14, color: 'quiet' })}
+        {stacked && figures}
+      </View>
+      {!stacked && figures}
+      {right}
+      {chevron && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View testID={testID} style={[styles.row, look]}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={props.spokenLabel}
+      testID={testID}
+      onPress={() => onPress()}
+      onPressIn={props.onPressIn}
+      style={({ pressed }) => [styles.row, look, pressed && { backgroundColor: colors.pressed }]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+function slot(content: ReactNode, look: TextProps): ReactNode {
+  if (typeof content !== 'string' && typeof content !== 'number') return content;
+  return content === '' ? null : <Text {...look}>{content}</Text>;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TARGET + space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  lines: { flex: 1 },
+  figures: { alignItems: 'flex-end', maxWidth: '55%' },
+  figuresBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.md,
+  },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from '~/hooks/use-theme';
+import { browserTextScale, type ColorName, type TextSize, typeStyle } from '~/lib/theme';
+
+export interface TextProps extends NativeTextProps {
+  size?: TextSize;
+  bold?: boolean;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** A bold heading that screen readers can jump to. */
+  heading?: boolean;
+}
+
+const lineHeights = { 12: 16, 14: 20, 16: 22, 20: 26, 28: 34, 40: 46 };
+
+export function Text({
+  size = 16,
+  heading = false,
+  bold = heading,
+  color = 'text',
+  align,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  const look = {
+    ...typeStyle(size, bold),
+    lineHeight: lineHeights[size] * browserTextScale,
+    color: colors[color],
+    textAlign: align,
+  };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...(heading && { role: 'heading', 'aria-level': 2 })}
+      {...rest}
+      style={[look, style]}
+    />
+  );
+}
