@@ -37,6 +37,7 @@ export async function identifyDrivers(
         spellings: [],
         hidden: false,
         mergedInto: null,
+        signatureIds: ids,
       });
     }
     for (const { event, row, driverId } of rows) {

@@ -20,22 +20,28 @@ export interface Appearance {
   driverId: number;
 }
 
+export interface DriverRecord extends Driver {
+  /**
+   * The signatures of the driver's results, in rising order. They stay when the results are deleted
+   * or merged away, so that the ID can be given back. Never public.
+   */
+  signatureIds: readonly number[];
+}
+
 /** What deciding who is who may read. */
 export interface Roll {
   /** Oldest first. It only ever grows, so an index of it can be kept up by reading the tail. */
   signatures: readonly Signature[];
   /** Oldest event first; none once a signature's events are deleted. */
   appearancesOf(signatureId: number): Appearance[];
-  /** The stored record, without following merges. */
-  driver(id: number): Driver | undefined;
-  /** Every stored record, by ID. */
-  drivers: readonly (Driver | undefined)[];
+  /** The stored records by ID, without following merges. */
+  drivers: readonly (DriverRecord | undefined)[];
   /** IDs above this are free. */
   lastDriverId: number;
 }
 
 /** Only what differs from the roll. */
 export interface Identification {
-  drivers: Driver[];
+  drivers: DriverRecord[];
   assignments: { eventId: number; row: number; driverId: number }[];
 }
