@@ -1,0 +1,128 @@
+import { parseDecimal } from '@autocross/rules/decimal';
+import type { Run } from '@autocross/rules/run';
+import type { ParsedEntry } from '../../parsed-event';
+import { readRunCell, readTotalCell, type TotalCell } from './cells';
+import { type Columns, type Field, readPosition } from './columns';
+import type { ClassHeading } from './heading';
+import type { Cell } from './page';
+import type { Stretch } from './tables';
+
+type Details = Pick<ParsedEntry, 'name' | 'town' | 'memberNumber' | 'region' | 'car' | 'number'>;
+
+/** An entry as the page prints it, before its total is understood. */
+export interface PrintedEntry {
+  details: Details;
+  classCode: string;
+  position: number | null;
+  trophy: boolean;
+  total: TotalCell;
+  paxMs: number | null;
+  index: number | null;
+  /** Each run's course is its session: D1 is 1. */
+  runs: Run[];
+}
+
+/** The entries that are placed against each other. */
+export interface Listing {
+  heading: ClassHeading | null;
+  anchor: string | null;
+  entries: PrintedEntry[];
+}
+
+type Cells = (Cell | undefined)[];
+
+export function readListings(stretches: Stretch[], warnings: string[]): Listing[] {
+  const listings: Listing[] = [];
+  for (const { columns, heading, anchor, rows } of stretches) {
+    entryRows(columns, rows).forEach((wrapped, at) => {
+      const entry = readEntry(columns, wrapped, warnings);
+      const last = listings.at(-1);
+      const opening = at === 0 ? { heading, anchor } : { heading: null, anchor: null };
+      if (last && !opening.heading && follows(last.entries, entry, at === 0))
+        last.entries.push(entry);
+      else listings.push({ ...opening, entries: [entry] });
+    });
+  }
+  return listings;
+}
+
+/** Many pages have nothing between classes, and only the places starting again show a new one. */
+function follows(entries: PrintedEntry[], entry: PrintedEntry, afterRule: boolean): boolean {
+  const last = entries.at(-1) as PrintedEntry;
+  const sameClass = last.classCode === entry.classCode;
+  if (last.position === null || entry.position === null) {
+    return sameClass || (!afterRule && entry.position !== 1 && entries[0]?.position !== null);
+  }
+  if (afterRule) return sameClass && entry.position > last.position;
+  return entry.position > 1 || (sameClass && last.position === 1 && sameTotal(last, entry));
+}
+
+function sameTotal(a: PrintedEntry, b: PrintedEntry): boolean {
+  return a.total.timesMs[0] === b.total.timesMs[0];
+}
+
+function fieldText(columns: Columns, row: Cells, field: Field): string {
+  return row[columns.fields[field] ?? -1]?.lines.find(Boolean) ?? '';
+}
+
+/** An entry wraps over further rows, which have no place and no car number. */
+function entryRows(columns: Columns, rows: Cells[]): Cells[][] {
+  const entries: Cells[][] = [];
+  for (const row of rows) {
+    const text = (field: Field): string => fieldText(columns, row, field);
+    const starts = readPosition(text('position')) || (/^\d/.test(text('number')) && text('name'));
+    if (starts) entries.push([row]);
+    else entries.at(-1)?.push(row);
+  }
+  return entries;
+}
+
+function readEntry(columns: Columns, rows: Cells[], warnings: string[]): PrintedEntry {
+  // Below the first row or line, the Total column holds the gap and the Driver column a sponsor.
+  const text = (field: Field): string => rows[0]?.[columns.fields[field] ?? -1]?.lines[0] ?? '';
+  const name = text('name') || `${text('firstName')} ${text('lastName')}`.trim();
+  const classCode = normalCode(text('classCode'));
+  const place = [classCode, `#${text('number')}`, name].filter(Boolean).join(' ');
+  return {
+    details: {
+      name,
+      town: text('town') || null,
+      memberNumber: text('memberNumber') || null,
+      region: text('region') || null,
+      car: text('car'),
+      number: text('number'),
+    },
+    classCode,
+    ...(readPosition(text('position')) ?? { position: null, trophy: false }),
+    total: readTotalCell(text('total')),
+    paxMs: readTotalCell(text('paxTime')).timesMs[0] ?? null,
+    index: parseDecimal(text('index').replace('*', '')) || null,
+    runs: readRuns(columns, rows, doubt => warnings.push(`${place}: ${doubt}`)),
+  };
+}
+
+function readRuns(columns: Columns, rows: Cells[], warn: (doubt: string) => void): Run[] {
+  const runs: Run[] = [];
+  const sessions = new Map<string, number>();
+  let rowSession = '';
+  for (const row of rows) {
+    const depth = Math.max(0, ...columns.runs.map(({ column }) => row[column]?.lines.length ?? 0));
+    for (let line = 0; line < depth; line++) {
+      rowSession = row[columns.fields.session ?? -1]?.lines[line] || rowSession;
+      for (const { column, session } of columns.runs) {
+        const label = session ?? rowSession;
+        if (!sessions.has(label)) sessions.set(label, sessions.size + 1);
+        const text = row[column]?.lines[line] ?? '';
+        const { run, doubt } = readRunCell(text);
+        if (run) runs.push({ course: sessions.get(label) as number, ...run });
+        if (doubt) warn(`"${text.slice(0, 50)}" ${doubt}.`);
+      }
+    }
+  }
+  return runs;
+}
+
+/** `cam-c` is CAMC. */
+export function normalCode(text: string): string {
+  return text.toUpperCase().replace(/[\s-]/g, '');
+}

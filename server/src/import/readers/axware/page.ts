@@ -1,0 +1,124 @@
+import { isUtf8 } from 'node:buffer';
+import { loadBuffer } from 'cheerio';
+import { type AnyNode, type Element, isComment, isTag, isText } from 'domhandler';
+
+export interface Cell {
+  /** Split at each `<br>`, blank lines kept: early pages stack runs by line. */
+  lines: string[];
+  text: string;
+  /** How many columns it covers. */
+  span: number;
+}
+
+/** A table row, or a line of text outside any table as a row of one cell. */
+export interface Row {
+  cells: Cell[];
+  /** The name of a link target in the row, which AXWare puts where a class starts. */
+  anchor: string | null;
+}
+
+/** What a page prints, in order, without its markup. */
+export interface Page {
+  rows: Row[];
+  title: string;
+  /** Comments and the description, which name the licence holder and the day of export. */
+  notes: string[];
+  /** The targets of links within the page. */
+  links: string[];
+}
+
+const MAX_SPAN = 100;
+const UNPRINTED = new Set(['script', 'style', 'noscript', 'select', 'template']);
+const BREAKS_LINE = /^(br|p|div|h[1-6]|li|hr|center|caption|table|td|th|body)$/;
+
+export function readPage(bytes: Buffer): Page {
+  // AXWare's own charset label is not a valid one, and pages saved again by a website have none.
+  const defaultEncoding = isUtf8(bytes) ? 'utf-8' : 'windows-1252';
+  const $ = loadBuffer(bytes, { encoding: { defaultEncoding } });
+  const page: Page = { rows: [], title: '', notes: [], links: [] };
+  const holdsTable = new Set<AnyNode | null>();
+  for (const table of $('table')) {
+    for (let node = table.parent; node && !holdsTable.has(node); node = node.parent) {
+      holdsTable.add(node);
+    }
+  }
+
+  let text = '';
+  let anchor: string | null = null;
+  let inCell = false;
+
+  function endLooseText(): void {
+    for (const line of linesOf(text).filter(Boolean)) {
+      page.rows.push({ cells: [{ lines: [line], text: line, span: 1 }], anchor: null });
+    }
+    text = '';
+  }
+
+  function readCell(element: Element): Cell {
+    inCell = true;
+    element.children.forEach(visit);
+    const lines = linesOf(text);
+    inCell = false;
+    text = '';
+    return { lines, text: lines.filter(Boolean).join(' '), span: spanOf(element, 'colspan') };
+  }
+
+  /** By column, how many more rows a cell from above still covers. */
+  let covered: number[] = [];
+
+  function readRow(element: Element): void {
+    endLooseText();
+    const cells: Cell[] = [];
+    let column = 0;
+    for (const child of element.children.filter(isTag)) {
+      for (; covered[column]; column++) cells.push({ lines: [], text: '', span: 1 });
+      const cell = readCell(child);
+      covered[column] = spanOf(child, 'rowspan');
+      cells.push(cell);
+      column += cell.span;
+    }
+    covered = covered.map(rows => Math.max(rows - 1, 0));
+    page.rows.push({ cells, anchor });
+    anchor = null;
+  }
+
+  function visit(node: AnyNode): void {
+    if (isText(node)) text += node.data.replace(/\s+/g, ' ');
+    else if (isComment(node)) page.notes.push(node.data.trim());
+    else if (isTag(node) && !UNPRINTED.has(node.name)) visitElement(node);
+  }
+
+  function visitElement(element: Element): void {
+    const { name, attribs } = element;
+    if (name === 'title') return void (page.title ||= linesOf($(element).text()).join(' '));
+    if (name === 'tr' && !holdsTable.has(element)) return readRow(element);
+    if (name === 'table') covered = [];
+    if (name === 'meta' && attribs.content) page.notes.push(attribs.content);
+    if (name === 'a') {
+      const target = attribs.href?.split('#')[1];
+      if (target) page.links.push(target);
+      anchor = attribs.name ?? attribs.id ?? anchor;
+    }
+    const breaks = BREAKS_LINE.test(name);
+    if (breaks && (name === 'br' || !inCell || text.trim())) text += '\n';
+    element.children.forEach(visit);
+    if (breaks && !inCell) text += '\n';
+  }
+
+  $.root()[0]?.children.forEach(visit);
+  endLooseText();
+  return page;
+}
+
+function linesOf(text: string): string[] {
+  return text.split('\n').map(line => line.replace(/\s+/g, ' ').trim());
+}
+
+function spanOf(cell: Element, attribute: 'colspan' | 'rowspan'): number {
+  return Math.min(Math.max(Math.trunc(Number(cell.attribs[attribute])) || 1, 1), MAX_SPAN);
+}
+
+/** The row's cells by column, a wide cell followed by a gap for each further column. */
+export function byColumn(row: Row): (Cell | undefined)[] {
+  return row.cells.flatMap(cell => [cell, ...Array<undefined>(cell.span - 1)]);
+}
