@@ -1,0 +1,120 @@
+import { cluesOf, SUPPORT, type Clues } from './clues';
+import { addTo, overlap } from './collections';
+import { isCloseEnoughToJoin, likenessOf } from './likeness';
+import type { NameIndex, Spelling } from './name-index';
+import type { Appearance, DriverRecord, Roll } from './roll';
+import { marksOf, type Ruling } from './ruling';
+
+/** Names that have to be decided together, with everything that bears on them. */
+export interface Circle {
+  results: Map<Spelling, Appearance[]>;
+  /** By key, the other keys that are alike, have support and never met. */
+  kin: Map<string, string[]>;
+  /** Everyone who has, or once had, a result under these names. */
+  drivers: Set<DriverRecord>;
+  rulings: Set<Ruling>;
+}
+
+/** Draws the circle around each name in turn. No name is ever in two. */
+export class Circles {
+  private readonly drawn = new Set<Spelling>();
+  private readonly rulingsOf = new Map<Spelling | undefined, Ruling[]>();
+  private readonly firstHolder: Int32Array;
+  private readonly otherHolders = new Map<number, number[]>();
+
+  constructor(
+    private readonly roll: Roll,
+    private readonly index: NameIndex,
+    rulings: readonly Ruling[],
+    private readonly touched: ReadonlySet<number>,
+  ) {
+    for (const ruling of rulings) {
+      const spellings = marksOf(ruling.decision).map(mark => index.spellingOf(mark.signatureId));
+      for (const spelling of new Set(spellings)) addTo(this.rulingsOf, spelling, ruling);
+    }
+    this.firstHolder = new Int32Array((roll.signatures.at(-1)?.id ?? 0) + 1);
+    for (const driver of roll.drivers) {
+      if (!driver) continue;
+      for (const id of driver.signatureIds) {
+        if (this.firstHolder[id] === 0) this.firstHolder[id] = driver.id;
+        else addTo(this.otherHolders, id, driver.id);
+      }
+    }
+  }
+
+  /** Null if the name was in an earlier circle. */
+  async around(start: Spelling, pace: () => Promise<void> | undefined): Promise<Circle | null> {
+    if (this.drawn.has(start)) return null;
+    const circle: Circle = {
+      results: new Map(),
+      kin: new Map(),
+      drivers: new Set(),
+      rulings: new Set(),
+    };
+    const include = (spelling: Spelling | undefined): void => {
+      if (spelling && !this.drawn.has(spelling) && !circle.results.has(spelling)) {
+        circle.results.set(spelling, this.resultsOf(spelling));
+      }
+    };
+    include(start);
+    // A Map's iterator also visits what is added on the way.
+    for (const [spelling, results] of circle.results) {
+      this.drawn.add(spelling);
+      for (const driver of this.holdersOf(spelling)) {
+        if (circle.drivers.has(driver)) continue;
+        circle.drivers.add(driver);
+        for (const id of driver.signatureIds) include(this.index.spellingOf(id));
+      }
+      for (const ruling of this.rulingsOf.get(spelling) ?? []) {
+        if (circle.rulings.has(ruling)) continue;
+        circle.rulings.add(ruling);
+        for (const mark of marksOf(ruling.decision))
+          include(this.index.spellingOf(mark.signatureId));
+      }
+      let clues: Clues | undefined;
+      for (const [near, likeness] of this.index.near(spelling)) {
+        if (this.drawn.has(near) || !isCloseEnoughToJoin(likeness)) continue;
+        const theirs = this.resultsOf(near);
+        if (results.length === 0 || theirs.length === 0) {
+          // A corrected file may have mended the spelling, and the ID should follow.
+          if (this.isTouched(spelling) && this.isTouched(near)) include(near);
+        } else if (this.areKin(results, (clues ??= cluesOf(results)), theirs)) {
+          addTo(circle.kin, spelling.key, near.key);
+          addTo(circle.kin, near.key, spelling.key);
+          include(near);
+        }
+      }
+      await pace();
+    }
+    return circle;
+  }
+
+  private areKin(results: Appearance[], clues: Clues, theirs: Appearance[]): boolean {
+    const theirClues = cluesOf(theirs);
+    if (!SUPPORT.some(kind => overlap(clues[kind], theirClues[kind]))) return false;
+    const events = new Set(results.map(result => result.event.id));
+    if (theirs.some(result => events.has(result.event.id))) return false;
+    // The index also remembers names whose events are gone, and those must not count.
+    const [ours, others] = [results, theirs].map(list => [
+      ...new Set(list.map(result => this.index.nameOf(result.signature))),
+    ]);
+    return !!ours?.some(one => others?.some(other => isCloseEnoughToJoin(likenessOf(one, other))));
+  }
+
+  private isTouched({ signatures }: Spelling): boolean {
+    return signatures.some(({ id }) => this.touched.has(id));
+  }
+
+  private resultsOf({ signatures }: Spelling): Appearance[] {
+    const results: Appearance[] = [];
+    for (const { id } of signatures)
+      for (const result of this.roll.appearancesOf(id)) results.push(result);
+    return results;
+  }
+
+  private holdersOf({ signatures }: Spelling): DriverRecord[] {
+    return signatures
+      .flatMap(({ id }) => [this.firstHolder[id] ?? 0, ...(this.otherHolders.get(id) ?? [])])
+      .flatMap(driverId => this.roll.drivers[driverId] ?? []);
+  }
+}

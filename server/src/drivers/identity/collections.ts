@@ -1,0 +1,39 @@
+export function addTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
+  const list = lists.get(key);
+  if (list) list.push(value);
+  else lists.set(key, [value]);
+}
+
+export function groupBy<Key, Value>(
+  values: Iterable<Value>,
+  keyOf: (value: Value) => Key,
+): Map<Key, Value[]> {
+  const groups = new Map<Key, Value[]>();
+  for (const value of values) addTo(groups, keyOf(value), value);
+  return groups;
+}
+
+export function overlap<Value>(a: ReadonlySet<Value>, b: ReadonlySet<Value>): boolean {
+  if (a.size > b.size) return overlap(b, a);
+  for (const value of a) if (b.has(value)) return true;
+  return false;
+}
+
+/** The first of the values that score highest. */
+export function best<Value>(
+  values: Iterable<Value>,
+  scoreOf: (value: Value) => number,
+): Value | undefined {
+  let found: Value | undefined;
+  let highest = -Infinity;
+  for (const value of values) {
+    const score = scoreOf(value);
+    if (score > highest) [found, highest] = [value, score];
+  }
+  return found;
+}
+
+/** By code unit, so that the order is the same on every machine. */
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : a > b ? 1 : 0;
+}

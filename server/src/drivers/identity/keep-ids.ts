@@ -1,0 +1,107 @@
+import type { Career } from './career';
+import { best } from './collections';
+import { isCloseEnoughToJoin, likenessOf } from './likeness';
+import type { NameIndex } from './name-index';
+import type { DriverRecord } from './roll';
+
+export interface KeptIds {
+  /** A career that is missing here is a new driver. */
+  recordOf: Map<Career, DriverRecord>;
+  /** The career that each lost ID now leads to. */
+  heirOf: Map<DriverRecord, Career>;
+}
+
+interface Claim {
+  career: Career;
+  record: DriverRecord;
+  strength: number;
+}
+
+const strongestFirst = (a: Claim, b: Claim): number =>
+  b.strength - a.strength || a.record.id - b.record.id;
+
+function claimsByResults(careers: Career[], records: DriverRecord[]): Claim[] {
+  const byId = new Map(records.map(record => [record.id, record]));
+  return careers.flatMap(career => {
+    const counts = new Map<number, number>();
+    for (const { driverId } of career.results)
+      counts.set(driverId, (counts.get(driverId) ?? 0) + 1);
+    return [...counts].flatMap(([id, strength]) => {
+      const record = byId.get(id);
+      return record ? [{ career, record, strength }] : [];
+    });
+  });
+}
+
+/** The share of their signatures that the two have in common. */
+function signatureShare(career: Career, record: DriverRecord): number {
+  const ids = new Set(career.results.map(result => result.signature.id));
+  const common = record.signatureIds.filter(id => ids.has(id)).length;
+  return common / (ids.size + record.signatureIds.length - common);
+}
+
+/** How like the person who last held an unused ID a career is. */
+function resemblance(career: Career, record: DriverRecord, index: NameIndex): number {
+  const share = signatureShare(career, record);
+  if (share > 0) return 2 + share;
+  if (record.mergedInto !== null || career.results.every(result => result.driverId !== 0)) return 0;
+  const signatures = record.signatureIds.flatMap(id => index.signature(id) ?? []);
+  if (career.members.size > 0 && signatures.some(({ memberNumber }) => memberNumber !== '')) {
+    const numbers = new Set(career.results.map(result => result.signature.memberNumber));
+    if (!signatures.some(({ memberNumber }) => numbers.has(memberNumber))) return 0;
+  }
+  const pairs = signatures.flatMap(signature =>
+    [...career.names].map(name => [name, index.nameOf(signature)] as const),
+  );
+  if (pairs.some(([one, other]) => one.key === other.key)) return 2;
+  return pairs.some(([one, other]) => isCloseEnoughToJoin(likenessOf(one, other))) ? 1 : 0;
+}
+
+/**
+ * A merge that comes apart gives each part its own ID back, even if the part that was merged away
+ * has since become the larger.
+ */
+function reclaims({ career, record }: Claim, claims: Claim[], unused: DriverRecord[]): boolean {
+  return unused.some(
+    former =>
+      former.mergedInto === record.id &&
+      career.results.every(result => former.signatureIds.includes(result.signature.id)) &&
+      claims.some(rival => rival.record === record && signatureShare(rival.career, former) === 0),
+  );
+}
+
+/** Each career keeps the ID that most of its results had, or else takes back one that it once had. */
+export function keepIds(careers: Career[], records: DriverRecord[], index: NameIndex): KeptIds {
+  const recordOf = new Map<Career, DriverRecord>();
+  const taken = new Set<DriverRecord>();
+  const grant = (claims: Claim[]): void => {
+    for (const { career, record } of claims.sort(strongestFirst)) {
+      if (recordOf.has(career) || taken.has(record)) continue;
+      recordOf.set(career, record);
+      taken.add(record);
+    }
+  };
+
+  const claims = claimsByResults(careers, records);
+  const inUse = new Set(claims.map(claim => claim.record));
+  const unused = records.filter(record => !inUse.has(record));
+  grant(claims.filter(claim => !reclaims(claim, claims, unused)));
+  const resemblances = unused
+    .flatMap(record =>
+      careers.map(career => ({ career, record, strength: resemblance(career, record, index) })),
+    )
+    .filter(claim => claim.strength > 0);
+  grant(resemblances);
+
+  const heirOf = new Map<DriverRecord, Career>();
+  for (const record of records) {
+    if (taken.has(record) || record.mergedInto !== null) continue;
+    // With no results left, only a corrected spelling leads on. A namesake inherits nothing.
+    const own = (
+      inUse.has(record) ? claims : resemblances.filter(claim => claim.strength === 1)
+    ).filter(claim => claim.record === record);
+    const heir = best(own, claim => claim.strength);
+    if (heir) heirOf.set(record, heir.career);
+  }
+  return { recordOf, heirOf };
+}

@@ -1,0 +1,100 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import type { Career, Context } from './career';
+import { hostOf, modelOf, placeOf, regionKey, townsDiffer, type MemberNumber } from './clues';
+import { contradict } from './likeness';
+import type { Appearance } from './roll';
+
+/** Why two careers are not one person's. */
+export type Objection = 'ruling' | 'name' | 'same event' | 'member number' | 'same day';
+
+/** At a longer event each class runs on only some of the days. */
+const LONGEST_WEEKEND = 3;
+
+const differ = (a: string, b: string): boolean => a !== '' && b !== '' && a !== b;
+
+/** The same name twice in an event is a second entry, unless something printed says otherwise. */
+function areTwoEntrants(a: Appearance, b: Appearance, { index, bonds }: Context): boolean {
+  const [one, other] = [a.signature, b.signature];
+  if (one === other || bonds.merged.some(ids => ids.has(one.id) && ids.has(other.id))) return false;
+  return (
+    index.nameOf(one).key !== index.nameOf(other).key ||
+    townsDiffer(placeOf(one.town), placeOf(other.town)) ||
+    differ(regionKey(one.region), regionKey(other.region))
+  );
+}
+
+function areFarApart(a: Appearance, b: Appearance): boolean {
+  const [here, there] = [placeOf(a.event.locationName), placeOf(b.event.locationName)];
+  const far =
+    here.state && there.state
+      ? here.state !== there.state
+      : differ(regionKey(hostOf(a)), regionKey(hostOf(b)));
+  // One car in two places is one event filed twice, or a wrong date.
+  const sameCar = modelOf(a.car) !== '' && modelOf(a.car) === modelOf(b.car);
+  return (
+    far &&
+    !sameCar &&
+    [a, b].every(
+      ({ event }) => differenceInCalendarDays(event.endDate, event.date) < LONGEST_WEEKEND,
+    )
+  );
+}
+
+function clash(a: Appearance, b: Appearance, context: Context): 'same event' | 'same day' | null {
+  if (a.event.id === b.event.id) return areTwoEntrants(a, b, context) ? 'same event' : null;
+  return areFarApart(a, b) ? 'same day' : null;
+}
+
+function areOtherMembers(a: MemberNumber, b: MemberNumber): boolean {
+  return a.series === b.series && (a.number !== b.number || differ(a.relative, b.relative));
+}
+
+function holdOtherNumbers(a: Career, b: Career): boolean {
+  let differing = false;
+  for (const one of a.members.values()) {
+    for (const other of b.members.values()) {
+      if (areOtherMembers(one, other)) differing = true;
+      else if (one.series === other.series) return false;
+    }
+  }
+  return differing;
+}
+
+function clashBetween(a: Career, b: Career, context: Context): 'same event' | 'same day' | null {
+  if (a.results.length > b.results.length) return clashBetween(b, a, context);
+  let found: 'same day' | null = null;
+  for (const [day, results] of a.days) {
+    for (const other of b.days.get(day) ?? []) {
+      for (const result of results) {
+        const kind = clash(result, other, context);
+        if (kind === 'same event') return kind;
+        found ??= kind;
+      }
+    }
+  }
+  return found;
+}
+
+/** The firmest objection, if there is one. */
+export function objectionTo(a: Career, b: Career, context: Context): Objection | null {
+  for (const side of a.sides) if (b.sides.has(-side)) return 'ruling';
+  for (const one of a.names) for (const other of b.names) if (contradict(one, other)) return 'name';
+  const met = clashBetween(a, b, context);
+  if (met === 'same event') return met;
+  if (holdOtherNumbers(a, b)) return 'member number';
+  // Files carry wrong dates, so a shared town or member number outweighs the calendar.
+  return met && !a.shares('town', b) && !a.shares('member number', b) ? met : null;
+}
+
+/** False for the usual name, whose results give no sign of a second person. */
+export function mayBeSeveral(career: Career, context: Context): boolean {
+  const members = [...career.members.values()];
+  if (members.some(one => members.some(other => areOtherMembers(one, other)))) return true;
+  for (const results of career.days.values()) {
+    if (results.length === 1) continue;
+    const clashes = (one: Appearance, at: number): boolean =>
+      results.some((other, next) => next > at && clash(one, other, context));
+    if (results.some(clashes)) return true;
+  }
+  return false;
+}
