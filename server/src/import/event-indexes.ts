@@ -1,0 +1,32 @@
+import { isIndex } from '@autocross/rules/pax';
+import type { ParsedClass, ParsedEntry } from './parsed-event';
+import type { IndexLookup } from './scored-event';
+
+/** The class whose index applies to an entry. A group's own code has none. */
+export function indexedClassOf(entry: ParsedEntry, parsed: ParsedClass): string | null {
+  return entry.carClass ?? (parsed.indexed ? null : parsed.code);
+}
+
+/**
+ * The indexes in force at one event. What the file printed for others in a class comes before the
+ * season's table, which is sometimes revised. A ladies' class (ASL) uses its open class's index.
+ */
+export function eventIndexes(classes: readonly ParsedClass[], table: IndexLookup): IndexLookup {
+  const printed = new Map<string, number>();
+  for (const parsed of classes.filter(({ counted }) => counted)) {
+    for (const entry of parsed.entries) {
+      // A group may add a factor of its own, so only a class's own rows show its index.
+      const index = parsed.indexed || entry.carClass ? null : printedIndex(entry);
+      if (index !== null && !printed.has(parsed.code)) printed.set(parsed.code, index);
+    }
+  }
+  const lookUp: IndexLookup = code =>
+    printed.get(code) ?? table(code) ?? table(code.replace(/[-\s]/g, ''));
+  return code => lookUp(code) ?? (/..L$/.test(code) ? lookUp(code.slice(0, -1)) : null);
+}
+
+function printedIndex({ index, paxMs, timeMs }: ParsedEntry): number | null {
+  if (index !== null || paxMs === null || timeMs === null) return index;
+  const implied = Math.round((paxMs / timeMs) * 1000) / 1000;
+  return isIndex(implied) ? implied : null;
+}

@@ -1,0 +1,14 @@
+import { checkEvent } from './check-event';
+import { refuseLargeFile } from './limits';
+import type { ParsedEvent } from './parsed-event';
+import { readAxr } from './readers/axr/read-axr';
+import { decode } from './readers/decode';
+import { FileRefusal } from './refusal';
+
+/** Reads a result file or entry list, telling its format from its content. Throws `FileRefusal`. */
+export async function readEvent(bytes: Buffer): Promise<ParsedEvent> {
+  refuseLargeFile(bytes.length);
+  const text = decode(bytes);
+  if (/^\s*[{[]/.test(text)) return checkEvent(readAxr(text));
+  throw new FileRefusal('The file is not in a format that can be read.');
+}

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { LIMITS, refuseOver } from '../../limits';
+import { printable } from '../../printable';
+import { FileRefusal } from '../../refusal';
+
+/** Looser than the published schema, whose `multipleOf: 0.001` rejects ordinary times. */
+const text = z.string().nullish();
+const seconds = z.number().nonnegative().nullish();
+const runs = z.array(z.string()).max(LIMITS.runs).nullish();
+const date = z.iso.date().nullish();
+
+const driver = z.object({
+  position: z.int().positive().nullish(),
+  trophy: z.boolean().nullish(),
+  name: z.string(),
+  carNumber: z.union([z.string(), z.number()]).nullish(),
+  car: text,
+  location: text,
+  rgn: text,
+  course1Runs: runs,
+  course2Runs: runs,
+  course3Runs: runs,
+  course4Runs: runs,
+  totalTime: z.union([z.number().nonnegative(), z.string()]).nullish(),
+  paxTime: seconds,
+  bestTime: seconds,
+});
+
+const axrClass = z.object({
+  name: z.string(),
+  shortName: text,
+  trophiesAwarded: z.int().nonnegative().nullish(),
+  drivers: z.array(driver),
+});
+
+const document = z.object({
+  specVersion: z.enum(['0.1.0', '0.2.0'], 'only AXR 0.1.0 and 0.2.0 can be read'),
+  provenance: z.object({ warnings: notes(), failedSections: notes() }).nullish(),
+  organization: z.object({ name: text }).nullish(),
+  event: z.object({
+    name: z.string(),
+    regionOrClub: text,
+    location: text,
+    dates: text,
+    startDate: date,
+    endDate: date,
+    type: text,
+    format: text,
+  }),
+  classes: z.array(axrClass),
+});
+
+export type AxrDocument = z.infer<typeof document>;
+export type AxrClass = z.infer<typeof axrClass>;
+export type AxrDriver = z.infer<typeof driver>;
+
+function notes(): z.ZodType<string[] | null | undefined> {
+  return z.array(z.string()).nullish();
+}
+
+export function parseDocument(source: string): AxrDocument {
+  const json = parseJson(source);
+  if (typeof json !== 'object' || json === null || !('specVersion' in json)) {
+    throw new FileRefusal('This JSON file is not in the AXR format: it has no "specVersion".');
+  }
+  const { data, error } = document.safeParse(json);
+  if (data) return data;
+  const [{ path, message } = { path: [], message: '' }] = error.issues;
+  throw new FileRefusal(`At ${z.core.toDotPath(path)}: ${message}.`);
+}
+
+function parseJson(source: string): unknown {
+  refuseDeepOrWide(source);
+  try {
+    return JSON.parse(source);
+  } catch (error) {
+    throw new FileRefusal(`The file is not valid JSON: ${printable((error as Error).message)}.`);
+  }
+}
+
+/** Above the values of the largest event allowed, and far below what would fill the memory. */
+const MOST_VALUES = LIMITS.entries * 50;
+
+function refuseDeepOrWide(source: string): void {
+  let depth = 0;
+  let values = 0;
+  let inString = false;
+  for (let at = 0; at < source.length; at++) {
+    const char = source[at];
+    if (char === '\\') at++;
+    else if (char === '"') inString = !inString;
+    else if (inString) continue;
+    else if (char === ',') refuseOver(MOST_VALUES, ++values, 'values');
+    else if (char === '[' || char === '{') refuseOver(LIMITS.nesting, ++depth, 'levels of nesting');
+    else if (char === ']' || char === '}') depth--;
+  }
+}

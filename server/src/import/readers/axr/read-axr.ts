@@ -1,0 +1,111 @@
+import type { EventLevel } from '@autocross/rules/event';
+import type { Run } from '@autocross/rules/run';
+import { parseTime, toMs } from '@autocross/rules/time';
+import type { ParsedClass, ParsedEntry, ParsedEvent } from '../../parsed-event';
+import { quoted } from '../../printable';
+import { FileRefusal } from '../../refusal';
+import { classCodeOf, isCountedClass } from '../class-codes';
+import { datesIn } from '../dates';
+import { settleGroups } from '../indexed-groups';
+import { oneCourse, settleRunScoring } from '../run-scoring';
+import { parseRun, resultStatusOf } from '../run-text';
+import { type AxrClass, type AxrDriver, parseDocument } from './document';
+
+const LEVELS = new Map<string, EventLevel>([
+  ['Local', 'local'],
+  ['Regional', 'regional'],
+  ['Divisional', 'regional'],
+  ['National', 'national-tour'],
+  ['NationalTour', 'national-tour'],
+  ['ChampTour', 'national-tour'],
+  ['ProSolo', 'national-tour'],
+  ['ProSoloFinale', 'national-tour'],
+  ['NationalChampionship', 'national-championship'],
+]);
+
+/** Reads Autocross Result Exchange, 0.1.0 and 0.2.0. */
+export function readAxr(source: string): ParsedEvent {
+  const { event, organization, provenance, classes: printed } = parseDocument(source);
+  const warnings = [
+    ...(provenance?.warnings ?? []).map(note => `The file's converter warns: ${note}`),
+    ...(provenance?.failedSections ?? []).map(part => `The file's converter left out: ${part}`),
+  ];
+  const classes = printed.map(axrClass => readClass(axrClass, warnings));
+  const entries = classes.flatMap(parsed => parsed.entries);
+  if (event.format === 'BestRunAcrossDays') {
+    for (const entry of entries) entry.runs = entry.runs.map(oneCourse);
+  }
+  settleRunScoring(entries);
+  settleGroups(classes);
+
+  const [date = null, endDate = null] = event.startDate
+    ? [event.startDate, event.endDate]
+    : datesIn(event.dates ?? '');
+  if (date && endDate && endDate < date) {
+    throw new FileRefusal(`The event ends on ${endDate}, before it starts on ${date}.`);
+  }
+  return {
+    format: 'AXR',
+    name: event.name,
+    date,
+    endDate: endDate === date ? null : endDate,
+    locationName: event.location ?? null,
+    region: event.regionOrClub ?? organization?.name ?? null,
+    level: LEVELS.get(event.type ?? '') ?? null,
+    status: 'final',
+    classes,
+    warnings,
+  };
+}
+
+function readClass(axrClass: AxrClass, warnings: string[]): ParsedClass {
+  const { name, shortName, trophiesAwarded, drivers } = axrClass;
+  const code = shortName?.trim().toUpperCase() || classCodeOf(name);
+  const entries = drivers.map(driver =>
+    readDriver(driver, trophiesAwarded ?? null, text =>
+      warnings.push(`Class ${code}, ${driver.name}: ${quoted(text)} is not a time.`),
+    ),
+  );
+  return { code, name, counted: isCountedClass(code, name), indexed: false, entries };
+}
+
+function readDriver(
+  driver: AxrDriver,
+  trophies: number | null,
+  unreadable: (text: string) => void,
+): ParsedEntry {
+  const runs = readRuns(driver, unreadable);
+  const total = driver.totalTime ?? (runs.length === 0 ? driver.bestTime : null) ?? null;
+  const timeMs = typeof total === 'string' ? parseTime(total) : toMs(total);
+  const word = typeof total === 'string' && timeMs === null ? total.trim() : '';
+  const status = word ? resultStatusOf(word, runs) : null;
+  if (word && !status) unreadable(word);
+  const position = driver.position ?? null;
+  return {
+    name: driver.name,
+    town: driver.location ?? null,
+    memberNumber: null,
+    region: driver.rgn ?? null,
+    car: driver.car ?? '',
+    number: String(driver.carNumber ?? ''),
+    carClass: null,
+    position,
+    trophy: driver.trophy ?? (trophies === null || !position ? null : position <= trophies),
+    status,
+    timeMs,
+    paxMs: toMs(driver.paxTime ?? null),
+    index: null,
+    runs,
+  };
+}
+
+function readRuns(driver: AxrDriver, unreadable: (text: string) => void): Run[] {
+  const courses = [driver.course1Runs, driver.course2Runs, driver.course3Runs, driver.course4Runs];
+  return courses.flatMap((texts, at) =>
+    (texts ?? []).flatMap(text => {
+      const run = parseRun(text, at + 1);
+      if (!run) unreadable(text);
+      return run ?? [];
+    }),
+  );
+}

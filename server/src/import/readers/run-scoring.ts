@@ -1,0 +1,34 @@
+import { CONE_MS, type Run, totalMs } from '@autocross/rules/run';
+import type { ParsedEntry } from '../parsed-event';
+
+type Reading = (run: Run) => Run;
+
+const asPrinted: Reading = run => run;
+const conesIncluded: Reading = run =>
+  run.rawMs === null ? run : { ...run, rawMs: run.rawMs - run.cones * CONE_MS };
+export const oneCourse: Reading = run => ({ ...run, course: 1 });
+
+/** The first wins where the totals do not tell them apart. */
+const READINGS: readonly Reading[] = [
+  asPrinted,
+  conesIncluded,
+  oneCourse,
+  run => oneCourse(conesIncluded(run)),
+];
+
+/**
+ * Files differ on whether a run's time has its cones in it, and on whether days are added or the
+ * best of them counts. This rewrites the runs in the way that gives most of the printed totals.
+ */
+export function settleRunScoring(entries: readonly ParsedEntry[]): void {
+  const checkable = entries.filter(({ timeMs, runs }) => timeMs !== null && runs.length > 0);
+  let best = { reading: asPrinted, agreeing: 0 };
+  for (const reading of READINGS) {
+    const agreeing = checkable.filter(
+      ({ timeMs, runs }) => totalMs(runs.map(reading)) === timeMs,
+    ).length;
+    if (agreeing > best.agreeing) best = { reading, agreeing };
+    if (agreeing === checkable.length) break;
+  }
+  for (const entry of entries) entry.runs = entry.runs.map(best.reading);
+}
