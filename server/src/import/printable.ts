@@ -5,7 +5,12 @@ const BLANKS = /[\s\p{Cc}\p{Cs}\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]+/gu
 
 /** One trimmed line that is safe to store and to print in a terminal. */
 export function printable(text: string, maxLength: number = LIMITS.textLength): string {
-  return text.replace(BLANKS, ' ').trim().slice(0, maxLength).replace(/\p{Cs}$/u, '').trimEnd();
+  return text
+    .replace(BLANKS, ' ')
+    .trim()
+    .slice(0, maxLength)
+    .replace(/\p{Cs}$/u, '')
+    .trimEnd();
 }
 
 /** A file's own text, short enough for a message. */
