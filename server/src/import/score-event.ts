@@ -1,3 +1,4 @@
+import { countingRuns } from '@autocross/rules/counting-runs';
 import type { ResultStatus } from '@autocross/rules/event';
 import { paxMs } from '@autocross/rules/pax';
 import { bestRuns, isTimed, totalMs } from '@autocross/rules/run';
@@ -65,7 +66,11 @@ function classWarnings({ code, counted, indexed, results }: ScoredClass): string
   return results.flatMap(({ printed, status, position }) => {
     const who = `Class ${code}, ${printed.name}`;
     const fromRuns = totalMs(printed.runs);
-    if (printed.timeMs !== null && fromRuns !== null && printed.timeMs !== fromRuns) {
+    if (
+      printed.timeMs !== null &&
+      fromRuns !== null &&
+      !countingRuns(printed.runs, printed.timeMs)
+    ) {
       const [total, runs] = [printed.timeMs, fromRuns].map(formatTime);
       return `${who}: the total is ${total}, but the runs give ${runs}. The total stands.`;
     }

@@ -3,8 +3,10 @@ import type { ParsedClass, ParsedEntry } from '../parsed-event';
 
 const GROUP_NAME = /\b(bump|index(ed)?|pax|pro|novice|road tire)\b|^ladies( class)?$/i;
 
-/** Indexed totals run at about 0.83 of a typical class winner's time, and raw ones at about 1. */
-const INDEXED_BELOW = 0.93;
+/** A group winner's indexed total is below a typical class winner's raw one. A raw total is not. */
+const INDEXED_BELOW_TYPICAL = 0.99;
+/** With nothing in its name, a class is a group only if every total is this far below its runs. */
+const INDEXED_BELOW_RUNS = 0.93;
 
 /**
  * Some formats do not say which classes are decided on PAX time, nor whether such a group's total
@@ -37,13 +39,10 @@ function totalsAreIndexed(entries: ParsedEntry[], named: boolean, typicalMs: num
   if (!winner || totals.some(({ timeMs, paxMs }) => paxMs !== null && paxMs !== timeMs)) {
     return false;
   }
-  if (winner.fromRuns === null) return named && winner.timeMs < typicalMs * INDEXED_BELOW;
-  return totals.every(({ timeMs, fromRuns }) => {
-    const share = timeMs / (fromRuns ?? timeMs);
-    return share > 0.7 && share <= (named ? 1 : INDEXED_BELOW);
-  })
-    ? totals.some(({ timeMs, fromRuns }) => timeMs !== fromRuns)
-    : false;
+  if (winner.fromRuns === null) return named && winner.timeMs < typicalMs * INDEXED_BELOW_TYPICAL;
+  const shares = totals.flatMap(({ timeMs, fromRuns }) => (fromRuns ? timeMs / fromRuns : []));
+  const most = named ? 1 : INDEXED_BELOW_RUNS;
+  return shares.every(share => share > 0.7 && share <= most) && shares.some(share => share < 1);
 }
 
 function inOrder(entries: ParsedEntry[], key: 'timeMs' | 'paxMs'): boolean {
