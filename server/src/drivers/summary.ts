@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import type { Archive, Driver } from '../archive/archive';
+import { published } from '../ratings/published';
+import { rankingsOn } from '../ratings/rankings';
+import { careerOf } from './career';
+
+/** One shape for every row that names a driver, so that a profile can paint from any of them. */
+export const driverSummarySchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    region: z.string().describe('The home region, or empty where unknown.'),
+    rank: z.int().nullable().describe('The national rank, or null for an unranked driver.'),
+    rankedCount: z.int().describe('How many drivers hold a national rank.'),
+    rating: z.number(),
+    ratingChange: z.number().nullable().describe('Over the latest rated event.'),
+    events: z.int(),
+    classWins: z.int(),
+    trophies: z.int(),
+    winRate: z.number().describe('Class wins ÷ events, from 0 to 1.'),
+    usualClass: z.string().nullable(),
+    latestCar: z.string().nullable(),
+    firstSeason: z.int().nullable(),
+    lastSeason: z.int().nullable(),
+  })
+  .meta({ id: 'DriverSummary' });
+
+export type DriverSummary = z.infer<typeof driverSummarySchema>;
+
+/** `today` is an ISO date. */
+export function driverSummary(archive: Archive, driver: Driver, today: string): DriverSummary {
+  const career = careerOf(archive, driver.id);
+  const rankings = rankingsOn(archive, today);
+  return {
+    id: String(driver.id),
+    name: driver.name,
+    region: driver.region,
+    rank: rankings.rankOf(driver.id),
+    rankedCount: rankings.national.length,
+    rating: published(archive.rating(driver.id)),
+    ratingChange: career.ratingChange === null ? null : published(career.ratingChange),
+    events: career.events,
+    classWins: career.classWins,
+    trophies: career.trophies,
+    winRate: career.winRate,
+    usualClass: career.usualClass,
+    latestCar: career.latestCar,
+    firstSeason: career.firstSeason,
+    lastSeason: career.lastSeason,
+  };
+}

@@ -1,0 +1,147 @@
+import { addDays, addYears, lightFormat, parseISO } from 'date-fns';
+import type { Archive, Driver } from '../archive/archive';
+import { perArchive } from '../archive/per-archive';
+import { activityOf } from '../drivers/activity';
+import { published } from './published';
+
+/** A driver is ranked with this many events in the last `RANKED_YEARS`. */
+export const EVENTS_TO_RANK = 3;
+const RANKED_YEARS = 2;
+
+export interface RankedDriver {
+  driver: Driver;
+  rating: number;
+  usualClass: string;
+}
+
+/** Leave both out for the national ranking. */
+export interface RankingFilter {
+  region?: string;
+  classCode?: string;
+}
+
+export interface Place {
+  /** Equal ratings share a rank: 1, 1, 3. */
+  rank: number;
+  /** How many drivers are ranked in the same list. */
+  of: number;
+}
+
+export interface Standing {
+  /** All three are null for an unranked driver, and `regional` also with no home region. */
+  national: Place | null;
+  regional: (Place & { region: string }) | null;
+  class: (Place & { classCode: string }) | null;
+  /** 0 for a ranked driver. */
+  eventsNeeded: number;
+  /** The first day without a rank, if the driver enters nothing more. */
+  lapsesOn: string | null;
+}
+
+export interface Rankings {
+  /** Best first, and by ID among equals. */
+  national: readonly RankedDriver[];
+  byRegion: ReadonlyMap<string, readonly RankedDriver[]>;
+  byClass: ReadonlyMap<string, readonly RankedDriver[]>;
+  list(filter: RankingFilter): readonly RankedDriver[];
+  /** The national rank, or null. */
+  rankOf(driverId: number): number | null;
+  standingOf(driverId: number): Standing;
+}
+
+const latestIn = perArchive((): { today?: string; rankings?: Rankings } => ({}));
+
+/** The rankings on the ISO date `today`. Ranks lapse with the calendar, so none is ever stored. */
+export function rankingsOn(archive: Archive, today: string): Rankings {
+  const latest = latestIn(archive);
+  if (latest.today !== today || !latest.rankings) {
+    latest.rankings = rank(archive, today);
+    latest.today = today;
+  }
+  return latest.rankings;
+}
+
+/** The rank that `rating` has in a list that is sorted best first. */
+export function rankAmong(list: readonly RankedDriver[], rating: number): number {
+  let [low, high] = [0, list.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (list[middle]!.rating > rating) low = middle + 1;
+    else high = middle;
+  }
+  return low + 1;
+}
+
+function rank(archive: Archive, today: string): Rankings {
+  const activity = activityOf(archive);
+  // As text, so that 29 February has a day to count back to.
+  const since = `${Number(today.slice(0, 4)) - RANKED_YEARS}${today.slice(4)}`;
+  const isRecent = (id: number, nth: number): boolean =>
+    (activity.latestEvent(id, nth)?.date ?? '') >= since;
+
+  const national = archive.drivers
+    .filter(driver => isRecent(driver.id, EVENTS_TO_RANK))
+    .map(driver => ({
+      driver,
+      rating: published(archive.rating(driver.id)),
+      usualClass: activity.usualClass(driver.id)!,
+    }))
+    .sort((a, b) => b.rating - a.rating);
+  const byRegion = groupBy(national, ranked => ranked.driver.region);
+  const byClass = groupBy(national, ranked => ranked.usualClass);
+
+  const ranks = new Int32Array((archive.drivers.at(-1)?.id ?? 0) + 1);
+  national.forEach(({ driver, rating }, index) => {
+    const above = national[index - 1];
+    ranks[driver.id] = above?.rating === rating ? ranks[above.driver.id]! : index + 1;
+  });
+
+  return {
+    national,
+    byRegion,
+    byClass,
+    list({ region, classCode }) {
+      if (!region) return classCode ? (byClass.get(classCode) ?? []) : national;
+      const regional = byRegion.get(region) ?? [];
+      return classCode ? regional.filter(ranked => ranked.usualClass === classCode) : regional;
+    },
+    rankOf: id => ranks[id] || null,
+    standingOf(id) {
+      if (!ranks[id]) {
+        let eventsNeeded = EVENTS_TO_RANK;
+        while (isRecent(id, EVENTS_TO_RANK - eventsNeeded + 1)) eventsNeeded--;
+        return { national: null, regional: null, class: null, eventsNeeded, lapsesOn: null };
+      }
+      const { region } = archive.driver(id)!;
+      const classCode = activity.usualClass(id)!;
+      const placeIn = (list: readonly RankedDriver[] = []): Place => ({
+        rank: rankAmong(list, published(archive.rating(id))),
+        of: list.length,
+      });
+      return {
+        national: placeIn(national),
+        regional: region ? { ...placeIn(byRegion.get(region)), region } : null,
+        class: { ...placeIn(byClass.get(classCode)), classCode },
+        eventsNeeded: 0,
+        lapsesOn: expiryOf(activity.latestEvent(id, EVENTS_TO_RANK)!.date),
+      };
+    },
+  };
+}
+
+/** The first day on which an event no longer helps to hold a rank. */
+function expiryOf(date: string): string {
+  return lightFormat(addDays(addYears(parseISO(date), RANKED_YEARS), 1), 'yyyy-MM-dd');
+}
+
+function groupBy(
+  list: readonly RankedDriver[],
+  keyOf: (ranked: RankedDriver) => string,
+): Map<string, RankedDriver[]> {
+  const groups = new Map<string, RankedDriver[]>();
+  for (const ranked of list) {
+    const key = keyOf(ranked);
+    if (key !== '') (groups.get(key) ?? groups.set(key, []).get(key)!).push(ranked);
+  }
+  return groups;
+}
