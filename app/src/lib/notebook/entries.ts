@@ -1,0 +1,57 @@
+import {
+  isNotebookEvent,
+  isRunEntry,
+  type NotebookEvent,
+  type NotebookRecord,
+  type RunEntry,
+} from '@autocross/rules/notebook';
+
+/** A record as the phone holds it. It is pending until the server confirms this very version. */
+export interface Entry<T extends NotebookRecord = NotebookRecord> {
+  record: T;
+  pendingSync: boolean;
+}
+
+/** By record ID. A deletion is held only while it is pending. */
+export type Entries = ReadonlyMap<string, Entry>;
+
+/** By record ID. Null drops the entry. */
+export type Changes = Map<string, Entry | null>;
+
+export function queued(records: readonly NotebookRecord[]): Changes {
+  return new Map(records.map(record => [record.id, { record, pendingSync: true }]));
+}
+
+export function withChanges(entries: Entries, changes: Changes): Entries {
+  const next = new Map(entries);
+  for (const [id, entry] of changes) {
+    if (entry) next.set(id, entry);
+    else next.delete(id);
+  }
+  return next;
+}
+
+export function pendingRecords(entries: Entries): NotebookRecord[] {
+  return [...entries.values()].filter(entry => entry.pendingSync).map(entry => entry.record);
+}
+
+/** False once the record was edited again, since every edit has a later stamp. */
+export function isCurrent(entries: Entries, record: NotebookRecord): boolean {
+  return entries.get(record.id)?.record.updatedAt === record.updatedAt;
+}
+
+export function isLiveRun(entry: Entry): entry is Entry<RunEntry> {
+  return isRunEntry(entry.record) && !entry.record.deleted;
+}
+
+export function isLiveEvent(entry: Entry): entry is Entry<NotebookEvent> {
+  return isNotebookEvent(entry.record) && !entry.record.deleted;
+}
+
+/** In order of run number. */
+export function runsOf(entries: Entries, eventId: string): Entry<RunEntry>[] {
+  return [...entries.values()]
+    .filter(isLiveRun)
+    .filter(({ record }) => record.notebookEventId === eventId)
+    .sort((a, b) => a.record.runNumber - b.record.runNumber || (a.record.id < b.record.id ? -1 : 1));
+}
