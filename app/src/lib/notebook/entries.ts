@@ -53,5 +53,7 @@ export function runsOf(entries: Entries, eventId: string): Entry<RunEntry>[] {
   return [...entries.values()]
     .filter(isLiveRun)
     .filter(({ record }) => record.notebookEventId === eventId)
-    .sort((a, b) => a.record.runNumber - b.record.runNumber || (a.record.id < b.record.id ? -1 : 1));
+    .sort(
+      (a, b) => a.record.runNumber - b.record.runNumber || (a.record.id < b.record.id ? -1 : 1),
+    );
 }
