@@ -1,0 +1,30 @@
+// Bundles the server and CLI into dist/, with the migrations and the web export if there is one.
+import { cpSync, existsSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+
+process.chdir(join(import.meta.dirname, '..'));
+rmSync('dist', { recursive: true, force: true });
+
+await build({
+  entryPoints: { autocross: 'server/src/cli/main.ts' },
+  outdir: 'dist',
+  bundle: true,
+  // Each command loads only its own chunks.
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  // These find WebAssembly or native code beside their own files.
+  external: ['@electric-sql/pglite', '@node-rs/argon2', 'fs-native-extensions', 'pg-native'],
+  define: { BUNDLED: 'true', 'process.env.NODE_ENV': '"production"' },
+  banner: {
+    js: `#!/usr/bin/env node
+import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);`,
+  },
+  logLevel: 'warning',
+});
+
+cpSync('server/migrations', 'dist/migrations', { recursive: true });
+if (existsSync('app/dist')) cpSync('app/dist', 'dist/web', { recursive: true });

@@ -1,0 +1,8 @@
+import type { Command } from 'commander';
+import { serveCommand } from './commands/serve';
+
+/** Every command is loaded at each start, so each imports what is heavy inside its action. */
+// prettier-ignore
+export const commands: Command[] = [
+  serveCommand,
+];

@@ -1,0 +1,27 @@
+import { takeFolder } from '../data-folder';
+import { OperatorError } from '../operator-error';
+import { type RunningServer, type ServerOptions, startServer } from '../server';
+import { readSettings } from '../settings';
+import { print, printError } from './terminal';
+
+/** Starts a server, prints its address, and closes it on Ctrl-C or SIGTERM. */
+export async function serveUntilStopped(
+  given: Parameters<typeof readSettings>[0],
+  prepare?: ServerOptions['prepare'],
+): Promise<RunningServer> {
+  const settings = readSettings(given);
+  const { dataDir } = settings;
+  const { lock, holder } = await takeFolder(dataDir, () =>
+    printError(`Waiting for another command to finish with ${dataDir}…`),
+  );
+  // Servers on PostgreSQL keep only the operator token in the folder, so they can share it.
+  if (holder && !settings.databaseUrl) {
+    throw new OperatorError(
+      `${dataDir} is in use by the server at ${holder.url} (process ${holder.pid}).`,
+    );
+  }
+  const server = await startServer(settings, { lock, prepare });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  print(`Listening on ${server.url}`);
+  return server;
+}

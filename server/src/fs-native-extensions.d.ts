@@ -1,0 +1,4 @@
+declare module 'fs-native-extensions' {
+  /** Takes an exclusive lock that lasts until the descriptor is closed, or returns false. */
+  export function tryLock(fd: number): boolean;
+}

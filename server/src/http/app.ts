@@ -1,0 +1,50 @@
+import compression from 'compression';
+import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
+import { attachRouting } from 'express-zod-api';
+import helmet from 'helmet';
+import createHttpError from 'http-errors';
+import type { Services } from '../services';
+import { hashToken } from '../tokens';
+import type { AppLocals } from './access';
+import { readBody } from './bodies';
+import { refuse } from './refusals';
+import { routing } from './routing';
+import { webApp } from './web-app';
+
+const notFound: RequestHandler = (_request, _response, next) =>
+  next(createHttpError(404, 'There is nothing at this address.'));
+
+// eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express counts the parameters
+const onError: ErrorRequestHandler = (error, request, response, _next) =>
+  refuse(error, request, response);
+
+export function createApp(services: Services, operatorToken: string): Express {
+  const app = express();
+  const locals: AppLocals = { services, operatorTokenHash: hashToken(operatorToken) };
+  Object.assign(app.locals, locals);
+  app.set('trust proxy', services.settings.trustProxy);
+
+  app.use(
+    helmet({
+      contentSecurityPolicy: {
+        // The app loads nothing from other hosts, and also runs over plain HTTP at a site.
+        directives: {
+          fontSrc: ["'self'", 'data:'],
+          styleSrc: ["'self'", "'unsafe-inline'"],
+          upgradeInsecureRequests: null,
+        },
+      },
+      strictTransportSecurity: { includeSubDomains: false },
+    }),
+    compression(),
+  );
+
+  const api = express.Router().use(readBody);
+  attachRouting(
+    { app: api, cors: false, startupLogo: false, accessLogger: null, logger: { level: 'warn' } },
+    routing,
+  );
+  app.use('/api', api, notFound);
+  app.use(webApp(services), notFound, onError);
+  return app;
+}

@@ -1,0 +1,69 @@
+import type { Request } from 'express';
+import { EndpointsFactory, type FlatObject, Middleware, ResultHandler } from 'express-zod-api';
+import { z } from 'zod';
+import type { User } from '../accounts/sessions';
+import type { Services } from '../services';
+import { bearerToken, requireOperator, requireUser, servicesOf } from './access';
+import { refuse } from './refusals';
+
+export type Access = 'guest' | 'user' | 'operator';
+
+const refusal = z.object({ message: z.string() }).meta({ id: 'Refusal' });
+
+export const plainResults = new ResultHandler({
+  positive: output => output,
+  negative: refusal,
+  handler: ({ error, output, request, response }) =>
+    error ? refuse(error, request, response) : void response.json(output),
+});
+
+/**
+ * Checking a reply against its schema also strips fields that the schema does not name, so it
+ * stays on. Zod compiles only synchronous checks, which are several times faster.
+ */
+function checkedSynchronously<Schema extends z.ZodType>(output: Schema): Schema {
+  return Object.assign(output, { parseAsync: async (reply: unknown) => output.parse(reply) });
+}
+
+/** Builds the endpoints of one access rule, which becomes their tag in the OpenAPI document. */
+class Endpoints<Context extends FlatObject> extends EndpointsFactory<
+  undefined,
+  Context & { services: Services }
+> {
+  constructor(access: Access, caching: string, admit: (request: Request) => Promise<Context>) {
+    super(plainResults);
+    this.middlewares.push(
+      new Middleware({
+        security: access === 'guest' ? undefined : { type: 'bearer', format: `${access} token` },
+        handler: async ({ request, response }) => {
+          response.set('Cache-Control', request.method === 'POST' ? 'no-store' : caching);
+          return { ...(await admit(request)), services: servicesOf(request) };
+        },
+      }),
+    );
+    const build = this.build.bind(this);
+    this.build = props =>
+      build({ ...props, tag: access, output: checkedSynchronously(props.output) });
+  }
+}
+
+const PERSONAL = 'private, no-store';
+
+/** For anyone, with the same reply for everyone. Caches may keep it, and must check its ETag. */
+export const guestEndpoints = new Endpoints('guest', 'public, no-cache', async () => ({}));
+
+/** For anyone, with more for a signed-in user. A token that is sent must be a live one. */
+export const viewerEndpoints = new Endpoints<{ user: User | null }>(
+  'guest',
+  PERSONAL,
+  async request => ({ user: bearerToken(request) ? (await requireUser(request)).user : null }),
+);
+
+export const userEndpoints = new Endpoints('user', PERSONAL, async request => ({
+  ...(await requireUser(request)),
+}));
+
+export const operatorEndpoints = new Endpoints('operator', PERSONAL, async request => {
+  requireOperator(request);
+  return {};
+});

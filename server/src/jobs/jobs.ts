@@ -1,0 +1,8 @@
+import { purgeSessions } from '../accounts/sessions';
+import { vacuum } from '../db/vacuum';
+import { HOUR_MS, type Job } from './schedule';
+
+export const jobs: Job[] = [
+  { name: 'vacuum', everyMs: 6 * HOUR_MS, run: vacuum },
+  { name: 'purge sessions', everyMs: HOUR_MS, run: purgeSessions },
+];

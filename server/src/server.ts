@@ -1,0 +1,82 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { type Clock, systemClock } from './clock';
+import { databaseName, type FolderLock, operatorToken } from './data-folder';
+import type { Connection } from './db/database';
+import { openDatabase } from './db/open-database';
+import { createApp } from './http/app';
+import { jobs } from './jobs/jobs';
+import { scheduleJobs } from './jobs/schedule';
+import { createLog, type Log } from './log';
+import { createServices, type Services } from './services';
+import type { Settings } from './settings';
+
+export interface ServerOptions {
+  /** Given by `takeFolder`, and released when the server stops. */
+  lock?: FolderLock;
+  /** Lives for one command: it runs no jobs, and other commands wait for it to end. */
+  transient?: boolean;
+  /** Runs before the first request is taken. */
+  prepare?: (services: Services) => Promise<void>;
+  clock?: Clock;
+  log?: Log;
+  connection?: Connection;
+}
+
+export interface RunningServer {
+  url: string;
+  operatorToken: string;
+  services: Services;
+  close(): Promise<void>;
+}
+
+/** How long requests in flight get to finish when the server stops. */
+const GRACE_MS = 10_000;
+
+function localUrl({ address, family, port }: AddressInfo): string {
+  if (address === '0.0.0.0' || address === '::') return `http://127.0.0.1:${port}`;
+  return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
+}
+
+export async function startServer(
+  given: Settings,
+  options: ServerOptions = {},
+): Promise<RunningServer> {
+  const settings = { ...given };
+  const { lock, transient, clock = systemClock, log = createLog(settings.logLevel) } = options;
+  const cleanUps: (() => Promise<void> | void)[] = [() => lock?.release()];
+  const close = async (): Promise<void> => {
+    for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
+  };
+
+  try {
+    const token = operatorToken(settings.dataDir);
+    const connection = options.connection ?? (await openDatabase(settings, log));
+    cleanUps.push(() => connection.close());
+    const { db, engine, withLock } = connection;
+    const services = await createServices({ db, engine, withLock, clock, log, settings });
+    await options.prepare?.(services);
+
+    const http = createServer(createApp(services, token)).listen(settings.port, settings.host);
+    await once(http, 'listening');
+    cleanUps.push(async () => {
+      const deadline = setTimeout(() => http.closeAllConnections(), GRACE_MS);
+      const sweep = setInterval(() => http.closeIdleConnections(), 50);
+      await once(http.close(), 'close');
+      clearTimeout(deadline);
+      clearInterval(sweep);
+    });
+    const url = localUrl(http.address() as AddressInfo);
+    settings.publicUrl ??= url;
+
+    if (!transient) {
+      cleanUps.push(scheduleJobs(jobs, services));
+      lock?.announce({ url, pid: process.pid, database: databaseName(settings.databaseUrl) });
+    }
+    return { url, operatorToken: token, services, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
