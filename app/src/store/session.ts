@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { storedAs } from './storage';
@@ -45,4 +46,15 @@ export function expireSession(refusedToken: string): void {
   if (user && token === refusedToken) {
     useSessionStore.setState({ ...guest, expired: { email: user.email } });
   }
+}
+
+/** Signing in or out in one browser tab does the same in the others. Returns the stop. */
+export function followOtherTabs(): () => void {
+  if (Platform.OS !== 'web') return () => {};
+  const { getOptions, rehydrate } = useSessionStore.persist;
+  const follow = ({ key }: StorageEvent): void => {
+    if (key === getOptions().name) void rehydrate();
+  };
+  window.addEventListener('storage', follow);
+  return () => window.removeEventListener('storage', follow);
 }

@@ -8,7 +8,8 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       refetchOnReconnect: true,
       staleTime: 30_000,
-      gcTime: 24 * 60 * 60_000,
+      // What leaves memory also leaves the stored cache, so replies stay for a fortnight.
+      gcTime: 14 * 24 * 60 * 60_000,
       retry: (failures, error) => failures < 1 && (statusOf(error) ?? 0) >= 500,
     },
     mutations: { networkMode: 'always' },

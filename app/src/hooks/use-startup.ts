@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import { keepAppForOffline } from '~/lib/open-offline';
+import { watchConnection } from '~/lib/query/connection';
+import { keepCacheStored, restoreCache } from '~/lib/query/stored-cache';
+import { followOtherTabs, useSessionStore } from '~/store/session';
+
+/** True once the session and the cache are read, so that the first screen opens with its figures. */
+export function useStartup(): boolean {
+  const [restored, setRestored] = useState(false);
+
+  useEffect(() => {
+    void Promise.resolve(useSessionStore.persist.rehydrate())
+      .then(restoreCache)
+      .then(() => setRestored(true));
+  }, []);
+
+  useEffect(() => {
+    if (!restored) return;
+    keepAppForOffline();
+    const stops = [keepCacheStored(), watchConnection(), followOtherTabs()];
+    return () => stops.forEach(stop => stop());
+  }, [restored]);
+
+  return restored;
+}

@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
+import { queryClient } from '~/lib/query/query-client';
+import { endSession } from '~/store/session';
+import { resetStandIn } from './stand-in';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+
+// Nothing is laid out under Jest, so lists are told the size of a phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const phone = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: phone,
+    measureFirstChildLayout: phone,
+    measureItemLayout: () => ({ ...phone(), height: 60 }),
+  };
+});
+
+configure({ asyncUtilTimeout: 30_000 });
+
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, retryDelay: 0, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(resetStandIn);
+
+afterEach(async () => {
+  cleanup();
+  endSession();
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});

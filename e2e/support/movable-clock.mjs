@@ -1,0 +1,16 @@
+// Loaded before the server under test, so that a test can move its clock by sending a message.
+let aheadMs = 0;
+const now = Date.now;
+
+globalThis.Date = new Proxy(Date, {
+  construct: (date, given, target) =>
+    Reflect.construct(date, given.length ? given : [now() + aheadMs], target),
+  get: (date, key) => (key === 'now' ? () => now() + aheadMs : date[key]),
+});
+
+process.on('message', ms => {
+  aheadMs = ms;
+  process.send('moved');
+});
+process.on('disconnect', () => process.exit());
+process.channel?.unref();

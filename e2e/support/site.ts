@@ -1,0 +1,118 @@
+import { type ChildProcess, execFile, fork } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { type AddressInfo, createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
+import { expect } from '@playwright/test';
+import { axrFile, type TestEvent } from './events';
+import { Mailbox } from './mailbox';
+
+const CLI = join(import.meta.dirname, '../../dist/autocross.js');
+const CLOCK = pathToFileURL(join(import.meta.dirname, 'movable-clock.mjs')).href;
+
+export interface Account {
+  email: string;
+  password: string;
+  token: string;
+}
+
+async function freePort() {
+  const listener = createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const { port } = listener.address() as AddressInfo;
+  await once(listener.close(), 'close');
+  return port;
+}
+
+/** The built server, on an empty database of its own, with a mailbox for what it sends. */
+export class Site {
+  readonly mailbox = new Mailbox();
+  readonly dataDir = mkdtempSync(join(tmpdir(), 'autocross-e2e-'));
+  url = '';
+  private server!: ChildProcess;
+
+  async start(command: 'serve' | 'demo' = 'serve') {
+    const port = await freePort();
+    this.url = `http://127.0.0.1:${port}`;
+    this.server = fork(CLI, [command, '--data', this.dataDir, '--port', String(port)], {
+      execArgv: ['--import', CLOCK],
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      env: {
+        SMTP_URL: await this.mailbox.open(),
+        PUBLIC_URL: this.url,
+        RATE_LIMITS: 'off',
+        LOG_LEVEL: 'error',
+      },
+    });
+    await expect(() => this.call('GET', '/health')).toPass({ timeout: 100_000, intervals: [250] });
+  }
+
+  async stop() {
+    if (this.server.kill('SIGKILL')) await once(this.server, 'exit');
+    await this.mailbox.close();
+    rmSync(this.dataDir, { recursive: true, force: true });
+  }
+
+  get operatorToken() {
+    return readFileSync(join(this.dataDir, 'operator-token'), 'utf8').trim();
+  }
+
+  /** Sets how far the server's clock runs ahead. Each test starts at 0. */
+  async setClockAhead(ms: number) {
+    this.server.send(ms);
+    await once(this.server, 'message');
+  }
+
+  /** Calls the API and throws on a refusal. A string body is sent as a file. */
+  // eslint-disable-next-line @typescript-eslint/no-explicit-any
+  async call<Reply = any>(method: string, path: string, body?: object | string, token?: string) {
+    const isFile = typeof body === 'string';
+    const reply = await fetch(`${this.url}/api${path}`, {
+      method,
+      body: isFile ? body : JSON.stringify(body),
+      headers: {
+        'content-type': isFile ? 'application/octet-stream' : 'application/json',
+        connection: 'close',
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
+    });
+    if (!reply.ok) throw new Error(`${method} ${path}: ${reply.status} ${await reply.text()}`);
+    return (await reply.json()) as Reply;
+  }
+
+  /** Runs an `autocross` command on this site, and returns what it printed. */
+  async cli(...args: string[]) {
+    const command = [CLI, ...args, '--data', this.dataDir];
+    return (await promisify(execFile)(process.execPath, command, { env: {} })).stdout;
+  }
+
+  async importFile(fileName: string, content: string, given: Record<string, string> = {}) {
+    const path = `/operator/events?${new URLSearchParams({ file: fileName, ...given })}`;
+    const { event } = await this.call('POST', path, content, this.operatorToken);
+    return event as { id: string; name: string };
+  }
+
+  importEvent(event: TestEvent) {
+    return this.importFile(`${event.name}.json`, axrFile(event));
+  }
+
+  async driverId(name: string): Promise<string> {
+    return (await this.call('GET', `/drivers?q=${encodeURIComponent(name)}`)).items[0].id;
+  }
+
+  /** Makes a new account, which claims the named driver if there is one. */
+  async signUp({ claim }: { claim?: string } = {}): Promise<Account> {
+    const login = {
+      email: `${randomUUID().slice(0, 8)}@example.com`,
+      password: 'slalom in second',
+    };
+    const { token } = await this.call('POST', '/auth/signup', login);
+    if (claim)
+      await this.call('PUT', '/me/driver', { driverId: await this.driverId(claim) }, token);
+    return { ...login, token };
+  }
+}

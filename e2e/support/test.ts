@@ -1,0 +1,67 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+import { type Account, Site } from './site';
+
+export { expect };
+
+interface Fixtures {
+  /** Opens the app at a path, signed in. Pass another context's page for a second device. */
+  openAs: (account: Account, path: string, device?: Page) => Promise<void>;
+}
+
+interface WorkerFixtures {
+  /** Each name gets a server of its own, and `demo` gets the demo: `test.use({ siteName })`. */
+  siteName: string;
+  site: Site;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  siteName: ['shared', { option: true, scope: 'worker' }],
+
+  site: [
+    async ({ siteName }, provide) => {
+      const site = new Site();
+      await site.start(siteName === 'demo' ? 'demo' : 'serve');
+      await provide(site);
+      await site.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  baseURL: async ({ site }, provide) => {
+    await provide(site.url);
+    await site.setClockAhead(0);
+  },
+
+  page: async ({ page }, provide) => {
+    const crashes: Error[] = [];
+    page.on('pageerror', error => crashes.push(error));
+    await provide(page);
+    expect(crashes).toEqual([]);
+  },
+
+  openAs: async ({ page, site }, provide) => {
+    await provide(async ({ token }, path, device = page) => {
+      const user = await site.call('GET', '/me', undefined, token);
+      const session = JSON.stringify({ state: { token, user, expired: null }, version: 1 });
+      await device.goto(`${site.url}/api/health`);
+      await device.evaluate(value => localStorage.setItem('autocross.session', value), session);
+      await device.goto(site.url + path);
+    });
+  },
+});
+
+/** Text on the screen in view. Covered screens keep theirs in the page, hidden. */
+export function seen(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true }).first();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+export async function expectAccessible(page: Page) {
+  const axe = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']);
+  const { violations } = await axe.analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`)).toEqual([]);
+}

@@ -1,0 +1,35 @@
+// Exports the web app to app/dist, with a service worker that lets it open offline.
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+import { APP_DIR, expo } from './expo';
+
+const SCRIPT_BUDGET = 600_000;
+const dist = join(APP_DIR, 'dist');
+
+expo('export', '--platform', 'web', '--output-dir', dist);
+
+const { warnings } = await generateSW({
+  globDirectory: dist,
+  globPatterns: ['**/*.{html,js,css,ttf,png,svg}', 'manifest.json'],
+  // By default Workbox skips large files and all under a node_modules path, as the fonts are.
+  globIgnores: [],
+  maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
+  dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/api\//],
+  swDest: join(dist, 'service-worker.js'),
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  mode: 'production',
+  cleanupOutdatedCaches: true,
+  clientsClaim: true,
+  skipWaiting: true,
+});
+if (warnings.length) throw new Error(warnings.join('\n'));
+
+const scriptBytes = readdirSync(dist, { recursive: true, encoding: 'utf8' })
+  .filter(file => file.endsWith('.js'))
+  .reduce((bytes, file) => bytes + gzipSync(readFileSync(join(dist, file))).length, 0);
+console.log(`JavaScript: ${Math.round(scriptBytes / 1000)} KB gzipped, of ${SCRIPT_BUDGET / 1000}`);
