@@ -65,7 +65,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
         .insert(users)
         .values({ email: `user${++userCount}@example.org`, createdAt: clock.now(), ...fields })
         .returning();
-      const token = await startSession(services, user!.id, 'password');
+      const { token } = await startSession(services, user!, 'password');
       return { ...caller(url, token), id: user!.id, email: user!.email };
     },
     async close() {

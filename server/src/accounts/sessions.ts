@@ -13,24 +13,27 @@ export interface SignedIn {
   session: Session;
 }
 
+export interface NewSession extends SignedIn {
+  /** Only its hash is stored. */
+  token: string;
+}
+
 type Store = Pick<Services, 'db' | 'clock'>;
 
 /** Days without use before a session ends: long enough to last through a winter with no events. */
 export const SESSION_DAYS = 180;
 
-/** Returns the new session's token, which is never stored. */
 export async function startSession(
   { db, clock }: Store,
-  userId: number,
+  user: User,
   method: Session['method'],
-): Promise<string> {
+): Promise<NewSession> {
   const token = newToken();
   const createdAt = clock.now();
   const expiresAt = addDays(createdAt, SESSION_DAYS);
-  await db
-    .insert(sessions)
-    .values({ tokenHash: hashToken(token), userId, method, createdAt, expiresAt });
-  return token;
+  const session = { tokenHash: hashToken(token), userId: user.id, method, createdAt, expiresAt };
+  await db.insert(sessions).values(session);
+  return { token, user, session };
 }
 
 /** Whose live session this is. Using it renews it, with at most one write a day. */
@@ -52,6 +55,11 @@ export async function resumeSession({ db, clock }: Store, token: string): Promis
 
 export async function endSession({ db }: Store, session: Session): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, session.tokenHash));
+}
+
+export function listSessions({ db }: Store, user: User): Promise<Partial<Session>[]> {
+  const { method, createdAt, expiresAt, userId } = sessions;
+  return db.select({ method, createdAt, expiresAt }).from(sessions).where(eq(userId, user.id));
 }
 
 export async function purgeSessions({ db, clock }: Store): Promise<void> {

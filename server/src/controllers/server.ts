@@ -6,3 +6,15 @@ export const getHealth = guestEndpoints.build({
   output: z.object({ status: z.literal('ok') }),
   handler: async () => ({ status: 'ok' as const }),
 });
+
+export const getServer = guestEndpoints.build({
+  shortDescription: 'What this server offers',
+  output: z.object({
+    demo: z.boolean().describe('The results are fictional'),
+    magicLink: z.boolean().describe('Sign-in links can be sent'),
+  }),
+  handler: async ({ ctx: { services } }) => ({
+    demo: services.settings.demo,
+    magicLink: services.mailer !== null,
+  }),
+});

@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import { hashToken } from '../tokens';
 import type { AppLocals } from './access';
 import { readBody } from './bodies';
+import { accountLimits, requestLimit } from './rate-limits';
 import { refuse } from './refusals';
 import { routing } from './routing';
 import { webApp } from './web-app';
@@ -39,7 +40,8 @@ export function createApp(services: Services, operatorToken: string): Express {
     compression(),
   );
 
-  const api = express.Router().use(readBody);
+  const api = express.Router();
+  api.use(services.settings.rateLimits ? [requestLimit(), readBody, accountLimits()] : readBody);
   attachRouting(
     { app: api, cors: false, startupLogo: false, accessLogger: null, logger: { level: 'warn' } },
     routing,

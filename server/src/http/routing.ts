@@ -1,12 +1,26 @@
 import type { Routing } from 'express-zod-api';
-import { getHealth } from '../controllers/server';
+import * as account from '../controllers/account';
+import * as auth from '../controllers/auth';
+import { getHealth, getServer } from '../controllers/server';
 
 /** Every route, under /api. A fixed path goes above a sibling with a parameter. */
 export const routing: Routing = {
   // The server
   'get /health': getHealth,
+  'get /server': getServer,
 
   // Accounts
+  'post /auth/signup': auth.postSignUp,
+  'post /auth/login': auth.postLogIn,
+  'post /auth/magic-link': auth.postMagicLink,
+  'post /auth/magic-link/redeem': auth.postRedeemLink,
+  'post /auth/logout': auth.postLogOut,
+  'get /me': account.getMe,
+  'patch /me': account.patchMe,
+  'put /me/driver': account.putMyDriver,
+  'put /me/password': auth.putPassword,
+  'get /me/data': account.getMyData,
+  'delete /account': account.deleteMyAccount,
 
   // Drivers and rankings
 

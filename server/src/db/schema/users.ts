@@ -1,3 +1,4 @@
+import type { PressureUnit, TempUnit } from '@autocross/rules/units';
 import { integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 
@@ -11,7 +12,7 @@ export const users = pgTable('users', {
   emailProvenAt: instant(),
   /** As claimed. Read it through `archive.driver`, which follows merges. */
   driverId: integer(),
-  pressureUnit: text().$type<'psi' | 'bar'>().notNull().default('psi'),
-  tempUnit: text().$type<'F' | 'C'>().notNull().default('F'),
+  pressureUnit: text().$type<PressureUnit>().notNull().default('psi'),
+  tempUnit: text().$type<TempUnit>().notNull().default('F'),
   createdAt: instant().notNull(),
 });

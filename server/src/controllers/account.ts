@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { claimDriver, deleteAccount, updateUser } from '../accounts/account';
+import { personalData } from '../accounts/personal-data';
+import { userReply, userSchema } from '../accounts/user-reply';
+import { userEndpoints } from '../http/endpoints';
+import { idInput } from '../http/schemas';
+
+const { pressureUnit, tempUnit } = userSchema.shape;
+
+export const getMe = userEndpoints.build({
+  shortDescription: 'The signed-in user',
+  output: userSchema,
+  handler: ({ ctx }) => userReply(ctx.services, ctx),
+});
+
+export const patchMe = userEndpoints.build({
+  shortDescription: 'Changes the units',
+  input: z.object({ pressureUnit, tempUnit }).partial(),
+  output: userSchema,
+  handler: async ({ input, ctx: { services, user, session } }) =>
+    userReply(services, { session, user: await updateUser(services, user, input) }),
+});
+
+export const putMyDriver = userEndpoints.build({
+  shortDescription: 'Claims a driver, or with null none',
+  input: z.object({ driverId: idInput.nullable() }),
+  output: userSchema,
+  handler: async ({ input, ctx: { services, user, session } }) =>
+    userReply(services, { session, user: await claimDriver(services, user, input.driverId) }),
+});
+
+export const getMyData = userEndpoints.build({
+  shortDescription: 'Everything stored about the user',
+  output: z.looseObject({ version: z.number(), account: userSchema }),
+  handler: async ({ ctx }) => ({
+    version: 1,
+    account: await userReply(ctx.services, ctx),
+    ...(await personalData(ctx.services, ctx.user)),
+  }),
+});
+
+export const deleteMyAccount = userEndpoints.buildVoid({
+  shortDescription: 'Deletes the user and all their data',
+  handler: ({ ctx }) => deleteAccount(ctx.services, ctx.user),
+});
