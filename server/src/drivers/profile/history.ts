@@ -1,0 +1,74 @@
+import { EVENT_LEVELS, RESULT_STATUSES } from '@autocross/rules/event';
+import { toSeconds } from '@autocross/rules/time';
+import { z } from 'zod';
+import type { Entry } from '../../archive/archive';
+import { resultId } from '../../events/result-id';
+import { published } from '../../ratings/published';
+import { isClassWin } from '../career';
+import { coneCost, type ClassFinish } from './class-finish';
+
+export const historyRowSchema = z
+  .object({
+    id: z.string(),
+    eventId: z.string(),
+    eventName: z.string(),
+    date: z.string(),
+    level: z.enum(EVENT_LEVELS),
+    classCode: z.string(),
+    carClass: z.string(),
+    car: z.string(),
+    status: z.enum(RESULT_STATUSES),
+    position: z.int().nullable(),
+    fieldSize: z.int(),
+    overallPosition: z.int().nullable(),
+    time: z.number().nullable(),
+    cones: z.int().nullable().describe('Over all runs. Null where the file had totals only.'),
+    win: z.boolean(),
+    trophy: z.boolean(),
+    ratingDelta: z.number().nullable(),
+    uncounted: z
+      .enum(['live', 'unrated', 'time-only'])
+      .nullable()
+      .describe('Why the result is in no figure of the career.'),
+    conesCostWin: z.boolean(),
+    conesCostTrophy: z.boolean(),
+  })
+  .meta({ id: 'HistoryRow' });
+
+export type HistoryRow = z.infer<typeof historyRowSchema>;
+
+/** Newest first. */
+export function historyOf(
+  entries: readonly Entry[],
+  finishes: readonly ClassFinish[],
+): HistoryRow[] {
+  const costs = new Map(finishes.map(finish => [finish.entry, coneCost(finish)]));
+  return entries.toReversed().map(entry => ({
+    id: resultId(entry),
+    eventId: String(entry.event.id),
+    eventName: entry.event.name,
+    date: entry.event.date,
+    level: entry.event.level,
+    classCode: entry.class.code,
+    carClass: entry.carClass,
+    car: entry.car,
+    status: entry.status,
+    position: entry.position,
+    fieldSize: entry.class.fieldSize,
+    overallPosition: entry.overallPosition,
+    time: toSeconds(entry.timeMs),
+    cones: entry.runTally?.cones ?? null,
+    win: isClassWin(entry),
+    trophy: entry.counts && entry.trophy,
+    ratingDelta: entry.ratingDelta === null ? null : published(entry.ratingDelta),
+    uncounted: whyUncounted(entry),
+    conesCostWin: costs.get(entry)?.win ?? false,
+    conesCostTrophy: costs.get(entry)?.trophy ?? false,
+  }));
+}
+
+function whyUncounted({ counts, event }: Entry): HistoryRow['uncounted'] {
+  if (counts) return null;
+  if (event.status !== 'final') return 'live';
+  return event.rated ? 'time-only' : 'unrated';
+}

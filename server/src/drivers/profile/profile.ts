@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import type { Archive, Driver } from '../../archive/archive';
+import { rankingsOn } from '../../ratings/rankings';
+import { driverSummary, driverSummarySchema } from '../summary';
+import { classFinishes } from './class-finish';
+import { coneRecord, coneRecordSchema } from './cones';
+import { stintSchema, stintsOf, withCarsSpeltAlike } from './garage';
+import { historyOf, historyRowSchema } from './history';
+import { frequentOpponents, opponentSchema } from './opponents';
+import { peakOf, ratingHistory, ratingPointSchema } from './rating-history';
+import { seasonSchema, seasonsOf } from './seasons';
+import { trophyCase, trophyShelfSchema } from './trophy-case';
+import { winRecord, winRecordSchema } from './win-record';
+
+const place = z.object({ rank: z.int(), of: z.int() });
+
+export const profileSchema = z
+  .object({
+    ...driverSummarySchema.shape,
+    ratingHistory: z.array(ratingPointSchema).describe('Oldest first.'),
+    peak: ratingPointSchema.nullable(),
+    ranks: z.object({
+      national: place.nullable(),
+      regional: place.extend({ region: z.string() }).nullable(),
+      class: place.extend({ classCode: z.string() }).nullable(),
+      eventsNeeded: z.int().describe('To become ranked: 0 for a ranked driver.'),
+      lapsesOn: z.string().nullable().describe('The first day unranked, with no more events.'),
+    }),
+    winRecord: winRecordSchema,
+    results: z.array(historyRowSchema).describe('Newest first.'),
+    seasons: z.array(seasonSchema).describe('Newest first.'),
+    trophyCase: z.array(trophyShelfSchema),
+    classes: z.array(stintSchema),
+    cars: z.array(stintSchema),
+    coneRecord: coneRecordSchema.nullable(),
+    opponents: z.array(opponentSchema),
+  })
+  .meta({ id: 'DriverProfile' });
+
+export type Profile = z.infer<typeof profileSchema>;
+
+/** `today` is an ISO date. */
+export function profileOf(archive: Archive, driver: Driver, today: string): Profile {
+  const started = archive.entriesOf(driver.id).filter(entry => entry.status !== 'dns');
+  const entries = withCarsSpeltAlike(started);
+  const finishes = classFinishes(archive, entries);
+  const results = historyOf(entries, finishes);
+  const ratings = ratingHistory(entries);
+  return {
+    ...driverSummary(archive, driver, today),
+    ratingHistory: ratings,
+    peak: peakOf(ratings),
+    ranks: rankingsOn(archive, today).standingOf(driver.id),
+    winRecord: winRecord(finishes),
+    results,
+    seasons: seasonsOf(archive, entries),
+    trophyCase: trophyCase(results),
+    classes: stintsOf(entries, entry => entry.carClass),
+    cars: stintsOf(entries, entry => entry.car),
+    coneRecord: coneRecord(entries, results),
+    opponents: frequentOpponents(archive, driver.id, today),
+  };
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { tallyOf } from '../career';
+import { opponentsBeaten, type ClassFinish } from './class-finish';
+
+export const winRecordSchema = z
+  .object({
+    unopposedWins: z.int(),
+    contestedEvents: z.int().describe('Events at which somebody else started in the class.'),
+    contestedWins: z.int(),
+    opponentsFaced: z.int().describe('Class opponents, counted once for each meeting.'),
+    opponentsBeaten: z.int(),
+  })
+  .meta({ id: 'WinRecord' });
+
+export function winRecord(finishes: readonly ClassFinish[]): z.infer<typeof winRecordSchema> {
+  const entries = finishes.map(finish => finish.entry);
+  const contested = tallyOf(entries.filter(entry => entry.class.fieldSize > 1));
+  return {
+    unopposedWins: tallyOf(entries).unopposedWins,
+    contestedEvents: contested.events,
+    contestedWins: contested.classWins,
+    opponentsFaced: finishes.reduce((sum, finish) => sum + finish.opponents.length, 0),
+    opponentsBeaten: finishes.reduce((sum, finish) => sum + opponentsBeaten(finish), 0),
+  };
+}
