@@ -7,6 +7,7 @@ export { default as titles } from './titles.json';
 // Drivers and rankings
 
 // Profiles
+export { default as ratingChart } from './rating-chart.json';
 
 // Events
 

@@ -1,0 +1,100 @@
+import { seasonOf } from '@autocross/rules/event';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { useTextScale, useTheme } from '~/hooks/use-theme';
+import { formatDate, formatRating } from '~/lib/format';
+import { space } from '~/lib/theme';
+import { Segments } from '../segments';
+import { Text } from '../text';
+import { describeLine } from './describe-line';
+import { Drawing } from './drawing';
+import type { RatingLine, RatingPoint } from './lines';
+import { highest, plot } from './plot';
+import { Readout } from './readout';
+import { Scrubber } from './scrubber';
+import { type Range, RANGES } from './time-window';
+import { useWidth } from './use-width';
+
+interface Props {
+  /** One line or two. Keep the array between renders. */
+  lines: readonly RatingLine[];
+  onOpen: (resultId: string) => void;
+}
+
+export function RatingChart({ lines, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [width, onLayout] = useWidth();
+  const [range, setRange] = useState<Range>('all');
+  const [scrubbedTo, scrubTo] = useState<RatingPoint>();
+  const fontSize = 12 * Math.min(useTextScale(), 1.5);
+  const height = 15 * fontSize;
+
+  const { frame, plotted, marks, label } = useMemo(() => {
+    const frame = {
+      left: 3.3 * fontSize,
+      top: fontSize + 12,
+      right: Math.max(width, 100) - 8,
+      bottom: height - fontSize - 10,
+    };
+    const allPoints = lines.map(line => line.points);
+    const plotted = plot(allPoints, range, frame);
+    const told = plotted?.lines.map(({ marks }, index) => {
+      const shown = marks.map(mark => mark.point);
+      return `${lines[index]?.name}: ${describeLine(t, shown)}`;
+    });
+    const marks = plotted?.lines.flatMap(line => line.marks).sort((a, b) => a.x - b.x) ?? [];
+    return { frame, plotted, marks, label: t('ratingChart.label', { lines: told?.join(' ') }) };
+  }, [lines, range, width, height, fontSize, t]);
+
+  const latest = marks[marks.length - 1];
+  if (!plotted || !latest) return <Text color="quiet">{t('ratingChart.empty')}</Text>;
+
+  const chosen = marks.find(mark => mark.point === scrubbedTo) ?? latest;
+  const { x, y, point } = chosen;
+  const [only] = lines.length === 1 ? lines : [];
+  const hasHistory = lines.some(line => line.points.length > 1);
+
+  return (
+    <View style={styles.chart} onLayout={onLayout} testID="rating-chart">
+      <Readout lines={lines} point={point} onOpen={onOpen} />
+      <Scrubber
+        items={marks}
+        chosen={chosen}
+        onChoose={mark => scrubTo(mark.point)}
+        label={label}
+        spokenValue={`${point.eventName}, ${formatDate(point.date)}, ${formatRating(point.rating)}`}
+      >
+        <Svg width={width} height={height}>
+          {width > 0 && (
+            <>
+              <Line x1={x} x2={x} y1={y} y2={frame.bottom} stroke={colors.outline} />
+              <Drawing
+                plot={plotted}
+                frame={frame}
+                fontSize={fontSize}
+                peak={only && hasHistory ? highest(only.points) : undefined}
+              />
+              <Circle cx={x} cy={y} r={6} fill="none" stroke={colors.text} strokeWidth={1.5} />
+            </>
+          )}
+        </Svg>
+      </Scrubber>
+      {hasHistory && (
+        <Segments
+          label={t('ratingChart.range')}
+          value={range}
+          onChange={setRange}
+          options={RANGES.map(value => ({
+            value,
+            label: t(`ratingChart.ranges.${value}`, { season: seasonOf(latest.point.date) }),
+          }))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { gap: space.sm } });

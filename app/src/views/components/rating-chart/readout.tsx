@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { useTheme } from '~/hooks/use-theme';
+import { formatDate, formatRating } from '~/lib/format';
+import { space, TARGET } from '~/lib/theme';
+import { Change } from '../change';
+import { Icon } from '../icon';
+import { Text } from '../text';
+import { LINE_COLORS, ratingAt, type RatingLine, type RatingPoint } from './lines';
+
+interface Props {
+  lines: readonly RatingLine[];
+  point: RatingPoint;
+  onOpen: (resultId: string) => void;
+}
+
+/** Names the chosen event. Its lines never wrap, or the chart would jump under the finger. */
+export function Readout({ lines, point, onOpen }: Props): ReactElement {
+  return (
+    <View>
+      {lines.length > 1 &&
+        lines.map((line, index) => <Legend key={index} line={line} index={index} point={point} />)}
+      <Pressable
+        role="button"
+        testID="chart-readout"
+        onPress={() => onOpen(point.resultId)}
+        style={({ pressed }) => [styles.event, pressed && styles.pressed]}
+      >
+        <View style={styles.grow}>
+          <Text size={14} color="link" numberOfLines={1}>
+            {point.eventName}
+          </Text>
+          <Text size={12} color="quiet" numberOfLines={1}>
+            {formatDate(point.date)}
+          </Text>
+        </View>
+        {lines.length === 1 && (
+          <View style={styles.figures}>
+            <Text bold>{formatRating(point.rating)}</Text>
+            <Change value={point.change} size={12} />
+          </View>
+        )}
+        <Icon name="chevron-forward" size={18} />
+      </Pressable>
+    </View>
+  );
+}
+
+function Legend(props: { line: RatingLine; index: number; point: RatingPoint }): ReactElement {
+  const { line, index, point } = props;
+  const { colors } = useTheme();
+  const color = LINE_COLORS[index] ?? 'quiet';
+  const rating = ratingAt(line, point);
+  return (
+    <View style={styles.legend}>
+      <Svg width={21} height={4}>
+        <Line
+          x2={21}
+          y1={2}
+          y2={2}
+          stroke={colors[color]}
+          strokeWidth={2}
+          strokeDasharray={index > 0 ? '5 3' : undefined}
+        />
+      </Svg>
+      <Text size={14} numberOfLines={1} style={styles.grow}>
+        {line.name}
+      </Text>
+      <Text bold color={color}>
+        {rating === undefined ? '–' : formatRating(rating)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  event: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  pressed: { opacity: 0.6 },
+  grow: { flex: 1 },
+  figures: { alignItems: 'flex-end' },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+import { useTheme } from '~/hooks/use-theme';
+import { describeLine } from './describe-line';
+import { type DatedRating, plot } from './plot';
+import { Trace } from './trace';
+import { useWidth } from './use-width';
+
+const INSET = 4;
+
+interface Props {
+  /** Oldest first. The last three years are drawn, and nothing for fewer than two points. */
+  points: readonly DatedRating[];
+  height?: number;
+}
+
+export function RatingSparkline({ points, height = 64 }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [width, onLayout] = useWidth();
+  const frame = { left: INSET, top: INSET, right: width - INSET, bottom: height - INSET };
+  const line = plot([points], 'threeYears', frame)?.lines[0];
+  if (!line || points.length < 2) return null;
+
+  const shown = line.marks.map(mark => mark.point);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('ratingChart.label', { lines: describeLine(t, shown) })}
+      onLayout={onLayout}
+      style={{ height }}
+    >
+      {width > 0 && (
+        <Svg width={width} height={height}>
+          <Trace
+            trace={line.trace}
+            dots={line.marks.slice(-1)}
+            color={colors.accent}
+            floor={height}
+          />
+        </Svg>
+      )}
+    </View>
+  );
+}
