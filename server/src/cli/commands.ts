@@ -1,8 +1,10 @@
 import type { Command } from 'commander';
+import { inspectCommand } from './commands/inspect';
 import { serveCommand } from './commands/serve';
 
 /** Every command is loaded at each start, so each imports what is heavy inside its action. */
 // prettier-ignore
 export const commands: Command[] = [
   serveCommand,
+  inspectCommand,
 ];
