@@ -1,11 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, type QueryKey } from '@tanstack/react-query';
-import {
-  type PersistedClient,
-  type Persister,
-  persistQueryClientRestore,
-  persistQueryClientSave,
-} from '@tanstack/react-query-persist-client';
+import { dehydrate, focusManager, hydrate, type QueryKey } from '@tanstack/react-query';
 import { statusOf } from '~/lib/api/error';
 import { useSessionStore } from '~/store/session';
 import { queryClient } from './query-client';
@@ -28,38 +22,22 @@ function isPinned({ queryKey }: { queryKey: QueryKey }): boolean {
   return /^\/(me|server)(\/|$)/.test(String(path));
 }
 
-const persister: Persister = {
-  persistClient({ clientState, ...rest }) {
-    const queries = chooseSavedCopies(clientState.queries, isPinned);
-    const stored: PersistedClient = { ...rest, clientState: { mutations: [], queries } };
-    return AsyncStorage.setItem(CACHE_KEY, JSON.stringify(stored));
-  },
-  async restoreClient() {
-    const stored = await AsyncStorage.getItem(CACHE_KEY);
-    return stored ? (JSON.parse(stored) as PersistedClient) : undefined;
-  },
-  removeClient: () => AsyncStorage.removeItem(CACHE_KEY),
-};
-
 // All of the cache can be fetched again, so failing to read or write it is never an error.
-const ignore = (): void => {};
-
-export function restoreCache(): Promise<void> {
-  const options = { queryClient, persister, buster: owner(), maxAge: Infinity };
-  return persistQueryClientRestore(options).catch(ignore);
+export async function restoreCache(): Promise<void> {
+  try {
+    const stored = JSON.parse((await AsyncStorage.getItem(CACHE_KEY)) ?? '{}');
+    if (stored.owner === owner()) hydrate(queryClient, { queries: stored.queries });
+  } catch {
+    queryClient.clear();
+  }
 }
 
 function saveCache(): void {
-  persistQueryClientSave({
-    queryClient,
-    persister,
-    buster: owner(),
-    dehydrateOptions: {
-      shouldDehydrateMutation: () => false,
-      shouldDehydrateQuery: ({ state }) =>
-        state.data !== undefined && statusOf(state.error) !== 404,
-    },
-  }).catch(ignore);
+  const { queries } = dehydrate(queryClient, {
+    shouldDehydrateQuery: ({ state }) => state.data !== undefined && statusOf(state.error) !== 404,
+  });
+  const stored = { owner: owner(), queries: chooseSavedCopies(queries, isPinned) };
+  AsyncStorage.setItem(CACHE_KEY, JSON.stringify(stored)).catch(() => {});
 }
 
 /** Stores replies as they come, and forgets them all when their user leaves. Returns the stop. */
