@@ -26,7 +26,7 @@ export const RANGES = {
 
 export const MAX_LENGTHS = { title: 120, swaybar: 60, notes: 2000 };
 
-/** Events and runs together, in one sync request. */
+/** Of each kind, in one sync request. */
 export const MAX_SYNC_RECORDS = 100;
 
 const within = ({ min, max }: Range): z.ZodNumber => z.number().min(min).max(max);

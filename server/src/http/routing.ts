@@ -2,6 +2,8 @@ import type { Routing } from 'express-zod-api';
 import * as account from '../controllers/account';
 import * as auth from '../controllers/auth';
 import { getHealth, getServer } from '../controllers/server';
+import { getNotebook, postNotebookSync } from '../controllers/notebook';
+import { getHealth } from '../controllers/server';
 
 /** Every route, under /api. A fixed path goes above a sibling with a parameter. */
 export const routing: Routing = {
@@ -31,6 +33,8 @@ export const routing: Routing = {
   // Rivals and contests
 
   // Notebook
+  'get /me/notebook': getNotebook,
+  'post /me/notebook/sync': postNotebookSync,
 
   // Operator: results
 

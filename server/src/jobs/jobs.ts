@@ -1,10 +1,12 @@
 import { purgeMagicLinks } from '../accounts/magic-links';
 import { purgeSessions } from '../accounts/sessions';
 import { vacuum } from '../db/vacuum';
+import { purgeNotebooks } from '../notebook/purge';
 import { HOUR_MS, type Job } from './schedule';
 
 export const jobs: Job[] = [
   { name: 'vacuum', everyMs: 6 * HOUR_MS, run: vacuum },
   { name: 'purge sessions', everyMs: HOUR_MS, run: purgeSessions },
   { name: 'purge magic links', everyMs: HOUR_MS, run: purgeMagicLinks },
+  { name: 'purge notebooks', everyMs: 6 * HOUR_MS, run: purgeNotebooks },
 ];
