@@ -6,6 +6,13 @@ import { syncNotebook } from '../notebook/sync';
 
 const records = z.object({ events: z.array(notebookEventSchema), runs: z.array(runEntrySchema) });
 
+/** The length is checked first, so that refusing a huge list does not mean checking all of it. */
+function batchOf<Item>(item: z.ZodType<Item>): z.ZodType<Item[]> {
+  const length = z.array(z.unknown()).max(MAX_SYNC_RECORDS);
+  const described = { items: z.toJSONSchema(item, { io: 'input', target: 'openapi-3.1' }) };
+  return length.meta(described).pipe(z.array(item)).default([]);
+}
+
 export const getNotebook = userEndpoints.build({
   shortDescription: 'What changed in the notebook since a cursor, a page at a time',
   input: z.object({ since: z.string().optional() }),
@@ -16,10 +23,7 @@ export const getNotebook = userEndpoints.build({
 export const postNotebookSync = userEndpoints.build({
   method: 'post',
   shortDescription: 'Merges changed events and runs, and returns the versions that stand',
-  input: z.object({
-    events: z.array(notebookEventSchema).max(MAX_SYNC_RECORDS).default([]),
-    runs: z.array(runEntrySchema).max(MAX_SYNC_RECORDS).default([]),
-  }),
+  input: z.object({ events: batchOf(notebookEventSchema), runs: batchOf(runEntrySchema) }),
   output: records,
   handler: ({ input, ctx }) => syncNotebook(ctx.services, ctx.user.id, input),
 });

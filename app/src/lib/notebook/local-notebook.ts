@@ -15,18 +15,20 @@ export interface NotebookState {
   lastSync: 'done' | 'failed' | 'unstored' | null;
 }
 
+export const UNOPENED: NotebookState = {
+  status: 'loading',
+  entries: new Map(),
+  cursor: null,
+  refusals: new Map(),
+  lastSync: null,
+};
+
 /** The phone's storage refused a write. */
 export class NotStoredError extends Error {}
 
 /** One user's notebook in memory. Nothing shows here before it is on the phone's storage. */
 export class LocalNotebook {
-  readonly state = createStore<NotebookState>(() => ({
-    status: 'loading',
-    entries: new Map(),
-    cursor: null,
-    refusals: new Map(),
-    lastSync: null,
-  }));
+  readonly state = createStore<NotebookState>(() => UNOPENED);
 
   private readonly turns = new Mutex();
   private closed = false;
@@ -77,16 +79,21 @@ export class LocalNotebook {
   }
 
   /** Nothing is written after this, so a reply that is still on its way cannot undo an erase. */
-  close(erase: 'never' | 'if-synced' | 'always' = 'never'): Promise<void> {
-    return this.turns.runExclusive(async () => {
+  close(): Promise<void> {
+    return this.turns.runExclusive(() => {
       this.closed = true;
-      if (erase === 'always' || (erase === 'if-synced' && (await this.isSynced()))) {
-        await this.storage.erase();
-      }
     });
   }
 
-  private async isSynced(): Promise<boolean> {
-    return pendingRecords((await this.storage.load()).entries).length === 0;
+  async erase(): Promise<void> {
+    await this.close();
+    await this.storage.erase();
+  }
+
+  /** Asks the storage, which also has what other browser tabs saved. */
+  async eraseIfSynced(): Promise<void> {
+    await this.close();
+    const { entries } = await this.storage.load();
+    if (pendingRecords(entries).length === 0) await this.storage.erase();
   }
 }

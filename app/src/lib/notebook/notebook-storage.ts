@@ -45,7 +45,7 @@ export class NotebookStorage {
 
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly userId: string,
+    private readonly owner: string,
   ) {
     this.bucketKeys = Array.from({ length: BUCKETS }, (_, bucket) => this.key(bucket));
     this.cursorKey = this.key('cursor');
@@ -91,6 +91,6 @@ export class NotebookStorage {
   }
 
   private key(part: number | string): string {
-    return `notebook/${this.userId}/${part}`;
+    return `autocross.notebook.${this.owner}.${part}`;
   }
 }
