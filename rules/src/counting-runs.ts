@@ -6,12 +6,12 @@ export interface CountingRuns {
   coneFreeMs: number;
 }
 
-type Scoring = (runs: readonly Run[]) => TimedRun[];
+export type RunPick = (runs: readonly Run[]) => TimedRun[];
 
 /** The ways that clubs make a total, the usual one first. */
-const SCORINGS: Scoring[] = [
+export const SCORINGS: readonly RunPick[] = [
   bestRuns,
-  ...[1, 2, 3, 4].map<Scoring>(
+  ...[1, 2, 3, 4].map<RunPick>(
     course => runs => bestRuns(runs.filter(run => run.course === course)),
   ),
   runs => runs.filter(isTimed),

@@ -1,6 +1,6 @@
-import type { ResultStatus } from '@autocross/rules/event';
 import type { Run, RunStatus } from '@autocross/rules/run';
-import { isConeCount, isRawTime, parseTime } from '@autocross/rules/time';
+import { parseTime } from '@autocross/rules/time';
+import { runStatusOf } from '../run-text';
 
 export interface RunCell {
   /** Null where the cell is blank or holds no run. */
@@ -9,60 +9,47 @@ export interface RunCell {
   doubt?: string;
 }
 
-const MARKS: [RegExp, Exclude<RunStatus, 'timed'>][] = [
-  [/^(dnf|off|oc|off ?course)$/, 'dnf'],
-  [/^(rr|rrn|rl|re-?run)$/, 'rerun'],
-  [/^dns$/, 'dns'],
-  [/^(dsq|dq)$/, 'dsq'],
-];
+const LONGEST_CELL = 50;
 const PLACEHOLDER = /^(0+[.,]0+|9{3,}[.,]9+)$/;
 const TIME_AND_PENALTY = /^(\d[\d:]*(?:[.,]\d+)?)?[ +(]*([^)]*)\)?$/;
 const CONES_AND_GATES = /^(\d*)(?:\/(\d+))?$/;
 
-function markOf(text: string): RunStatus | undefined {
-  return MARKS.find(([spelling]) => spelling.test(text))?.[1];
-}
-
 /** `50.188+1` is 50.188 with a cone still to add, `52.500+` is clean, and `+0/1` missed a gate. */
 export function readRunCell(text: string): RunCell {
   if (/^[-+ ]*$/.test(text)) return { run: null };
-  const [, time = '', penalty = ''] = TIME_AND_PENALTY.exec(text.toLowerCase().slice(0, 50)) ?? [];
-  const ms = parseTime(time);
-  const rawMs = ms !== null && isRawTime(ms) ? ms : null;
+  const [, time = '', penalty = ''] = TIME_AND_PENALTY.exec(text.slice(0, LONGEST_CELL)) ?? [];
+  const isPlaceholder = PLACEHOLDER.test(time);
   const parts = penalty.split(/ ?\+ ?/);
   const [, cones, gates] = CONES_AND_GATES.exec(parts[0] ?? '') ?? [];
-  const run = { rawMs, cones: isConeCount(Number(cones)) ? Number(cones) : 0 };
+  const run = { rawMs: isPlaceholder ? null : parseTime(time), cones: Number(cones ?? 0) };
 
-  const mark = markOf(parts.at(-1) ?? '');
-  if (mark) return { run: { ...run, status: mark } };
-  if (PLACEHOLDER.test(time)) return { run: null };
-  if (ms === null) return { run: null, doubt: 'is not a run, and was left out' };
-
-  const uncounted = { ...run, status: 'dnf' as const };
-  if (rawMs === null) return { run: uncounted, doubt: 'is not 10 to 600 s, and does not count' };
-  if (Number(gates) > 0) return { run: uncounted, doubt: 'missed a gate, and does not count' };
-  if (cones === undefined) {
-    return { run: { ...run, status: 'timed' }, doubt: 'has stray text, and was read as clean' };
+  const status = runStatusOf(parts.at(-1) ?? '');
+  if (status) return { run: { ...run, status } };
+  if (isPlaceholder) return { run: null };
+  if (run.rawMs === null) return { run: null, doubt: 'is not a run, and is left out' };
+  if (Number(gates) > 0) {
+    return { run: { ...run, status: 'dnf' }, doubt: 'missed a gate, and does not count' };
   }
-  if (!isConeCount(Number(cones))) {
-    return { run: uncounted, doubt: 'has over 50 cones, and does not count' };
-  }
-  return { run: { ...run, status: 'timed' } };
+  const timed: RunCell = { run: { ...run, status: 'timed' } };
+  return cones === undefined ? { ...timed, doubt: 'has stray text, and is read as clean' } : timed;
 }
 
 export interface TotalCell {
-  /** One time, or two where the cell holds both the raw and the indexed total. */
-  timesMs: number[];
-  mark: Exclude<ResultStatus, 'finished'> | null;
+  totalMs: number | null;
+  /** Where the cell holds the indexed total as well as the raw one. */
+  paxMs: number | null;
+  /** The word that stands in place of a time. */
+  mark: RunStatus | null;
 }
 
 export function readTotalCell(text: string): TotalCell {
-  const words = text.toLowerCase().split(/[\s/()]+/);
-  const mark = words.map(markOf).find(Boolean);
-  if (mark === 'dnf' || mark === 'dns' || mark === 'dsq') return { timesMs: [], mark };
-  const timesMs = words
-    .filter(word => /[.,]/.test(word) && !PLACEHOLDER.test(word))
-    .map(parseTime)
-    .filter(ms => ms !== null);
-  return { timesMs, mark: null };
+  const words = text.slice(0, LONGEST_CELL).split(/[\s/()]+/);
+  const mark = words.map(runStatusOf).find(Boolean) ?? null;
+  const [first = null, second = 0] = words
+    .filter(word => !mark && /[.,]/.test(word) && !PLACEHOLDER.test(word))
+    .flatMap(word => parseTime(word) ?? []);
+  const [lower, higher] = [Math.min(first ?? 0, second), Math.max(first ?? 0, second)];
+  // A second number far from the first is the gap to the driver ahead.
+  if (lower < higher && lower > higher * 0.7) return { totalMs: higher, paxMs: lower, mark };
+  return { totalMs: first, paxMs: null, mark };
 }

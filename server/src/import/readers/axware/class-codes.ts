@@ -1,25 +1,25 @@
-import { codeForName, isNationalCode } from './class-names';
+import { classCodeOf, isNationalClass } from '../class-codes';
 import { type Listing, normalCode } from './listings';
 
+/** For entries that the timing crew never put in a class. */
 export const UNCLASSED = 'UNCLASSED';
 
-/** Each listing's class code, unique on the page. `links` are the page's links to its classes. */
+/** Each listing's class code. `links` are the page's links to its classes. */
 export function classCodesOf(listings: Listing[], links: string[]): string[] {
-  const linked = [...new Set(links.map(normalCode))].filter(code => /^(?!TOP$)\w+$/.test(code));
-  const stated = listings.map(listing => statedCode(listing, new Set(linked)));
+  const linked = [...new Set(links.map(normalCode))].filter(code =>
+    /^(?!TOP$)\w{1,10}$/.test(code),
+  );
+  const linkSet = new Set(linked);
+  const stated = listings.map(listing => statedCode(listing, linkSet));
   const claimed = new Set(stated);
-  const taken = new Map<string, number>();
-  let previous = '';
+  let previous = -1;
   return listings.map((listing, at) => {
-    // The links are in the order of the classes, so a group with no heading has the next free one.
-    const nextLink = (): string | undefined =>
-      linked.slice(linked.indexOf(previous) + 1).find(code => !claimed.has(code));
-    const code = stated[at] ?? nextLink() ?? guessedCode(listing);
+    // The links are in the order of the classes, so a group with no heading has the next one.
+    const next = linked[previous + 1];
+    const code = stated[at] ?? (next && !claimed.has(next) ? next : guessedCode(listing));
     claimed.add(code);
-    previous = code;
-    const count = (taken.get(code) ?? 0) + 1;
-    taken.set(code, count);
-    return count === 1 ? code : `${code}-${count}`;
+    previous = Math.max(previous, linked.indexOf(code));
+    return code;
   });
 }
 
@@ -36,9 +36,16 @@ function statedCode(listing: Listing, linked: Set<string>): string | null {
     return normalCode(anchor);
   }
   if (only && linked.has(only)) return only;
-  if (heading?.name) return codeForName(heading.name) || UNCLASSED;
+  if (heading?.name) return codeForName(heading.name);
   if (codes.length === 0) return UNCLASSED;
   return groupPrefixes(codes).find(prefix => linked.has(prefix)) ?? null;
+}
+
+function codeForName(name: string): string {
+  if (/^unknown\b/i.test(name)) return UNCLASSED;
+  const plain = name.replace(/ \((?!tire).*\)$/i, '').replace(/\bII\b/, '2');
+  // Later pages give these two a code, and a driver's history should not change class with them.
+  return /^(novice|ladies)$/i.test(plain) ? plain.charAt(0).toUpperCase() : classCodeOf(plain);
 }
 
 /** The ways to read codes as a group joined to each car's class: NES and NGS are N. */
@@ -47,13 +54,14 @@ function groupPrefixes(codes: string[]): string[] {
   return [1, 2, 3, 4]
     .map(length => first.slice(0, length))
     .filter(prefix => codes.every(code => code.startsWith(prefix) && code !== prefix))
-    .filter(prefix => codes.some(code => isNationalCode(code.slice(prefix.length))));
+    .filter(prefix => codes.some(code => isNationalClass(code.slice(prefix.length))));
 }
 
+/** Two classes in one listing are a small class bumped into another. More are a group. */
 function guessedCode(listing: Listing): string {
   const codes = rowCodes(listing);
-  const [prefix] = codes.every(isNationalCode) ? [] : groupPrefixes(codes);
-  return prefix ?? (codes.length === 1 ? (codes[0] as string) : 'GROUP');
+  const [prefix] = codes.every(isNationalClass) ? [] : groupPrefixes(codes);
+  return prefix ?? (codes.length <= 2 ? (codes[0] as string) : 'GROUP');
 }
 
 /**
@@ -62,11 +70,13 @@ function guessedCode(listing: Listing): string {
  */
 export function carClassesOf(listing: Listing, code: string): (string | null)[] {
   const codes = rowCodes(listing).filter(printed => printed !== code);
-  const allJoined = codes.every(own => own.startsWith(code)) && !codes.every(isNationalCode);
+  const allJoined = codes.every(own => own.startsWith(code)) && !codes.every(isNationalClass);
   return listing.entries.map(({ classCode }) => {
     if (!classCode || classCode === code) return null;
     const bare = classCode.startsWith(code) ? classCode.slice(code.length) : classCode;
-    if (!isNationalCode(classCode)) return allJoined || isNationalCode(bare) ? bare : classCode;
-    return allJoined && isNationalCode(bare) ? bare : classCode;
+    if (isNationalClass(classCode)) return allJoined && isNationalClass(bare) ? bare : classCode;
+    // AXWare takes the group's code off the front even by mistake: CAMS under CA prints as MS.
+    if (isNationalClass(code + classCode)) return code + classCode;
+    return allJoined || isNationalClass(bare) ? bare : classCode;
   });
 }

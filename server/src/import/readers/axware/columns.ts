@@ -73,8 +73,9 @@ export function readHeader(row: Row): Columns | null {
   }
   const { name, lastName, total } = header.fields;
   const namesDriver = name !== undefined || lastName !== undefined;
-  const namesTimes = total !== undefined || header.runs.length > 0;
-  return (namesDriver && header.labels.length > 1) || (heading && namesTimes) ? header : null;
+  const timeLabels = Number(total !== undefined) + Number(header.runs.length > 0);
+  if (namesDriver) return header.labels.length > 1 ? header : null;
+  return timeLabels + Number(heading !== null) >= 2 ? header : null;
 }
 
 const POSITION = /^(\d{1,4})\s*(t?)\s*[a-z*]?$/i;
@@ -84,6 +85,9 @@ export function readPosition(text: string): { position: number; trophy: boolean 
   const match = POSITION.exec(text);
   return match && { position: Number(match[1]), trophy: match[2] !== '' };
 }
+
+const TOTAL = /^(\d+[.,]\d{3}|dn[fs])$/i;
+const COLOUR = /^(black|white|silver|gr[ae]y|red|blue|green|yellow|orange)$/i;
 
 /**
  * Names the leading columns that the header does not. AXWare prints those that the operator chose
@@ -103,6 +107,7 @@ export function nameLeadingColumns(header: Columns, rows: (Cell | undefined)[][]
   claim('number', text => /^\d\w{0,4}$/.test(text), true);
   claim('memberNumber', text => /^\d[\w-]{4,}$/.test(text));
   claim('name', () => true, true);
-  claim('car', () => true);
+  claim('car', text => !TOTAL.test(text) && !COLOUR.test(text));
+  claim('total', text => TOTAL.test(text));
   return { ...header, fields };
 }

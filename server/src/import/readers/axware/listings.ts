@@ -1,6 +1,8 @@
 import { parseDecimal } from '@autocross/rules/decimal';
 import type { Run } from '@autocross/rules/run';
+import { LIMITS, refuseOver } from '../../limits';
 import type { ParsedEntry } from '../../parsed-event';
+import { quoted } from '../../printable';
 import { readRunCell, readTotalCell, type TotalCell } from './cells';
 import { type Columns, type Field, readPosition } from './columns';
 import type { ClassHeading } from './heading';
@@ -10,13 +12,11 @@ import type { Stretch } from './tables';
 type Details = Pick<ParsedEntry, 'name' | 'town' | 'memberNumber' | 'region' | 'car' | 'number'>;
 
 /** An entry as the page prints it, before its total is understood. */
-export interface PrintedEntry {
+export interface PrintedEntry extends TotalCell {
   details: Details;
   classCode: string;
   position: number | null;
   trophy: boolean;
-  total: TotalCell;
-  paxMs: number | null;
   index: number | null;
   /** Each run's course is its session: D1 is 1. */
   runs: Run[];
@@ -35,6 +35,7 @@ export function readListings(stretches: Stretch[], warnings: string[]): Listing[
   const listings: Listing[] = [];
   for (const { columns, heading, anchor, rows } of stretches) {
     entryRows(columns, rows).forEach((wrapped, at) => {
+      refuseOver(LIMITS.classes, listings.length, 'classes');
       const entry = readEntry(columns, wrapped, warnings);
       const last = listings.at(-1);
       const opening = at === 0 ? { heading, anchor } : { heading: null, anchor: null };
@@ -54,11 +55,7 @@ function follows(entries: PrintedEntry[], entry: PrintedEntry, afterRule: boolea
     return sameClass || (!afterRule && entry.position !== 1 && entries[0]?.position !== null);
   }
   if (afterRule) return sameClass && entry.position > last.position;
-  return entry.position > 1 || (sameClass && last.position === 1 && sameTotal(last, entry));
-}
-
-function sameTotal(a: PrintedEntry, b: PrintedEntry): boolean {
-  return a.total.timesMs[0] === b.total.timesMs[0];
+  return entry.position > 1 || (sameClass && last.position === 1 && last.totalMs === entry.totalMs);
 }
 
 function fieldText(columns: Columns, row: Cells, field: Field): string {
@@ -82,7 +79,8 @@ function readEntry(columns: Columns, rows: Cells[], warnings: string[]): Printed
   const text = (field: Field): string => rows[0]?.[columns.fields[field] ?? -1]?.lines[0] ?? '';
   const name = text('name') || `${text('firstName')} ${text('lastName')}`.trim();
   const classCode = normalCode(text('classCode'));
-  const place = [classCode, `#${text('number')}`, name].filter(Boolean).join(' ');
+  const total = readTotalCell(text('total'));
+  const place = `Car ${[text('number'), classCode].join(' ').trim()}, ${name}`;
   return {
     details: {
       name,
@@ -94,28 +92,31 @@ function readEntry(columns: Columns, rows: Cells[], warnings: string[]): Printed
     },
     classCode,
     ...(readPosition(text('position')) ?? { position: null, trophy: false }),
-    total: readTotalCell(text('total')),
-    paxMs: readTotalCell(text('paxTime')).timesMs[0] ?? null,
+    ...total,
+    paxMs: readTotalCell(text('paxTime')).totalMs ?? total.paxMs,
     index: parseDecimal(text('index').replace('*', '')) || null,
     runs: readRuns(columns, rows, doubt => warnings.push(`${place}: ${doubt}`)),
   };
 }
 
 function readRuns(columns: Columns, rows: Cells[], warn: (doubt: string) => void): Run[] {
+  refuseOver(LIMITS.runs, columns.runs.length, 'run columns');
   const runs: Run[] = [];
   const sessions = new Map<string, number>();
   let rowSession = '';
   for (const row of rows) {
     const depth = Math.max(0, ...columns.runs.map(({ column }) => row[column]?.lines.length ?? 0));
+    refuseOver(LIMITS.runs, depth, 'lines in a cell');
     for (let line = 0; line < depth; line++) {
       rowSession = row[columns.fields.session ?? -1]?.lines[line] || rowSession;
       for (const { column, session } of columns.runs) {
         const label = session ?? rowSession;
-        if (!sessions.has(label)) sessions.set(label, sessions.size + 1);
+        if (!sessions.has(label))
+          sessions.set(label, Number(/\d/.exec(label)) || sessions.size + 1);
         const text = row[column]?.lines[line] ?? '';
         const { run, doubt } = readRunCell(text);
         if (run) runs.push({ course: sessions.get(label) as number, ...run });
-        if (doubt) warn(`"${text.slice(0, 50)}" ${doubt}.`);
+        if (doubt) warn(`${quoted(text)} ${doubt}.`);
       }
     }
   }

@@ -1,6 +1,8 @@
-import { isUtf8 } from 'node:buffer';
-import { loadBuffer } from 'cheerio';
+import { type CheerioAPI, load } from 'cheerio';
 import { type AnyNode, type Element, isComment, isTag, isText } from 'domhandler';
+import { adapter } from 'parse5-htmlparser2-tree-adapter';
+import { LIMITS, refuseOver } from '../../limits';
+import { decode } from '../decode';
 
 export interface Cell {
   /** Split at each `<br>`, blank lines kept: early pages stack runs by line. */
@@ -32,9 +34,7 @@ const UNPRINTED = new Set(['script', 'style', 'noscript', 'select', 'template'])
 const BREAKS_LINE = /^(br|p|div|h[1-6]|li|hr|center|caption|table|td|th|body)$/;
 
 export function readPage(bytes: Buffer): Page {
-  // AXWare's own charset label is not a valid one, and pages saved again by a website have none.
-  const defaultEncoding = isUtf8(bytes) ? 'utf-8' : 'windows-1252';
-  const $ = loadBuffer(bytes, { encoding: { defaultEncoding } });
+  const $ = parseHtml(decode(bytes));
   const page: Page = { rows: [], title: '', notes: [], links: [] };
   const holdsTable = new Set<AnyNode | null>();
   for (const table of $('table')) {
@@ -76,6 +76,7 @@ export function readPage(bytes: Buffer): Page {
       covered[column] = spanOf(child, 'rowspan');
       cells.push(cell);
       column += cell.span;
+      refuseOver(LIMITS.columns, column, 'columns');
     }
     covered = covered.map(rows => Math.max(rows - 1, 0));
     page.rows.push({ cells, anchor });
@@ -108,6 +109,17 @@ export function readPage(bytes: Buffer): Page {
   $.root()[0]?.children.forEach(visit);
   endLooseText();
   return page;
+}
+
+/** The parser slows with the square of the depth, so the limits are held while it works. */
+function parseHtml(html: string): CheerioAPI {
+  let depth = 0;
+  let rows = 0;
+  function onItemPush(node: AnyNode): void {
+    refuseOver(LIMITS.nesting, ++depth, 'levels of nested tags');
+    if (isTag(node) && node.name === 'tr') refuseOver(LIMITS.rows, ++rows, 'rows');
+  }
+  return load(html, { treeAdapter: { ...adapter, onItemPush, onItemPop: () => void depth-- } });
 }
 
 function linesOf(text: string): string[] {

@@ -1,4 +1,5 @@
 import type { ParsedClass, ParsedEvent } from '../../parsed-event';
+import { isCountedClass } from '../class-codes';
 import { carClassesOf, classCodesOf, UNCLASSED } from './class-codes';
 import { type Listing, readListings } from './listings';
 import { noResultsRefusal, refuseOtherPages } from './other-pages';
@@ -13,11 +14,11 @@ export function readAxware(bytes: Buffer): ParsedEvent {
   const { titleLines, headers, stretches } = readTables(page.rows);
   refuseOtherPages([page.title, ...titleLines], headers);
 
-  const warnings: string[] = [];
   const title = readTitle(page, titleLines);
+  const warnings = [...title.warnings];
   const listings = readListings(stretches, warnings);
   const entries = listings.flatMap(listing => listing.entries);
-  const hasTimes = entries.some(({ runs, total }) => runs.length + total.timesMs.length > 0);
+  const hasTimes = entries.some(({ runs, totalMs }) => runs.length > 0 || totalMs !== null);
   if (entries.length === 0 || !(hasTimes || title.live)) throw noResultsRefusal();
 
   const habits = habitsOf(entries);
@@ -38,15 +39,12 @@ export function readAxware(bytes: Buffer): ParsedEvent {
 
 function classOf(listing: Listing, code: string, habits: PageHabits): ParsedClass {
   const name = listing.heading?.name ?? null;
-  const { indexed, entries } = resultsOf(listing.entries, habits);
   const carClasses = carClassesOf(listing, code);
+  const { indexed, entries } = resultsOf(listing.entries, habits, carClasses.some(Boolean));
   return {
     code,
     name,
-    counted:
-      !code.startsWith(UNCLASSED) &&
-      !/^(TO|FUN)$/.test(code) &&
-      !/time only|\bfun\b|place holder/i.test(name ?? ''),
+    counted: code !== UNCLASSED && isCountedClass(code, name),
     indexed,
     entries: entries.map((entry, at) => ({ ...entry, carClass: carClasses[at] ?? null })),
   };

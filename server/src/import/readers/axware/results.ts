@@ -2,7 +2,7 @@ import type { ResultStatus } from '@autocross/rules/event';
 import type { Run } from '@autocross/rules/run';
 import type { ParsedEntry } from '../../parsed-event';
 import type { PrintedEntry } from './listings';
-import { bestScoring, couldBeIndexed, type Fit, fitOf, type Scoring } from './scoring';
+import { bestScoring, type Fit, fitOf, LOWEST_FACTOR, runsUnder, type Scoring } from './scoring';
 
 /** What holds for the whole page. */
 export interface PageHabits {
@@ -16,7 +16,7 @@ export function habitsOf(entries: PrintedEntry[]): PageHabits {
   return {
     scoring: bestScoring(entries),
     marksTrophies: entries.some(entry => entry.trophy),
-    printsTotals: entries.some(entry => entry.total.timesMs.length > 0),
+    printsTotals: entries.some(entry => entry.totalMs !== null),
   };
 }
 
@@ -25,12 +25,19 @@ export interface ClassResults {
   entries: Omit<ParsedEntry, 'carClass'>[];
 }
 
-/** Works out what a class's Total column means, and from that each entry's time and PAX time. */
-export function resultsOf(printed: PrintedEntry[], habits: PageHabits): ClassResults {
+/**
+ * Works out what a class's Total column means, and from that each entry's time and PAX time.
+ * `isGroup` is whether the class holds cars of other classes.
+ */
+export function resultsOf(
+  printed: PrintedEntry[],
+  habits: PageHabits,
+  isGroup: boolean,
+): ClassResults {
   const scoring = bestScoring(printed, habits.scoring);
   const fits = printed.map(entry => fitOf(scoring, entry));
-  const indexed = isIndexed(printed, fits);
-  const runs = withoutEmptyCourses(printed.map(entry => scoring.arrange(entry.runs)));
+  const totalsIndexed = totalsAreIndexed(printed, fits, isGroup);
+  const runs = withoutEmptyCourses(printed.map(entry => runsUnder(scoring, entry)));
   const entries = printed.map((entry, at) => {
     const status = statusOf(entry, habits);
     const placed = status === 'finished';
@@ -39,46 +46,51 @@ export function resultsOf(printed: PrintedEntry[], habits: PageHabits): ClassRes
       position: placed ? entry.position : null,
       trophy: habits.marksTrophies ? placed && entry.trophy : null,
       status,
-      ...timesOf(entry, fits[at] as Fit, indexed),
+      ...timesOf(entry, fits[at] as Fit, totalsIndexed),
       runs: runs[at] as Run[],
     };
   });
-  return { indexed, entries };
+  const placedOnPax = inOrder(printed, 'paxMs') && !inOrder(printed, 'totalMs');
+  return { indexed: totalsIndexed || placedOnPax, entries };
 }
 
-function isIndexed(entries: PrintedEntry[], fits: Fit[]): boolean {
-  const mixed = new Set(entries.map(entry => entry.classCode)).size > 1;
+function totalsAreIndexed(entries: PrintedEntry[], fits: Fit[], isGroup: boolean): boolean {
   let votes = 0;
-  entries.forEach(({ total, paxMs }, at) => {
+  entries.forEach(({ totalMs, paxMs }, at) => {
     const { timeMs, factor } = fits[at] as Fit;
-    const [totalMs] = total.timesMs;
-    if (totalMs === undefined) return;
-    // An index of 1.000 is rare, so cars of several classes on their own times outweigh it.
-    if (factor === 1) votes -= mixed ? 0.5 : 1;
-    else if (factor !== null || totalMs === paxMs) votes += 1;
-    else if (timeMs === null ? mixed : couldBeIndexed(timeMs, totalMs) && totalMs < timeMs) {
-      votes += 0.5;
-    }
+    if (totalMs === null) return;
+    const share = timeMs === null ? null : totalMs / timeMs;
+    // A group may hold a car whose index is 1.000, so there an exact total says less.
+    if (factor === 1) votes -= isGroup ? 0.5 : 1;
+    else if (totalMs === paxMs || (factor !== null && (isGroup || factor < 1))) votes += 1;
+    // Street-tire groups multiply two indexes, so no three decimals fit.
+    else if (isGroup && (share === null || (share >= LOWEST_FACTOR && share < 1))) votes += 0.6;
+    // Elsewhere one such total is more likely a run that the page does not show.
+    else if (share !== null && share >= LOWEST_FACTOR && share < 0.9) votes += 0.4;
   });
-  return votes > 0;
+  return votes > 0.4;
+}
+
+function inOrder(entries: PrintedEntry[], key: 'totalMs' | 'paxMs'): boolean {
+  const times = entries.flatMap(entry => (entry.totalMs === null ? [] : (entry[key] ?? [])));
+  return times.length > 0 && times.every((ms, at) => ms >= (times[at - 1] ?? 0));
 }
 
 function timesOf(
-  { total, paxMs, index }: PrintedEntry,
+  { totalMs, paxMs, index }: PrintedEntry,
   fit: Fit,
-  indexed: boolean,
+  totalIndexed: boolean,
 ): Pick<ParsedEntry, 'timeMs' | 'paxMs' | 'index'> {
-  const [totalMs] = total.timesMs;
-  if (totalMs === undefined) return { timeMs: null, paxMs: null, index };
-  if (indexed) return { timeMs: fit.timeMs, paxMs: totalMs, index: index ?? fit.factor };
+  if (totalMs === null) return { timeMs: null, paxMs: null, index };
+  if (totalIndexed) return { timeMs: fit.timeMs, paxMs: totalMs, index: index ?? fit.factor };
   return { timeMs: totalMs, paxMs, index };
 }
 
-function statusOf({ total, runs }: PrintedEntry, habits: PageHabits): ResultStatus | null {
-  if (total.timesMs.length > 0) return 'finished';
-  if (total.mark === 'dsq') return 'dsq';
+function statusOf({ totalMs, mark, runs }: PrintedEntry, habits: PageHabits): ResultStatus | null {
+  if (totalMs !== null) return 'finished';
+  if (mark === 'dsq') return 'dsq';
   if (!habits.printsTotals) return null;
-  return total.mark === 'dnf' || runs.some(run => run.status !== 'dns') ? 'dnf' : 'dns';
+  return mark === 'dnf' || runs.some(run => run.status !== 'dns') ? 'dnf' : 'dns';
 }
 
 /** A class that ran only in the second session had one course, not two. */

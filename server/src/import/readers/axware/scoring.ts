@@ -1,51 +1,22 @@
-import { CONE_MS, isTimed, type Run } from '@autocross/rules/run';
+import { type RunPick, SCORINGS } from '@autocross/rules/counting-runs';
+import { penalisedMs, type Run } from '@autocross/rules/run';
+import { oneCourse } from '../run-scoring';
 import type { PrintedEntry } from './listings';
 
 /** One way of making a total from an entry's runs. */
 export interface Scoring {
-  /** The runs, numbered by course so that the total is the sum of each course's best. */
-  arrange(runs: Run[]): Run[];
-  /** Of the arranged runs, those that may count. */
-  eligible(runs: Run[]): Run[];
-  coneMs: number;
-}
-
-const all = (runs: Run[]): Run[] => runs;
-const oneCourse = (runs: Run[]): Run[] => runs.map(run => ({ ...run, course: 1 }));
-const courseEach = (runs: Run[]): Run[] =>
-  runs.filter(run => run.status !== 'rerun').map((run, at) => ({ ...run, course: at + 1 }));
-
-function firstRuns(count: number): Scoring['eligible'] {
-  return runs => {
-    const taken = new Map<number, number>();
-    return runs.filter(({ course, status }) => {
-      if (status !== 'rerun') taken.set(course, (taken.get(course) ?? 0) + 1);
-      return (taken.get(course) ?? 0) <= count;
-    });
-  };
-}
-
-function onlySession(session: number): Scoring['eligible'] {
-  return runs => runs.filter(run => run.course === session);
+  /** False where the sessions shared a course, and the best run of any counts. */
+  coursePerSession: boolean;
+  pick: RunPick;
 }
 
 /** Commonest first, which settles it where several give the same totals. */
-export const SCORINGS: readonly Scoring[] = [CONE_MS, 1000].flatMap(coneMs => [
-  { arrange: all, eligible: all, coneMs },
-  { arrange: oneCourse, eligible: all, coneMs },
-  ...[1, 2].map(session => ({ arrange: all, eligible: onlySession(session), coneMs })),
-  ...[3, 4, 5, 6].map(count => ({ arrange: all, eligible: firstRuns(count), coneMs })),
-  { arrange: courseEach, eligible: all, coneMs },
-]);
+const CANDIDATES: Scoring[] = SCORINGS.flatMap(pick =>
+  [true, false].map(coursePerSession => ({ coursePerSession, pick })),
+);
 
-/** The best time of each course that has one, cones added. */
-export function courseBestsMs(scoring: Scoring, runs: Run[]): number[] {
-  const bests = new Map<number, number>();
-  for (const run of scoring.eligible(scoring.arrange(runs)).filter(isTimed)) {
-    const ms = run.rawMs + run.cones * scoring.coneMs;
-    bests.set(run.course, Math.min(ms, bests.get(run.course) ?? ms));
-  }
-  return [...bests.values()];
+export function runsUnder(scoring: Scoring, { runs }: PrintedEntry): Run[] {
+  return scoring.coursePerSession ? runs : runs.map(oneCourse);
 }
 
 export interface Fit {
@@ -55,43 +26,37 @@ export interface Fit {
   factor: number | null;
 }
 
-/** Wider than the national table, since clubs make up indexes for karts and street tires. */
-const LOWEST_FACTOR = 0.6;
-const HIGHEST_FACTOR = 1.05;
-
-export function couldBeIndexed(timeMs: number, totalMs: number): boolean {
-  const ratio = totalMs / timeMs;
-  return ratio !== 1 && ratio >= LOWEST_FACTOR && ratio <= HIGHEST_FACTOR;
-}
+/** Clubs make up low indexes for karts, and high ones to keep a class out of the PAX ranking. */
+export const LOWEST_FACTOR = 0.6;
+const HIGHEST_FACTOR = 5;
 
 export function fitOf(scoring: Scoring, entry: PrintedEntry): Fit {
-  const bests = courseBestsMs(scoring, entry.runs);
-  if (bests.length === 0) return { timeMs: null, factor: null };
-  const timeMs = bests.reduce((sum, ms) => sum + ms);
-  const totalMs = entry.total.timesMs[0];
+  const counting = scoring.pick(runsUnder(scoring, entry));
+  if (counting.length === 0) return { timeMs: null, factor: null };
+  const timeMs = counting.reduce((sum, run) => sum + penalisedMs(run.rawMs, run.cones), 0);
+  const totalMs = entry.totalMs ?? 0;
   if (totalMs === timeMs) return { timeMs, factor: 1 };
-  if (totalMs === undefined || !couldBeIndexed(timeMs, totalMs)) return { timeMs, factor: null };
   const factor = entry.index ?? Math.round((totalMs / timeMs) * 1000) / 1000;
+  const possible = factor !== 1 && factor >= LOWEST_FACTOR && factor <= HIGHEST_FACTOR;
   // AXWare cuts each course's indexed time short at the thousandth.
-  const fits = factor !== 1 && Math.abs(timeMs * factor - totalMs) <= bests.length + 0.01;
+  const fits = possible && Math.abs(timeMs * factor - totalMs) <= counting.length + 0.01;
   return { timeMs, factor: fits ? factor : null };
 }
 
 /**
  * The scoring that accounts for the most totals. Some three-decimal index fits about one total in
- * twenty by chance, so such a fit counts for less than an exact one.
+ * twenty by chance, so a class leaves the event's `usual` scoring only for a clearly better one.
  */
-export function bestScoring(entries: PrintedEntry[], usual?: Scoring): Scoring {
-  const totalled = entries.filter(entry => entry.total.timesMs.length > 0);
-  let best = { scoring: usual ?? (SCORINGS[0] as Scoring), support: 0 };
-  for (const scoring of usual ? [usual, ...SCORINGS] : SCORINGS) {
-    const factors = totalled.map(entry => fitOf(scoring, entry).factor).filter(fit => fit !== null);
+export function bestScoring(entries: PrintedEntry[], usual = CANDIDATES[0] as Scoring): Scoring {
+  const totalled = entries.filter(entry => entry.totalMs !== null);
+  let best = { scoring: usual, support: 0 };
+  for (const scoring of [usual, ...CANDIDATES]) {
+    const factors = totalled.flatMap(entry => fitOf(scoring, entry).factor ?? []);
     const exact = factors.filter(factor => factor === 1).length;
+    const clear = exact > 0 || factors.length > Math.max(1, totalled.length / 2);
     const support = exact + factors.length;
-    // A lone chance fit is no reason to leave the way that the rest of the event was scored.
-    const margin = scoring === usual || exact > 0 || factors.length > 1 ? 0 : 1;
-    if (support > best.support + margin) best = { scoring, support };
-    if (factors.length === totalled.length && best.scoring === scoring) break;
+    if (support > best.support && (clear || scoring === usual)) best = { scoring, support };
+    if (exact === totalled.length) break;
   }
   return best.scoring;
 }

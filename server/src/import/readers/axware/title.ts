@@ -1,4 +1,4 @@
-import { format, isValid, parse } from 'date-fns';
+import { differenceInCalendarDays, format, isValid, parse } from 'date-fns';
 import type { Page } from './page';
 
 export interface Title {
@@ -6,6 +6,7 @@ export interface Title {
   date: string | null;
   club: string | null;
   live: boolean;
+  warnings: string[];
 }
 
 const REPORT =
@@ -31,11 +32,22 @@ export function readTitle(page: Page, titleLines: string[]): Title {
   const dateField = parts.findLast(part => DATE_FIELD.test(part));
   // A date inside the name is not trusted: operators start an event from a copy of the last one.
   const date = readDate(dateField ?? DATE.exec(club)?.[0] ?? '');
+  const madeOn = dayMade(lines, page.notes);
+  const daysLater = date && madeOn ? differenceInCalendarDays(madeOn, date) : null;
+  const eventDays = lines.some(line => /^2 day/i.test(line)) ? 2 : 1;
+  const inProgress = [...lines, page.title].some(line => IN_PROGRESS.test(line));
+  const yearSlipped = daysLater !== null && Math.abs(Math.abs(daysLater) - 365) < 14;
   return {
     name: tidyName(parts.filter(part => !isField(part)).join(' - '), number),
     date,
     club: licenceHolder(page) ?? (club.replace(DATE, '').trim() || null),
-    live: isLive([...lines, page.title], page.notes, date),
+    // A live page that was made after the event is its last word, and so is final.
+    live: inProgress && (daysLater ?? 0) < eventDays,
+    warnings: yearSlipped
+      ? [
+          `The title's date is ${date}, but the page was made on ${madeOn}. If the year is a slip, give the right date.`,
+        ]
+      : [],
   };
 }
 
@@ -81,7 +93,7 @@ function tidyName(printed: string, number: string | undefined): string | null {
     name = name.replace(/(?<=^|[ \d-])[a-z](?=[a-z]{2})/g, letter => letter.toUpperCase());
   }
   name = name
-    .replace(/(?<=\d)(?=event)|(?<=event)(?=[\d#])/gi, ' ')
+    .replace(/(?<=\d)-?(?=(?!st|nd|rd|th)[a-z]{3})|(?<=event)(?=[\d#])/gi, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[ -]+|[ -]+$/g, '');
   if (/\p{L}/u.test(name)) return name;
@@ -92,15 +104,6 @@ function tidyName(printed: string, number: string | undefined): string | null {
 function licenceHolder({ notes }: Page): string | null {
   const holders = notes.map(note => /licensed to:(.*)/i.exec(note)?.[1]?.trim());
   return holders.find(Boolean) ?? null;
-}
-
-/** A live page that was made after the event is its last word, and so is final. */
-function isLive(lines: string[], notes: string[], date: string | null): boolean {
-  if (!lines.some(line => IN_PROGRESS.test(line))) return false;
-  const madeOn = dayMade(lines, notes);
-  if (!date || !madeOn) return true;
-  const days = lines.some(line => /^2 day/i.test(line)) ? 2 : 1;
-  return Date.parse(madeOn) - Date.parse(date) < days * 86_400_000;
 }
 
 function dayMade(lines: string[], notes: string[]): string | null {

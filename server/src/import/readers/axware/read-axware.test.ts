@@ -1,0 +1,96 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { isTimed } from '@autocross/rules/run';
+import { toSeconds } from '@autocross/rules/time';
+import { describe, expect, it } from 'vitest';
+import { axwarePage } from '../../../../test/axware-page';
+import { readEvent } from '../../read-event';
+import { FileRefusal } from '../../refusal';
+import { readAxware } from './read-axware';
+
+describe('refuses', () => {
+  it.each([
+    [
+      'a PAX ranking',
+      '^Pax Pos.|Pos.|Class|#|Driver|Total|Factor|Pax Time|From 1st\n1|1|AS|5|Ann Ames|50.000|*0.8|40.000|0.000',
+    ],
+    [
+      'a raw time ranking',
+      '^Row #|Pos.|Class|#|Driver|Raw Time|From 1st\n1|1|AS|5|Ann Ames|50.000|0.000',
+    ],
+    [
+      'a raw time ranking',
+      '^Final Raw Time Results\n^Pos.|Class|#|Driver|Run 1|Total\n1|AS|5|Ann Ames|50.000|50.000',
+    ],
+    [
+      'a list of heats',
+      '^Heat assignments - Total Registered: 9\n^Run Heat|Total Cars|Classes\n1|9|as-9',
+    ],
+    [
+      'a season points table',
+      '^Pos.|Driver|Event 1|Event 2|Total\n1|Ann Ames|100.000|98.211|198.211',
+    ],
+    ['a season points table', "^AS - 'A Street'<2>|Points|Total\n1|Ann Ames|20|20"],
+    ['no table of drivers and times', '^Class|#|Driver|Car Model\nAS|5|Ann Ames|Miata'],
+    ['no table of drivers and times', 'Welcome to our club'],
+  ])('%s, and names the page to use', (what, rows) => {
+    const read = () => readAxware(axwarePage(rows));
+    expect(read).toThrow(FileRefusal);
+    expect(read).toThrow(new RegExp(`${what}.*"Final Results" page`));
+  });
+
+  it.each([
+    ['levels of nested tags', '<div>'.repeat(50_000)],
+    ['rows', `<table>${'<tr>'.repeat(20_001)}`],
+    ['columns', `<table><tr>${'<td colspan=99>'.repeat(5)}`],
+  ])('a page with too many %s', (what, html) => {
+    expect(() => readAxware(Buffer.from(html))).toThrow(what);
+  });
+});
+
+it('names the entry whose run it doubts', async () => {
+  const page = axwarePage('^Pos.|Class|#|Driver|Run 1|Total\n1|AS|5|Ann Ames|50.000+x|50.000');
+  expect((await readEvent(page)).warnings).toEqual([
+    'Car 5 AS, Ann Ames: "50.000+x" has stray text, and is read as clean.',
+  ]);
+});
+
+const RESULTS = path.resolve(import.meta.dirname, '../../../../../../shared/results');
+const KEY = path.join(RESULTS, 'answer-key.json');
+
+interface KeyEntry {
+  name: string;
+  runs: [number, number][] | null;
+}
+
+describe.skipIf(!existsSync(KEY))("clubs' own pages", () => {
+  const key: Record<string, KeyEntry[]> = existsSync(KEY)
+    ? JSON.parse(readFileSync(KEY, 'utf8'))
+    : {};
+  const letters = (name: string) => [...name.toLowerCase().replace(/\P{L}/gu, '')].sort().join('');
+  const spell = (runs: unknown[][]) => runs.map(String).sort().join(' ');
+
+  it.each(Object.keys(key).filter(file => file.startsWith('axware/')))('%s', async file => {
+    const { classes } = await readEvent(readFileSync(path.join(RESULTS, file)));
+    const entries = classes
+      .flatMap(parsed => parsed.entries)
+      .map(entry => ({
+        name: letters(entry.name),
+        position: entry.position,
+        trophy: entry.trophy,
+        time: toSeconds(entry.timeMs),
+        paxTime: toSeconds(entry.paxMs),
+        runs: spell(entry.runs.filter(isTimed).map(run => [toSeconds(run.rawMs), run.cones])),
+      }));
+    for (const printed of key[file]!) {
+      const name = letters(printed.name);
+      const want = { ...printed, name, runs: printed.runs && spell(printed.runs) };
+      const settled = Object.fromEntries(
+        Object.entries(want).filter(([, value]) => value !== null),
+      );
+      expect(entries.filter(entry => entry.name === name)).toContainEqual(
+        expect.objectContaining(settled),
+      );
+    }
+  });
+});

@@ -1,0 +1,20 @@
+/**
+ * An AXWare-like page from lines of text. Cells are split at `|`, `^` starts a header row, and
+ * `<5>` after a cell's text is its colspan. Every driver in these pages is fictional.
+ */
+export function axwarePage(rows: string, title = 'Lakeside - #3 - Spring Points - Sun 04-14-2024') {
+  const lines = rows.trim().split('\n');
+  return Buffer.from(`<html><body>
+    <table>${[title, 'Final Results'].map(line => `<tr><th>${line}</th></tr>`).join('')}</table>
+    <table>${lines.map(line => rowHtml(line.trim())).join('\n')}</table></body></html>`);
+}
+
+function rowHtml(line: string) {
+  const tag = line.startsWith('^') ? 'th' : 'td';
+  const cells = line.replace(/^\^/, '').split('|');
+  const html = cells.map(cell => {
+    const [, text, span = '1'] = /^(.*?)(?:<(\d+)>)?$/.exec(cell)!;
+    return `<${tag} colspan=${span}>${text || '&nbsp;'}`;
+  });
+  return `<tr>${html.join('')}`;
+}
