@@ -1,3 +1,4 @@
+import { wholeNotebook } from '../notebook/changes';
 import type { Services } from '../services';
 import { listSessions, type User } from './sessions';
 
@@ -5,6 +6,7 @@ import { listSessions, type User } from './sessions';
 // prettier-ignore
 const parts: Record<string, (services: Services, user: User) => Promise<unknown>> = {
   sessions: listSessions,
+  notebook: ({ db }, user) => wholeNotebook(db, user.id),
 };
 
 export async function personalData(

@@ -3,7 +3,6 @@ import * as account from '../controllers/account';
 import * as auth from '../controllers/auth';
 import { getHealth, getServer } from '../controllers/server';
 import { getNotebook, postNotebookSync } from '../controllers/notebook';
-import { getHealth } from '../controllers/server';
 
 /** Every route, under /api. A fixed path goes above a sibling with a parameter. */
 export const routing: Routing = {
