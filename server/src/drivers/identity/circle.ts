@@ -15,9 +15,10 @@ export interface Circle {
   rulings: Set<Ruling>;
 }
 
-/** Draws the circle around each name in turn. No name is ever in two. */
+/** Draws circles one at a time, so that few results are in hand at once. No name is ever in two. */
 export class Circles {
   private readonly drawn = new Set<Spelling>();
+  private readonly pending = new Set<Spelling>();
   private readonly rulingsOf = new Map<Spelling | undefined, Ruling[]>();
   private readonly firstHolder: Int32Array;
   private readonly otherHolders = new Map<number, number[]>();
@@ -42,9 +43,19 @@ export class Circles {
     }
   }
 
-  /** Null if the name was in an earlier circle. */
-  async around(start: Spelling, pace: () => Promise<void> | undefined): Promise<Circle | null> {
-    if (this.drawn.has(start)) return null;
+  /** The circles of the touched names, and of the names that those may have been keeping apart. */
+  async *all(pace: () => Promise<void> | undefined): AsyncGenerator<Circle> {
+    for (const id of this.touched) {
+      const spelling = this.index.spellingOf(id);
+      if (spelling) this.pending.add(spelling);
+      await pace();
+    }
+    for (const spelling of this.pending) {
+      if (!this.drawn.has(spelling)) yield await this.around(spelling, pace);
+    }
+  }
+
+  private async around(start: Spelling, pace: () => Promise<void> | undefined): Promise<Circle> {
     const circle: Circle = {
       results: new Map(),
       kin: new Map(),
@@ -72,8 +83,10 @@ export class Circles {
           include(this.index.spellingOf(mark.signatureId));
       }
       let clues: Clues | undefined;
-      for (const [near, likeness] of this.index.near(spelling)) {
-        if (this.drawn.has(near) || !isCloseEnoughToJoin(likeness)) continue;
+      for (const near of this.index.near(spelling)) {
+        if (this.drawn.has(near)) continue;
+        // Pat stays apart beside Patrick and Patricia, and may join one once the other is gone.
+        if (this.isTouched(spelling) && this.hasOtherTies(near)) this.pending.add(near);
         const theirs = this.resultsOf(near);
         if (results.length === 0 || theirs.length === 0) {
           // A corrected file may have mended the spelling, and the ID should follow.
@@ -99,6 +112,10 @@ export class Circles {
       ...new Set(list.map(result => this.index.nameOf(result.signature))),
     ]);
     return !!ours?.some(one => others?.some(other => isCloseEnoughToJoin(likenessOf(one, other))));
+  }
+
+  private hasOtherTies(spelling: Spelling): boolean {
+    return this.rulingsOf.has(spelling) || this.index.near(spelling).length > 1;
   }
 
   private isTouched({ signatures }: Spelling): boolean {

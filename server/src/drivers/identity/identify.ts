@@ -51,10 +51,7 @@ export async function identify(
   const assignments: Identification['assignments'] = [];
   let lastId = roll.lastDriverId;
 
-  for (const signatureId of touched) {
-    const spelling = index.spellingOf(signatureId);
-    const circle = spelling && (await circles.around(spelling, pace));
-    if (!circle) continue;
+  for await (const circle of circles.all(pace)) {
     const ruled = circle.rulings.size > 0 ? [...circle.results.values()].flat() : [];
     const bonds = bondsOf([...circle.rulings], ruled, index);
     const careers = await groupResults(circle, { index, bonds }, pace);

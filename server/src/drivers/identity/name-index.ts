@@ -1,9 +1,9 @@
 import { pacer } from '../../archive/pacer';
 import { otherFormsOf } from '../nicknames';
-import { addTo } from './collections';
 import { isCloseEnoughToJoin, likenessOf, type Likeness } from './likeness';
 import { parseName, type Name } from './name';
 import type { Signature } from './roll';
+import { Shelves } from './shelves';
 
 /** The signatures that share a name's key. */
 export interface Spelling {
@@ -13,38 +13,13 @@ export interface Spelling {
   signatures: Signature[];
 }
 
-/** No person has this many near spellings, so such a shelf is generated text and is not searched. */
-const LONGEST_SHELF = 5000;
-
-// A slip leaves one end of a word as it was, so a near name is on at least one of the same shelves.
-const shelvesByGiven = (given: string, surname: string): string[] => [
-  `${given}<${surname.slice(0, 1)}`,
-  `${given}>${surname.slice(-2)}`,
-];
-const shelvesBySurname = (given: string, surname: string): string[] => [
-  `${surname}[${given.slice(0, 1)}`,
-  `${surname}]${given.slice(-2)}`,
-];
-
-function shelvesOf(name: Name, formsOf: (given: string) => readonly string[]): Set<string> {
-  const shelves = new Set<string>();
-  for (const given of name.givens) {
-    for (const surname of name.surnames) {
-      for (const shelf of shelvesBySurname(given, surname)) shelves.add(shelf);
-      for (const form of [given, ...formsOf(given)]) {
-        for (const shelf of shelvesByGiven(form, surname)) shelves.add(shelf);
-      }
-    }
-  }
-  return shelves;
-}
-
 /** Every name ever printed, by key and by likeness. */
 export class NameIndex {
   readonly spellings = new Map<string, Spelling>();
   private readonly namesByText = new Map<string, Name>();
   private readonly bySignature: ({ signature: Signature; name: Name } | undefined)[] = [];
-  private readonly shelves = new Map<string, Name[]>();
+  private readonly byGiven = new Shelves<Name>();
+  private readonly bySurname = new Shelves<Name>();
   private read = 0;
 
   /** Safe to call while another call is under way: both advance the same place. */
@@ -69,21 +44,47 @@ export class NameIndex {
     return entry && this.spellings.get(entry.name.key);
   }
 
-  /** Other spellings that may be the same person's, each with its closest likeness. */
-  near(spelling: Spelling): Map<Spelling, Likeness> {
+  /** The other spellings that are close enough to join this one, given support. */
+  near(spelling: Spelling): Spelling[] {
+    return [...this.alike(spelling, name => this.closeTo(name))]
+      .filter(([, likeness]) => isCloseEnoughToJoin(likeness))
+      .map(([near]) => near);
+  }
+
+  /** Those, and looser ones too. A loose pair may be found from only one of its sides. */
+  looselyNear(spelling: Spelling): Map<Spelling, Likeness> {
+    return this.alike(spelling, name => {
+      const found = this.closeTo(name);
+      const [given = '', surname = ''] = [name.givens[0], name.surnames[0]];
+      this.bySurname.collectLonger(surname, given, found);
+      for (const middle of name.middles) this.byGiven.collectNear(given, middle, found);
+      return found;
+    });
+  }
+
+  private closeTo({ givens, surnames }: Name): Set<Name> {
+    const found = new Set<Name>();
+    for (const given of givens) {
+      for (const surname of surnames) {
+        this.bySurname.collectNear(surname, given, found);
+        this.byGiven.collectNear(surname, given, found);
+        this.byGiven.collectNear(given, surname, found);
+        for (const form of otherFormsOf(given)) this.byGiven.collectNear(form, surname, found);
+      }
+    }
+    return found;
+  }
+
+  private alike(
+    spelling: Spelling,
+    candidates: (name: Name) => Set<Name>,
+  ): Map<Spelling, Likeness> {
     const found = new Map<Spelling, Likeness>();
     for (const name of spelling.names) {
-      const shelves = shelvesOf(name, otherFormsOf);
-      const [given = '', surname = ''] = [name.givens[0], name.surnames[0]];
-      shelves.add(`${surname}<${given.slice(0, 1)}`);
-      for (const middle of name.middles) shelves.add(`${given}<${middle.slice(0, 1)}`);
-      for (const shelf of shelves) {
-        const others = this.shelves.get(shelf) ?? [];
-        for (const other of others.length > LONGEST_SHELF ? [] : others) {
-          const likeness = other.key === name.key ? null : likenessOf(name, other);
-          const near = likeness && this.spellings.get(other.key);
-          if (near && !isCloseEnoughToJoin(found.get(near) ?? null)) found.set(near, likeness);
-        }
+      for (const other of candidates(name)) {
+        const likeness = other.key === name.key ? null : likenessOf(name, other);
+        const near = likeness && this.spellings.get(other.key);
+        if (near && !isCloseEnoughToJoin(found.get(near) ?? null)) found.set(near, likeness);
       }
     }
     return found;
@@ -101,7 +102,12 @@ export class NameIndex {
     const parts = (of: Name): string => `${of.givens} ${of.surnames} ${of.middles}`;
     if (spelling.names.some(other => parts(other) === parts(name))) return;
     spelling.names.push(name);
-    for (const shelf of shelvesOf(name, () => [])) addTo(this.shelves, shelf, name);
+    for (const given of name.givens) {
+      for (const surname of name.surnames) {
+        this.byGiven.add(given, surname, name);
+        this.bySurname.add(surname, given, name);
+      }
+    }
   }
 }
 
