@@ -2,7 +2,7 @@ import { classCodeOf, isNationalClass } from '../class-codes';
 import { type Listing, normalCode } from './listings';
 
 /** For entries that the timing crew never put in a class. */
-export const UNCLASSED = 'UNCLASSED';
+const UNCLASSED = 'UNCLASSED';
 
 /** Each listing's class code. `links` are the page's links to its classes. */
 export function classCodesOf(listings: Listing[], links: string[]): string[] {

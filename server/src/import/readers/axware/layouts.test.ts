@@ -125,7 +125,7 @@ describe('classes', () => {
     ["'Street Modified II'", 'SM2', true],
     ["'Novice (pax)'", 'N', true],
     ["TO - 'Time Only'", 'TO', false],
-    ["''", 'UNCLASSED', false],
+    ["''", 'UNCLASSED', true],
   ])('headed %s are %s', (heading, code, counted) => {
     const { classes } = read(`${HEADER}
       ^${heading} - Total Entries: 1 Trophies: 1<5>|||

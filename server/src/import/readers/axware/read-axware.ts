@@ -1,6 +1,6 @@
 import type { ParsedClass, ParsedEvent } from '../../parsed-event';
 import { isCountedClass } from '../class-codes';
-import { carClassesOf, classCodesOf, UNCLASSED } from './class-codes';
+import { carClassesOf, classCodesOf } from './class-codes';
 import { type Listing, readListings } from './listings';
 import { noResultsRefusal, refuseOtherPages } from './other-pages';
 import { readPage } from './page';
@@ -44,7 +44,7 @@ function classOf(listing: Listing, code: string, habits: PageHabits): ParsedClas
   return {
     code,
     name,
-    counted: code !== UNCLASSED && isCountedClass(code, name),
+    counted: isCountedClass(code, name),
     indexed,
     entries: entries.map((entry, at) => ({ ...entry, carClass: carClasses[at] ?? null })),
   };
