@@ -56,6 +56,7 @@ export async function startServer(
     cleanUps.push(() => connection.close());
     const { db, engine, withLock } = connection;
     const services = await createServices({ db, engine, withLock, clock, log, settings });
+    cleanUps.push(() => services.archive.close());
     await options.prepare?.(services);
 
     const http = createServer(createApp(services, token)).listen(settings.port, settings.host);

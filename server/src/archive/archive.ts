@@ -1,4 +1,5 @@
 import type { EventLevel, EventStatus, ResultStatus } from '@autocross/rules/event';
+import type { Field } from '../ratings/elo';
 
 export interface EventDetails {
   name: string;
@@ -76,6 +77,10 @@ export interface RunTally {
   coneFreeMs: number | null;
 }
 
+export interface RatedField extends Field {
+  rows: readonly number[];
+}
+
 export interface Driver {
   id: number;
   /** The best spelling seen, or a neutral label for a hidden driver. */
@@ -109,6 +114,8 @@ export interface Archive {
   entriesIn(event: ArchivedEvent, eventClass: EventClass): Entry[];
   /** A driver's entries of every kind, oldest first. */
   entriesOf(driverId: number): Entry[];
+  /** The entries of a class that were rated, as the rating saw them. */
+  ratedField(event: ArchivedEvent, eventClass: EventClass): RatedField;
   /** 1 for each row whose entry `counts`, for scans too wide to make entries. */
   countingRows(event: ArchivedEvent): Uint8Array;
 }

@@ -1,6 +1,6 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
 import { START_RATING } from '../ratings/elo';
-import { replay } from '../ratings/replay';
+import { fieldOf, replay } from '../ratings/replay';
 import type { Archive, ArchivedEvent, Driver, Entry, EventClass, RunTally } from './archive';
 import { UNKNOWN_SAVING } from './line-up-results';
 import type { Lineup } from './lineup';
@@ -86,6 +86,10 @@ export async function buildArchive(source: ArchiveSource): Promise<Archive> {
       return entries;
     },
     entriesOf: driverId => driverRows.map(driverId, entryAt),
+    ratedField(event, eventClass) {
+      const index = indexOf(event);
+      return fieldOf(events[index]!, eventClass, rated.events[index]!.before);
+    },
     countingRows: event => events[indexOf(event)]!.counting,
   };
 }

@@ -1,5 +1,8 @@
 import type { Command } from 'commander';
 import { inspectCommand } from './commands/inspect';
+import { eventsCommand } from './commands/events';
+import { importCommand } from './commands/import';
+import { ratingsCommand } from './commands/ratings';
 import { serveCommand } from './commands/serve';
 
 /** Every command is loaded at each start, so each imports what is heavy inside its action. */
@@ -7,4 +10,7 @@ import { serveCommand } from './commands/serve';
 export const commands: Command[] = [
   serveCommand,
   inspectCommand,
+  importCommand,
+  eventsCommand,
+  ratingsCommand,
 ];

@@ -3,6 +3,7 @@ import { InputValidationError } from 'express-zod-api';
 import createHttpError, { type HttpError, isHttpError } from 'http-errors';
 import { z } from 'zod';
 import { type Fault, faultOf } from '../db/faults';
+import { FileRefusal } from '../import/refusal';
 import { servicesOf } from './access';
 
 const FAULTS: Record<Fault, [status: number, message: string]> = {
@@ -31,6 +32,7 @@ function asHttpError(error: unknown): HttpError {
   if (error instanceof InputValidationError) {
     return createHttpError(400, describeIssues(error.cause));
   }
+  if (error instanceof FileRefusal) return createHttpError(422, error.message);
   if (error instanceof URIError) return createHttpError(400, 'The address is not well formed.');
   const fault = faultOf(error);
   if (fault) return createHttpError(...FAULTS[fault]);

@@ -3,6 +3,11 @@ import * as account from '../controllers/account';
 import * as auth from '../controllers/auth';
 import { getHealth, getServer } from '../controllers/server';
 import { getNotebook, postNotebookSync } from '../controllers/notebook';
+import { getClassIndex } from '../controllers/class-index';
+import { getEvent, getEventFilters, listEvents } from '../controllers/events';
+import { patchEvent, postEventFile, postPublish, removeEvent } from '../controllers/imports';
+import { getRatingRecord } from '../controllers/rating-record';
+import { getEventResults, getResult } from '../controllers/results';
 
 /** Every route, under /api. A fixed path goes above a sibling with a parameter. */
 export const routing: Routing = {
@@ -28,6 +33,13 @@ export const routing: Routing = {
   // Profiles
 
   // Events
+  'get /events': listEvents,
+  'get /events/filters': getEventFilters,
+  'get /events/:id': getEvent,
+  'get /events/:id/results': getEventResults,
+  'get /results/:id': getResult,
+  'get /ratings/record': getRatingRecord,
+  'get /class-index': getClassIndex,
 
   // Rivals and contests
 
@@ -36,6 +48,10 @@ export const routing: Routing = {
   'post /me/notebook/sync': postNotebookSync,
 
   // Operator: results
+  'post /operator/events': postEventFile,
+  'patch /operator/events/:id': patchEvent,
+  'delete /operator/events/:id': removeEvent,
+  'post /operator/publish': postPublish,
 
   // Operator: drivers
 

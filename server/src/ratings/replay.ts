@@ -1,5 +1,5 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
-import type { EventClass } from '../archive/archive';
+import type { EventClass, RatedField } from '../archive/archive';
 import { classMsOf, type LoadedEvent } from '../archive/loaded-event';
 import { pacer } from '../archive/pacer';
 import { rateField, START_RATING } from './elo';
@@ -35,18 +35,28 @@ function ratedRows(event: LoadedEvent, { start, end }: EventClass): number[] {
   return rows;
 }
 
+export function fieldOf(
+  event: LoadedEvent,
+  eventClass: EventClass,
+  before: Float64Array,
+): RatedField {
+  const rows = ratedRows(event, eventClass);
+  return {
+    rows,
+    ratings: rows.map(row => before[row]!),
+    places: placesOf(rows.map(row => classMsOf(event, eventClass, row))),
+  };
+}
+
 function rateEvent(event: LoadedEvent, ratings: Float64Array): EventRatings {
   const { driverIds } = event;
   const before = new Float64Array(driverIds.length);
   const delta = new Float64Array(driverIds.length).fill(NaN);
   for (let row = 0; row < driverIds.length; row++) before[row] = ratings[driverIds[row]!]!;
   for (const eventClass of event.classes) {
-    const rows = ratedRows(event, eventClass);
-    const after = rateField({
-      ratings: rows.map(row => before[row]!),
-      places: placesOf(rows.map(row => classMsOf(event, eventClass, row))),
-    });
-    rows.forEach((row, index) => (delta[row] = after[index]! - before[row]!));
+    const field = fieldOf(event, eventClass, before);
+    const after = rateField(field);
+    field.rows.forEach((row, index) => (delta[row] = after[index]! - before[row]!));
   }
   return { before, delta };
 }

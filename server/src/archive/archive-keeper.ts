@@ -1,0 +1,122 @@
+import type { Connection, Database } from '../db/database';
+import { vacuum } from '../db/vacuum';
+import { warmIdentity } from '../drivers/identity/identify-drivers';
+import type { Roll } from '../drivers/identity/roll';
+import type { Log } from '../log';
+import type { Archive } from './archive';
+import { buildArchive } from './build-archive';
+import { Ledger } from './ledger';
+import { identifyChanged, markPublished, readUnpublished } from './publication';
+import { readRoll } from './read-roll';
+import { readRevision, recordChange } from './revisions';
+
+/** Derives what readers will want from a new archive, before any of them can see it. */
+export type Preparation = (archive: Archive) => Promise<unknown> | unknown;
+
+/** Changes that nobody publishes, as when a folder import is cut short, go out after this. */
+const ABANDONED_AFTER_MS = 15_000;
+const CHANGES_BEFORE_VACUUM = 1000;
+
+/** Serves one archive while the next is made, and lets one writer in at a time. */
+export class ArchiveKeeper {
+  private readonly ledger: Ledger;
+  private archive?: Archive;
+  private catchingUp?: Promise<unknown>;
+  private background: Promise<unknown> = Promise.resolve();
+  private abandonTimer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly connection: Omit<Connection, 'close'>,
+    private readonly log: Log,
+    private readonly preparations: readonly Preparation[],
+  ) {
+    this.ledger = new Ledger(connection.db);
+  }
+
+  /** Loads the archive, and finishes whatever a crash left unpublished. */
+  async open(): Promise<void> {
+    await this.publish();
+    this.inBackground(() => this.withRoll(warmIdentity));
+  }
+
+  async close(): Promise<void> {
+    clearTimeout(this.abandonTimer);
+    await this.background;
+  }
+
+  /** Has everything that any process had published when it was called. */
+  async current(): Promise<Archive> {
+    const { db, engine } = this.connection;
+    const published = engine === 'postgresql' ? (await readRevision(db)).published : 0;
+    while (!this.archive || this.archive.revision < published) {
+      await (this.catchingUp ??= this.publish().finally(() => (this.catchingUp = undefined)));
+    }
+    return this.archive;
+  }
+
+  /** Stores a change that readers see after the next `publish`. */
+  write<T>(change: (ledger: Ledger) => Promise<T>): Promise<T> {
+    return this.locked(async () => {
+      clearTimeout(this.abandonTimer);
+      this.abandonTimer = setTimeout(
+        () => this.inBackground(() => this.publish()),
+        ABANDONED_AFTER_MS,
+      ).unref();
+      return change(this.ledger);
+    });
+  }
+
+  /** Identifies and rates what has changed, and hands readers the result in one step. */
+  publish(): Promise<Archive> {
+    return this.locked(async () => {
+      const { ledger } = this;
+      const unpublished = await readUnpublished(ledger.db);
+      await identifyChanged(ledger, unpublished);
+      if (this.archive?.revision !== ledger.revision) this.archive = await this.build();
+      if (unpublished.changes) await markPublished(ledger, unpublished);
+      if (unpublished.changes >= CHANGES_BEFORE_VACUUM)
+        this.inBackground(() => vacuum(this.connection));
+      clearTimeout(this.abandonTimer);
+      return this.archive;
+    });
+  }
+
+  /** Makes a ruling on who is who, and publishes. `rule` returns the signatures that it affects. */
+  async amend(rule: (tx: Database, roll: Roll) => Promise<Iterable<number>>): Promise<Archive> {
+    await this.publish();
+    await this.write(async ledger => {
+      const roll = await readRoll(ledger);
+      await ledger.db.transaction(async tx => recordChange(tx, await rule(tx, roll)));
+    });
+    return this.publish();
+  }
+
+  withRoll<T>(read: (roll: Roll) => Promise<T> | T): Promise<T> {
+    return this.locked(async () => read(await readRoll(this.ledger)));
+  }
+
+  private locked<T>(work: () => Promise<T>): Promise<T> {
+    return this.connection.withLock('archive', async () => {
+      await this.ledger.catchUp();
+      return work();
+    });
+  }
+
+  private async build(): Promise<Archive> {
+    const { revision, events, drivers, labels } = this.ledger;
+    const archive = await buildArchive({
+      revision,
+      events: events.values(),
+      drivers,
+      labels: labels.values,
+    });
+    for (const prepare of this.preparations) await prepare(archive);
+    return archive;
+  }
+
+  private inBackground(work: () => Promise<unknown>): void {
+    this.background = this.background
+      .then(work)
+      .catch((err: unknown) => this.log.error({ err }, 'Upkeep of the archive failed'));
+  }
+}

@@ -1,0 +1,87 @@
+import { sql } from 'drizzle-orm';
+import { selectBulk } from '../db/bulk';
+import type { Database } from '../db/database';
+import { drivers } from '../db/schema/drivers';
+import { events } from '../db/schema/events';
+import { labels } from '../db/schema/labels';
+import { signatures } from '../db/schema/signatures';
+import type { DriverRecord, Signature } from '../drivers/identity/roll';
+import { Dictionary } from './dictionary';
+import { unpackDriverIds, unpackLineup } from './lineup';
+import { type LoadedEvent, loadEvent } from './loaded-event';
+import { pacer } from './pacer';
+import { readRevision } from './revisions';
+
+const EVENTS_PER_PAGE = 200;
+const ROWS_PER_PAGE = 4000;
+
+export const NO_SIGNATURE: Signature = { id: 0, name: '', town: '', region: '', memberNumber: '' };
+
+/**
+ * This process's copy of what the database holds, published or not. It changes only by reading
+ * the database, under the writer's lock, so a failed write never leaves it ahead.
+ */
+export class Ledger {
+  revision = 0;
+  lastEventId = 0;
+  readonly events = new Map<number, LoadedEvent>();
+  readonly drivers: (DriverRecord | undefined)[] = [undefined];
+  readonly labels = new Dictionary('', text => text);
+  readonly signatures = new Dictionary(NO_SIGNATURE, ({ name, town, region, memberNumber }) =>
+    [name, town, region, memberNumber].join('\0'),
+  );
+
+  constructor(readonly db: Database) {}
+
+  async catchUp(): Promise<void> {
+    const { written } = await readRevision(this.db);
+    if (written === this.revision) return;
+    await this.readAppended(labels, this.labels.values, label => label.text);
+    await this.readAppended(signatures, this.signatures.values, signature => signature);
+    await this.readChanged(drivers, ROWS_PER_PAGE, driver => (this.drivers[driver.id] = driver));
+    await this.readChanged(events, EVENTS_PER_PAGE, event => this.keep(event));
+    this.revision = written;
+  }
+
+  private keep(row: typeof events.$inferSelect): void {
+    const { id, deleted, lineup, driverIds } = row;
+    this.lastEventId = Math.max(this.lastEventId, id);
+    if (deleted) return void this.events.delete(id);
+    const held = this.events.get(id);
+    const stored = {
+      ...row,
+      lineup: held?.edition === row.edition ? held.lineup : unpackLineup(lineup),
+      driverIds: unpackDriverIds(driverIds),
+    };
+    this.events.set(id, loadEvent(stored, this.labels.values));
+  }
+
+  private async readAppended<Table extends typeof labels | typeof signatures, Value>(
+    table: Table,
+    values: Value[],
+    valueOf: (row: Table['$inferSelect']) => Value,
+  ): Promise<void> {
+    const pace = pacer();
+    for (let full = true; full; await pace()) {
+      const page = sql`where id >= ${values.length} order by id limit ${ROWS_PER_PAGE}`;
+      const rows = await selectBulk(this.db, table, page);
+      values.push(...rows.map(valueOf));
+      full = rows.length === ROWS_PER_PAGE;
+    }
+  }
+
+  private async readChanged<Table extends typeof drivers | typeof events>(
+    table: Table,
+    pageSize: number,
+    keep: (row: Table['$inferSelect']) => void,
+  ): Promise<void> {
+    const pace = pacer();
+    let last: { revision: number; id: number } | undefined = { revision: this.revision + 1, id: 0 };
+    for (; last; await pace()) {
+      const page = sql`where (revision, id) > (${last.revision}, ${last.id}) order by revision, id limit ${pageSize}`;
+      const rows: Table['$inferSelect'][] = await selectBulk(this.db, table, page);
+      rows.forEach(keep);
+      last = rows[pageSize - 1];
+    }
+  }
+}

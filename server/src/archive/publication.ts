@@ -1,0 +1,79 @@
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { selectBulk } from '../db/bulk';
+import type { Database } from '../db/database';
+import { archiveRevision } from '../db/schema/archive-revision';
+import { classSheets } from '../db/schema/class-sheets';
+import { events } from '../db/schema/events';
+import { unpublishedChanges } from '../db/schema/unpublished-changes';
+import { identifyDrivers } from '../drivers/identity/identify-drivers';
+import type { Ledger } from './ledger';
+import { pacer } from './pacer';
+import { readRoll } from './read-roll';
+import { storeIdentification } from './store-identification';
+
+const CHANGES_PER_PAGE = 500;
+
+export interface Unpublished {
+  changes: number;
+  signatureIds: Set<number>;
+  outdatedEventIds: Set<number>;
+}
+
+export async function readUnpublished(db: Database): Promise<Unpublished> {
+  const pace = pacer();
+  const unpublished: Unpublished = {
+    changes: 0,
+    signatureIds: new Set(),
+    outdatedEventIds: new Set(),
+  };
+  for (let after: number | undefined = 0; after !== undefined; await pace()) {
+    const page = sql`where revision > ${after} order by revision limit ${CHANGES_PER_PAGE}`;
+    const changes: (typeof unpublishedChanges.$inferSelect)[] = await selectBulk(
+      db,
+      unpublishedChanges,
+      page,
+    );
+    for (const { signatureIds, outdatedEventId } of changes) {
+      for (const id of signatureIds) unpublished.signatureIds.add(id);
+      if (outdatedEventId) unpublished.outdatedEventIds.add(outdatedEventId);
+    }
+    unpublished.changes += changes.length;
+    after = changes[CHANGES_PER_PAGE - 1]?.revision;
+  }
+  return unpublished;
+}
+
+/** Safe to do again after a crash: it works from the results, not from how far it had come. */
+export async function identifyChanged(
+  ledger: Ledger,
+  { signatureIds }: Unpublished,
+): Promise<void> {
+  if (!signatureIds.size) return;
+  await storeIdentification(
+    ledger,
+    await identifyDrivers(ledger.db, await readRoll(ledger), signatureIds),
+  );
+  await ledger.catchUp();
+}
+
+export async function markPublished(
+  { db, revision }: Ledger,
+  { outdatedEventIds }: Unpublished,
+): Promise<void> {
+  await db.transaction(async tx => {
+    await tx.update(archiveRevision).set({ published: revision });
+    if (outdatedEventIds.size) {
+      const outdated = tx
+        .select({ id: unpublishedChanges.outdatedEventId })
+        .from(unpublishedChanges);
+      const edition = tx
+        .select({ edition: events.edition })
+        .from(events)
+        .where(eq(events.id, classSheets.eventId));
+      await tx
+        .delete(classSheets)
+        .where(and(inArray(classSheets.eventId, outdated), lt(classSheets.edition, edition)));
+    }
+    await tx.delete(unpublishedChanges);
+  });
+}

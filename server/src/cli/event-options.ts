@@ -1,0 +1,31 @@
+import { EVENT_LEVELS } from '@autocross/rules/event';
+import { type Command, Option } from 'commander';
+import type { GivenDetails } from '../import/given-details';
+
+export interface EventOptions extends Omit<GivenDetails, 'locationName'> {
+  location?: string;
+  unrated?: boolean;
+}
+
+export function withEventOptions(command: Command): Command {
+  return command
+    .option('--name <name>', "the event's name")
+    .option('--date <date>', 'its first day, like 2026-05-17')
+    .option('--region <region>', 'the club or region that ran it')
+    .option('--location <place>', 'where it was held')
+    .addOption(new Option('--level <level>', 'its level').choices(EVENT_LEVELS))
+    .option('--unrated', 'keep it out of ratings and careers, as for a test and tune')
+    .addOption(new Option('--rated', 'count it').conflicts('unrated'));
+}
+
+export function givenBy({
+  name,
+  date,
+  region,
+  location,
+  level,
+  rated,
+  unrated,
+}: EventOptions): GivenDetails {
+  return { name, date, region, locationName: location, level, rated: unrated ? false : rated };
+}

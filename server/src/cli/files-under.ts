@@ -1,0 +1,23 @@
+import { readdir, stat } from 'node:fs/promises';
+import { join, relative, sep } from 'node:path';
+
+/** Each path, or for a folder its files in order of name, without hidden ones such as .DS_Store. */
+export async function filesUnder(paths: readonly string[]): Promise<string[]> {
+  const found: string[][] = [];
+  for (const path of paths) {
+    // A path that is not there stays in the list, to be refused by name when it is read.
+    const isFolder = (await stat(path).catch(() => null))?.isDirectory();
+    const inside = isFolder ? await readdir(path, { recursive: true, withFileTypes: true }) : null;
+    const files = inside
+      ?.filter(entry => !entry.isDirectory())
+      .map(entry => join(entry.parentPath, entry.name))
+      .filter(
+        file =>
+          !relative(path, file)
+            .split(sep)
+            .some(part => part.startsWith('.')),
+      );
+    found.push(files?.sort() ?? [path]);
+  }
+  return found.flat();
+}

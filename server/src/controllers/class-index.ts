@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { calculatorIndex } from '../class-index/season-index';
+import { guestEndpoints } from '../http/endpoints';
+import { listOf } from '../http/schemas';
+
+const season = z.coerce.number().int().min(1900).max(2200);
+
+export const getClassIndex = guestEndpoints.build({
+  shortDescription: "A season's index, or the newest earlier one",
+  input: z.object({ season: season.optional().describe('This year, unless given.') }),
+  output: listOf(
+    z.object({ season: z.int(), classCode: z.string(), name: z.string(), index: z.number() }),
+  ).extend({ season: z.int() }),
+  handler: ({ input, ctx: { services } }) =>
+    calculatorIndex(services.db, input.season ?? services.clock.now().getFullYear()),
+});

@@ -1,0 +1,56 @@
+import { ez } from 'express-zod-api';
+import { z } from 'zod';
+import { eventSummary, eventSummarySchema, requireEvent } from '../events/event-summary';
+import { operatorEndpoints } from '../http/endpoints';
+import { idInput } from '../http/schemas';
+import { givenDetails } from '../import/given-details';
+import { IMPORT_OUTCOMES, importFile } from '../import/import-file';
+import { correctEvent, deleteEvent } from '../import/revise-event';
+
+export const postEventFile = operatorEndpoints.build({
+  shortDescription: 'Imports a result file or entry list',
+  input: ez.raw({
+    ...givenDetails.shape,
+    rated: z.stringbool().optional(),
+    file: z.string().min(1).max(1000).describe("The file's name."),
+    replace: idInput.optional().describe('The event that the file is for.'),
+    defer: z.stringbool().optional().describe('Leave rating to `POST /operator/publish`.'),
+  }),
+  output: z.object({
+    outcome: z.enum(IMPORT_OUTCOMES),
+    eventId: z.string(),
+    name: z.string(),
+    date: z.string(),
+    results: z.int(),
+    warnings: z.array(z.string()),
+  }),
+  handler: async ({ input: { raw, file, replace, defer, ...given }, ctx: { services } }) => {
+    const report = await importFile(services, { fileName: file, bytes: raw, given, replace });
+    if (!defer) await services.archive.publish();
+    return { ...report, eventId: String(report.eventId) };
+  },
+});
+
+export const postPublish = operatorEndpoints.build({
+  shortDescription: 'Rates and shows deferred imports',
+  output: z.object({ events: z.int(), drivers: z.int() }),
+  handler: async ({ ctx: { services } }) => {
+    const { events, drivers } = await services.archive.publish();
+    return { events: events.length, drivers: drivers.length };
+  },
+});
+
+export const patchEvent = operatorEndpoints.build({
+  shortDescription: "Corrects an event's details",
+  input: givenDetails.extend({ id: idInput }),
+  output: eventSummarySchema,
+  handler: async ({ input: { id, ...given }, ctx: { services } }) =>
+    eventSummary(requireEvent(await correctEvent(services, id, given), id)),
+});
+
+export const removeEvent = operatorEndpoints.build({
+  shortDescription: 'Deletes an event and its results',
+  input: z.object({ id: idInput }),
+  output: z.object({ name: z.string(), date: z.string() }),
+  handler: ({ input, ctx: { services } }) => deleteEvent(services, input.id),
+});

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { guestEndpoints } from '../http/endpoints';
+import { ratingRecord } from '../ratings/backtest';
+
+export const getRatingRecord = guestEndpoints.build({
+  shortDescription: 'How well ratings foretold finishes',
+  output: z.object({
+    since: z.int().nullable().describe('The first season tested.'),
+    pairs: z.int(),
+    correct: z.int(),
+    accuracy: z.number().nullable(),
+  }),
+  handler: async ({ ctx: { services } }) => ratingRecord(await services.archive.current()),
+});

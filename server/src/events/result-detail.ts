@@ -1,0 +1,48 @@
+import createHttpError from 'http-errors';
+import { z } from 'zod';
+import { readSheets } from '../archive/class-sheets';
+import { explainChange, ratingChangeSchema } from '../ratings/explain-change';
+import type { Services } from '../services';
+import { gapBetween, resultOf, resultSchema, withSheets } from './class-results';
+import { eventSummary, eventSummarySchema } from './event-summary';
+import { entryWithId } from './result-id';
+
+export const resultDetailSchema = resultSchema
+  .extend({
+    event: eventSummarySchema,
+    className: z.string(),
+    indexed: z.boolean(),
+    counted: z.boolean(),
+    fieldSize: z.int(),
+    overallFieldSize: z.int(),
+    gapToTrophy: z.number().nullable().describe('To the last trophy. Negative when ahead of it.'),
+    source: z.object({ file: z.string(), format: z.string() }),
+    rating: ratingChangeSchema.nullable(),
+  })
+  .meta({ id: 'ResultDetail' });
+
+export function resultDetail(
+  services: Services,
+  id: string,
+): Promise<z.infer<typeof resultDetailSchema>> {
+  return withSheets(services, async archive => {
+    const entry = entryWithId(archive, id);
+    if (!entry) throw createHttpError(404, 'There is no such result.');
+    const { event, class: eventClass } = entry;
+    const [sheet] = await readSheets(services.db, event, eventClass);
+    if (!sheet) return null;
+    const lastTrophy = archive.entriesIn(event, eventClass).findLast(({ trophy }) => trophy);
+    return {
+      ...resultOf(archive, entry, sheet.entries[entry.row - eventClass.start]!),
+      event: eventSummary(event),
+      className: eventClass.name,
+      indexed: eventClass.indexed,
+      counted: eventClass.counted,
+      fieldSize: eventClass.fieldSize,
+      overallFieldSize: event.overallFieldSize,
+      gapToTrophy: gapBetween(entry, lastTrophy),
+      source: { file: event.sourceFile, format: event.sourceFormat },
+      rating: explainChange(archive, entry),
+    };
+  });
+}

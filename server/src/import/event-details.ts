@@ -1,0 +1,47 @@
+import type { EventDetails } from '../archive/archive';
+import { dateInFileName, nameInFileName } from './file-name';
+import type { GivenDetails } from './given-details';
+import type { ParsedEvent } from './parsed-event';
+import { FileRefusal } from './refusal';
+
+const PRACTICE =
+  /\btest\W*(and|n)?\W*tune\b|\bT[n&]T\b|\b(driving|drivers?'?s?|novice|autocross|solo|evo(lution)?) school\b/i;
+
+export function soundsLikePractice(name: string): boolean {
+  return PRACTICE.test(name);
+}
+
+/** An event that the operator moves to another date becomes a one-day event. */
+export function withGiven(details: EventDetails, given: GivenDetails): EventDetails {
+  const moved = given.date !== undefined && given.date !== details.date;
+  return { ...details, ...given, endDate: moved ? given.date! : details.endDate };
+}
+
+/** The operator's word comes first, then the file's, then what is known already or the file's name. */
+export function eventDetails(
+  parsed: ParsedEvent,
+  fileName: string,
+  given: GivenDetails,
+  known?: EventDetails,
+): EventDetails {
+  const date = parsed.date ?? dateInFileName(fileName) ?? known?.date ?? given.date;
+  if (!date) {
+    throw new FileRefusal(
+      'The file has no date. Give one with --date, or put it in the file name, like 2026-05-17.',
+    );
+  }
+  const name = parsed.name ?? known?.name ?? nameInFileName(fileName);
+  return withGiven(
+    {
+      name,
+      date,
+      endDate: parsed.endDate && parsed.endDate > date ? parsed.endDate : date,
+      locationName: parsed.locationName ?? known?.locationName ?? '',
+      region: parsed.region ?? known?.region ?? '',
+      level: parsed.level ?? known?.level ?? 'local',
+      rated: !soundsLikePractice(given.name ?? name),
+      status: parsed.status,
+    },
+    given,
+  );
+}

@@ -1,0 +1,8 @@
+import type { Preparation } from './archive/archive-keeper';
+import type { Clock } from './clock';
+import { prepareEventSearch } from './events/find-events';
+
+/** What is worked out from each new archive before a reader sees it, so that none waits for it. */
+export function preparations(clock: Clock): Preparation[] {
+  return [prepareEventSearch];
+}
