@@ -3,7 +3,7 @@ import { addTo, overlap } from './collections';
 import { isCloseEnoughToJoin, likenessOf } from './likeness';
 import type { NameIndex, Spelling } from './name-index';
 import type { Appearance, DriverRecord, Roll } from './roll';
-import { marksOf, type Ruling } from './ruling';
+import { marksOf, rulingsBySpelling, type Ruling } from './ruling';
 
 /** Names that have to be decided together, with everything that bears on them. */
 export interface Circle {
@@ -19,7 +19,7 @@ export interface Circle {
 export class Circles {
   private readonly drawn = new Set<Spelling>();
   private readonly pending = new Set<Spelling>();
-  private readonly rulingsOf = new Map<Spelling | undefined, Ruling[]>();
+  private readonly rulingsOf: Map<Spelling | undefined, Ruling[]>;
   private readonly firstHolder: Int32Array;
   private readonly otherHolders = new Map<number, number[]>();
 
@@ -29,10 +29,7 @@ export class Circles {
     rulings: readonly Ruling[],
     private readonly touched: ReadonlySet<number>,
   ) {
-    for (const ruling of rulings) {
-      const spellings = marksOf(ruling.decision).map(mark => index.spellingOf(mark.signatureId));
-      for (const spelling of new Set(spellings)) addTo(this.rulingsOf, spelling, ruling);
-    }
+    this.rulingsOf = rulingsBySpelling(rulings, index);
     this.firstHolder = new Int32Array((roll.signatures.at(-1)?.id ?? 0) + 1);
     for (const driver of roll.drivers) {
       if (!driver) continue;

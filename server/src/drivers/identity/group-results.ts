@@ -28,7 +28,7 @@ function lotOf(result: Appearance, { bonds }: Context): string {
   if (bond?.boundBy) return `ruling ${bond.boundBy}`;
   const bare = signature.town === '' && signature.memberNumber === '';
   const circumstances = bare ? `${hostOf(result)} ${modelOf(result.car)}` : '';
-  return `${signature.id} ${bond?.sides ?? ''} ${circumstances}`;
+  return `${signature.id} ${circumstances}`;
 }
 
 /** One name is one person until something says otherwise. After that, evidence decides. */

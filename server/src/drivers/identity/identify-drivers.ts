@@ -1,3 +1,5 @@
+import type { Database } from '../../db/database';
+import { driverRulings } from '../../db/schema/driver-rulings';
 import { identify } from './identify';
 import { nameIndexOf } from './name-index';
 import type { Identification, Roll } from './roll';
@@ -7,10 +9,12 @@ export async function warmIdentity(roll: Roll): Promise<void> {
   await nameIndexOf(roll.signatures);
 }
 
+/** Decides who is who under the operator's stored rulings. It writes nothing. */
 export async function identifyDrivers(
-  _db: unknown,
+  db: Database,
   roll: Roll,
   touchedSignatureIds: ReadonlySet<number>,
 ): Promise<Identification> {
-  return identify(roll, [], touchedSignatureIds);
+  const rulings = await db.select().from(driverRulings).orderBy(driverRulings.id);
+  return identify(roll, rulings, touchedSignatureIds);
 }

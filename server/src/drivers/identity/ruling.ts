@@ -1,6 +1,6 @@
 import { foldedWords } from '@autocross/rules/fold';
 import { addTo, groupBy } from './collections';
-import type { NameIndex } from './name-index';
+import type { NameIndex, Spelling } from './name-index';
 import type { Appearance } from './roll';
 
 /** A result as a ruling remembers it. Rows move when a file is corrected, so it is described. */
@@ -83,7 +83,7 @@ export function findMarked(
 
 /** What the rulings say of one result. */
 export interface Bond {
-  /** Results with the same ruling here are one person's, whatever the evidence. */
+  /** The latest merge or side of a split. Results that share one are one person's, whatever else. */
   boundBy: number;
   /** A split's ID for the results that left, and its negative for those that stayed. */
   sides: number[];
@@ -110,9 +110,27 @@ export function bondsOf(
       const bond = bonds.of.get(result) ?? { boundBy: 0, sides: [], hidden: false };
       bonds.of.set(result, bond);
       if (decision.kind === 'hide') bond.hidden = true;
-      else if (!stayed.has(mark)) bond.boundBy = id;
-      if (decision.kind === 'split') bond.sides.push(stayed.has(mark) ? -id : id);
+      else bond.boundBy = stayed.has(mark) ? -id : id;
+      if (decision.kind === 'split') bond.sides.push(bond.boundBy);
     }
   }
+  // What a split keeps from one result, it keeps from all that are bound to it.
+  for (const [boundBy, bound] of groupBy(bonds.of.values(), bond => bond.boundBy)) {
+    const sides = [...new Set(bound.flatMap(bond => bond.sides))];
+    if (boundBy !== 0) for (const bond of bound) bond.sides = sides;
+  }
   return bonds;
+}
+
+/** The rulings that speak of each name's results. */
+export function rulingsBySpelling(
+  rulings: readonly Ruling[],
+  index: NameIndex,
+): Map<Spelling | undefined, Ruling[]> {
+  const found = new Map<Spelling | undefined, Ruling[]>();
+  for (const ruling of rulings) {
+    const spellings = marksOf(ruling.decision).map(mark => index.spellingOf(mark.signatureId));
+    for (const spelling of new Set(spellings)) addTo(found, spelling, ruling);
+  }
+  return found;
 }

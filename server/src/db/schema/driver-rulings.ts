@@ -1,0 +1,13 @@
+import { integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
+import type { Decision } from '../../drivers/identity/ruling';
+import { instant } from '../columns';
+
+/** What the operator has decided about who is who. Undoing a ruling deletes it. */
+export const driverRulings = pgTable('driver_rulings', {
+  id: integer().primaryKey().generatedByDefaultAsIdentity(),
+  /** The version of `decision`'s shape. */
+  format: integer().notNull().default(1),
+  driverIds: jsonb().$type<number[]>().notNull(),
+  decision: jsonb().$type<Decision>().notNull(),
+  createdAt: instant().notNull(),
+});
