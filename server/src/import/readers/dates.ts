@@ -5,8 +5,13 @@ const DAY = '(\\d{1,2})(?:st|nd|rd|th)?';
 const TO_DAY = `(?: ?(?:[-–&]|to) ?${DAY})?`;
 const ISO = /\b(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?!\d)/g;
 const MONTH_FIRST = new RegExp(`\\b(${MONTH})[a-z]*\\.? ${DAY}${TO_DAY},? (\\d{4})\\b`, 'i');
-const DAY_FIRST = new RegExp(`\\b${DAY}${TO_DAY}[ -](${MONTH})[a-z]*[.,]?[ -](\\d{4})\\b`, 'i');
-const NUMERIC = /\b(\d{1,2})([-/.])(\d{1,2})\2(\d{4})\b/;
+const DAY_FIRST = new RegExp(
+  `\\b${DAY}${TO_DAY}[ -](${MONTH})[a-z]*[.,]?[ -](\\d{4}|\\d\\d)\\b`,
+  'i',
+);
+const NUMERIC = /\b(\d{1,2})([-/.])(\d{1,2})\2(\d{4}|\d\d)\b/;
+/** Two-digit years fall within fifty of this. */
+const CENTURY_MIDDLE = new Date(2030, 0);
 
 /**
  * The first and last day in "2026-06-27 to 2026-06-28", "September 12-14, 2026" or "12 Sep 2026",
@@ -28,6 +33,7 @@ export function datesIn(text: string): string[] {
 
 function isoDate(year?: string, month?: string, day?: string): string[] {
   if (!year || !month || !day) return [];
-  const date = parse(`${year} ${month} ${day}`, /\d/.test(month) ? 'y M d' : 'y MMM d', 0);
+  const pattern = `${year.length === 2 ? 'yy' : 'y'} ${/\d/.test(month) ? 'M' : 'MMM'} d`;
+  const date = parse(`${year} ${month} ${day}`, pattern, CENTURY_MIDDLE);
   return isValid(date) ? [format(date, 'yyyy-MM-dd')] : [];
 }

@@ -1,0 +1,88 @@
+import { parseDecimal } from '@autocross/rules/decimal';
+import { MAX_INDEX, MIN_INDEX, isIndex } from '@autocross/rules/pax';
+import { LIMITS, refuseLargeFile } from '../limits';
+import { printable, quoted } from '../printable';
+import { FileRefusal } from '../refusal';
+import { decode } from './decode';
+import { readCsv } from './table/csv';
+import { type Row, labelOf, refusalAt } from './table/table';
+
+export interface ClassIndexRow {
+  /** Null where the file does not say. */
+  season: number | null;
+  classCode: string;
+  name: string;
+  index: number;
+}
+
+type Columns = Record<keyof ClassIndexRow, number>;
+
+const SEASON = /^(19|20)\d\d$/;
+
+/** Reads a CSV table of class indexes, with or without a header. Throws `FileRefusal`. */
+export function readClassIndex(bytes: Buffer): ClassIndexRow[] {
+  refuseLargeFile(bytes.length);
+  const rows = readCsv(decode(bytes), merit).filter(
+    ({ cells }) => cells.filter(Boolean).length > 1,
+  );
+  const header = rows.findIndex(row => columnsNamedIn(row));
+  const named = columnsNamedIn(rows[header]);
+  const read = new Map<string, ClassIndexRow>();
+  for (const row of rows.slice(header + 1)) {
+    if (columnsNamedIn(row)) continue;
+    const found = readRow(row, named ?? columnsByShape(row));
+    const key = `${found.season} ${found.classCode}`;
+    if (found.index !== (read.get(key) ?? found).index) {
+      throw refusalAt(row, `class ${found.classCode} already has another index.`);
+    }
+    read.set(key, found);
+  }
+  if (read.size === 0) throw new FileRefusal('The file has no rows of a class and its index.');
+  return [...read.values()];
+}
+
+/** A header settles the separator. Without one, the right separator ends most rows in an index. */
+function merit(rows: Row[]): number {
+  if (rows.some(row => columnsNamedIn(row))) return Infinity;
+  return rows.filter(({ cells }) => isIndex(parseDecimal(cells.slice(1).at(-1) ?? '') ?? 0)).length;
+}
+
+function columnsNamedIn(row: Row | undefined): Columns | null {
+  const labels = row?.cells.map(labelOf) ?? [];
+  const find = (pattern: RegExp): number => labels.findIndex(label => pattern.test(label));
+  const code = find(/^(classcode|code|abbreviation|shortname)$/);
+  const plainClass = find(/^class$/);
+  const name = find(/^(name|classname|description)$/);
+  const columns = {
+    season: find(/^(season|year)$/),
+    classCode: code < 0 ? plainClass : code,
+    name: name < 0 ? plainClass : name,
+    index: find(/^(\d{4})?(index|factor|(pax|rtp|paxrtp)(index|factor)?)(\d{4})?$/),
+  };
+  return columns.classCode >= 0 && columns.index >= 0 ? columns : null;
+}
+
+/** `[season,] code, [name,] index`. */
+function columnsByShape({ cells }: Row): Columns {
+  const classCode = SEASON.test(cells[0] ?? '') ? 1 : 0;
+  const index = cells.length - 1;
+  return { season: classCode - 1, classCode, name: index - 1, index };
+}
+
+function readRow(row: Row, columns: Columns): ClassIndexRow {
+  const cell = (column: keyof Columns): string => row.cells[columns[column]] ?? '';
+  const index = parseDecimal(cell('index'));
+  if (index === null || !isIndex(index)) {
+    const found = quoted(cell('index') || row.cells.join(','));
+    throw refusalAt(row, `${found} is not an index from ${MIN_INDEX} to ${MAX_INDEX.toFixed(1)}.`);
+  }
+  const classCode = printable(cell('classCode'), LIMITS.codeLength).toUpperCase();
+  if (!classCode || columns.classCode === columns.index) {
+    throw refusalAt(row, 'the row has no class code.');
+  }
+  if (cell('season') && !SEASON.test(cell('season'))) {
+    throw refusalAt(row, `${quoted(cell('season'))} is not a season, such as 2026.`);
+  }
+  const season = Number(cell('season')) || null;
+  return { season, classCode, name: printable(cell('name')) || classCode, index };
+}
