@@ -39,18 +39,13 @@ function shared(a: Set<string>, b: Set<string>): number {
   return [...a].filter(mark => b.has(mark)).length;
 }
 
-export function likenessTo(
-  classes: readonly ParsedClass[],
-): (other: readonly ParsedClass[]) => Likeness {
-  const ours = marksOf(classes);
-  return other => {
-    const theirs = marksOf(other);
-    const share = (kind: 'entrants' | 'times'): number =>
-      shared(ours[kind], theirs[kind]) / Math.max(1, Math.min(ours[kind].size, theirs[kind].size));
-    return {
-      entrantShare: share('entrants'),
-      timeShare: share('times'),
-      sharedRuns: shared(ours.runs, theirs.runs),
-    };
+export function likenessOf(a: readonly ParsedClass[], b: readonly ParsedClass[]): Likeness {
+  const [ours, theirs] = [marksOf(a), marksOf(b)];
+  const share = (kind: 'entrants' | 'times'): number =>
+    shared(ours[kind], theirs[kind]) / Math.max(1, Math.min(ours[kind].size, theirs[kind].size));
+  return {
+    entrantShare: share('entrants'),
+    timeShare: share('times'),
+    sharedRuns: shared(ours.runs, theirs.runs),
   };
 }

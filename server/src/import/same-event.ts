@@ -6,7 +6,7 @@ import type { Ledger } from '../archive/ledger';
 import type { EventRecord } from '../archive/store-event';
 import { events } from '../db/schema/events';
 import { eventRecord } from './event-record';
-import { type Likeness, likenessTo, sameWords } from './likeness';
+import { type Likeness, likenessOf, sameWords } from './likeness';
 import type { ParsedClass } from './parsed-event';
 import { FileRefusal } from './refusal';
 
@@ -97,10 +97,9 @@ export async function recogniseEvent(ledger: Ledger, arrival: Arrival): Promise<
   const copy = stored.find(candidate => isCopy(arrival, candidate));
   if (copy) return { same: copy };
 
-  const likeness = likenessTo(arrival.classes);
   const matches = [];
   for (const candidate of stored.filter(other => mayShareEntrants(ledger, arrival, other))) {
-    const like = likeness(await readSheets(ledger.db, candidate));
+    const like = likenessOf(arrival.classes, await readSheets(ledger.db, candidate));
     matches.push({ candidate, like, sureness: sureness(arrival, candidate, like) });
   }
   const [best] = matches.sort((a, b) => b.sureness - a.sureness);
