@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { demoCommand } from './commands/demo';
 import { inspectCommand } from './commands/inspect';
 import { eventsCommand } from './commands/events';
 import { importCommand } from './commands/import';
@@ -9,6 +10,7 @@ import { serveCommand } from './commands/serve';
 // prettier-ignore
 export const commands: Command[] = [
   serveCommand,
+  demoCommand,
   inspectCommand,
   importCommand,
   eventsCommand,

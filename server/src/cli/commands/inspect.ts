@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import type { Inspection } from '../../import/inspect-file';
 import { FileRefusal } from '../../import/refusal';
-import { readUpload } from '../read-upload';
+import { readResultFile } from '../read-result-file';
 import { print, printError, printTable } from '../terminal';
 
 export const inspectCommand = new Command('inspect')
@@ -12,7 +12,7 @@ export const inspectCommand = new Command('inspect')
     const { inspectFile } = await import('../../import/inspect-file');
     for (const file of files) {
       try {
-        const inspection = await inspectFile(file, await readUpload(file));
+        const inspection = await inspectFile(file, await readResultFile(file));
         if (json) print(JSON.stringify({ file, ...inspection }));
         else printInspection(file, inspection);
       } catch (error) {
