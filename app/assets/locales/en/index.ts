@@ -10,6 +10,8 @@ export { default as titles } from './titles.json';
 export { default as ratingChart } from './rating-chart.json';
 
 // Events
+export { default as eventResults } from './event-results.json';
+export { default as events } from './events.json';
 
 // Tools and the notebook
 

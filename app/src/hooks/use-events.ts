@@ -1,0 +1,60 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { api, client } from '~/lib/api/client';
+import type { EventSummary, EventWithClasses, Result } from '~/lib/api/events';
+
+export interface EventFilter {
+  q?: string;
+  year?: number;
+  region?: string;
+}
+
+/** Newest first, a page at a time. The last list stays in view while the next one loads. */
+export function useEvents(filter: EventFilter): UseInfiniteQueryResult<EventSummary[], unknown> {
+  return useInfiniteQuery({
+    queryKey: ['get', '/events', { paged: filter }],
+    queryFn: async ({ pageParam: offset, signal }) => {
+      const params = { query: { ...filter, offset } };
+      return (await client.GET('/events', { params, signal })).data!;
+    },
+    initialPageParam: 0,
+    getNextPageParam: page => page.nextOffset,
+    select: withoutRepeats,
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** An import between two pages pushes the end of the first onto the second. */
+function withoutRepeats({ pages }: { pages: { items: EventSummary[] }[] }): EventSummary[] {
+  const byId = new Map(pages.flatMap(page => page.items).map(event => [event.id, event]));
+  return [...byId.values()];
+}
+
+export function useEventFilters(): UseQueryResult<{ years: number[]; regions: string[] }, unknown> {
+  return api.useQuery('get', '/events/filters');
+}
+
+export function useEvent(id: string): UseQueryResult<EventWithClasses, unknown> {
+  return api.useQuery('get', '/events/{id}', { params: { path: { id } } });
+}
+
+export function usePrefetchEvent(): (id: string) => void {
+  const queryClient = useQueryClient();
+  return id =>
+    void queryClient.prefetchQuery(
+      api.queryOptions('get', '/events/{id}', { params: { path: { id } } }),
+    );
+}
+
+export function useClassResults(
+  id: string,
+  classCode: string | undefined,
+): UseQueryResult<{ items: Result[] }, unknown> {
+  const params = { path: { id }, query: { class: classCode } };
+  return api.useQuery('get', '/events/{id}/results', { params }, { enabled: !!classCode });
+}
