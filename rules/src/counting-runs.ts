@@ -19,14 +19,14 @@ export const SCORINGS: readonly RunPick[] = [
   runs => bestRuns(runs.slice(0, 3)),
 ];
 
-function totalMs(runs: readonly TimedRun[]): number {
+function sumMs(runs: readonly TimedRun[]): number {
   return runs.reduce((total, run) => total + penalisedMs(run.rawMs, run.cones), 0);
 }
 
 /** The runs that make up a result's time, or null if no way of scoring them gives it. */
 export function countingRuns(runs: readonly Run[], timeMs: number | null): CountingRuns | null {
-  const scoring = SCORINGS.find(pick => totalMs(pick(runs)) === timeMs);
+  const scoring = SCORINGS.find(pick => sumMs(pick(runs)) === timeMs);
   if (!scoring) return null;
-  const coneFreeMs = totalMs(scoring(runs.map(run => ({ ...run, cones: 0 }))));
+  const coneFreeMs = sumMs(scoring(runs.map(run => ({ ...run, cones: 0 }))));
   return { runs: scoring(runs), coneFreeMs };
 }

@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { demoCommand } from './commands/demo';
 import { inspectCommand } from './commands/inspect';
+import { classIndexCommand } from './commands/class-index';
 import { eventsCommand } from './commands/events';
 import { importCommand } from './commands/import';
 import { ratingsCommand } from './commands/ratings';
@@ -14,5 +15,6 @@ export const commands: Command[] = [
   inspectCommand,
   importCommand,
   eventsCommand,
+  classIndexCommand,
   ratingsCommand,
 ];

@@ -1,6 +1,8 @@
+import { ez } from 'express-zod-api';
 import { z } from 'zod';
+import { importIndex } from '../class-index/import-index';
 import { calculatorIndex } from '../class-index/season-index';
-import { guestEndpoints } from '../http/endpoints';
+import { guestEndpoints, operatorEndpoints } from '../http/endpoints';
 import { listOf } from '../http/schemas';
 
 const season = z.coerce.number().int().min(1900).max(2200);
@@ -13,4 +15,11 @@ export const getClassIndex = guestEndpoints.build({
   ).extend({ season: z.int() }),
   handler: ({ input, ctx: { services } }) =>
     calculatorIndex(services.db, input.season ?? services.clock.now().getFullYear()),
+});
+
+export const postClassIndex = operatorEndpoints.build({
+  shortDescription: 'Imports a class index table from CSV',
+  input: ez.raw({ season: season.optional().describe('For a file with no season column.') }),
+  output: z.object({ seasons: z.array(z.int()), classes: z.int(), eventsRescored: z.int() }),
+  handler: ({ input, ctx: { services } }) => importIndex(services, input.raw, input.season),
 });

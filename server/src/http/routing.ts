@@ -3,7 +3,7 @@ import * as account from '../controllers/account';
 import * as auth from '../controllers/auth';
 import { getHealth, getServer } from '../controllers/server';
 import { getNotebook, postNotebookSync } from '../controllers/notebook';
-import { getClassIndex } from '../controllers/class-index';
+import { getClassIndex, postClassIndex } from '../controllers/class-index';
 import { getEvent, getEventFilters, listEvents } from '../controllers/events';
 import { patchEvent, postEventFile, postPublish, removeEvent } from '../controllers/imports';
 import { getRatingRecord } from '../controllers/rating-record';
@@ -52,6 +52,7 @@ export const routing: Routing = {
   'patch /operator/events/:id': patchEvent,
   'delete /operator/events/:id': removeEvent,
   'post /operator/publish': postPublish,
+  'post /operator/class-index': postClassIndex,
 
   // Operator: drivers
 

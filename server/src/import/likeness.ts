@@ -18,8 +18,8 @@ export function sameWords(a: string | null, b: string | null): boolean {
   return a !== null && b !== null && foldedWords(a).join('') === foldedWords(b).join('');
 }
 
-function timesOf({ runs, timeMs }: ParsedEntry): number[] {
-  return (runs.length ? runs.map(run => run.rawMs) : [timeMs]).filter(ms => ms !== null);
+function timesOf({ runs, timeMs, paxMs }: ParsedEntry): number[] {
+  return (runs.length ? runs.map(run => run.rawMs) : [timeMs ?? paxMs]).filter(ms => ms !== null);
 }
 
 function marksOf(

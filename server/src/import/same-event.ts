@@ -1,3 +1,4 @@
+import { totalMs } from '@autocross/rules/run';
 import { addDays, formatISO, parseISO } from 'date-fns';
 import { and, between, eq, lte, or } from 'drizzle-orm';
 import type { EventDetails } from '../archive/archive';
@@ -133,6 +134,8 @@ function mayShareEntrants(ledger: Ledger, arrival: Arrival, candidate: Candidate
     return sameDay(arrival, candidate);
   const times = new Set(ledger.events.get(candidate.id)?.lineup.timeMs);
   const entries = arrival.classes.flatMap(({ entries }) => entries);
-  const alike = entries.filter(({ timeMs }) => timeMs && times.has(timeMs)).length;
+  const alike = entries.filter(({ timeMs, runs }) =>
+    times.has(timeMs ?? totalMs(runs) ?? 0),
+  ).length;
   return alike >= Math.min(entries.length, times.size) / 4;
 }

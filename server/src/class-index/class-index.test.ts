@@ -1,0 +1,43 @@
+import { describe, expect, it } from 'vitest';
+import { importEvent, resultsOf } from '../../test/results';
+import { sharedTestServer } from '../../test/server';
+
+const server = sharedTestServer();
+const post = (csv, query = '') =>
+  server.operator.post(`/operator/class-index${query}`, Buffer.from(csv));
+const table = async season => (await server.guest.get(`/class-index?season=${season}`)).body;
+
+describe('the class index', () => {
+  it('falls back to the newest earlier season, and names it', async () => {
+    expect(await table(2099)).toEqual(await table(2027));
+    expect((await table(2099)).season).toBe(2027);
+  });
+
+  it("takes a club's class, and gives PAX times to results that had none", async () => {
+    const { eventId } = await importEvent(server, {
+      name: 'Club Day',
+      date: '2026-05-03',
+      classes: { KARTX: [['Ann Lee', 50.5]] },
+    });
+    const builtIn = (await table(2026)).items;
+    expect(await resultsOf(server, eventId)).toMatchObject([{ paxTime: null }]);
+    expect((await post('class,index\nKARTX,0.805', '?season=2026')).body).toEqual({
+      seasons: [2026],
+      classes: 1,
+      eventsRescored: 1,
+    });
+    expect(await resultsOf(server, eventId)).toMatchObject([
+      { paxTime: 40.653, overallPosition: 1 },
+    ]);
+    expect((await table(2026)).items).toHaveLength(builtIn.length + 1);
+  });
+
+  it('refuses a table with no season or a bad row, and keeps what it had', async () => {
+    const before = await table(2025);
+    expect((await post('class,index\nAS,0.8')).body.message).toContain('--season');
+    expect((await post('class,index\nAS,0.8\nPro,Nationals', '?season=2025')).body.message).toMatch(
+      /line 3/i,
+    );
+    expect(await table(2025)).toEqual(before);
+  });
+});

@@ -1,0 +1,48 @@
+import { seasonOf } from '@autocross/rules/event';
+import { inArray } from 'drizzle-orm';
+import { pacer } from '../archive/pacer';
+import { bulkRows } from '../db/bulk';
+import { classIndexes } from '../db/schema/class-indexes';
+import { readClassIndex } from '../import/readers/class-index';
+import { FileRefusal } from '../import/refusal';
+import { rescoreEvent } from '../import/revise-event';
+import type { Services } from '../services';
+
+export interface IndexReport {
+  seasons: number[];
+  classes: number;
+  eventsRescored: number;
+}
+
+/** Replaces the operator's rows for each season in the file, and scores its events again. */
+export async function importIndex(
+  { archive }: Services,
+  bytes: Buffer,
+  givenSeason?: number,
+): Promise<IndexReport> {
+  const rows = readClassIndex(bytes).map(row => {
+    const season = row.season ?? givenSeason;
+    if (!season) throw new FileRefusal('The file has no season column. Give one with --season.');
+    if (givenSeason && season !== givenSeason)
+      throw new FileRefusal(`The file has rows for ${season}, not only ${givenSeason}.`);
+    return { ...row, season };
+  });
+  const seasons = [...new Set(rows.map(({ season }) => season))].sort((a, b) => a - b);
+
+  const eventIds = await archive.write(async ({ db, events }) => {
+    await db.transaction(async tx => {
+      await tx.delete(classIndexes).where(inArray(classIndexes.season, seasons));
+      await tx.insert(classIndexes).select(bulkRows(classIndexes, rows));
+    });
+    return [...events.values()]
+      .filter(({ date }) => seasons.includes(seasonOf(date)))
+      .map(({ id }) => id);
+  });
+  const pace = pacer();
+  for (const id of eventIds) {
+    await archive.write(async ledger => ledger.events.has(id) && rescoreEvent(ledger, id));
+    await pace();
+  }
+  await archive.publish();
+  return { seasons, classes: rows.length, eventsRescored: eventIds.length };
+}
