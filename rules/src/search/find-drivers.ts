@@ -1,0 +1,147 @@
+import { COST, NO_MATCH } from './costs';
+import { AS_DETAIL, Fitter } from './fit';
+import { queryWords, readingsOf } from './query';
+import { END, type Roster } from './roster';
+import { type Candidate, Shortlist } from './shortlist';
+import { detailCostsOf, type Term, termOf } from './term';
+
+/** Why a driver was found. */
+export interface Match {
+  /** The other spelling that matched, or null for the name itself. */
+  spelling: string | null;
+  /** The classes, regions and cars that words of the query were taken for. */
+  details: string[];
+  /** Folded beginnings of words, to be marked wherever the row shows them. */
+  marks: string[];
+}
+
+export interface FindOptions {
+  limit: number;
+  /** Orders drivers who match equally well. */
+  compareDrivers: (a: number, b: number) => number;
+  otherFormsOf: (givenName: string) => readonly string[];
+}
+
+/** One reading of the query, tried against the roster. */
+interface Attempt {
+  terms: Term[];
+  cost: number;
+  /** For each term, by detail. All null in an attempt on names alone. */
+  detailCosts: (Uint8Array | null)[];
+}
+
+interface Found extends Candidate {
+  attempt: Attempt;
+  spelling: string | null;
+  places: number[];
+}
+
+/** The drivers that a query may mean, best match first. */
+export function findDrivers(
+  roster: Roster,
+  query: string,
+  { limit, compareDrivers, otherFormsOf }: FindOptions,
+): { driver: number; match: Match }[] {
+  const typed = queryWords(query);
+  if (typed.length === 0) return [];
+  const { names, details } = roster.vocabulary;
+  const terms = new Map<string, Term>();
+  const term = (word: string): Term => {
+    const alone = typed.length === 1;
+    if (!terms.has(word)) terms.set(word, termOf(word, names, otherFormsOf(word), alone));
+    return terms.get(word)!;
+  };
+  const readings = readingsOf(typed, {
+    isWord: letters => names.find(letters) >= 0 || otherFormsOf(letters).length > 0,
+    canEnd: letters => term(letters).reach > 0,
+  });
+
+  const shortlist = new Shortlist<Found>(limit, compareDrivers);
+  // Names alone go first: once they fill the list, the dearer attempts end before they start.
+  for (const withDetails of [false, true]) {
+    for (const { words, cost } of readings) {
+      const most = shortlist.ceiling - cost;
+      if (most < 0 || (withDetails && (words.length === 1 || words.length > typed.length))) continue;
+      const detailCosts = words.map(word =>
+        withDetails ? detailCostsOf(word, details, most) : null,
+      );
+      if (withDetails && !detailCosts.some(Boolean)) continue;
+      attemptOn(roster, { terms: words.map(term), cost, detailCosts }, shortlist);
+    }
+  }
+  return shortlist.best().map(found => ({ driver: found.driver, match: explain(roster, found) }));
+}
+
+/** The terms whose names cover every possible match: the rarest that must be in a name, or all. */
+function leadingTerms({ terms, detailCosts }: Attempt): Term[] {
+  const nameOnly = terms.filter((_, index) => !detailCosts[index]);
+  if (nameOnly.length === 0) return terms;
+  return [nameOnly.reduce((rarest, term) => (term.reach < rarest.reach ? term : rarest))];
+}
+
+function attemptOn(roster: Roster, attempt: Attempt, shortlist: Shortlist<Found>): void {
+  const { bearers, vocabulary } = roster;
+  const fitter = new Fitter(attempt.terms, vocabulary.names);
+  const withDetails = attempt.detailCosts.some(Boolean);
+
+  function tryName(name: number): void {
+    for (let at = bearers.first(name); at !== END; at = bearers.next[at]!) {
+      const driver = bearers.values[at]! >> 1;
+      const isOther = (bearers.values[at]! & 1) === 1;
+      if (withDetails && !priceDetails(roster, driver, attempt, fitter)) continue;
+      const fixed = attempt.cost + (isOther ? COST.otherSpelling : 0);
+      const cost = fixed + fitter.fit(name, shortlist.ceiling - fixed);
+      if (!shortlist.admits(driver, cost)) continue;
+      const spelling = isOther ? vocabulary.names.texts[name]! : null;
+      shortlist.add({ driver, cost, attempt, spelling, places: fitter.places.slice() });
+    }
+  }
+
+  for (const { words, costs } of leadingTerms(attempt)) {
+    for (const word of words) {
+      if (attempt.cost + costs[word]! > shortlist.ceiling) continue;
+      for (const name of vocabulary.names.textsWith[word]!) tryName(name);
+    }
+  }
+}
+
+/** Tells the fitter what each term costs as one of this driver's details. False if none is one. */
+function priceDetails(roster: Roster, driver: number, attempt: Attempt, fitter: Fitter): boolean {
+  let any = false;
+  for (let index = 0; index < attempt.terms.length; index++) {
+    const costs = attempt.detailCosts[index];
+    const detail = costs ? cheapestDetail(roster, driver, costs) : END;
+    fitter.detailCosts[index] = detail === END ? NO_MATCH : costs![detail]!;
+    any ||= detail !== END;
+  }
+  return any;
+}
+
+function cheapestDetail({ details }: Roster, driver: number, costs: Uint8Array): number {
+  let cheapest = END;
+  let least = NO_MATCH;
+  for (let at = details.first(driver); at !== END; at = details.next[at]!) {
+    const detail = details.values[at]!;
+    if (costs[detail]! >= least) continue;
+    cheapest = detail;
+    least = costs[detail]!;
+  }
+  return cheapest;
+}
+
+function explain(roster: Roster, { driver, attempt, spelling, places }: Found): Match {
+  const { names, details } = roster.vocabulary;
+  const match: Match = { spelling, details: [], marks: [] };
+  attempt.terms.forEach(({ typed, costs }, index) => {
+    if (places[index] === AS_DETAIL) {
+      const detail = details.texts[cheapestDetail(roster, driver, attempt.detailCosts[index]!)]!;
+      if (!match.details.includes(detail)) match.details.push(detail);
+      match.marks.push(typed);
+    } else {
+      const word = names.wordsInOrder[places[index]!]!;
+      const begun = costs[word] === COST.unfinished || costs[word] === COST.unfinishedSlip;
+      match.marks.push(names.words[word]!.slice(0, begun ? typed.length : undefined));
+    }
+  });
+  return match;
+}

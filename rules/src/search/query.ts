@@ -1,0 +1,69 @@
+import { foldedWords } from '../fold';
+import { COST } from './costs';
+
+export const MIN_QUERY_LENGTH = 2;
+/** Anything after this many characters is ignored. */
+export const MAX_QUERY_LENGTH = 100;
+const MOST_WORDS = 8;
+const MOST_READINGS = 24;
+/** "johndelacruz" is four words. */
+const MOST_PIECES = 4;
+const INITIAL_OR_SUFFIX = /^(.|jr|sr|ii|iii|iv)$/;
+
+/** The folded words to search for: none if there are too few letters, and only the first eight. */
+export function queryWords(query: string): string[] {
+  const words = foldedWords(query.trim().slice(0, MAX_QUERY_LENGTH)).slice(0, MOST_WORDS);
+  return words.join('').length < MIN_QUERY_LENGTH ? [] : words;
+}
+
+/** One way to divide a query into words. */
+export interface Reading {
+  words: string[];
+  cost: number;
+}
+
+export interface Known {
+  isWord(letters: string): boolean;
+  /** True if the letters could be the last piece of a word that is really several. */
+  canEnd(letters: string): boolean;
+}
+
+/** The query as typed, then with spaces moved: "o dell" as odell, "patlee" as pat lee. */
+export function readingsOf(typed: string[], known: Known): Reading[] {
+  const readings = new Map([[typed.join(' '), { words: typed, cost: 0 }]]);
+  const add = (words: string[], cost: number): void => {
+    const key = words.join(' ');
+    const fits = readings.size < MOST_READINGS && words.length <= MOST_WORDS;
+    if (fits && !readings.has(key)) readings.set(key, { words, cost });
+  };
+
+  const plain = typed.filter(word => !INITIAL_OR_SUFFIX.test(word));
+  if (plain.length >= 2) add(plain, COST.dropped);
+
+  for (let span = 1; span < MOST_PIECES; span++) {
+    for (let at = 0; at + span <= typed.length; at++) {
+      const letters = typed.slice(at, at + span).join('');
+      const divisions = [[letters], ...(span < 3 ? divide(letters, known, MOST_PIECES) : [])];
+      for (const pieces of divisions) {
+        add([...typed.slice(0, at), ...pieces, ...typed.slice(at + span)], COST.respaced);
+      }
+    }
+  }
+  return [...readings.values()];
+}
+
+/** The ways to cut letters into whole words and a last piece, fewest pieces first. */
+function divide(letters: string, known: Known, mostPieces: number): string[][] {
+  const divisions: string[][] = [];
+  // Only a middle initial stands alone: any word at all starts with some driver's initial.
+  const shortest = mostPieces === MOST_PIECES ? 2 : 1;
+  for (let cut = shortest; cut < letters.length && mostPieces > 1; cut++) {
+    const [first, rest] = [letters.slice(0, cut), letters.slice(cut)];
+    if (!known.isWord(first)) continue;
+    if (known.canEnd(rest)) divisions.push([first, rest]);
+    for (const pieces of divide(rest, known, mostPieces - 1)) {
+      if (known.isWord(pieces[pieces.length - 1]!)) divisions.push([first, ...pieces]);
+    }
+  }
+  return divisions.sort((a, b) => a.length - b.length);
+}

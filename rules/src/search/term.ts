@@ -1,0 +1,60 @@
+import { COST, NO_MATCH } from './costs';
+import type { WordIndex } from './word-index';
+
+/** Shorter words are one slip away from too many others. */
+const SLIP_ALONE_FROM = 3;
+const UNFINISHED_SLIP_FROM = 4;
+
+/** One typed word, with what it costs to take it for each word of a name. */
+export interface Term {
+  typed: string;
+  /** By word. */
+  costs: Uint8Array;
+  /** The words that it can be taken for, and how many names hold them. */
+  words: number[];
+  reach: number;
+}
+
+export function termOf(
+  typed: string,
+  names: WordIndex,
+  otherForms: readonly string[],
+  alone: boolean,
+): Term {
+  const costs = new Uint8Array(names.words.length).fill(NO_MATCH);
+  const term: Term = { typed, costs, words: [], reach: 0 };
+  const offer = (word: number, cost: number): void => {
+    if (costs[word] === NO_MATCH) {
+      term.words.push(word);
+      term.reach += names.textsWith[word]!.length;
+    }
+    if (cost < costs[word]!) costs[word] = cost;
+  };
+
+  names.eachCompletion(typed, (word, whole) => offer(word, whole ? 0 : COST.unfinished));
+  for (const form of otherForms) {
+    const word = names.find(form);
+    if (word >= 0) offer(word, COST.nickname);
+  }
+  if (!alone || typed.length >= SLIP_ALONE_FROM) {
+    names.eachSlip(typed, typed.length >= UNFINISHED_SLIP_FROM, (word, whole) => {
+      const isInitial = names.words[word]!.length === 1;
+      if (!isInitial) offer(word, whole ? COST.slip : COST.unfinishedSlip);
+    });
+  }
+  return term;
+}
+
+/** What it costs to take a typed word for each class, region or car; null if it fits none. */
+export function detailCostsOf(typed: string, details: WordIndex, most: number): Uint8Array | null {
+  const unfinished =
+    typed.length > 2 ? COST.unfinishedDetail : typed.length > 1 ? COST.barelyBegunDetail : NO_MATCH;
+  let costs: Uint8Array | null = null;
+  details.eachCompletion(typed, (word, whole) => {
+    const cost = whole ? COST.detail : unfinished;
+    if (cost > most) return;
+    costs ??= new Uint8Array(details.texts.length).fill(NO_MATCH);
+    for (const text of details.textsWith[word]!) if (cost < costs[text]!) costs[text] = cost;
+  });
+  return costs;
+}
