@@ -118,4 +118,7 @@ export interface Archive {
   ratedField(event: ArchivedEvent, eventClass: EventClass): RatedField;
   /** 1 for each row whose entry `counts`, for scans too wide to make entries. */
   countingRows(event: ArchivedEvent): Uint8Array;
+  /** For the same scans: each row's `car` and `carClass`, as numbers that `label` spells out. */
+  labelRows(event: ArchivedEvent): { car: Int32Array; carClass: Int32Array };
+  label(id: number): string;
 }

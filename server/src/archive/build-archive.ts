@@ -91,5 +91,7 @@ export async function buildArchive(source: ArchiveSource): Promise<Archive> {
       return fieldOf(events[index]!, eventClass, rated.events[index]!.before);
     },
     countingRows: event => events[indexOf(event)]!.counting,
+    labelRows: event => events[indexOf(event)]!.lineup,
+    label: id => labels[id]!,
   };
 }

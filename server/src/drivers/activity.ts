@@ -1,5 +1,5 @@
 import type { Archive, ArchivedEvent } from '../archive/archive';
-import { perArchive } from '../archive/per-archive';
+import { inSteps, type Steps } from '../archive/in-steps';
 
 /** How many of a driver's latest entries are kept, and so decide the usual class. */
 const LATEST = 10;
@@ -12,41 +12,36 @@ export interface Activity {
   usualClass(driverId: number): string | null;
 }
 
-export const activityOf = perArchive((archive: Archive): Activity => {
+export const activityOf = inSteps(function* (archive: Archive): Steps<Activity> {
   const size = (archive.drivers.at(-1)?.id ?? 0) + 1;
   const entryCounts = new Uint8Array(size);
   const eventCounts = new Uint8Array(size);
   const events = new Int32Array(size * LATEST);
   const classes = new Int32Array(size * LATEST);
-  const classIds = new Map<string, number>();
-  const classId = (code: string): number =>
-    classIds.get(code) ?? classIds.set(code, classIds.size).size - 1;
 
-  for (let index = archive.events.length - 1; index >= 0; index--) {
-    const event = archive.events[index]!;
+  function note(event: ArchivedEvent, index: number): void {
     const counting = archive.countingRows(event);
-    for (const { code, indexed, start, end } of event.classes) {
-      const scoredIn = classId(code);
-      for (let row = start; row < end; row++) {
-        const id = event.driverIds[row]!;
-        if (id === 0 || !counting[row] || entryCounts[id] === LATEST) continue;
-        const first = id * LATEST;
-        classes[first + entryCounts[id]!++] = indexed
-          ? classId(archive.entry(event, row).carClass)
-          : scoredIn;
-        if (eventCounts[id] === 0 || events[first + eventCounts[id]! - 1] !== index) {
-          events[first + eventCounts[id]!++] = index;
-        }
+    const { carClass } = archive.labelRows(event);
+    for (let row = 0; row < counting.length; row++) {
+      const id = event.driverIds[row]!;
+      if (id === 0 || !counting[row] || entryCounts[id] === LATEST) continue;
+      const first = id * LATEST;
+      classes[first + entryCounts[id]!++] = carClass[row]!;
+      if (eventCounts[id] === 0 || events[first + eventCounts[id]! - 1] !== index) {
+        events[first + eventCounts[id]!++] = index;
       }
     }
   }
 
-  const codes = [...classIds.keys()];
+  for (let index = archive.events.length - 1; index >= 0; index--) {
+    note(archive.events[index]!, index);
+    yield;
+  }
   return {
     latestEvent: (id, nth) =>
       nth <= (eventCounts[id] ?? 0) ? archive.events[events[id * LATEST + nth - 1]!] : undefined,
     usualClass: id =>
-      entryCounts[id] ? codes[commonest(classes, id * LATEST, entryCounts[id])]! : null,
+      entryCounts[id] ? archive.label(commonest(classes, id * LATEST, entryCounts[id])) : null,
   };
 });
 
@@ -58,7 +53,9 @@ function commonest(values: Int32Array, start: number, length: number): number {
   for (let at = start; at < end - most; at++) {
     let count = 0;
     for (let other = at; other < end; other++) if (values[other] === values[at]) count++;
-    if (count > most) [best, most] = [at, count];
+    if (count <= most) continue;
+    best = at;
+    most = count;
   }
   return values[best]!;
 }

@@ -1,0 +1,62 @@
+import { findDrivers } from '@autocross/rules/search/find-drivers';
+import { setImmediate } from 'node:timers/promises';
+import { z } from 'zod';
+import type { Archive } from '../../archive/archive';
+import { rankingsOn } from '../../ratings/rankings';
+import { activityOf } from '../activity';
+import { otherFormsOf } from '../nicknames';
+import { driverSummary, driverSummarySchema } from '../summary';
+import { rosterOf } from './roster';
+
+export const foundDriverSchema = driverSummarySchema
+  .extend({
+    match: z.object({
+      spelling: z.string().nullable().describe('The other spelling that matched, if one did.'),
+      details: z.array(z.string()).describe('The classes, regions and cars that narrowed it.'),
+      marks: z.array(z.string()).describe('The matched beginnings of words, without accents.'),
+    }),
+  })
+  .meta({ id: 'FoundDriver' });
+
+export interface Search {
+  items: z.infer<typeof foundDriverSchema>[];
+  /** More drivers match than the limit allows. */
+  more: boolean;
+}
+
+/** Better matches first, then rank, then the latest to have driven. */
+export function searchDrivers(
+  archive: Archive,
+  query: string,
+  limit: number,
+  today: string,
+): Search {
+  const rankings = rankingsOn(archive, today);
+  const activity = activityOf(archive);
+  const unranked = rankings.national.length + 1;
+  const lastDriven = (id: number): string => activity.latestEvent(id, 1)?.date ?? '';
+
+  function compareDrivers(a: number, b: number): number {
+    const byRank = (rankings.rankOf(a) ?? unranked) - (rankings.rankOf(b) ?? unranked);
+    return byRank || (lastDriven(a) > lastDriven(b) ? -1 : Number(lastDriven(a) < lastDriven(b)));
+  }
+
+  const options = { limit: limit + 1, compareDrivers, otherFormsOf };
+  const found = findDrivers(rosterOf(archive), query, options);
+  return {
+    items: found.slice(0, limit).map(({ driver, match }) => ({
+      ...driverSummary(archive, archive.driver(driver)!, today),
+      match,
+    })),
+    more: found.length > limit,
+  };
+}
+
+/** Builds what search and the rankings read, so that no request waits for it. */
+export async function prepareDrivers(archive: Archive, today: string): Promise<void> {
+  await activityOf.prepare(archive);
+  await setImmediate();
+  rankingsOn(archive, today);
+  await setImmediate();
+  await rosterOf.prepare(archive);
+}
