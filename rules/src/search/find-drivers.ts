@@ -36,14 +36,20 @@ interface Found extends Candidate {
   places: number[];
 }
 
+export interface Findings {
+  found: { driver: number; match: Match }[];
+  /** More drivers match than the limit allows. */
+  more: boolean;
+}
+
 /** The drivers that a query may mean, best match first. */
 export function findDrivers(
   roster: Roster,
   query: string,
   { limit, compareDrivers, otherFormsOf }: FindOptions,
-): { driver: number; match: Match }[] {
+): Findings {
   const typed = queryWords(query);
-  if (typed.length === 0) return [];
+  if (typed.length === 0) return { found: [], more: false };
   const { names, details } = roster.vocabulary;
   const terms = new Map<string, Term>();
   const term = (word: string): Term => {
@@ -56,7 +62,7 @@ export function findDrivers(
     canEnd: letters => term(letters).reach > 0,
   });
 
-  const shortlist = new Shortlist<Found>(limit, compareDrivers);
+  const shortlist = new Shortlist<Found>(limit + 1, compareDrivers);
   // Names alone go first: once they fill the list, the dearer attempts end before they start.
   for (const withDetails of [false, true]) {
     for (const { words, cost } of readings) {
@@ -69,7 +75,11 @@ export function findDrivers(
       attemptOn(roster, { terms: words.map(term), cost, detailCosts }, shortlist);
     }
   }
-  return shortlist.best().map(found => ({ driver: found.driver, match: explain(roster, found) }));
+  const best = shortlist.best();
+  return {
+    found: best.slice(0, limit).map(one => ({ driver: one.driver, match: explain(roster, one) })),
+    more: best.length > limit,
+  };
 }
 
 /** The terms whose names cover every possible match: the rarest that must be in a name, or all. */

@@ -41,14 +41,14 @@ export function searchDrivers(
     return byRank || (lastDriven(a) > lastDriven(b) ? -1 : Number(lastDriven(a) < lastDriven(b)));
   }
 
-  const options = { limit: limit + 1, compareDrivers, otherFormsOf };
-  const found = findDrivers(rosterOf(archive), query, options);
+  const options = { limit, compareDrivers, otherFormsOf };
+  const { found, more } = findDrivers(rosterOf(archive), query, options);
   return {
-    items: found.slice(0, limit).map(({ driver, match }) => ({
+    items: found.map(({ driver, match }) => ({
       ...driverSummary(archive, archive.driver(driver)!, today),
       match,
     })),
-    more: found.length > limit,
+    more,
   };
 }
 

@@ -1,0 +1,51 @@
+import { findDrivers } from '@autocross/rules/search/find-drivers';
+import { Roster } from '@autocross/rules/search/roster';
+import type { QueryClient } from '@tanstack/react-query';
+import type { DriverSummary, FoundDriver } from './api/drivers';
+
+const MOST_RESULTS = 50;
+/** Deep enough for the rows of a paged list: data, pages, a page, items, a row. */
+const DEPTH = 5;
+
+export interface SeenDrivers {
+  count: number;
+  search(query: string): { items: FoundDriver[]; more: boolean };
+}
+
+/** The drivers in any reply that this phone has kept, searched as the server searches. */
+export function seenDrivers(cache: QueryClient, recent: readonly DriverSummary[]): SeenDrivers {
+  const byId = new Map(recent.map(driver => [driver.id, driver]));
+  const replies = cache.getQueryCache().getAll();
+  replies.sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt);
+  for (const { state } of replies) eachDriver(state.data, DEPTH, seen => byId.set(seen.id, seen));
+
+  const drivers = [...byId.values()];
+  const roster = new Roster();
+  drivers.forEach(({ name, region, usualClass, latestCar }, index) => {
+    roster.addDriver(index, name);
+    for (const detail of [region, usualClass, latestCar]) {
+      if (detail) roster.addDetail(index, detail);
+    }
+  });
+
+  function compareDrivers(first: number, second: number): number {
+    const [a, b] = [drivers[first]!, drivers[second]!];
+    const last = Number.MAX_SAFE_INTEGER;
+    return (a.rank ?? last) - (b.rank ?? last) || (b.lastSeason ?? 0) - (a.lastSeason ?? 0);
+  }
+
+  return {
+    count: drivers.length,
+    search(query) {
+      const options = { limit: MOST_RESULTS, compareDrivers, otherFormsOf: () => [] };
+      const { found, more } = findDrivers(roster, query, options);
+      return { items: found.map(({ driver, match }) => ({ ...drivers[driver]!, match })), more };
+    },
+  };
+}
+
+function eachDriver(data: unknown, depth: number, visit: (driver: DriverSummary) => void): void {
+  if (depth === 0 || typeof data !== 'object' || data === null) return;
+  if ('rankedCount' in data && 'name' in data) return visit(data as DriverSummary);
+  for (const part of Object.values(data)) eachDriver(part, depth - 1, visit);
+}

@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import type { DriverSummary } from '~/lib/api/drivers';
+import { storedAs } from './storage';
+
+const MOST = 10;
+
+const useStore = create<{ drivers: DriverSummary[] }>()(
+  persist(() => ({ drivers: [] as DriverSummary[] }), storedAs('recent-drivers', 1)),
+);
+
+/** The profiles last opened on this phone, latest first. */
+export function useRecentDrivers(): DriverSummary[] {
+  return useStore(state => state.drivers);
+}
+
+/** `formerId` is the ID that was opened, where a merge has led to another. */
+export function rememberDriver(driver: DriverSummary, formerId = driver.id): void {
+  // A profile holds a whole career, and its lists and groups need not be stored again.
+  const fields = Object.entries(driver).filter(([, value]) => !(value instanceof Object));
+  const remember = (): void =>
+    useStore.setState(({ drivers }) => ({
+      drivers: [
+        Object.fromEntries(fields) as DriverSummary,
+        ...drivers.filter(({ id }) => id !== driver.id && id !== formerId),
+      ].slice(0, MOST),
+    }));
+  if (useStore.persist.hasHydrated()) remember();
+  else useStore.persist.onFinishHydration(remember);
+}
+
+export function forgetRecentDrivers(): void {
+  useStore.setState({ drivers: [] });
+}

@@ -1,0 +1,116 @@
+import { queryWords } from '@autocross/rules/search/query';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { type Matches, useDriverSearch } from '~/hooks/use-driver-search';
+import type { FoundDriver } from '~/lib/api/drivers';
+import { formatCount } from '~/lib/format';
+import { Banner } from './banner';
+import { DriverRow } from './driver-row';
+import { EmptyState } from './empty-state';
+import { List } from './list';
+import { QueryState } from './query-state';
+import { SectionHeader } from './section-header';
+import { ListSkeleton } from './skeleton';
+
+interface RowHandlers {
+  /** Leave it out where `renderRight` gives a button: one control cannot hold another. */
+  onPress?: (driver: FoundDriver) => void;
+  onPressIn?: (driver: FoundDriver) => void;
+  renderRight?: (driver: FoundDriver) => ReactNode;
+}
+
+interface Props extends RowHandlers {
+  /** As typed. */
+  query: string;
+  /** Shown before anything is typed. */
+  idle?: ReactNode;
+}
+
+/** The drivers that match a search field, in every state from empty to offline. */
+export function DriverSearchList({ query, idle, ...handlers }: Props): ReactNode {
+  const { t } = useTranslation();
+  const words = queryWords(query).join(' ');
+  if (words !== '') return <Search words={words} {...handlers} />;
+  if (query.trim() === '') return idle;
+  return (
+    <EmptyState
+      icon="search"
+      title={t('drivers.tooShort.title')}
+      message={t('drivers.tooShort.message')}
+    />
+  );
+}
+
+function Search({ words, ...handlers }: RowHandlers & { words: string }): ReactElement {
+  const { t } = useTranslation();
+  const { read, onPhone } = useDriverSearch(words);
+  if (!onPhone) {
+    return (
+      <QueryState query={read} skeleton={<ListSkeleton badge />}>
+        {matches => <Found matches={matches} advice={t('drivers.noMatch.message')} {...handlers} />}
+      </QueryState>
+    );
+  }
+  const { matches, among } = onPhone;
+  return (
+    <>
+      <Banner
+        icon="cloud-offline-outline"
+        message={t('drivers.offline', { count: among, shown: formatCount(among) })}
+        action={{ label: t('common.retry'), onPress: read.refetch }}
+      />
+      <Found matches={matches} advice={t('drivers.noMatch.offline')} {...handlers} />
+    </>
+  );
+}
+
+function Found(props: RowHandlers & { matches: Matches; advice: string }): ReactElement {
+  const { matches, advice, onPress, onPressIn, renderRight } = props;
+  const { words, items, more } = matches;
+  const { t } = useTranslation();
+  const list = useRef<FlashListRef<FoundDriver>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [words]);
+
+  if (items.length === 0) {
+    const title = t('drivers.noMatch.title', { query: words });
+    return (
+      <View role="status">
+        <EmptyState icon="search" title={title} message={advice} />
+      </View>
+    );
+  }
+
+  function choose(driver: FoundDriver): void {
+    Keyboard.dismiss();
+    onPress?.(driver);
+  }
+
+  return (
+    <List
+      ref={list}
+      testID="found-drivers"
+      data={items}
+      keyExtractor={driver => driver.id}
+      ListHeaderComponent={
+        <View role="status">
+          <SectionHeader
+            title={t(more ? 'drivers.foundMore' : 'drivers.found', { count: items.length })}
+            detail={more ? t('drivers.narrow') : undefined}
+          />
+        </View>
+      }
+      renderItem={({ item }) => (
+        <DriverRow
+          driver={item}
+          right={renderRight?.(item)}
+          onPress={onPress && (() => choose(item))}
+          onPressIn={() => onPressIn?.(item)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { todayOn } from '../clock';
+import { guestEndpoints } from '../http/endpoints';
+import { idInput } from '../http/schemas';
+import {
+  rankingChoices,
+  rankingChoicesSchema,
+  rankingPage,
+  rankingPageSchema,
+} from '../ratings/ranking-page';
+
+const filter = z.object({
+  region: z.string().optional().describe('Only drivers with this home region.'),
+  class: z.string().optional().describe('Only drivers with this usual class.'),
+});
+
+export const getRankings = guestEndpoints.build({
+  shortDescription: 'A page of the national ranking, or of a region’s or a class’s',
+  input: filter.extend({
+    offset: z.coerce.number().int().min(0).default(0),
+    limit: z.coerce.number().int().min(1).max(100).default(50),
+    driver: idInput.optional().describe('Gives the page that holds this driver, if one does.'),
+  }),
+  output: rankingPageSchema,
+  handler: async ({ input: { class: classCode, driver: driverId, ...rest }, ctx: { services } }) =>
+    rankingPage(
+      await services.archive.current(),
+      { ...rest, classCode, driverId },
+      todayOn(services.clock),
+    ),
+});
+
+export const getRankingFilters = guestEndpoints.build({
+  shortDescription: 'The regions and classes that have ranked drivers',
+  input: filter,
+  output: rankingChoicesSchema,
+  handler: async ({ input: { region, class: classCode }, ctx: { services } }) =>
+    rankingChoices(
+      await services.archive.current(),
+      { region, classCode },
+      todayOn(services.clock),
+    ),
+});
