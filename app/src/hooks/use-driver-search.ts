@@ -35,6 +35,8 @@ export function useDriverSearch(typedWords: string): DriverSearch {
       return { ...data!, words };
     },
     placeholderData: keepPreviousData,
+    // A kept reply shows at once, and is checked: the driver may have been imported since.
+    staleTime: 0,
   });
 
   const online = useOnline();

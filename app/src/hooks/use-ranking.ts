@@ -25,8 +25,13 @@ interface Page {
   total: number;
 }
 
+interface Start {
+  driver?: string;
+  offset?: number;
+}
+
 /** An import between two pages can move a driver from one to the other. */
-function joinPages({ pages }: InfiniteData<Page>): Ranking {
+function joinPages({ pages }: InfiniteData<Page, Start>): Ranking {
   const byId = new Map(pages.flatMap(page => page.items).map(driver => [driver.id, driver]));
   return { drivers: [...byId.values()], total: pages[pages.length - 1]!.total };
 }
@@ -43,7 +48,7 @@ export function useRanking(
       const query = { ...filter, ...pageParam };
       return (await client.GET('/rankings', { params: { query }, signal })).data!;
     },
-    initialPageParam: { driver: driverId } as { driver?: string; offset?: number },
+    initialPageParam: { driver: driverId } as Start,
     getNextPageParam: ({ nextOffset: offset }) => (offset === null ? null : { offset }),
     getPreviousPageParam: ({ previousOffset: offset }) => (offset === null ? null : { offset }),
     select: joinPages,

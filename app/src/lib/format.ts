@@ -42,3 +42,13 @@ export function formatMoment(moment: number | string): string {
   const date = typeof moment === 'string' ? parseISO(moment) : moment;
   return format(date, isToday(date) ? 'h:mm a' : 'MMM d, h:mm a');
 }
+
+/** "2019–2026", or the one season. */
+export function formatSeasons(first: number | null, last: number | null): string {
+  return first === last ? String(first ?? '') : `${first}–${last}`;
+}
+
+/** "Texas · DS", leaving out what is unknown. */
+export function joinFacts(facts: readonly (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

@@ -19,7 +19,7 @@ export function rememberDriver(driver: DriverSummary, formerId = driver.id): voi
   // A profile holds a whole career, and its lists and groups need not be stored again.
   const fields = Object.entries(driver).filter(([, value]) => !(value instanceof Object));
   const remember = (): void =>
-    useStore.setState(({ drivers }) => ({
+    void useStore.setState(({ drivers }) => ({
       drivers: [
         Object.fromEntries(fields) as DriverSummary,
         ...drivers.filter(({ id }) => id !== driver.id && id !== formerId),

@@ -67,7 +67,8 @@ export function findDrivers(
   for (const withDetails of [false, true]) {
     for (const { words, cost } of readings) {
       const most = shortlist.ceiling - cost;
-      if (most < 0 || (withDetails && (words.length === 1 || words.length > typed.length))) continue;
+      if (most < 0 || (withDetails && (words.length === 1 || words.length > typed.length)))
+        continue;
       const detailCosts = words.map(word =>
         withDetails ? detailCostsOf(word, details, most) : null,
       );

@@ -1,6 +1,8 @@
 import type { Routing } from 'express-zod-api';
 import * as account from '../controllers/account';
 import * as auth from '../controllers/auth';
+import { getDrivers } from '../controllers/driver-search';
+import { getRankingFilters, getRankings } from '../controllers/rankings';
 import { getHealth, getServer } from '../controllers/server';
 import { getNotebook, postNotebookSync } from '../controllers/notebook';
 import { getClassIndex, postClassIndex } from '../controllers/class-index';
@@ -29,6 +31,9 @@ export const routing: Routing = {
   'delete /account': account.deleteMyAccount,
 
   // Drivers and rankings
+  'get /drivers': getDrivers,
+  'get /rankings': getRankings,
+  'get /rankings/filters': getRankingFilters,
 
   // Profiles
 

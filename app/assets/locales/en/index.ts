@@ -5,6 +5,7 @@ export { default as titles } from './titles.json';
 // Accounts and Home
 
 // Drivers and rankings
+export { default as drivers } from './drivers.json';
 
 // Profiles
 export { default as ratingChart } from './rating-chart.json';

@@ -1,5 +1,5 @@
 import type { components } from './schema';
 
-export type DriverSummary = components['schemas']['DriverSummary'];
 export type FoundDriver = components['schemas']['FoundDriver'];
 export type RankedDriver = components['schemas']['RankedDriver'];
+export type DriverSummary = Omit<FoundDriver, 'match'>;
