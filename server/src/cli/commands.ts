@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 import { demoCommand } from './commands/demo';
 import { inspectCommand } from './commands/inspect';
 import { classIndexCommand } from './commands/class-index';
+import { driversCommand } from './commands/drivers';
 import { eventsCommand } from './commands/events';
 import { importCommand } from './commands/import';
 import { ratingsCommand } from './commands/ratings';
@@ -16,5 +17,6 @@ export const commands: Command[] = [
   importCommand,
   eventsCommand,
   classIndexCommand,
+  driversCommand,
   ratingsCommand,
 ];

@@ -1,6 +1,6 @@
 import type { Archive, Entry } from '../archive/archive';
 
-export function resultId({ event, row }: Pick<Entry, 'event' | 'row'>): string {
+export function resultId({ event, row }: { event: { id: number }; row: number }): string {
   return `${event.id}-${row}`;
 }
 

@@ -3,6 +3,7 @@ import * as account from '../controllers/account';
 import * as auth from '../controllers/auth';
 import { getDrivers } from '../controllers/driver-search';
 import { getRankingFilters, getRankings } from '../controllers/rankings';
+import * as rulings from '../controllers/driver-rulings';
 import { getHealth, getServer } from '../controllers/server';
 import { getNotebook, postNotebookSync } from '../controllers/notebook';
 import { getClassIndex, postClassIndex } from '../controllers/class-index';
@@ -60,6 +61,12 @@ export const routing: Routing = {
   'post /operator/class-index': postClassIndex,
 
   // Operator: drivers
+  'get /operator/drivers': rulings.getDossiers,
+  'get /operator/drivers/doubtful': rulings.getDoubtfulPairs,
+  'get /operator/drivers/:id': rulings.getDossier,
+  'get /operator/rulings': rulings.getRulings,
+  'post /operator/rulings': rulings.postRuling,
+  'delete /operator/rulings/:id': rulings.deleteRuling,
 
   // Operator: contests
 

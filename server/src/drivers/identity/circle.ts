@@ -1,5 +1,6 @@
 import { cluesOf, SUPPORT, type Clues } from './clues';
 import { addTo, overlap } from './collections';
+import type { Holders } from './holders';
 import { isCloseEnoughToJoin, likenessOf } from './likeness';
 import type { NameIndex, Spelling } from './name-index';
 import type { Appearance, DriverRecord, Roll } from './roll';
@@ -20,24 +21,15 @@ export class Circles {
   private readonly drawn = new Set<Spelling>();
   private readonly pending = new Set<Spelling>();
   private readonly rulingsOf: Map<Spelling | undefined, Ruling[]>;
-  private readonly firstHolder: Int32Array;
-  private readonly otherHolders = new Map<number, number[]>();
 
   constructor(
     private readonly roll: Roll,
     private readonly index: NameIndex,
+    private readonly holders: Holders,
     rulings: readonly Ruling[],
     private readonly touched: ReadonlySet<number>,
   ) {
     this.rulingsOf = rulingsBySpelling(rulings, index);
-    this.firstHolder = new Int32Array((roll.signatures.at(-1)?.id ?? 0) + 1);
-    for (const driver of roll.drivers) {
-      if (!driver) continue;
-      for (const id of driver.signatureIds) {
-        if (this.firstHolder[id] === 0) this.firstHolder[id] = driver.id;
-        else addTo(this.otherHolders, id, driver.id);
-      }
-    }
   }
 
   /** The circles of the touched names, and of the names that those may have been keeping apart. */
@@ -68,7 +60,7 @@ export class Circles {
     // A Map's iterator also visits what is added on the way.
     for (const [spelling, results] of circle.results) {
       this.drawn.add(spelling);
-      for (const driver of this.holdersOf(spelling)) {
+      for (const driver of this.holders.of(spelling)) {
         if (circle.drivers.has(driver)) continue;
         circle.drivers.add(driver);
         for (const id of driver.signatureIds) include(this.index.spellingOf(id));
@@ -124,11 +116,5 @@ export class Circles {
     for (const { id } of signatures)
       for (const result of this.roll.appearancesOf(id)) results.push(result);
     return results;
-  }
-
-  private holdersOf({ signatures }: Spelling): DriverRecord[] {
-    return signatures
-      .flatMap(({ id }) => [this.firstHolder[id] ?? 0, ...(this.otherHolders.get(id) ?? [])])
-      .flatMap(driverId => this.roll.drivers[driverId] ?? []);
   }
 }

@@ -1,12 +1,14 @@
 import type { Database } from '../../db/database';
-import { driverRulings } from '../../db/schema/driver-rulings';
+import { holdersOf } from './holders';
 import { identify } from './identify';
 import { nameIndexOf } from './name-index';
 import type { Identification, Roll } from './roll';
+import { readRulings } from './stored-rulings';
 
-/** Builds the index of names, so that the first import after a start does not wait for it. */
+/** Builds the indexes, so that the first import after a start does not wait for them. */
 export async function warmIdentity(roll: Roll): Promise<void> {
   await nameIndexOf(roll.signatures);
+  await holdersOf(roll.drivers);
 }
 
 /** Decides who is who under the operator's stored rulings. It writes nothing. */
@@ -15,6 +17,5 @@ export async function identifyDrivers(
   roll: Roll,
   touchedSignatureIds: ReadonlySet<number>,
 ): Promise<Identification> {
-  const rulings = await db.select().from(driverRulings).orderBy(driverRulings.id);
-  return identify(roll, rulings, touchedSignatureIds);
+  return identify(roll, await readRulings(db), touchedSignatureIds);
 }

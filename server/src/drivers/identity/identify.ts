@@ -1,8 +1,8 @@
-import { isDeepStrictEqual } from 'node:util';
 import { pacer } from '../../archive/pacer';
 import { Circles } from './circle';
 import { describeDriver, describeFormerDriver } from './describe-driver';
 import { groupResults } from './group-results';
+import { holdersOf } from './holders';
 import { keepIds } from './keep-ids';
 import { nameIndexOf } from './name-index';
 import type { DriverRecord, Identification, Roll } from './roll';
@@ -10,13 +10,19 @@ import { bondsOf, type Ruling } from './ruling';
 
 export const HIDDEN_NAME = 'Name withheld';
 
-function hidden(driver: DriverRecord): DriverRecord {
+function withheld(driver: DriverRecord): DriverRecord {
   return { ...driver, name: HIDDEN_NAME, spellings: [], hidden: true };
 }
 
 function renamed(driver: DriverRecord, name: string): DriverRecord {
   const spellings = [driver.name, ...driver.spellings].filter(spelling => spelling !== name);
   return { ...driver, name, spellings };
+}
+
+function contentOf(driver: DriverRecord | undefined): string {
+  if (!driver) return '';
+  const { name, region, spellings, hidden, mergedInto, signatureIds } = driver;
+  return JSON.stringify([name, region, spellings, hidden, mergedInto, signatureIds]);
 }
 
 /** Renames and hidings follow a driver's ID through any merges. */
@@ -31,7 +37,7 @@ function applyNameRulings(
     for (let next; (next = (decided.get(id) ?? roll.drivers[id])?.mergedInto);) id = next;
     const driver = decided.get(id);
     if (!driver || driver.hidden) continue;
-    decided.set(id, decision.kind === 'hide' ? hidden(driver) : renamed(driver, decision.name));
+    decided.set(id, decision.kind === 'hide' ? withheld(driver) : renamed(driver, decision.name));
   }
 }
 
@@ -46,7 +52,7 @@ export async function identify(
 ): Promise<Identification> {
   const index = await nameIndexOf(roll.signatures);
   const pace = pacer();
-  const circles = new Circles(roll, index, rulings, touched);
+  const circles = new Circles(roll, index, await holdersOf(roll.drivers), rulings, touched);
   const decided = new Map<number, DriverRecord>();
   const assignments: Identification['assignments'] = [];
   let lastId = roll.lastDriverId;
@@ -55,13 +61,13 @@ export async function identify(
     const ruled = circle.rulings.size > 0 ? [...circle.results.values()].flat() : [];
     const bonds = bondsOf([...circle.rulings], ruled, index);
     const careers = await groupResults(circle, { index, bonds }, pace);
-    const { recordOf, heirOf } = keepIds(careers, [...circle.drivers], index);
+    const { recordOf, heirOf } = keepIds(careers, circle, index);
     const ids = new Map(careers.map(career => [career, recordOf.get(career)?.id ?? ++lastId]));
 
     for (const [{ results }, id] of ids) {
       const driver = { id, ...describeDriver(results, index), hidden: false, mergedInto: null };
       const isHidden = ruled.length > 0 && results.some(result => bonds.of.get(result)?.hidden);
-      decided.set(id, isHidden ? hidden(driver) : driver);
+      decided.set(id, isHidden ? withheld(driver) : driver);
       for (const { event, row, driverId } of results) {
         if (driverId !== id) assignments.push({ eventId: event.id, row, driverId: id });
       }
@@ -79,7 +85,7 @@ export async function identify(
   applyNameRulings(decided, roll, rulings);
   const drivers: DriverRecord[] = [];
   for (const driver of decided.values()) {
-    if (!isDeepStrictEqual(driver, roll.drivers[driver.id])) drivers.push(driver);
+    if (contentOf(driver) !== contentOf(roll.drivers[driver.id])) drivers.push(driver);
     await pace();
   }
   return { drivers, assignments };

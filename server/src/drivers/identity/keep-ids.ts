@@ -1,4 +1,5 @@
 import type { Career } from './career';
+import type { Circle } from './circle';
 import { best } from './collections';
 import { isCloseEnoughToJoin, likenessOf } from './likeness';
 import type { NameIndex } from './name-index';
@@ -17,8 +18,12 @@ interface Claim {
   strength: number;
 }
 
-const strongestFirst = (a: Claim, b: Claim): number =>
-  b.strength - a.strength || a.record.id - b.record.id;
+/** The results that a split leaves behind keep the driver's ID, however few they are. */
+function timesLeftBehind({ career, record }: Claim, { rulings }: Circle): number {
+  return [...rulings].filter(
+    ({ id, driverIds }) => driverIds[0] === record.id && career.sides.has(-id),
+  ).length;
+}
 
 function claimsByResults(careers: Career[], records: DriverRecord[]): Claim[] {
   const byId = new Map(records.map(record => [record.id, record]));
@@ -71,9 +76,14 @@ function reclaims({ career, record }: Claim, claims: Claim[], unused: DriverReco
 }
 
 /** Each career keeps the ID that most of its results had, or else takes back one that it once had. */
-export function keepIds(careers: Career[], records: DriverRecord[], index: NameIndex): KeptIds {
+export function keepIds(careers: Career[], circle: Circle, index: NameIndex): KeptIds {
+  const records = [...circle.drivers];
   const recordOf = new Map<Career, DriverRecord>();
   const taken = new Set<DriverRecord>();
+  const strongestFirst = (a: Claim, b: Claim): number =>
+    timesLeftBehind(b, circle) - timesLeftBehind(a, circle) ||
+    b.strength - a.strength ||
+    a.record.id - b.record.id;
   const grant = (claims: Claim[]): void => {
     for (const { career, record } of claims.sort(strongestFirst)) {
       if (recordOf.has(career) || taken.has(record)) continue;

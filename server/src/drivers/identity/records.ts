@@ -1,3 +1,4 @@
+import createHttpError from 'http-errors';
 import { compareText } from './collections';
 import type { Appearance, DriverRecord, Roll } from './roll';
 
@@ -5,6 +6,12 @@ import type { Appearance, DriverRecord, Roll } from './roll';
 export function currentRecord(roll: Roll, id: number): DriverRecord | undefined {
   const record = roll.drivers[id];
   return record?.mergedInto ? currentRecord(roll, record.mergedInto) : record;
+}
+
+export function requireRecord(roll: Roll, id: number): DriverRecord {
+  const record = currentRecord(roll, id);
+  if (!record) throw createHttpError(404, 'There is no driver with that ID.');
+  return record;
 }
 
 /** Oldest first. */

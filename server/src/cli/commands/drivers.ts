@@ -1,0 +1,171 @@
+import { Command } from 'commander';
+import type { RulingReply } from '../../controllers/driver-rulings';
+import type {
+  Dossier,
+  PairView,
+  PrintedResult,
+  RulingView,
+} from '../../drivers/identity/operator-view';
+import { type DataOptions, dataOption } from '../options';
+import { print, printTable } from '../terminal';
+import { withOperator } from '../with-operator';
+
+type ListOptions = DataOptions & { limit: string };
+
+const DRIVER_HEADINGS = [
+  'ID',
+  'Name',
+  'Results',
+  'Seasons',
+  'Region',
+  'Towns',
+  'Member',
+  'Latest car',
+];
+
+function driverRow(driver: Dossier): (string | number)[] {
+  return [
+    driver.id,
+    driver.hidden ? `${driver.printedNames[0] ?? driver.name} (hidden)` : driver.name,
+    driver.resultCount,
+    driver.seasons,
+    driver.region,
+    driver.towns.slice(-2).join('; '),
+    driver.memberNumbers.join(' '),
+    driver.latestCar,
+  ];
+}
+
+function printDrivers(drivers: readonly Dossier[]): void {
+  printTable([DRIVER_HEADINGS, ...drivers.map(driverRow)]);
+}
+
+function printPair({ drivers, resemblance, shared, against }: PairView): void {
+  const evidence = shared.length > 0 ? `same ${shared.join(', ')}` : 'nothing else in common';
+  const objection =
+    against === 'same day' ? 'events far apart on one day' : 'different member numbers';
+  print(`${resemblance}; ${evidence}${against ? `; but ${objection}` : ''}`);
+  printTable(drivers.map(driver => ['', ...driverRow(driver)]));
+  print();
+}
+
+function rule(options: DataOptions, request: object): Promise<void> {
+  return withOperator(options, async operator => {
+    const { ruling, drivers } = await operator.post<RulingReply>('/operator/rulings', request);
+    printDrivers(drivers);
+    print(`Ruling ${ruling.id} is made. To take it back: autocross drivers undo ${ruling.id}`);
+  });
+}
+
+export const driversCommand = new Command('drivers').description(
+  'review who is who, and merge, split, rename or hide drivers',
+);
+
+const subcommand = (usage: string, description: string): Command =>
+  driversCommand.command(usage).description(description).addOption(dataOption());
+
+subcommand('find <words...>', 'list drivers by printed name, with their IDs')
+  .option('--limit <n>', 'the most to list', '50')
+  .action((words: string[], options: ListOptions) =>
+    withOperator(options, async operator => {
+      const query = { q: words.join(' '), limit: options.limit };
+      const { items } = await operator.get<{ items: Dossier[] }>('/operator/drivers', query);
+      if (items.length > 0) printDrivers(items);
+      else print('No driver has that name.');
+    }),
+  );
+
+subcommand('review', 'list pairs who may be one person, with the evidence')
+  .option('--limit <n>', 'the most to list', '50')
+  .action((options: ListOptions) =>
+    withOperator(options, async operator => {
+      const { items, total } = await operator.get<{ items: PairView[]; total: number }>(
+        '/operator/drivers/doubtful',
+        { limit: options.limit },
+      );
+      items.forEach(printPair);
+      print(
+        total > 0 ? `Showing ${items.length} of ${total}, likeliest first.` : 'No doubtful pairs.',
+      );
+    }),
+  );
+
+subcommand('results <id>', "list a driver's results as printed, with their IDs").action(
+  (id: string, options: DataOptions) =>
+    withOperator(options, async operator => {
+      const driver = await operator.get<Dossier & { results: PrintedResult[] }>(
+        `/operator/drivers/${encodeURIComponent(id)}`,
+      );
+      printDrivers([driver]);
+      print();
+      printTable([
+        ['Result', 'Date', 'Event', 'Class', 'Car', 'Printed name', 'Town', 'Region', 'Member'],
+        ...driver.results.map(
+          ({ id, date, eventName, classCode, car, name, town, region, memberNumber }) => [
+            id,
+            date,
+            eventName,
+            classCode,
+            car,
+            name,
+            town,
+            region,
+            memberNumber,
+          ],
+        ),
+      ]);
+    }),
+);
+
+subcommand('merge <id> <other-id>', 'make two drivers one').action(
+  (driverId: string, otherId: string, options: DataOptions) =>
+    rule(options, { kind: 'merge', driverId, otherId }),
+);
+
+subcommand('keep-apart <id> <other-id>', 'settle that two drivers are two people').action(
+  (driverId: string, otherId: string, options: DataOptions) =>
+    rule(options, { kind: 'keep-apart', driverId, otherId }),
+);
+
+subcommand(
+  'split <id> <result-ids...>',
+  "take results that are someone else's off a driver",
+).action((driverId: string, resultIds: string[], options: DataOptions) =>
+  rule(options, { kind: 'split', driverId, resultIds }),
+);
+
+subcommand('rename <id> <name...>', 'set the name that a driver is shown under').action(
+  (driverId: string, words: string[], options: DataOptions) =>
+    rule(options, { kind: 'rename', driverId, name: words.join(' ') }),
+);
+
+subcommand('hide <id>', "withhold a driver's name; the results stay").action(
+  (driverId: string, options: DataOptions) => rule(options, { kind: 'hide', driverId }),
+);
+
+subcommand('rulings', 'list the rulings in force').action((options: DataOptions) =>
+  withOperator(options, async operator => {
+    const { items } = await operator.get<{ items: RulingView[] }>('/operator/rulings');
+    if (items.length === 0) return print('No rulings.');
+    printTable([
+      ['Ruling', 'Made', 'Kind', 'Drivers', 'Names'],
+      ...items.map(({ id, createdAt, kind, driverIds, names }) => [
+        id,
+        createdAt.slice(0, 10),
+        kind,
+        driverIds.join(' '),
+        names.join('; '),
+      ]),
+    ]);
+  }),
+);
+
+subcommand('undo <ruling-id>', 'take a ruling back').action((id: string, options: DataOptions) =>
+  withOperator(options, async operator => {
+    const { ruling, drivers } = await operator.delete<RulingReply>(
+      `/operator/rulings/${encodeURIComponent(id)}`,
+    );
+    printDrivers(drivers);
+    print(`Ruling ${ruling.id} (${ruling.kind}) is undone.`);
+  }),
+);
