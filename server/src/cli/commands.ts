@@ -6,6 +6,8 @@ import { driversCommand } from './commands/drivers';
 import { eventsCommand } from './commands/events';
 import { importCommand } from './commands/import';
 import { ratingsCommand } from './commands/ratings';
+import { backupCommand } from './commands/backup';
+import { restoreCommand } from './commands/restore';
 import { serveCommand } from './commands/serve';
 
 /** Every command is loaded at each start, so each imports what is heavy inside its action. */
@@ -19,4 +21,6 @@ export const commands: Command[] = [
   classIndexCommand,
   driversCommand,
   ratingsCommand,
+  backupCommand,
+  restoreCommand,
 ];

@@ -1,8 +1,8 @@
-import { takeFolder } from '../data-folder';
 import { OperatorError } from '../operator-error';
 import { type RunningServer, type ServerOptions, startServer } from '../server';
 import { readSettings } from '../settings';
-import { print, printError } from './terminal';
+import { print } from './terminal';
+import { waitForFolder } from './wait-for-folder';
 
 /** Starts a server, prints its address, and closes it on Ctrl-C or SIGTERM. */
 export async function serveUntilStopped(
@@ -11,9 +11,7 @@ export async function serveUntilStopped(
 ): Promise<RunningServer> {
   const settings = readSettings(given);
   const { dataDir } = settings;
-  const { lock, holder } = await takeFolder(dataDir, () =>
-    printError(`Waiting for another command to finish with ${dataDir}…`),
-  );
+  const { lock, holder } = await waitForFolder(dataDir);
   // Servers on PostgreSQL keep only the operator token in the folder, so they can share it.
   if (holder && !settings.databaseUrl) {
     throw new OperatorError(

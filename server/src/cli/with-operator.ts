@@ -1,17 +1,15 @@
 import type { OperatorClient } from './operator-client';
 import type { DataOptions } from './options';
-import { printError } from './terminal';
+import { waitForFolder } from './wait-for-folder';
 
 /** Gives `work` the data folder's running server, or starts one for as long as it takes. */
 export async function withOperator<T>(
   { data }: DataOptions,
   work: (operator: OperatorClient) => Promise<T>,
 ): Promise<T> {
-  const { databaseName, operatorToken, takeFolder } = await import('../data-folder');
+  const { databaseName, operatorToken } = await import('../data-folder');
   const { OperatorClient } = await import('./operator-client');
-  const { lock, holder } = await takeFolder(data, () =>
-    printError(`Waiting for another command to finish with ${data}…`),
-  );
+  const { lock, holder } = await waitForFolder(data);
   const databaseUrl = process.env.DATABASE_URL;
   if (holder && (!databaseUrl || holder.database === databaseName(databaseUrl))) {
     return work(new OperatorClient(holder.url, operatorToken(data)));

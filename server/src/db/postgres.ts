@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -6,11 +7,17 @@ import { MIGRATIONS_DIR } from '../paths';
 import { CASING, type Connection, type Database, type WithLock } from './database';
 import { localLocks } from './local-locks';
 
-function openPool(url: string, log: Log): pg.Pool {
+/** Starts the name by which PostgreSQL knows each process's connections. */
+export const APPLICATION_PREFIX = 'autocross ';
+
+function openPool(url: string, name: string, log: Log): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // One named connection stays open, so that a restore can tell that a server is running.
+    application_name: name,
+    min: 1,
   });
   // A dropped connection raises an event that would end the process if nobody listened. Its
   // query fails by itself, and the pool opens another connection.
@@ -37,9 +44,10 @@ function advisoryLocks(pool: pg.Pool): WithLock {
 }
 
 export async function openPostgres(url: string, log: Log): Promise<Connection> {
-  const pool = openPool(url, log);
+  const name = APPLICATION_PREFIX + randomUUID();
+  const pool = openPool(url, name, log);
   // Locks have their own connections, so that waiting for one never starves the work under it.
-  const lockPool = openPool(url, log);
+  const lockPool = openPool(url, name, log);
   const db = drizzle(pool, { casing: CASING });
   const withLock = advisoryLocks(lockPool);
   const close = async (): Promise<void> => void (await Promise.all([pool.end(), lockPool.end()]));

@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import type { Request } from 'express';
-import { EndpointsFactory, type FlatObject, Middleware, ResultHandler } from 'express-zod-api';
+import { EndpointsFactory, ez, type FlatObject, Middleware, ResultHandler } from 'express-zod-api';
 import { z } from 'zod';
 import type { User } from '../accounts/sessions';
 import type { Services } from '../services';
@@ -10,11 +13,29 @@ export type Access = 'guest' | 'user' | 'operator';
 
 const refusal = z.object({ message: z.string() }).meta({ id: 'Refusal' });
 
-export const plainResults = new ResultHandler({
+const plainResults = new ResultHandler({
   positive: output => output,
   negative: refusal,
   handler: ({ error, output, request, response }) =>
     error ? refuse(error, request, response) : void response.json(output),
+});
+
+export const downloadSchema = z.object({ file: z.custom<Readable>() });
+
+const downloadResults = new ResultHandler({
+  positive: { schema: ez.buffer(), mimeType: 'application/octet-stream' },
+  negative: refusal,
+  handler: async ({ error, output, request, response }) => {
+    if (error) return refuse(error, request, response);
+    const { file } = downloadSchema.parse(output);
+    try {
+      // Until the first byte, a failure can still be answered with its message.
+      await once(file, 'readable');
+      await pipeline(file, response.type('application/octet-stream'));
+    } catch (failure) {
+      refuse(failure, request, response);
+    }
+  },
 });
 
 /**
@@ -30,8 +51,13 @@ class Endpoints<Context extends FlatObject> extends EndpointsFactory<
   undefined,
   Context & { services: Services }
 > {
-  constructor(access: Access, caching: string, admit: (request: Request) => Promise<Context>) {
-    super(plainResults);
+  constructor(
+    access: Access,
+    caching: string,
+    admit: (request: Request) => Promise<Context>,
+    results: ConstructorParameters<typeof EndpointsFactory>[0] = plainResults,
+  ) {
+    super(results);
     this.middlewares.push(
       new Middleware({
         security: access === 'guest' ? undefined : { type: 'bearer', format: `${access} token` },
@@ -63,7 +89,17 @@ export const userEndpoints = new Endpoints('user', PERSONAL, async request => ({
   ...(await requireUser(request)),
 }));
 
-export const operatorEndpoints = new Endpoints('operator', PERSONAL, async request => {
+async function admitOperator(request: Request): Promise<Record<never, never>> {
   requireOperator(request);
   return {};
-});
+}
+
+export const operatorEndpoints = new Endpoints('operator', PERSONAL, admitOperator);
+
+/** Replies with the bytes of a `downloadSchema`. */
+export const operatorDownloads = new Endpoints(
+  'operator',
+  PERSONAL,
+  admitOperator,
+  downloadResults,
+);

@@ -1,0 +1,42 @@
+import { createWriteStream, existsSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { Command } from 'commander';
+import { OperatorError } from '../../operator-error';
+import { type DataOptions, dataOption } from '../options';
+import { print } from '../terminal';
+import { withOperator } from '../with-operator';
+
+export const backupCommand = new Command('backup')
+  .description('write the whole database to a file, while it is served or not')
+  .argument('<file>', 'the file to write, such as results.backup.gz')
+  .option('--force', 'replace the file if it exists')
+  .addOption(dataOption())
+  .action(async (file: string, options: DataOptions & { force?: boolean }) => {
+    if (existsSync(file) && !options.force) {
+      throw new OperatorError(`${file} exists. Name another file, or add --force.`);
+    }
+    // A mistyped folder would otherwise give a perfect backup of nothing.
+    const inUse = ['database', 'server.json'].some(name => existsSync(join(options.data, name)));
+    if (!inUse && !process.env.DATABASE_URL) {
+      throw new OperatorError(`${options.data} holds no database. Give --data or DATABASE_URL.`);
+    }
+
+    const partial = `${file}.${process.pid}.partial`;
+    try {
+      await withOperator(options, async operator =>
+        pipeline(
+          await operator.download('/operator/backup'),
+          // It holds addresses and password hashes.
+          createWriteStream(partial, { mode: 0o600, flush: true }),
+        ),
+      );
+      const { readBackup } = await import('../../backup/read-backup');
+      const { rowCount } = await readBackup(partial);
+      await rename(partial, file);
+      print(`Backed up ${rowCount} rows to ${file}.`);
+    } finally {
+      await rm(partial, { force: true });
+    }
+  });
