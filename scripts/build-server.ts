@@ -1,7 +1,8 @@
 // Bundles the server and CLI into dist/, with the migrations and the web export if there is one.
 import { cpSync, existsSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { build } from 'esbuild';
+import { emptyDatabaseFile } from '../server/src/db/empty-database';
 
 process.chdir(join(import.meta.dirname, '..'));
 rmSync('dist', { recursive: true, force: true });
@@ -26,5 +27,7 @@ const require = createBundleRequire(import.meta.url);`,
   logLevel: 'warning',
 });
 
+const emptyDatabase = await emptyDatabaseFile();
+cpSync(emptyDatabase, join('dist', basename(emptyDatabase)));
 cpSync('server/migrations', 'dist/migrations', { recursive: true });
 if (existsSync('app/dist')) cpSync('app/dist', 'dist/web', { recursive: true });

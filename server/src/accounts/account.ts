@@ -20,7 +20,10 @@ export async function claimDriver(
   user: User,
   driverId: number | null,
 ): Promise<User> {
-  return updateUser(services, user, { driverId });
+  if (driverId === null) return updateUser(services, user, { driverId });
+  const driver = (await services.archive.current()).driver(driverId);
+  if (!driver) throw createHttpError(404, 'There is no such driver.');
+  return updateUser(services, user, { driverId: driver.id });
 }
 
 /** Everything else of the user's goes with their row, by its foreign key. */

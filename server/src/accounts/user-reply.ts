@@ -21,10 +21,11 @@ export async function userReply(
   services: Services,
   { user, session }: SignedIn,
 ): Promise<z.input<typeof userSchema>> {
+  const driver = user.driverId && (await services.archive.current()).driver(user.driverId);
   return {
     id: String(user.id),
     email: user.email,
-    driverId: user.driverId === null ? null : String(user.driverId),
+    driverId: driver ? String(driver.id) : null,
     pressureUnit: user.pressureUnit,
     tempUnit: user.tempUnit,
     createdAt: user.createdAt.toISOString(),
