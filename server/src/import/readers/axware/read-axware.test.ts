@@ -55,6 +55,12 @@ it('names the entry whose run it doubts', async () => {
   ]);
 });
 
+it('reads a page with a stray control character', async () => {
+  const page = axwarePage('^Pos.|Class|#|Driver|Run 1|Total\n1|AS|5|Ann Ames|50.000|50.000');
+  const event = await readEvent(Buffer.concat([Buffer.from('<p>Final Resul\x01ts</p>'), page]));
+  expect(event.classes[0]?.entries[0]?.timeMs).toBe(50000);
+});
+
 const RESULTS = path.resolve(import.meta.dirname, '../../../../../../shared/results');
 const KEY = path.join(RESULTS, 'answer-key.json');
 
