@@ -1,12 +1,49 @@
 import type { ExpoConfig } from 'expo/config';
 
+const APP_ID = process.env.APP_ID ?? 'org.autocrossresults.tracker';
+const ORANGE = '#C2410C';
+const MARK = './assets/images/mark.png';
+
+// Shared profiles and magic links open straight in the app only from an HTTPS server.
+const server = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+const linkHosts = server.startsWith('https://') ? [new URL(server).hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Autocross',
   slug: 'autocross-results-tracker',
   version: '0.1.0',
   scheme: 'autocross',
+  icon: './assets/images/icon.png',
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: linkHosts.length ? linkHosts.map(host => `applinks:${host}`) : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: MARK, monochromeImage: MARK, backgroundColor: ORANGE },
+    // A backup would carry the session token off the phone.
+    allowBackup: false,
+    // Expo's template and modules ask for these. The app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.ACCESS_WIFI_STATE',
+    ],
+    intentFilters: linkHosts.map(host => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host }],
+    })),
+  },
   web: { bundler: 'metro', output: 'single' },
+  plugins: [['expo-splash-screen', { image: MARK, imageWidth: 260, backgroundColor: ORANGE }]],
 };
 
 export default config;

@@ -11,6 +11,8 @@ export const aUser = (given: Partial<User> = {}): User => ({
   pressureUnit: 'psi',
   tempUnit: 'F',
   createdAt: '2026-01-01T00:00:00.000Z',
+  hasPassword: true,
+  needsCurrentPassword: true,
   ...given,
 });
 

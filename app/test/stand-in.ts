@@ -37,7 +37,10 @@ export function serve(more: Record<string, Reply>) {
 
 export function resetStandIn() {
   calls.length = 0;
-  replies = { '*': refusal(404, 'There is nothing at this address.') };
+  replies = {
+    'GET /server': { demo: false, magicLink: true },
+    '*': refusal(404, 'There is nothing at this address.'),
+  };
   http.defaults.adapter = answer;
 }
 

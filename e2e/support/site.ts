@@ -92,8 +92,8 @@ export class Site {
 
   async importFile(fileName: string, content: string, given: Record<string, string> = {}) {
     const path = `/operator/events?${new URLSearchParams({ file: fileName, ...given })}`;
-    const { event } = await this.call('POST', path, content, this.operatorToken);
-    return event as { id: string; name: string };
+    const { eventId, name } = await this.call('POST', path, content, this.operatorToken);
+    return { id: eventId as string, name: name as string };
   }
 
   importEvent(event: TestEvent) {

@@ -1,16 +1,10 @@
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import type { components } from '~/lib/api/schema';
 import { storedAs } from './storage';
 
-export interface User {
-  id: string;
-  email: string;
-  driverId: string | null;
-  pressureUnit: 'psi' | 'bar';
-  tempUnit: 'F' | 'C';
-  createdAt: string;
-}
+export type User = components['schemas']['User'];
 
 interface Session {
   token: string | null;

@@ -3,6 +3,8 @@ export { default as common } from './common.json';
 export { default as titles } from './titles.json';
 
 // Accounts and Home
+export { default as account } from './account.json';
+export { default as home } from './home.json';
 
 // Drivers and rankings
 export { default as drivers } from './drivers.json';

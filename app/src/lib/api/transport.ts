@@ -32,7 +32,7 @@ async function exchange(request: Request, token: string | null): Promise<AxiosRe
       signal: request.signal,
       headers: {
         'Content-Type': request.headers.get('Content-Type'),
-        Authorization: token && `Bearer ${token}`,
+        Authorization: request.headers.get('Authorization') ?? (token && `Bearer ${token}`),
       },
     });
     onlineManager.setOnline(true);

@@ -40,8 +40,10 @@ export const stackPaths: Record<StackName, string> = {
   NotFound: '*',
 };
 
+export const APP_SCHEME = 'autocross://';
+
 export const linking: LinkingOptions<StackRoutes> = {
-  prefixes: ['autocross://', SERVER_URL],
+  prefixes: [APP_SCHEME, SERVER_URL],
   config: {
     // A screen opened from a link has the tabs under it, so there is always a way back.
     initialRouteName: 'Tabs',

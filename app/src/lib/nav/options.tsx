@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { type Colors, fonts } from '~/lib/theme';
+import { DemoLabel } from '~/views/components/demo-label';
 import { FrozenWhenCovered } from './frozen-when-covered';
 
 /** What the tabs and the stack have in common. */
@@ -13,6 +15,14 @@ export const sharedOptions = (colors: Colors) =>
     headerShadowVisible: false,
   }) as const;
 
-export function screenLayout({ children }: { children: ReactElement }): ReactElement {
-  return <FrozenWhenCovered>{children}</FrozenWhenCovered>;
+export function screenLayout(screen: {
+  route: { name: string };
+  children: ReactElement;
+}): ReactElement {
+  return (
+    <FrozenWhenCovered>
+      <View style={{ flex: 1 }}>{screen.children}</View>
+      {screen.route.name !== 'Tabs' && <DemoLabel />}
+    </FrozenWhenCovered>
+  );
 }

@@ -1,13 +1,20 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccountRefresh } from '~/hooks/use-account';
 import { useTheme } from '~/hooks/use-theme';
 import { linking, stackPaths } from './linking';
 import { screenLayout, sharedOptions } from './options';
 import type { StackName, StackRoutes } from './routes';
 import * as scenes from './scenes';
 import { Tabs } from './tabs';
+import { useSignInOnExpiry } from './use-sign-in-on-expiry';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -17,6 +24,10 @@ const names = (Object.keys(stackPaths) as StackName[]).filter(name => screens[na
 export function Router(): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
+  const container = useNavigationContainerRef<StackRoutes>();
+  useSignInOnExpiry(container);
+  useAccountRefresh();
+
   const theme = useMemo<Theme>(
     () => ({
       ...DefaultTheme,
@@ -35,6 +46,7 @@ export function Router(): ReactElement {
 
   return (
     <NavigationContainer
+      ref={container}
       theme={theme}
       linking={linking}
       documentTitle={{ formatter: options => t('common.pageTitle', { title: options?.title }) }}

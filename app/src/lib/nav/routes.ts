@@ -3,7 +3,15 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** Why a guest is asked to sign in. */
-export type SignInReason = 'claim' | 'rivals' | 'picks' | 'notebook' | 'account' | 'expired';
+export const SIGN_IN_REASONS = [
+  'claim',
+  'rivals',
+  'picks',
+  'notebook',
+  'account',
+  'expired',
+] as const;
+export type SignInReason = (typeof SIGN_IN_REASONS)[number];
 
 // Params are strings, because each of them is also part of a URL.
 export type TabRoutes = {

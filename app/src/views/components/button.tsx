@@ -12,7 +12,7 @@ import { type ColorName, RADIUS, space, TARGET } from '~/lib/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-type Variant = 'primary' | 'secondary' | 'link' | 'danger';
+type Variant = 'primary' | 'secondary' | 'link' | 'header' | 'warning' | 'danger';
 
 export interface ButtonProps {
   label: string;
@@ -32,6 +32,8 @@ const looks: Record<Variant, { fill?: ColorName; border?: ColorName; ink: ColorN
   primary: { fill: 'brand', ink: 'onBrand' },
   secondary: { border: 'accent', ink: 'accent' },
   link: { ink: 'link' },
+  header: { ink: 'onBrand' },
+  warning: { ink: 'fall' },
   danger: { fill: 'danger', ink: 'onBrand' },
 };
 

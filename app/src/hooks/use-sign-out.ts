@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { client } from '~/lib/api/client';
+import { removeDataFile } from '~/lib/data-file';
+import { forgetNotebook, leaveNotebook } from '~/store/notebook';
+import { endSession, type User, useSessionStore } from '~/store/session';
+
+/** Ends the session on this device, and starts every screen afresh. */
+function useLeave(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    navigation.reset({ routes: [{ name: 'Tabs' }] });
+    endSession();
+    removeDataFile();
+  };
+}
+
+/** Works with no signal too: the server is told if it can be, and not waited for. */
+export function useSignOut(): () => Promise<void> {
+  const leave = useLeave();
+  return async () => {
+    const headers = { Authorization: `Bearer ${useSessionStore.getState().token}` };
+    await leaveNotebook();
+    leave();
+    client.POST('/auth/logout', { headers }).catch(() => {});
+  };
+}
+
+export function useDeleteAccount(user: User): UseMutationResult<void, Error, void> {
+  const leave = useLeave();
+  return useMutation({
+    async mutationFn() {
+      await client.DELETE('/account');
+      leave();
+      await forgetNotebook(user);
+    },
+  });
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountRefresh } from '~/hooks/use-account';
+import { Card } from '~/views/components/card';
+import { EmptyState } from '~/views/components/empty-state';
+import { Page } from '~/views/components/page';
+import { SavedCopyBanner } from '~/views/components/query-state';
+
+/** `gone` is for a linked driver whom the server no longer has. */
+export function UnclaimedHome({ gone }: { gone?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccountRefresh();
+  return (
+    <>
+      <SavedCopyBanner query={account} />
+      <Page onRefresh={account.refetch}>
+        <Card>
+          <EmptyState
+            icon="podium-outline"
+            title={t(gone ? 'home.claim.goneTitle' : 'home.claim.title')}
+            message={t(gone ? 'home.claim.goneText' : 'home.claim.text')}
+            action={{
+              label: t('home.claim.action'),
+              onPress: () => navigation.navigate('ClaimProfile'),
+            }}
+          />
+        </Card>
+      </Page>
+    </>
+  );
+}
