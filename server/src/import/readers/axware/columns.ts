@@ -86,6 +86,7 @@ export function readPosition(text: string): { position: number; trophy: boolean 
   return match && { position: Number(match[1]), trophy: match[2] !== '' };
 }
 
+const PERSON = /^\D+[ ,]\D+$/;
 const TOTAL = /^(\d+[.,]\d{3}|dn[fs])$/i;
 const COLOUR = /^(black|white|silver|gr[ae]y|red|blue|green|yellow|orange)$/i;
 
@@ -106,6 +107,10 @@ export function nameLeadingColumns(header: Columns, rows: (Cell | undefined)[][]
   claim('classCode', text => /^[a-z][\w-]*$/i.test(text), true);
   claim('number', text => /^\d\w{0,4}$/.test(text), true);
   claim('memberNumber', text => /^\d[\w-]{4,}$/.test(text));
+  // A team's column may come first. Few entries fill it.
+  const mostly = (column: number, pattern: RegExp): boolean =>
+    rows.filter(row => pattern.test(row[column]?.lines[0] ?? '')).length > rows.length * 0.7;
+  if (next + 1 < header.unnamed && !mostly(next, /\S/) && mostly(next + 1, PERSON)) next++;
   claim('name', () => true, true);
   claim('car', text => !TOTAL.test(text) && !COLOUR.test(text));
   claim('total', text => TOTAL.test(text));

@@ -46,6 +46,23 @@ describe('columns', () => {
     expect(classes[0]?.entries[0]?.car).toBe('');
   });
 
+  it("finds the driver after a team's column", () => {
+    expect(
+      outline(`^AS - 'A Street'<5>|Run 1|Total
+      1|AS|5|Red Team|Ann Ames|50.000|50.000
+      2|AS|6||Bo Birch|51.000|51.000`),
+    ).toEqual([['AS', 'Ann Ames', 'Bo Birch']]);
+  });
+
+  it("leaves out a live page's latest runs", () => {
+    expect(
+      outline(`^Class|#|Driver|Time|Pax Pos.
+      AS|5|Ann Ames|50.000|1
+      ${HEADER}
+      1|AS|5|Ann Ames||50.000||50.000`),
+    ).toEqual([['AS', 'Ann Ames']]);
+  });
+
   it('keeps what tells namesakes apart, and a printed index and PAX time', () => {
     const { classes } = read(`
       ^Pos.|Class|#|Driver|Member #|Hometown|Region|Run 1|Total|Factor|Pax Time

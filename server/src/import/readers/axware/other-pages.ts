@@ -41,7 +41,8 @@ const OTHER_PAGES: OtherPage[] = [
 ];
 
 /** AXWare's other reports look much like class results, and would give wrong places and wins. */
-export function refuseOtherPages(titleLines: string[], [header]: Columns[]): void {
+export function refuseOtherPages(titleLines: string[], headers: Columns[]): void {
+  const header = headers.find(({ runs }) => runs.length > 1) ?? headers[0];
   // A club's web page may link to all of these above the results, so the report's own title wins.
   const lines = titleLines.slice(
     titleLines.findLastIndex(line => /^(final|live) results/i.test(line)) + 1,

@@ -53,7 +53,12 @@ export function readTables(rows: Row[]): Tables {
       open = { columns: NO_COLUMNS, heading, anchor: row.anchor, rows: [] };
     }
   }
-  tables.stretches = withNamedColumns(tables.stretches.filter(({ rows }) => rows.length > 0));
+  const filled = withNamedColumns(tables.stretches.filter(({ rows }) => rows.length > 0));
+  // A live page may also list the latest runs, with their drivers but no places or totals.
+  const placed = filled.filter(
+    ({ columns: { fields } }) => fields.position !== undefined && fields.total !== undefined,
+  );
+  tables.stretches = placed.length > 0 ? placed : filled;
   return tables;
 }
 
