@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,11 +11,9 @@ import '~/lib/i18n';
 import { Router } from '~/lib/nav/router';
 import { queryClient } from '~/lib/query/query-client';
 import { COLUMN_WIDTH } from '~/lib/theme';
-import { keepNotebookSynced } from '~/store/notebook';
 
 export function Root(): ReactElement {
   const { colors } = useTheme();
-  useEffect(() => keepNotebookSynced(), []);
   const fontsReady = useAppFonts();
   const restored = useStartup();
 

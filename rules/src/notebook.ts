@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bestRuns, type Run } from './run';
+import { bestRuns, isTimed, penalisedMs, type Run } from './run';
 import { MAX_CONES, MAX_RAW_MS, MIN_RAW_MS, toMs, toSeconds } from './time';
 
 export const CORNERS = ['fl', 'fr', 'rl', 'rr'] as const;
@@ -106,8 +106,14 @@ export function byKind(records: readonly NotebookRecord[]): NotebookRecords {
   return { events: records.filter(isNotebookEvent), runs: records.filter(isRunEntry) };
 }
 
-export function asRun({ rawTime, cones, dnf }: RunDetails): Run {
+function asRun({ rawTime, cones, dnf }: RunDetails): Run {
   return { course: 1, rawMs: toMs(rawTime), cones, status: dnf ? 'dnf' : 'timed' };
+}
+
+/** Null for a DNF, and for a run whose time is not filled in. */
+export function penalisedMsOf(entry: RunDetails): number | null {
+  const run = asRun(entry);
+  return isTimed(run) ? penalisedMs(run.rawMs, run.cones) : null;
 }
 
 /** The lowest time with cones, the first of equals, and never a DNF. */

@@ -12,6 +12,11 @@ export interface Scale {
   toStored: (shown: number) => number;
 }
 
+export interface Scales {
+  pressure: Scale;
+  temperature: Scale;
+}
+
 const PSI_PER_BAR = 14.503773773;
 const same = (value: number): number => value;
 

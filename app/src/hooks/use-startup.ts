@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { keepAppForOffline } from '~/lib/open-offline';
 import { watchConnection } from '~/lib/query/connection';
 import { keepCacheStored, restoreCache } from '~/lib/query/stored-cache';
+import { keepNotebookSynced } from '~/store/notebook';
 import { followOtherTabs, useSessionStore } from '~/store/session';
 
 /** True once the session and the cache are read, so that the first screen opens with its figures. */
@@ -17,7 +18,7 @@ export function useStartup(): boolean {
   useEffect(() => {
     if (!restored) return;
     keepAppForOffline();
-    const stops = [keepCacheStored(), watchConnection(), followOtherTabs()];
+    const stops = [keepCacheStored(), watchConnection(), followOtherTabs(), keepNotebookSynced()];
     return () => stops.forEach(stop => stop());
   }, [restored]);
 

@@ -37,6 +37,11 @@ export function formatDate(isoDate: string, pattern = 'MMM d, yyyy'): string {
   return format(parseISO(isoDate), pattern);
 }
 
+/** The day in the phone's time zone, as "2026-09-08". */
+export function toIsoDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
 /** A moment in the phone's time zone: "2:05 PM" today, otherwise "Sep 8, 2:05 PM". */
 export function formatMoment(moment: number | string): string {
   const date = typeof moment === 'string' ? parseISO(moment) : moment;

@@ -17,5 +17,7 @@ export { default as eventResults } from './event-results.json';
 export { default as events } from './events.json';
 
 // Tools and the notebook
+export { default as notebook } from './notebook.json';
+export { default as tools } from './tools.json';
 
 // Rivals and contests

@@ -27,8 +27,6 @@ export const stackPaths: Record<StackName, string> = {
 
   EventResults: 'events/:eventId',
 
-  PaxCalculator: 'tools/pax',
-  HeadToHead: 'tools/head-to-head',
   NotebookEvent: 'notebook/:notebookEventId',
   NotebookEventEditor: 'notebook/event',
   RunEditor: 'notebook/:notebookEventId/run',

@@ -18,7 +18,7 @@ export type TabRoutes = {
   Home: undefined;
   Events: undefined;
   Drivers: { q?: string } | undefined;
-  Tools: undefined;
+  Tools: { tool?: 'head-to-head' } | undefined;
   Notebook: undefined;
 };
 
@@ -40,8 +40,6 @@ export type StackRoutes = {
 
   EventResults: { eventId: string; classCode?: string };
 
-  PaxCalculator: undefined;
-  HeadToHead: undefined;
   NotebookEvent: { notebookEventId: string };
   NotebookEventEditor: { notebookEventId?: string } | undefined;
   RunEditor: { notebookEventId: string; runId?: string };

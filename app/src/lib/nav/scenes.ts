@@ -15,5 +15,10 @@ export { HomeScreen as Home } from '~/views/scenes/home';
 // Events
 
 // Tools and the notebook
+export { ToolsScreen as Tools } from '~/views/scenes/tools';
+export { NotebookScreen as Notebook } from '~/views/scenes/notebook';
+export { NotebookEventScreen as NotebookEvent } from '~/views/scenes/notebook-event';
+export { NotebookEventEditorScreen as NotebookEventEditor } from '~/views/scenes/notebook-event-editor';
+export { RunEditorScreen as RunEditor } from '~/views/scenes/run-editor';
 
 // Rivals and contests

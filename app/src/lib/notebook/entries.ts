@@ -48,12 +48,13 @@ export function isLiveEvent(entry: Entry): entry is Entry<NotebookEvent> {
   return isNotebookEvent(entry.record) && !entry.record.deleted;
 }
 
-/** In order of run number. */
+export function inRunOrder({ record: a }: Entry<RunEntry>, { record: b }: Entry<RunEntry>): number {
+  return a.runNumber - b.runNumber || (a.id < b.id ? -1 : 1);
+}
+
 export function runsOf(entries: Entries, eventId: string): Entry<RunEntry>[] {
   return [...entries.values()]
     .filter(isLiveRun)
     .filter(({ record }) => record.notebookEventId === eventId)
-    .sort(
-      (a, b) => a.record.runNumber - b.record.runNumber || (a.record.id < b.record.id ? -1 : 1),
-    );
+    .sort(inRunOrder);
 }

@@ -13,6 +13,12 @@ export interface FieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export interface DateFieldProps extends FieldProps {
+  /** An ISO date. */
+  value: string;
+  onChange: (date: string) => void;
+}
+
 /** The label above a control, and the hint or error under it. The control names itself. */
 export function Field(props: FieldProps & { children: ReactNode }): ReactElement {
   const { label, hint, error, style, children } = props;

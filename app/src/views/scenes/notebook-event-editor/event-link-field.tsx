@@ -1,0 +1,93 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import { useEvent, useEvents } from '~/hooks/use-events';
+import type { EventSummary } from '~/lib/api/events';
+import { whenAndWhere } from '~/lib/event-text';
+import { Button } from '~/views/components/button';
+import { EmptyState } from '~/views/components/empty-state';
+import { List } from '~/views/components/list';
+import { QueryState } from '~/views/components/query-state';
+import { Row } from '~/views/components/row';
+import { HeaderSearch } from '~/views/components/search-field';
+import { SelectField } from '~/views/components/select-field';
+import { Sheet } from '~/views/components/sheet';
+
+interface Props {
+  eventId: string | null;
+  onChange: (event: EventSummary | null) => void;
+}
+
+/** Links a notebook event to one of the imported events. */
+export function EventLinkField({ eventId, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const field = { label: t('notebook.event.link'), onPress: () => setOpen(true) };
+  return (
+    <>
+      {eventId ? (
+        <>
+          <LinkedEvent {...field} eventId={eventId} />
+          <Button
+            variant="link"
+            label={t('notebook.event.unlink')}
+            onPress={() => onChange(null)}
+          />
+        </>
+      ) : (
+        <SelectField {...field} value={undefined} placeholder={t('notebook.event.notLinked')} />
+      )}
+      <Sheet
+        tall
+        visible={open}
+        title={t('notebook.event.notLinked')}
+        onClose={() => setOpen(false)}
+      >
+        <EventChoices
+          onChoose={event => {
+            onChange(event);
+            setOpen(false);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+function LinkedEvent(props: { label: string; eventId: string; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { data } = useEvent(props.eventId);
+  return <SelectField {...props} value={data?.name ?? t('notebook.event.linked')} />;
+}
+
+function EventChoices({ onChoose }: { onChoose: (event: EventSummary) => void }): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [q] = useDebounce(typed.trim() || undefined, 200);
+  const events = useEvents({ q });
+  return (
+    <>
+      <HeaderSearch label={t('events.search')} value={typed} onChangeText={setTyped} />
+      <QueryState query={events}>
+        {items => (
+          <List
+            key={q}
+            data={items}
+            keyExtractor={event => event.id}
+            renderItem={({ item }) => (
+              <Row title={item.name} subtitle={whenAndWhere(item)} onPress={() => onChoose(item)} />
+            )}
+            onEndReached={() => events.hasNextPage && !events.isFetching && events.fetchNextPage()}
+            ListEmptyComponent={
+              <EmptyState
+                icon="flag-outline"
+                title={t('notebook.event.noEvents')}
+                message={t('notebook.event.noEventsMessage')}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </>
+  );
+}

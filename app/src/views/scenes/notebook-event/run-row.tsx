@@ -1,0 +1,78 @@
+import { penalisedMsOf, type RunEntry } from '@autocross/rules/notebook';
+import { formatTime, toMs } from '@autocross/rules/time';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useScales } from '~/hooks/use-notebook';
+import type { Entry } from '~/lib/notebook/entries';
+import { space } from '~/lib/theme';
+import { PendingMark } from '~/views/components/notebook/sync-status';
+import { PositionBadge } from '~/views/components/position-badge';
+import { Row } from '~/views/components/row';
+import { Tag } from '~/views/components/tag';
+import { Text } from '~/views/components/text';
+import { setupLines } from './setup-lines';
+
+export function RunRow(props: { entry: Entry<RunEntry>; isBest: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const scales = useScales();
+  const run = props.entry.record;
+  const { id, notebookEventId, runNumber } = run;
+  return (
+    <Row
+      chevron
+      testID={`run-${runNumber}`}
+      tinted={props.isBest}
+      left={
+        <PositionBadge
+          position={runNumber}
+          spokenLabel={t('notebook.run', { number: runNumber })}
+        />
+      }
+      title={<RunTime run={run} isBest={props.isBest} />}
+      subtitle={
+        <>
+          {setupLines(run, scales).map(line => (
+            <Text key={line} size={14} color="quiet">
+              {line}
+            </Text>
+          ))}
+          {!!run.notes && (
+            <Text size={14} numberOfLines={2}>
+              {run.notes}
+            </Text>
+          )}
+          <PendingMark entries={[props.entry]} />
+        </>
+      }
+      onPress={() => navigation.navigate('RunEditor', { notebookEventId, runId: id })}
+    />
+  );
+}
+
+function RunTime({ run, isBest }: { run: RunEntry; isBest: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const timeMs = penalisedMsOf(run);
+  const raw = run.rawTime !== null && (run.dnf || run.cones > 0) && formatTime(toMs(run.rawTime));
+  const cones = run.cones > 0 && t('notebook.cones', { count: run.cones });
+  const untimed = t(run.dnf ? 'notebook.dnf' : 'notebook.noTime');
+  return (
+    <View style={styles.line}>
+      <Text bold size={20} color={run.dnf ? 'fall' : 'text'}>
+        {timeMs === null ? untimed : formatTime(timeMs)}
+      </Text>
+      {(raw || cones) && (
+        <Text size={14} color="quiet">
+          {[raw, cones].filter(Boolean).join(' + ')}
+        </Text>
+      )}
+      {isBest && <Tag label={t('notebook.best')} color="accent" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+});

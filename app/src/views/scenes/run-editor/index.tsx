@@ -1,0 +1,104 @@
+import {
+  nextRun,
+  type NotebookEvent,
+  type RunDetails,
+  type RunEntry,
+} from '@autocross/rules/notebook';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useEditor } from '~/hooks/use-editor';
+import { useEventLog, useLastSeen, useScales } from '~/hooks/use-notebook';
+import { usePageTitle } from '~/hooks/use-page-title';
+import type { ScreenProps, StackRoutes } from '~/lib/nav/routes';
+import { deleteRecord, saveRun } from '~/lib/notebook/edits';
+import { type RunForm, runResolver, runToForm } from '~/lib/notebook/run-form';
+import { CHECK_WHILE_TYPING } from '~/lib/typed-run';
+import { EditorPage } from '~/views/components/notebook/editor-page';
+import { MissingEntry, NotebookGate } from '~/views/components/notebook/notebook-gate';
+import { Text } from '~/views/components/text';
+import { CornerFields, NotesField, SwaybarFields, TemperatureFields, TimeFields } from './fields';
+
+export function RunEditorScreen({ route: { params } }: ScreenProps<'RunEditor'>): ReactElement {
+  return (
+    <NotebookGate>
+      <RunLookup key={params.runId ?? params.notebookEventId} {...params} />
+    </NotebookGate>
+  );
+}
+
+function RunLookup({ notebookEventId, runId }: StackRoutes['RunEditor']): ReactElement {
+  const log = useEventLog(notebookEventId);
+  const event = useLastSeen(log?.event.record);
+  const stored = useLastSeen(log?.runs.find(run => run.record.id === runId)?.record);
+  if (!event || (runId && !stored)) return <MissingEntry />;
+  return <RunEditor event={event} stored={stored} last={log?.runs.at(-1)?.record} />;
+}
+
+interface Props {
+  event: NotebookEvent;
+  /** Left out for a new run, which follows `last`. */
+  stored: RunEntry | undefined;
+  last: RunEntry | undefined;
+}
+
+function RunEditor({ event, stored, last }: Props): ReactElement {
+  const { t } = useTranslation();
+  const currentScales = useScales();
+  // Held from opening: were the units changed on another device, 32 psi must not become 32 bar.
+  const [{ id, scales, start, opened, follows }] = useState(() => {
+    const start = stored ?? nextRun(last);
+    return {
+      id: stored?.id ?? randomUUID(),
+      scales: currentScales,
+      start,
+      opened: runToForm(start, currentScales),
+      follows: stored ? undefined : last?.runNumber,
+    };
+  });
+  const form = useForm<RunForm, unknown, RunDetails>({
+    ...CHECK_WHILE_TYPING,
+    defaultValues: opened,
+    resolver: runResolver(opened, stored ?? start, scales),
+  });
+  const { control } = form;
+  const { pressure, temperature } = scales;
+  const editor = useEditor(
+    form,
+    [stored?.id ?? event.id, pressure.symbol, temperature.symbol].join(),
+  );
+  usePageTitle(stored ? t('notebook.run', { number: stored.runNumber }) : t('notebook.addRun'));
+
+  const save = form.handleSubmit(details =>
+    editor.finish(saveRun({ ...stored, ...details, id, notebookEventId: event.id }, event)),
+  );
+  const deletion = stored && {
+    label: t('notebook.form.delete'),
+    title: t('notebook.form.deleteTitle'),
+    message: t('notebook.form.deleteMessage', { number: stored.runNumber }),
+    onConfirm: () => editor.finish(deleteRecord(id)),
+  };
+
+  return (
+    <EditorPage
+      editor={editor}
+      saveLabel={t('notebook.form.save')}
+      onSave={save}
+      deletion={deletion}
+    >
+      <TimeFields control={control} />
+      {follows !== undefined && (
+        <Text size={12} color="quiet" align="center">
+          {t('notebook.form.carried', { number: follows })}
+        </Text>
+      )}
+      <CornerFields control={control} name="pressuresCold" unit={pressure.symbol} />
+      <CornerFields control={control} name="pressuresHot" unit={pressure.symbol} />
+      <TemperatureFields control={control} unit={temperature.symbol} />
+      <SwaybarFields control={control} />
+      <CornerFields control={control} name="shocks" />
+      <NotesField control={control} />
+    </EditorPage>
+  );
+}
