@@ -17,7 +17,7 @@ export function useRecentDrivers(): DriverSummary[] {
 /** `formerId` is the ID that was opened, where a merge has led to another. */
 export function rememberDriver(driver: DriverSummary, formerId = driver.id): void {
   // A profile holds a whole career, and its lists and groups need not be stored again.
-  const fields = Object.entries(driver).filter(([, value]) => !(value instanceof Object));
+  const fields = Object.entries(driver).filter(([, value]) => !value || typeof value !== 'object');
   const remember = (): void =>
     void useStore.setState(({ drivers }) => ({
       drivers: [
