@@ -57,3 +57,8 @@ export function formatSeasons(first: number | null, last: number | null): string
 export function joinFacts(facts: readonly (string | false | null | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
+
+/** "14–10", or "14–10–1" with a tie. */
+export function formatScoreline(score: { ahead: number; behind: number; tied: number }): string {
+  return [score.ahead, score.behind, ...(score.tied > 0 ? [score.tied] : [])].join('–');
+}

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import createHttpError from 'http-errors';
 import { magicLinks } from '../db/schema/magic-links';
 import { users } from '../db/schema/users';
+import { requireDriver } from '../drivers/require-driver';
 import type { Services } from '../services';
 import type { User } from './sessions';
 
@@ -21,8 +22,7 @@ export async function claimDriver(
   driverId: number | null,
 ): Promise<User> {
   if (driverId === null) return updateUser(services, user, { driverId });
-  const driver = (await services.archive.current()).driver(driverId);
-  if (!driver) throw createHttpError(404, 'There is no such driver.');
+  const driver = requireDriver(await services.archive.current(), driverId);
   return updateUser(services, user, { driverId: driver.id });
 }
 

@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import { idInput } from './schemas';
 
 export interface PageTitle {
   /** An Express path of the web app, such as `/drivers/:id`. */
@@ -6,5 +7,18 @@ export interface PageTitle {
   title(params: Record<string, string>, services: Services): Promise<string | undefined>;
 }
 
+async function nameOf(id: string | undefined, { archive }: Services): Promise<string | undefined> {
+  return (await archive.current()).driver(idInput.parse(id))?.name;
+}
+
 /** Link previews do not run the app, so the server puts these titles in the page. */
-export const pageTitles: PageTitle[] = [];
+export const pageTitles: PageTitle[] = [
+  { path: '/drivers/:id', title: ({ id }, services) => nameOf(id, services) },
+  {
+    path: '/drivers/:id/compare/:otherId',
+    async title({ id, otherId }, services) {
+      const [first, second] = [await nameOf(id, services), await nameOf(otherId, services)];
+      return first && second && `${first} vs ${second}`;
+    },
+  },
+];

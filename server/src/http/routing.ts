@@ -10,6 +10,7 @@ import { getNotebook, postNotebookSync } from '../controllers/notebook';
 import { getClassIndex, postClassIndex } from '../controllers/class-index';
 import { getEvent, getEventFilters, listEvents } from '../controllers/events';
 import { patchEvent, postEventFile, postPublish, removeEvent } from '../controllers/imports';
+import { getComparison, getProfile } from '../controllers/profiles';
 import { getRatingRecord } from '../controllers/rating-record';
 import { getEventResults, getResult } from '../controllers/results';
 
@@ -38,6 +39,8 @@ export const routing: Routing = {
   'get /rankings/filters': getRankingFilters,
 
   // Profiles
+  'get /drivers/:id': getProfile,
+  'get /drivers/:id/compare/:otherId': getComparison,
 
   // Events
   'get /events': listEvents,

@@ -10,7 +10,11 @@ export { default as home } from './home.json';
 export { default as drivers } from './drivers.json';
 
 // Profiles
+export { default as compare } from './compare.json';
+export { default as howRatingsWork } from './how-ratings-work.json';
+export { default as profile } from './profile.json';
 export { default as ratingChart } from './rating-chart.json';
+export { default as result } from './result.json';
 
 // Events
 export { default as eventResults } from './event-results.json';

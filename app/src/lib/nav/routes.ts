@@ -34,7 +34,7 @@ export type StackRoutes = {
 
   Ranking: { region?: string; classCode?: string; driverId?: string } | undefined;
 
-  DriverProfile: { driverId: string };
+  DriverProfile: { driverId: string; show?: string };
   Compare: { driverId: string; otherId?: string };
   HowRatingsWork: undefined;
 

@@ -11,6 +11,9 @@ export { HomeScreen as Home } from '~/views/scenes/home';
 // Drivers and rankings
 
 // Profiles
+export { CompareScreen as Compare } from '~/views/scenes/compare';
+export { DriverProfileScreen as DriverProfile } from '~/views/scenes/driver-profile';
+export { HowRatingsWorkScreen as HowRatingsWork } from '~/views/scenes/how-ratings-work';
 
 // Events
 

@@ -9,17 +9,20 @@ import { Text } from './text';
 interface Props {
   /** Null is a grey dash. */
   position: number | null;
+  /** Grey, beside a better place. */
+  muted?: boolean;
   /** Read in place of "Place 3". */
   spokenLabel?: string;
 }
 
 /** A round badge, which stretches to a pill for a long number. */
-export function PositionBadge({ position, spokenLabel }: Props): ReactElement {
+export function PositionBadge({ position, muted, spokenLabel }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const size = 16 + 16 * Math.min(useTextScale(), 2);
   const placed = position !== null;
-  const backgroundColor = placed ? colors.brand : colors.hairline;
+  const filled = placed && !muted;
+  const backgroundColor = filled ? colors.brand : colors.hairline;
 
   return (
     <View
@@ -30,7 +33,7 @@ export function PositionBadge({ position, spokenLabel }: Props): ReactElement {
       }
       style={[styles.badge, { minWidth: size, height: size, backgroundColor }]}
     >
-      <Text size={placed && position > 99 ? 12 : 14} bold color={placed ? 'onBrand' : 'text'}>
+      <Text size={placed && position > 99 ? 12 : 14} bold color={filled ? 'onBrand' : 'text'}>
         {placed ? formatCount(position) : '–'}
       </Text>
     </View>

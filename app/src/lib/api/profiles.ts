@@ -1,0 +1,13 @@
+import type { components } from './schema';
+
+type Schemas = components['schemas'];
+
+export type Profile = Schemas['DriverProfile'];
+export type HistoryRow = Schemas['HistoryRow'];
+export type Season = Schemas['Season'];
+export type Stint = Schemas['Stint'];
+export type Opponent = Schemas['Opponent'];
+export type Scoreline = Schemas['Scoreline'];
+export type Comparison = Schemas['Comparison'];
+export type Meeting = Schemas['Meeting'];
+export type ResultDetail = Schemas['ResultDetail'];

@@ -1,0 +1,80 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '~/hooks/use-theme';
+import type { HistoryRow } from '~/lib/api/profiles';
+import { formatDate, formatOrdinal, formatSigned, joinFacts } from '~/lib/format';
+import { space } from '~/lib/theme';
+import { Change } from './change';
+import { PositionBadge } from './position-badge';
+import { Row } from './row';
+import { Tag } from './tag';
+import { Text } from './text';
+import { TrophyMark } from './trophy-mark';
+
+interface Props {
+  result: HistoryRow;
+  /** For a row that is not under its season's heading. */
+  withYear?: boolean;
+  onOpen: (resultId: string) => void;
+}
+
+export function ResultRow({ result, withYear, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isLarge = useLargeText();
+  const { position, fieldSize, classCode, carClass, ratingDelta, trophy } = result;
+  const remark = remarkOn(t, result);
+  const details = joinFacts([
+    formatDate(result.date, withYear ? undefined : 'MMM d'),
+    carClass === classCode ? classCode : `${classCode} (${carClass})`,
+    result.car,
+  ]);
+  const spoken = [
+    result.eventName,
+    details,
+    position !== null && t('result.placeOf', { place: formatOrdinal(position), of: fieldSize }),
+    remark,
+    trophy && t('common.trophy'),
+    ratingDelta !== null && t('profile.seasonChange', { change: formatSigned(ratingDelta) }),
+  ];
+
+  return (
+    <Row
+      testID="result-row"
+      spokenLabel={spoken.filter(Boolean).join(', ')}
+      onPress={() => onOpen(result.id)}
+      left={
+        <View style={styles.place}>
+          <PositionBadge position={position} />
+          <Text size={12} color="quiet">
+            {t('profile.of', { of: fieldSize })}
+          </Text>
+        </View>
+      }
+      title={result.eventName}
+      subtitle={
+        <View style={styles.details}>
+          <Text size={14} color="quiet" numberOfLines={isLarge ? undefined : 2} style={styles.text}>
+            {details}
+          </Text>
+          {remark && <Tag label={remark} />}
+        </View>
+      }
+      value={ratingDelta === null ? undefined : <Change value={ratingDelta} />}
+      subvalue={trophy ? <TrophyMark /> : undefined}
+    />
+  );
+}
+
+function remarkOn(t: TFunction, result: HistoryRow): string | null {
+  if (result.uncounted) return t(`profile.uncounted.${result.uncounted}`);
+  if (result.status !== 'finished') return t(`result.status.${result.status}`);
+  return result.win && result.fieldSize === 1 ? t('result.unopposed') : null;
+}
+
+const styles = StyleSheet.create({
+  place: { alignItems: 'center', minWidth: 36 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  text: { flexShrink: 1 },
+});

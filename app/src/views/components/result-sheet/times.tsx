@@ -1,0 +1,47 @@
+import { formatTime, toMs } from '@autocross/rules/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Result } from '~/lib/api/events';
+import type { ResultDetail } from '~/lib/api/profiles';
+import { formatCount, formatOrdinal, formatSigned } from '~/lib/format';
+import { Card } from '../card';
+import { FactRow } from '../fact-row';
+
+interface Props {
+  result: Result;
+  detail: ResultDetail | undefined;
+}
+
+export function Times({ result, detail }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { time, paxTime, overallPosition, gap } = result;
+  if (time === null && paxTime === null) return null;
+  const gapToTrophy = detail?.gapToTrophy ?? 0;
+  const gapNote = detail?.indexed ? t('result.onPax') : undefined;
+
+  return (
+    <Card>
+      {time !== null && <FactRow label={t('result.time')} value={formatTime(toMs(time))} />}
+      {paxTime !== null && <FactRow label={t('result.pax')} value={formatTime(toMs(paxTime))} />}
+      {detail && overallPosition !== null && (
+        <FactRow
+          label={t('result.overall')}
+          value={t('result.placeOf', {
+            place: formatOrdinal(overallPosition),
+            of: formatCount(detail.overallFieldSize),
+          })}
+        />
+      )}
+      {gap !== null && result.position !== 1 && (
+        <FactRow label={t('result.gap')} note={gapNote} value={formatSigned(gap, 3)} />
+      )}
+      {gapToTrophy !== 0 && (
+        <FactRow
+          label={t('result.gapToTrophy')}
+          note={gapNote}
+          value={formatSigned(gapToTrophy, 3)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Stint } from '~/lib/api/profiles';
+import { formatSeasons, joinFacts } from '~/lib/format';
+import { FactRow } from '~/views/components/fact-row';
+import { Cards } from '../cards';
+import { Nothing } from '../nothing';
+import type { SectionProps } from '../sections';
+import { tallyLine } from '../tally-line';
+import { ConeCard } from './cone-card';
+import { FoldingCard } from './folding-card';
+import { PaceCard } from './pace-card';
+
+export function Form(props: SectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { profile, showResults } = props;
+  if (profile.events === 0) return <Nothing of="form" />;
+
+  const stintRow = (stint: Stint, by: 'classCode' | 'car'): ReactElement => (
+    <FactRow
+      key={stint.name}
+      label={stint.name}
+      note={joinFacts([
+        formatSeasons(stint.firstSeason, stint.lastSeason),
+        tallyLine(t, { classWins: stint.classWins, trophies: stint.trophies }),
+      ])}
+      value={tallyLine(t, { events: stint.events })}
+      onPress={() => showResults({ [by]: stint.name })}
+    />
+  );
+
+  return (
+    <Cards>
+      <PaceCard {...props} />
+      <ConeCard {...props} />
+      <FoldingCard
+        title={t('profile.form.classes')}
+        rows={profile.classes.map(stint => stintRow(stint, 'classCode'))}
+      />
+      <FoldingCard
+        title={t('profile.form.cars')}
+        rows={profile.cars.map(stint => stintRow(stint, 'car'))}
+      />
+    </Cards>
+  );
+}

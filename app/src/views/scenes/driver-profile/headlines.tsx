@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useLargeText, useTheme } from '~/hooks/use-theme';
+import type { DriverSummary } from '~/lib/api/drivers';
+import type { Profile } from '~/lib/api/profiles';
+import { formatCount, formatPercent, formatRating } from '~/lib/format';
+import { space } from '~/lib/theme';
+import { Card } from '~/views/components/card';
+import { Change } from '~/views/components/change';
+import { Icon } from '~/views/components/icon';
+import { Text } from '~/views/components/text';
+import type { Section, SectionProps } from './sections';
+
+interface Props extends Pick<SectionProps, 'showResults'> {
+  driver: DriverSummary;
+  ranks: Profile['ranks'] | undefined;
+  show: (section: Section) => void;
+}
+
+/** The four figures that a profile is about. Each opens what is behind it. */
+export function Headlines({ driver, ranks, show, showResults }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { rank, ratingChange, classWins, events, trophies } = driver;
+  const explain = (): void => navigation.navigate('HowRatingsWork');
+
+  return (
+    <Card>
+      <View style={styles.grid}>
+        {rank === null ? (
+          <Headline label={t('profile.nationalRank')} onPress={explain}>
+            <View>
+              <Text size={16} bold>
+                {t('common.unranked')}
+              </Text>
+              <Text size={12} color="quiet">
+                {ranks ? t('profile.moreEvents', { count: ranks.eventsNeeded }) : ' '}
+              </Text>
+            </View>
+          </Headline>
+        ) : (
+          <Headline
+            label={t('profile.nationalRank')}
+            onPress={() => navigation.navigate('Ranking', { driverId: driver.id })}
+          >
+            <Figure
+              value={formatCount(rank)}
+              after={t('profile.of', { of: formatCount(driver.rankedCount) })}
+            />
+          </Headline>
+        )}
+        <Headline label={t('profile.rating')} onPress={explain}>
+          <Figure value={formatRating(driver.rating)} />
+          {ratingChange !== null && <Change value={ratingChange} />}
+        </Headline>
+        <Headline label={t('profile.winRate')} onPress={() => showResults({ wins: true })}>
+          {events > 0 ? (
+            <Figure
+              value={formatPercent(driver.winRate)}
+              after={t('profile.fraction', { part: classWins, whole: events })}
+            />
+          ) : (
+            <Figure value="–" />
+          )}
+        </Headline>
+        <Headline label={t('profile.sections.trophies')} onPress={() => show('trophies')}>
+          <Figure value={formatCount(trophies)} />
+          {trophies > 0 && <Icon name="trophy" size={18} color="trophy" />}
+        </Headline>
+      </View>
+    </Card>
+  );
+}
+
+function Headline(props: {
+  label: string;
+  onPress: () => void;
+  children: ReactNode;
+}): ReactElement {
+  const { colors } = useTheme();
+  const width = useLargeText() ? '100%' : '50%';
+  return (
+    <Pressable
+      role="button"
+      onPress={() => props.onPress()}
+      style={({ pressed }) => [
+        styles.headline,
+        { width, borderColor: colors.hairline },
+        pressed && { backgroundColor: colors.pressed },
+      ]}
+    >
+      <Text size={12} color="quiet">
+        {props.label}
+      </Text>
+      <View style={styles.figure}>{props.children}</View>
+    </Pressable>
+  );
+}
+
+function Figure({ value, after }: { value: string; after?: string }): ReactElement {
+  return (
+    <Text size={28} bold color="accent">
+      {value}
+      {after && <Text size={14} color="quiet">{` ${after.replaceAll(' ', '\u00a0')}`}</Text>}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tucks the right-hand hairlines under the card's border.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginRight: -1 },
+  headline: {
+    paddingLeft: space.md,
+    paddingVertical: space.sm,
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+  },
+  figure: { flexDirection: 'row', alignItems: 'baseline', columnGap: space.sm },
+});

@@ -1,0 +1,102 @@
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { keepProfile, useDriverProfile, useTappedDriver } from '~/hooks/use-driver-profile';
+import { statusOf } from '~/lib/api/error';
+import type { ScreenProps } from '~/lib/nav/routes';
+import { rememberDriver } from '~/store/recent-drivers';
+import { DriverNotFound } from '~/views/components/driver-not-found';
+import { ErrorState } from '~/views/components/error-state';
+import { SavedCopyBanner } from '~/views/components/query-state';
+import { ResultSheet } from '~/views/components/result-sheet';
+import { ShareButton } from '~/views/components/share-button';
+import { ListSkeleton } from '~/views/components/skeleton';
+import { Header } from './header';
+import { itemsOf } from './items';
+import { ProfileList } from './profile-list';
+import type { HistoryFilter } from './results/filter';
+import { SectionTabs } from './section-tabs';
+import { type Section, SECTIONS } from './sections';
+
+export function DriverProfileScreen({
+  route,
+  navigation,
+}: ScreenProps<'DriverProfile'>): ReactElement {
+  const { t } = useTranslation();
+  const { driverId } = route.params;
+  const section = SECTIONS.find(name => name === route.params.show) ?? 'overview';
+  const [filter, setFilter] = useState<HistoryFilter>({});
+  const [resultId, openResult] = useState<string | null>(null);
+
+  const query = useDriverProfile(driverId);
+  const tapped = useTappedDriver(driverId);
+  const isGone = statusOf(query.error) === 404;
+  const profile = isGone ? undefined : query.data;
+  const driver = isGone ? undefined : (profile ?? tapped);
+
+  useEffect(() => {
+    if (!profile) return;
+    rememberDriver(profile, driverId);
+    if (profile.id === driverId) return;
+    keepProfile(profile);
+    navigation.setParams({ driverId: profile.id });
+  }, [profile, driverId, navigation]);
+
+  const show = useCallback(
+    (next: Section) => navigation.setParams({ show: next === 'overview' ? undefined : next }),
+    [navigation],
+  );
+  const showResults = useCallback(
+    (next: HistoryFilter) => {
+      setFilter(next);
+      show('results');
+    },
+    [show],
+  );
+
+  // The header goes on screen first, and the sections a frame later.
+  const isPainted = useDeferredValue(true, false);
+  const items = useMemo(
+    () =>
+      profile && isPainted ? itemsOf(section, filter, { profile, openResult, showResults }) : [],
+    [profile, isPainted, section, filter, showResults],
+  );
+
+  if (isGone) return <DriverNotFound />;
+  return (
+    <>
+      {driver && (
+        <ShareButton
+          title={driver.name}
+          label={t('profile.share')}
+          path={`/drivers/${driver.id}`}
+        />
+      )}
+      <SavedCopyBanner query={query} />
+      <ProfileList
+        name={driver?.name}
+        header={
+          <Header driver={driver} ranks={profile?.ranks} show={show} showResults={showResults} />
+        }
+        tabs={<SectionTabs value={section} onChange={show} />}
+        items={items}
+        page={`${section} ${JSON.stringify(filter)}`}
+        onRefresh={query.refetch}
+        empty={
+          query.error && !profile ? (
+            <ErrorState error={query.error} onRetry={query.refetch} />
+          ) : isPainted ? (
+            <ListSkeleton rows={6} badge />
+          ) : null
+        }
+      />
+      <ResultSheet resultId={resultId} onClose={() => openResult(null)} />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { usePageTitle } from '~/hooks/use-page-title';
+import { space } from '~/lib/theme';
+import { List } from '~/views/components/list';
+import type { Item } from './sections';
+
+/** By this offset the name has scrolled away, and the bar takes it over. */
+const NAME_HEIGHT = 40;
+
+interface Props {
+  name: string | undefined;
+  header: ReactElement;
+  tabs: ReactElement;
+  items: Item[];
+  /** When this changes, the items are read from their top. */
+  page: string;
+  empty: ReactElement | null;
+  onRefresh: () => unknown;
+}
+
+const renderItem = ({ item }: { item: Item }): ReactElement => item.element;
+const keyOf = (item: Item): string => item.key;
+const kindOf = (item: Item): string => (item.kind === 'block' ? item.key : item.kind);
+
+/** The header, the tabs and the chosen section, scrolling as one. */
+export function ProfileList(props: Props): ReactElement {
+  const { name, header, tabs, items, page, empty, onRefresh } = props;
+  const navigation = useNavigation();
+  const list = useRef<FlashListRef<Item>>(null);
+  const scrolled = useRef({ offset: 0, tabsAt: 0 });
+  const [isNameHidden, setNameHidden] = useState(false);
+
+  usePageTitle(name);
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerTitle: isNameHidden ? name : '' });
+  }, [navigation, name, isNameHidden]);
+
+  useLayoutEffect(() => {
+    const { offset, tabsAt } = scrolled.current;
+    if (offset > tabsAt) list.current?.scrollToOffset({ offset: tabsAt, animated: false });
+  }, [page]);
+
+  const headings = useMemo(
+    () => items.flatMap((item, index) => (item.kind === 'heading' ? index : [])),
+    [items],
+  );
+
+  return (
+    <List
+      ref={list}
+      testID="profile"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      stickyHeaderIndices={headings}
+      clearance={space.lg}
+      onRefresh={onRefresh}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        scrolled.current.offset = contentOffset.y;
+        setNameHidden(contentOffset.y > NAME_HEIGHT);
+      }}
+      ListEmptyComponent={empty}
+      ListHeaderComponent={
+        <>
+          <View onLayout={event => (scrolled.current.tabsAt = event.nativeEvent.layout.height)}>
+            {header}
+          </View>
+          {tabs}
+        </>
+      }
+    />
+  );
+}

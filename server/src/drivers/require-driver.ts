@@ -1,0 +1,9 @@
+import createHttpError from 'http-errors';
+import type { Archive, Driver } from '../archive/archive';
+
+/** Follows merges. */
+export function requireDriver(archive: Archive, id: number): Driver {
+  const driver = archive.driver(id);
+  if (!driver) throw createHttpError(404, 'There is no such driver.');
+  return driver;
+}
