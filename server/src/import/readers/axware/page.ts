@@ -1,8 +1,7 @@
-import { type CheerioAPI, load } from 'cheerio';
 import { type AnyNode, type Element, isComment, isTag, isText } from 'domhandler';
-import { adapter } from 'parse5-htmlparser2-tree-adapter';
 import { LIMITS, refuseOver } from '../../limits';
 import { decode } from '../decode';
+import { parseHtml } from './parse-html';
 
 export interface Cell {
   /** Split at each `<br>`, blank lines kept: early pages stack runs by line. */
@@ -109,17 +108,6 @@ export function readPage(bytes: Buffer): Page {
   $.root()[0]?.children.forEach(visit);
   endLooseText();
   return page;
-}
-
-/** The parser slows with the square of the depth, so the limits are held while it works. */
-function parseHtml(html: string): CheerioAPI {
-  let depth = 0;
-  let rows = 0;
-  function onItemPush(node: AnyNode): void {
-    refuseOver(LIMITS.nesting, ++depth, 'levels of nested tags');
-    if (isTag(node) && node.name === 'tr') refuseOver(LIMITS.rows, ++rows, 'rows');
-  }
-  return load(html, { treeAdapter: { ...adapter, onItemPush, onItemPop: () => void depth-- } });
 }
 
 function linesOf(text: string): string[] {

@@ -42,6 +42,7 @@ describe('refuses', () => {
   it.each([
     ['levels of nested tags', '<div>'.repeat(50_000)],
     ['rows', `<table>${'<tr>'.repeat(20_001)}`],
+    ['items between table cells', `<table>${'x<b></b>'.repeat(20_000)}`],
     ['columns', `<table><tr>${'<td colspan=99>'.repeat(5)}`],
   ])('a page with too many %s', (what, html) => {
     expect(() => readAxware(Buffer.from(html))).toThrow(what);
