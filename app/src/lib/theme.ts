@@ -69,6 +69,5 @@ export function typeStyle(size: TextSize, bold = false): TextStyle {
   return {
     fontFamily: bold ? fonts.bold : fonts.regular,
     fontSize: size * browserTextScale,
-    fontVariant: ['tabular-nums'],
   };
 }

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { useTheme } from '~/hooks/use-theme';
 import { browserTextScale, type ColorName, type TextSize, typeStyle } from '~/lib/theme';
 
@@ -24,8 +28,13 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const look = {
+  // Inter's tabular figures also widen the hyphen, which would pull "MX-5" apart.
+  const hyphenated = [rest.children]
+    .flat()
+    .some(part => typeof part === 'string' && part.includes('-'));
+  const look: TextStyle = {
     ...typeStyle(size, bold),
+    fontVariant: [hyphenated ? 'proportional-nums' : 'tabular-nums'],
     lineHeight: lineHeights[size] * browserTextScale,
     color: colors[color],
     textAlign: align,

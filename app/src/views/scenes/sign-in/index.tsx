@@ -28,14 +28,15 @@ export function SignInScreen({
     useCallback(() => {
       if (!user) return;
       if (reason) navigation.goBack();
-      else if (user.driverId || !navigation.getState().routeNames.includes('ClaimProfile')) navigation.popTo('Tabs', { screen: 'Home' });
+      else if (user.driverId || !navigation.getState().routeNames.includes('ClaimProfile'))
+        navigation.popTo('Tabs', { screen: 'Home' });
       else navigation.replace('ClaimProfile');
     }, [user, reason, navigation]),
   );
 
   const destination = (): string | null => {
-    const routes = navigation.getState().routes.slice(0, -1);
-    return reason ? getPathFromState({ routes, index: routes.length - 1 }, linking.config) : null;
+    const state = navigation.getState();
+    return reason ? getPathFromState({ ...state, index: state.index - 1 }, linking.config) : null;
   };
 
   return (
