@@ -49,7 +49,7 @@ function checkClass(parsed: ParsedClass, codes: Set<string>, warnings: string[])
 }
 
 function checkEntry(entry: ParsedEntry, code: string, warn: Warn): ParsedEntry {
-  const name = printable(entry.name, Infinity);
+  const name = printable(entry.name, LIMITS.textLength + 1);
   refuseOver(LIMITS.textLength, name.length, `characters in a name in class ${code}`);
   refuseOver(LIMITS.runs, entry.runs.length, `runs for ${quoted(name)} in class ${code}`);
   const { position, index } = entry;

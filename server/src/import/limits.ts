@@ -7,6 +7,7 @@ export const LIMITS = {
   unpackedBytes: 32 * 1024 * 1024,
   rows: 20_000,
   columns: 400,
+  cells: 1_000_000,
   nesting: 100,
   entries: 5000,
   classes: 500,

@@ -20,10 +20,10 @@ export async function readEvent(bytes: Buffer): Promise<ParsedEvent> {
 async function readAnyFormat(bytes: Buffer): Promise<ParsedEvent> {
   const text = decode(bytes);
   if (!text.trim()) throw new FileRefusal('The file is empty.');
-  if (/^\s*(\{|\[\s*[[{\]])/.test(text)) return readAxr(text);
+  if (/^\s*(\{|\[\s*[[{\]])|"specVersion"\s*:/.test(text)) return readAxr(text);
   // Two or three letters can be all that marks a format, so text that starts "BMW" is no picture.
   // A page that was pasted into a website can hold a stray control character.
-  if (/^%PDF|^(?!\s*<)[^]*[\0-\x08]/.test(text.slice(0, 512))) return readBinary(bytes);
+  if (/^%PDF|^(?!\s*<)[^]*\0/.test(text.slice(0, 64))) return readBinary(bytes);
   if (/<(html|body|table)\b/i.test(text)) {
     // The HTML parser takes longer to load than most other files take to read.
     const { readAxware } = await import('./readers/axware/read-axware');

@@ -1,5 +1,7 @@
 import { BUILT_IN_SEASONS, builtInIndex } from '@autocross/rules/class-index';
 import { foldedWords } from '@autocross/rules/fold';
+import { LIMITS } from '../limits';
+import { printable } from '../printable';
 
 const NATIONAL = BUILT_IN_SEASONS.flatMap(season => builtInIndex(season));
 const NATIONAL_CODES = new Set(NATIONAL.map(({ classCode }) => classCode));
@@ -32,6 +34,13 @@ const CODES_BY_NAME = new Map([
 export function isNationalClass(code: string): boolean {
   const plain = code.toUpperCase().replace(/[-\s]/g, '');
   return NATIONAL_CODES.has(plain) || NATIONAL_CODES.has(plain.replace(/L$/, ''));
+}
+
+/** A printed code as it is stored: "cam-c" is CAMC. A club's own codes keep their hyphens. */
+export function plainClassCode(printed: string): string {
+  const code = printable(printed.normalize('NFKC').toUpperCase(), LIMITS.codeLength);
+  const bare = code.replace(/\.$/, '');
+  return isNationalClass(bare) ? bare.replace(/[-\s]/g, '') : bare;
 }
 
 /**

@@ -1,8 +1,9 @@
 import { parseDecimal } from '@autocross/rules/decimal';
 import { MAX_INDEX, MIN_INDEX, isIndex } from '@autocross/rules/pax';
-import { LIMITS, refuseLargeFile } from '../limits';
+import { refuseLargeFile } from '../limits';
 import { printable, quoted } from '../printable';
 import { FileRefusal } from '../refusal';
+import { isNationalClass, plainClassCode } from './class-codes';
 import { decode } from './decode';
 import { readCsv } from './table/csv';
 import { type Row, labelOf, refusalAt } from './table/table';
@@ -17,14 +18,12 @@ export interface ClassIndexRow {
 
 type Columns = Record<keyof ClassIndexRow, number>;
 
-const SEASON = /^(19|20)\d\d$/;
+const SEASON = /^(19|20)\d\d(\.0)?$/;
 
 /** Reads a CSV table of class indexes, with or without a header. Throws `FileRefusal`. */
 export function readClassIndex(bytes: Buffer): ClassIndexRow[] {
   refuseLargeFile(bytes.length);
-  const rows = readCsv(decode(bytes), merit).filter(
-    ({ cells }) => cells.filter(Boolean).length > 1,
-  );
+  const rows = readCsv(decode(bytes), merit).filter(row => !isHeading(row));
   const header = rows.findIndex(row => columnsNamedIn(row));
   const named = columnsNamedIn(rows[header]);
   const read = new Map<string, ClassIndexRow>();
@@ -39,6 +38,12 @@ export function readClassIndex(bytes: Buffer): ClassIndexRow[] {
   }
   if (read.size === 0) throw new FileRefusal('The file has no rows of a class and its index.');
   return [...read.values()];
+}
+
+/** A lone word is a title or a category, unless it is a class that has lost its index. */
+function isHeading({ cells }: Row): boolean {
+  const [first = '', ...others] = cells.filter(Boolean);
+  return others.length === 0 && !isNationalClass(first);
 }
 
 /** A header settles the separator. Without one, the right separator ends most rows in an index. */
@@ -66,7 +71,7 @@ function columnsNamedIn(row: Row | undefined): Columns | null {
 function columnsByShape({ cells }: Row): Columns {
   const classCode = SEASON.test(cells[0] ?? '') ? 1 : 0;
   const index = cells.length - 1;
-  return { season: classCode - 1, classCode, name: index - 1, index };
+  return { season: classCode - 1, classCode, name: index - 1 > classCode ? index - 1 : -1, index };
 }
 
 function readRow(row: Row, columns: Columns): ClassIndexRow {
@@ -76,7 +81,7 @@ function readRow(row: Row, columns: Columns): ClassIndexRow {
     const found = quoted(cell('index') || row.cells.join(','));
     throw refusalAt(row, `${found} is not an index from ${MIN_INDEX} to ${MAX_INDEX.toFixed(1)}.`);
   }
-  const classCode = printable(cell('classCode'), LIMITS.codeLength).toUpperCase();
+  const classCode = plainClassCode(cell('classCode'));
   if (!classCode || columns.classCode === columns.index) {
     throw refusalAt(row, 'the row has no class code.');
   }

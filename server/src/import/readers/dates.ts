@@ -5,6 +5,10 @@ const DAY = '(\\d{1,2})(?:st|nd|rd|th)?';
 const TO_DAY = `(?: ?(?:[-–&]|to) ?${DAY})?`;
 const ISO = /\b(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?!\d)/g;
 const MONTH_FIRST = new RegExp(`\\b(${MONTH})[a-z]*\\.? ${DAY}${TO_DAY},? (\\d{4})\\b`, 'i');
+const TWO_MONTHS = new RegExp(
+  `\\b(${MONTH})[a-z]*\\.? ${DAY} ?(?:[-–&]|to) ?(${MONTH})[a-z]*\\.? ${DAY},? (\\d{4})\\b`,
+  'i',
+);
 const DAY_FIRST = new RegExp(
   `\\b${DAY}${TO_DAY}[ -](${MONTH})[a-z]*[.,]?[ -](\\d{4}|\\d\\d)\\b`,
   'i',
@@ -21,6 +25,8 @@ export function datesIn(text: string): string[] {
   const iso = [...text.matchAll(ISO)].slice(0, 2);
   if (iso.length > 0) return iso.flatMap(([, year, month, day]) => isoDate(year, month, day));
 
+  const span = TWO_MONTHS.exec(text);
+  if (span) return [1, 3].flatMap(at => isoDate(span[5], span[at], span[at + 1]));
   const us = MONTH_FIRST.exec(text);
   if (us) return [us[2], us[3]].flatMap(day => isoDate(us[4], us[1], day));
   const uk = DAY_FIRST.exec(text);

@@ -7,6 +7,7 @@ import { FileRefusal } from '../../refusal';
 const text = z.string().nullish();
 const seconds = z.number().nonnegative().nullish();
 const runs = z.array(z.string()).max(LIMITS.runs).nullish();
+const notes = z.array(z.string()).nullish();
 const date = z.iso.date().nullish();
 
 const driver = z.object({
@@ -30,12 +31,12 @@ const axrClass = z.object({
   name: z.string(),
   shortName: text,
   trophiesAwarded: z.int().nonnegative().nullish(),
-  drivers: z.array(driver),
+  drivers: z.array(z.unknown()),
 });
 
 const document = z.object({
   specVersion: z.enum(['0.1.0', '0.2.0'], 'only AXR 0.1.0 and 0.2.0 can be read'),
-  provenance: z.object({ warnings: notes(), failedSections: notes() }).nullish(),
+  provenance: z.object({ warnings: notes, failedSections: notes }).nullish(),
   organization: z.object({ name: text }).nullish(),
   event: z.object({
     name: z.string(),
@@ -47,26 +48,33 @@ const document = z.object({
     type: text,
     format: text,
   }),
-  classes: z.array(axrClass),
+  classes: z.array(z.unknown()),
 });
 
-export type AxrDocument = z.infer<typeof document>;
-export type AxrClass = z.infer<typeof axrClass>;
 export type AxrDriver = z.infer<typeof driver>;
-
-function notes(): z.ZodType<string[] | null | undefined> {
-  return z.array(z.string()).nullish();
-}
+export type AxrClass = Omit<z.infer<typeof axrClass>, 'drivers'> & { drivers: AxrDriver[] };
+export type AxrDocument = Omit<z.infer<typeof document>, 'classes'> & { classes: AxrClass[] };
 
 export function parseDocument(source: string): AxrDocument {
   const json = parseJson(source);
   if (typeof json !== 'object' || json === null || !('specVersion' in json)) {
     throw new FileRefusal('This JSON file is not in the AXR format: it has no "specVersion".');
   }
-  const { data, error } = document.safeParse(json);
-  if (data) return data;
-  const [{ path, message } = { path: [], message: '' }] = error.issues;
-  throw new FileRefusal(`At ${z.core.toDotPath(path)}: ${message}.`);
+  // One piece at a time, because Zod gathers every fault in what it is given before it stops.
+  const whole = checked(document, json, []);
+  const classes = whole.classes.map((value, at) => {
+    const { drivers, ...heading } = checked(axrClass, value, ['classes', at]);
+    const path = ['classes', at, 'drivers'];
+    return { ...heading, drivers: drivers.map((row, n) => checked(driver, row, [...path, n])) };
+  });
+  return { ...whole, classes };
+}
+
+function checked<T>(schema: z.ZodType<T>, value: unknown, at: PropertyKey[]): T {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const [{ path, message } = { path: [], message: '' }] = result.error.issues;
+  throw new FileRefusal(`At ${z.core.toDotPath([...at, ...path])}: ${message}.`);
 }
 
 function parseJson(source: string): unknown {
@@ -82,7 +90,9 @@ function parseJson(source: string): unknown {
 const MOST_VALUES = LIMITS.entries * 50;
 
 function refuseDeepOrWide(source: string): void {
-  let depth = 0;
+  /** For each list or object that is still open, the count of its parent's values. */
+  const outer: number[] = [];
+  let siblings = 0;
   let values = 0;
   let inString = false;
   for (let at = 0; at < source.length; at++) {
@@ -90,8 +100,14 @@ function refuseDeepOrWide(source: string): void {
     if (char === '\\') at++;
     else if (char === '"') inString = !inString;
     else if (inString) continue;
-    else if (char === ',') refuseOver(MOST_VALUES, ++values, 'values');
-    else if (char === '[' || char === '{') refuseOver(LIMITS.nesting, ++depth, 'levels of nesting');
-    else if (char === ']' || char === '}') depth--;
+    else if (char === ']' || char === '}') siblings = outer.pop() ?? 0;
+    else if (char === '[' || char === '{') {
+      refuseOver(LIMITS.nesting, outer.push(siblings), 'levels of nesting');
+      refuseOver(MOST_VALUES, ++values, 'values');
+      siblings = 1;
+    } else if (char === ',') {
+      refuseOver(LIMITS.entries, ++siblings, 'values in one list');
+      refuseOver(MOST_VALUES, ++values, 'values');
+    }
   }
 }

@@ -1,10 +1,11 @@
 import type { EventLevel } from '@autocross/rules/event';
+import { foldedWords } from '@autocross/rules/fold';
 import type { Run } from '@autocross/rules/run';
 import { parseTime, toMs } from '@autocross/rules/time';
 import type { ParsedClass, ParsedEntry, ParsedEvent } from '../../parsed-event';
 import { quoted } from '../../printable';
 import { FileRefusal } from '../../refusal';
-import { classCodeOf, isCountedClass } from '../class-codes';
+import { classCodeOf, isCountedClass, plainClassCode } from '../class-codes';
 import { datesIn } from '../dates';
 import { settleGroups } from '../indexed-groups';
 import { oneCourse, settleRunScoring } from '../run-scoring';
@@ -12,15 +13,15 @@ import { parseRun, resultStatusOf } from '../run-text';
 import { type AxrClass, type AxrDriver, parseDocument } from './document';
 
 const LEVELS = new Map<string, EventLevel>([
-  ['Local', 'local'],
-  ['Regional', 'regional'],
-  ['Divisional', 'regional'],
-  ['National', 'national-tour'],
-  ['NationalTour', 'national-tour'],
-  ['ChampTour', 'national-tour'],
-  ['ProSolo', 'national-tour'],
-  ['ProSoloFinale', 'national-tour'],
-  ['NationalChampionship', 'national-championship'],
+  ['local', 'local'],
+  ['regional', 'regional'],
+  ['divisional', 'regional'],
+  ['national', 'national-tour'],
+  ['nationaltour', 'national-tour'],
+  ['champtour', 'national-tour'],
+  ['prosolo', 'national-tour'],
+  ['prosolofinale', 'national-tour'],
+  ['nationalchampionship', 'national-championship'],
 ]);
 
 /** Reads Autocross Result Exchange, 0.1.0 and 0.2.0. */
@@ -51,7 +52,7 @@ export function readAxr(source: string): ParsedEvent {
     endDate: endDate === date ? null : endDate,
     locationName: event.location ?? null,
     region: event.regionOrClub ?? organization?.name ?? null,
-    level: LEVELS.get(event.type ?? '') ?? null,
+    level: LEVELS.get(foldedWords(event.type ?? '').join('')) ?? null,
     status: 'final',
     classes,
     warnings,
@@ -60,7 +61,7 @@ export function readAxr(source: string): ParsedEvent {
 
 function readClass(axrClass: AxrClass, warnings: string[]): ParsedClass {
   const { name, shortName, trophiesAwarded, drivers } = axrClass;
-  const code = shortName?.trim().toUpperCase() || classCodeOf(name);
+  const code = plainClassCode(shortName ?? '') || classCodeOf(name);
   const entries = drivers.map(driver =>
     readDriver(driver, trophiesAwarded ?? null, text =>
       warnings.push(`Class ${code}, ${driver.name}: ${quoted(text)} is not a time.`),

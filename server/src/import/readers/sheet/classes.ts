@@ -3,7 +3,7 @@ import { totalMs } from '@autocross/rules/run';
 import { LIMITS } from '../../limits';
 import type { ParsedClass, ParsedEntry } from '../../parsed-event';
 import { printable } from '../../printable';
-import { classCodeOf, isCountedClass, isNationalClass } from '../class-codes';
+import { classCodeOf, isCountedClass, isNationalClass, plainClassCode } from '../class-codes';
 import type { Listing } from './listings';
 
 /** The one class whose index is 1. */
@@ -48,8 +48,7 @@ function groupOf(text: string, fits: (own: string, prefix: string) => boolean): 
 /** From a code ("cam-c"), a name ("A Street") or both ("AS - A Street"). */
 function codeOf(text: string): string {
   const [code = ''] = cleaned(text).split(/ [-–] |: /);
-  if (isNationalClass(code)) return code.toUpperCase().replace(/[-\s]/g, '');
-  return code.includes(' ') ? classCodeOf(code) : code.toUpperCase();
+  return code.includes(' ') && !isNationalClass(code) ? classCodeOf(code) : plainClassCode(code);
 }
 
 /** Software gives a class that it has no index for an index of 1, and a fun class one of 4. */

@@ -36,6 +36,8 @@ export type Field = keyof typeof LABELS;
 
 export interface RunColumns {
   course: number;
+  /** Where the run comes in its course, whatever the order of the columns. */
+  number?: number;
   time: number;
   penalties: number[];
 }
@@ -111,7 +113,7 @@ function runColumnsOf(labels: readonly string[]): RunColumns[] {
     // Run 1 to 3, then Run 1 to 3 again, are two courses.
     if (!course && runs.has(`${repeats + 1}.${number}`)) repeats++;
     const on = Number(course ?? repeats + 1);
-    runs.set(`${on}.${number}`, { course: on, time, penalties: [] });
+    runs.set(`${on}.${number}`, { course: on, number: Number(number), time, penalties: [] });
   });
 
   const all = [...runs.values()];
@@ -127,7 +129,7 @@ function runColumnsOf(labels: readonly string[]): RunColumns[] {
       if (before === all[0] || all[0]?.penalties.length) before.penalties.push(at);
     }
   });
-  return all.sort((a, b) => a.course - b.course);
+  return all.sort((a, b) => a.course - b.course || (a.number ?? 0) - (b.number ?? 0));
 }
 
 const BLANK = /^([-–—.]*|#?n\/?a|null|none|nan)$/i;

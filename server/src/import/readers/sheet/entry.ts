@@ -15,6 +15,7 @@ const LEAST_PAX_SECONDS = 5;
 /** One row's entry. Only the fields named here are read, so payments and addresses are not kept. */
 export function readEntry(row: Row, columns: Columns): ParsedEntry {
   const cell = (field: Field): string => cellAt(row, columns.fields[field]);
+  const digits = (field: Field): string => cell(field).replace(/[.,]0$/, '');
   const runs = readRuns(row, columns);
   const paxIsIndex = (parseDecimal(cell('pax')) ?? Infinity) < LEAST_PAX_SECONDS;
   const paxText = cell('paxTime') || (paxIsIndex ? '' : cell('pax'));
@@ -24,11 +25,11 @@ export function readEntry(row: Row, columns: Columns): ParsedEntry {
   return {
     name: nameOf(row, columns),
     town: cell('town') || null,
-    memberNumber: /[1-9]/.test(cell('memberNumber')) ? cell('memberNumber') : null,
+    memberNumber: /[1-9]/.test(cell('memberNumber')) ? digits('memberNumber') : null,
     // Pronto's region is free text, and some registrars type a 0 or a 1 there.
     region: /\p{L}{2}/u.test(cell('region')) ? cell('region') : null,
-    car: [cell('carYear'), cell('carMake'), cell('car')].filter(Boolean).join(' '),
-    number: cell('number'),
+    car: [digits('carYear'), cell('carMake'), cell('car')].filter(Boolean).join(' '),
+    number: digits('number'),
     carClass: cell('carClass') || null,
     position: place ? Number(place) : null,
     trophy: before || after ? true : hasTrophyColumn ? YES.test(cell('trophy')) : null,

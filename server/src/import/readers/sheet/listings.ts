@@ -13,6 +13,7 @@ export interface Listing {
 }
 
 const SUMMARY = /^((grand|sub)?totals?|sum|average|mean|count)$/;
+const NOT_COMING = /^(cancel|wait|withdr)/i;
 
 export function hasTimes({ runs, timeMs, paxMs }: ParsedEntry): boolean {
   return runs.length > 0 || timeMs !== null || paxMs !== null;
@@ -38,7 +39,8 @@ export function readListings(rows: Row[], columns: Columns, warnings: string[]):
     const entry = readEntry(row, columns);
     const className = cellAt(row, fields.className);
     classText = cellAt(row, fields.classCode) || className || classText;
-    if (entry.name || hasTimes(entry)) listings.push({ row, classText, className, entry });
+    const entered = entry.name !== '' && !NOT_COMING.test(cellAt(row, fields.status));
+    if (entered || hasTimes(entry)) listings.push({ row, classText, className, entry });
   }
   return dropIdleTwins(fields.runNumber === undefined ? listings : joinRuns(listings));
 }

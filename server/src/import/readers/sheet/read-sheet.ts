@@ -15,7 +15,8 @@ const NO_HEADER =
   'The file is not AXR or AXWare results, and has no header row with a Driver column and a Class ' +
   'or time column. Export the results by class from the timing software, or use the spreadsheet ' +
   'template.';
-const POINTS_LABEL = /points|pts|^(event|evt|round|rd|e)(no)?\d+$/;
+const POINTS_LABEL = /points|pts/;
+const EVENT_LABEL = /^(event|evt|round|rd|e)(no)?\d+/;
 
 /** Reads AXti.me and Pronto exports, MotorsportReg entry lists and plain spreadsheets. */
 export function readSheetText(text: string): ParsedEvent {
@@ -48,7 +49,7 @@ function readSheet(rows: Row[]): ParsedEvent {
   if (entries.some(({ trophy }) => trophy)) for (const entry of entries) entry.trophy ??= false;
   else for (const entry of entries) entry.trophy = null;
   settleRunScoring(entries);
-  settleGroups(classes.filter(({ indexed }) => !indexed));
+  settleGroups(classes);
 
   const above = rows.filter(({ line }) => line < columns.header.line);
   const entryRows = listings.map(({ row }) => row);
@@ -67,7 +68,10 @@ function formatOf({ labels, fields }: Columns, started: boolean): string {
 function refusePointsTable({ labels, fields, runs }: Columns): void {
   const hasRuns = runs.length > 0 || fields.runTriples !== undefined;
   const namesTimes = labels.some(label => /time|^best(run|raw|lap)?$/.test(label));
-  if (!hasRuns && !namesTimes && labels.some(label => POINTS_LABEL.test(label))) {
+  const hasPoints =
+    labels.some(label => EVENT_LABEL.test(label)) ||
+    (fields.total === undefined && labels.some(label => POINTS_LABEL.test(label)));
+  if (hasPoints && !hasRuns && !namesTimes) {
     throw new FileRefusal(
       "This is a season points table. Import each event's results by class instead.",
     );

@@ -5,13 +5,17 @@ import { type Row, toRow } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 16_384;
+const SAMPLE_LINES = 60;
 
 /** Rows of text. Of the usual separators, it takes the one whose first rows `merit` scores highest. */
 export function readCsv(text: string, merit: (rows: Row[]) => number): Row[] {
-  const lines = text.replace(/\r{1,2}\n|\r/g, '\n').replace(/^\ufeff|^sep=.$/gim, '');
-  const sample = lines.slice(0, SAMPLE_LENGTH);
+  const lines = text.trimEnd().split(/\r{0,2}\n|\r/, LIMITS.rows + 1);
+  refuseOver(LIMITS.rows, lines.length, 'rows');
+  const sample = lines.slice(0, SAMPLE_LINES).join('\n').slice(0, SAMPLE_LENGTH);
   const merits = SEPARATORS.map(separator => merit(sampleRows(sample, separator)));
-  return rowsOf(lines, SEPARATORS[merits.indexOf(Math.max(...merits))] as string);
+  const separator = SEPARATORS[merits.indexOf(Math.max(...merits))] as string;
+  refuseOver(LIMITS.cells, text.split(separator, LIMITS.cells + 1).length, 'cells');
+  return rowsOf(lines.join('\n').replace(/^sep=.\n/i, '\n'), separator);
 }
 
 function sampleRows(sample: string, separator: string): Row[] {
@@ -35,7 +39,6 @@ function rowsOf(text: string, delimiter: string, rows: Row[] = []): Row[] {
       relax_quotes: true,
       ltrim: true,
       on_record: (cells: string[], { lines }) => {
-        refuseOver(LIMITS.rows, lines, 'rows');
         const row = toRow(lastLine + 1, cells);
         if (row) rows.push(row);
         lastLine = lines;

@@ -9,8 +9,11 @@ export interface Row {
   cells: string[];
 }
 
+/** Past any text that is kept, so that a name over the limit is still seen to be. */
+const LONGEST_CELL = LIMITS.textLength * 2;
+
 export function toRow(line: number, printed: readonly string[]): Row | null {
-  const cells = printed.map(cell => cell.trim());
+  const cells = printed.map(cell => cell.trim().slice(0, LONGEST_CELL));
   cells.length = cells.findLastIndex(Boolean) + 1;
   refuseOver(LIMITS.columns, cells.length, `columns on line ${line}`);
   return cells.length > 0 ? { line, cells } : null;

@@ -12,7 +12,6 @@ export interface Worksheet {
 /** Small enough that one chunk cannot inflate far past the limit. */
 const CHUNK_BYTES = 4096;
 const MOST_PARTS = 1000;
-const MOST_CELLS = 2_000_000;
 const DAY_MS = 86_400_000;
 
 /** The sheets of an xlsx file, as text. */
@@ -20,7 +19,7 @@ export async function readWorkbook(bytes: Buffer): Promise<Worksheet[]> {
   try {
     const parts = unpack(bytes);
     const cells = Object.values(parts).reduce((sum, part) => sum + gridSize(part.toString()), 0);
-    refuseOver(MOST_CELLS, cells, 'cells');
+    refuseOver(LIMITS.cells, cells, 'cells');
     // The library has no limits of its own, so it is given only what was measured.
     const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
     return sheets.map(({ sheet, data }) => ({

@@ -1,0 +1,17 @@
+import { readFileSync } from 'node:fs';
+import { inspectFile } from '../src/import/inspect-file';
+
+/** One of the small, fictional files in test/files. */
+export const sample = (name: string) =>
+  readFileSync(new URL(`files/${name}`, import.meta.url), 'utf8');
+
+export const TEMPLATE = sample('../../../docs/results-template.csv');
+
+/** Scored with the 2026 index, where the file has no date of its own. */
+export const inspect = (file: string | Buffer) => inspectFile('2026-05-17', Buffer.from(file));
+
+/** Each result as `[class, position, name, time, PAX time]`. */
+export async function standings(file: string | Buffer) {
+  const { results } = await inspect(file);
+  return results.map(row => [row.classCode, row.position, row.name, row.time, row.paxTime]);
+}
