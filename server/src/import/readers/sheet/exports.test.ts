@@ -53,6 +53,11 @@ describe('Pronto', () => {
     },
   );
 
+  it('reads the same after a tool has written its whole numbers as 1.0', async () => {
+    const rewritten = sample('pronto.csv').replace(/"(\d+)"/g, '"$1.0"');
+    expect(await read(rewritten)).toEqual(await read(sample('pronto.csv')));
+  });
+
   it('adds two days', async () => {
     const file =
       'Class,First Name,Last Name,Best Run,Runs Day1,Runs Day2,Runs (Time/Cones/Penalty)\n' +
