@@ -9,6 +9,8 @@ export { StoredDataScreen as StoredData } from '~/views/scenes/stored-data';
 export { HomeScreen as Home } from '~/views/scenes/home';
 
 // Drivers and rankings
+export { DriversScreen as Drivers } from '~/views/scenes/drivers';
+export { RankingScreen as Ranking } from '~/views/scenes/ranking';
 
 // Profiles
 export { CompareScreen as Compare } from '~/views/scenes/compare';

@@ -11,6 +11,8 @@ interface Props {
   selected?: boolean;
   /** Shows a caret: the chip opens a picker, where otherwise it is a switch. */
   opens?: boolean;
+  /** `button` for a chip that acts at once. */
+  role?: 'button';
   spokenLabel?: string;
 }
 
@@ -19,6 +21,7 @@ export function Chip({
   onPress,
   selected = false,
   opens,
+  role,
   spokenLabel,
 }: Props): ReactElement {
   const { colors } = useTheme();
@@ -29,7 +32,7 @@ export function Chip({
 
   return (
     <Pressable
-      {...(opens ? { role: 'button' } : { role: 'checkbox', 'aria-checked': selected })}
+      {...(opens || role ? { role: 'button' } : { role: 'checkbox', 'aria-checked': selected })}
       aria-label={spokenLabel ?? label}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}

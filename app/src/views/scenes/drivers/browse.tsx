@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type RankingFilter, useRanking } from '~/hooks/use-ranking';
+import type { DriverSummary } from '~/lib/api/drivers';
+import { useUser } from '~/store/session';
+import { Chip } from '~/views/components/chip';
+import { RankingFilters } from '../ranking/ranking-filters';
+import { RankingList } from '../ranking/ranking-list';
+import { RecentDrivers } from './recent-drivers';
+
+interface Props {
+  filter: RankingFilter;
+  onFilter: (filter: RankingFilter) => void;
+  onOpen: (driver: DriverSummary) => void;
+}
+
+/** What the tab shows before anything is typed. */
+export function Browse({ filter, onFilter, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const driverId = useUser()?.driverId;
+  const ranking = useRanking(filter);
+
+  return (
+    <RankingList
+      ranking={ranking}
+      onShowAll={filter.region || filter.classCode ? () => onFilter({}) : undefined}
+      header={
+        <>
+          <RecentDrivers onPress={onOpen} />
+          <RankingFilters filter={filter} onChange={onFilter} total={ranking.data?.total}>
+            {!!driverId && (
+              <Chip
+                role="button"
+                label={t('drivers.ranking.findMe')}
+                onPress={() => navigation.navigate('Ranking', { driverId })}
+              />
+            )}
+          </RankingFilters>
+        </>
+      }
+    />
+  );
+}

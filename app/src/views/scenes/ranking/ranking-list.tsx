@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Ranking } from '~/hooks/use-ranking';
+import { useUser } from '~/store/session';
+import { EmptyState } from '~/views/components/empty-state';
+import { ErrorState } from '~/views/components/error-state';
+import { List } from '~/views/components/list';
+import { SavedCopyBanner } from '~/views/components/query-state';
+import { ListSkeleton } from '~/views/components/skeleton';
+import { RankingRow } from './ranking-row';
+
+/** A list that opens at a driver shows this many of those just ahead. */
+const ROWS_ABOVE = 3;
+
+interface Props {
+  ranking: UseInfiniteQueryResult<Ranking>;
+  /** The driver to open at, and to tint. */
+  driverId?: string;
+  /** Scrolls with the rows, and stays while they load. */
+  header?: ReactElement;
+  /** Given while a filter is on. */
+  onShowAll?: () => void;
+}
+
+export function RankingList({ ranking, driverId, header, onShowAll }: Props): ReactElement {
+  const navigation = useNavigation();
+  const myId = useUser()?.driverId;
+  const drivers = ranking.data?.drivers ?? [];
+  const opensAt = drivers.findIndex(({ id }) => id === driverId) - ROWS_ABOVE;
+
+  // Waits for a request under way, which could otherwise be cancelled or overwrite the new page.
+  const later = (): void => void ranking.fetchNextPage({ cancelRefetch: false });
+  const earlier = (): void => void ranking.fetchPreviousPage({ cancelRefetch: false });
+
+  return (
+    <>
+      <SavedCopyBanner query={ranking} />
+      <List
+        // A list reads its starting row once, so it starts again when that row is first known.
+        key={driverId && `${drivers.length > 0}`}
+        testID="ranking"
+        data={drivers}
+        extraData={myId}
+        keyExtractor={driver => driver.id}
+        initialScrollIndex={opensAt > 0 ? opensAt : undefined}
+        maintainVisibleContentPosition={{ disabled: !driverId }}
+        onRefresh={ranking.refetch}
+        onStartReached={ranking.hasPreviousPage ? earlier : undefined}
+        onStartReachedThreshold={1}
+        onEndReached={ranking.hasNextPage ? later : undefined}
+        onEndReachedThreshold={1.5}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<NoRows ranking={ranking} onShowAll={onShowAll} />}
+        ListFooterComponent={<MoreRows ranking={ranking} onRetry={later} />}
+        renderItem={({ item }) => (
+          <RankingRow
+            driver={item}
+            tinted={item.id === driverId || item.id === myId}
+            onPress={() => navigation.navigate('DriverProfile', { driverId: item.id })}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+function NoRows({ ranking, onShowAll }: Pick<Props, 'ranking' | 'onShowAll'>): ReactElement {
+  const { t } = useTranslation();
+  if (!ranking.data) {
+    if (!ranking.error) return <ListSkeleton badge />;
+    return <ErrorState error={ranking.error} onRetry={ranking.refetch} />;
+  }
+  return (
+    <EmptyState
+      icon="podium-outline"
+      title={t(onShowAll ? 'drivers.ranking.emptyFiltered' : 'drivers.ranking.empty')}
+      message={t('drivers.ranking.rule')}
+      action={onShowAll && { label: t('drivers.ranking.showAll'), onPress: onShowAll }}
+    />
+  );
+}
+
+function MoreRows(props: Pick<Props, 'ranking'> & { onRetry: () => void }): ReactElement | null {
+  const { hasNextPage, isFetching, error } = props.ranking;
+  if (!hasNextPage) return null;
+  if (error && !isFetching) return <ErrorState error={error} onRetry={props.onRetry} />;
+  return <ListSkeleton rows={2} badge />;
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import type { RankedDriver } from '~/lib/api/drivers';
+import { formatRating, joinFacts } from '~/lib/format';
+import { Change } from '~/views/components/change';
+import { RankBadge } from '~/views/components/rank-badge';
+import { Row } from '~/views/components/row';
+import { Text } from '~/views/components/text';
+import { useLargeText } from '~/hooks/use-theme';
+
+interface Props {
+  driver: RankedDriver;
+  tinted: boolean;
+  onPress: () => void;
+}
+
+export function RankingRow({ driver, tinted, onPress }: Props): ReactElement {
+  const largeText = useLargeText();
+  return (
+    <Row
+      testID="ranking-row"
+      tinted={tinted}
+      left={<RankBadge rank={driver.place} />}
+      title={driver.name}
+      subtitle={
+        <Text size={14} color="quiet" numberOfLines={largeText ? undefined : 1}>
+          {joinFacts([driver.usualClass, driver.region])}
+        </Text>
+      }
+      value={formatRating(driver.rating)}
+      subvalue={driver.ratingChange === null ? undefined : <Change value={driver.ratingChange} />}
+      onPress={onPress}
+    />
+  );
+}
