@@ -5,6 +5,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { api, client } from '~/lib/api/client';
 import type { EventSummary, EventWithClasses, Result } from '~/lib/api/events';
 
@@ -57,4 +58,18 @@ export function useClassResults(
 ): UseQueryResult<{ items: Result[] }, unknown> {
   const params = { path: { id }, query: { class: classCode } };
   return api.useQuery('get', '/events/{id}/results', { params }, { enabled: !!classCode });
+}
+
+const RESULT_PATHS: unknown[] = ['/events/{id}', '/events/{id}/results', '/results/{id}'];
+
+/** Fetches again the event, class and result in view. Other classes follow when they are opened. */
+export function useRefreshResults(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () =>
+      queryClient.invalidateQueries({
+        predicate: ({ queryKey }) => RESULT_PATHS.includes(queryKey[1]),
+      }),
+    [queryClient],
+  );
 }

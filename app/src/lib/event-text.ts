@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { EventSummary } from './api/events';
-import { formatCount, formatDate } from './format';
+import { formatCount, formatDate, joinFacts } from './format';
 
 /** "Sep 8–9, 2026 · Lincoln Airpark". Most club files name no site, so the region stands in. */
 export function whenAndWhere({ date, endDate, locationName, region }: EventSummary): string {
-  return [formatDays(date, endDate || date), locationName || region].filter(Boolean).join(' · ');
+  return joinFacts([formatDays(date, endDate), locationName || region]);
 }
 
 function formatDays(first: string, last: string): string {

@@ -18,6 +18,8 @@ export { DriverProfileScreen as DriverProfile } from '~/views/scenes/driver-prof
 export { HowRatingsWorkScreen as HowRatingsWork } from '~/views/scenes/how-ratings-work';
 
 // Events
+export { EventResultsScreen as EventResults } from '~/views/scenes/event-results';
+export { EventsScreen as Events } from '~/views/scenes/events';
 
 // Tools and the notebook
 export { ToolsScreen as Tools } from '~/views/scenes/tools';

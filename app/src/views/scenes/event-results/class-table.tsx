@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EventClass, EventSummary, Result } from '~/lib/api/events';
+import { entrantsText } from '~/lib/event-text';
+import { joinFacts } from '~/lib/format';
+import { useUser } from '~/store/session';
+import { List } from '~/views/components/list';
+import { ResultSheet } from '~/views/components/result-sheet';
+import { SectionHeader } from '~/views/components/section-header';
+import { EntrantRow } from './entrant-row';
+
+interface Props {
+  eventClass: EventClass;
+  eventStatus: EventSummary['status'];
+  results: Result[];
+  onRefresh: () => unknown;
+}
+
+export function ClassTable({ eventClass, eventStatus, results, onRefresh }: Props): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const [tapped, setTapped] = useState<Result>();
+  const opened = tapped && sameEntry(results, tapped);
+  const decidedOn = t(eventClass.indexed ? 'eventResults.paxTime' : 'eventResults.time');
+  const entrants = entrantsText(t, eventClass.entrantCount);
+
+  return (
+    <>
+      <SectionHeader
+        title={joinFacts([entrants, !eventClass.counted && t('eventResults.notCounted')])}
+        detail={eventStatus === 'scheduled' ? undefined : decidedOn}
+      />
+      <List
+        testID="class-results"
+        data={results}
+        keyExtractor={result => result.id}
+        onRefresh={onRefresh}
+        renderItem={({ item }) => (
+          <EntrantRow
+            result={item}
+            indexed={eventClass.indexed}
+            eventStatus={eventStatus}
+            relation={item.driverId && item.driverId === user?.driverId ? 'you' : undefined}
+            onPress={() => setTapped(item)}
+          />
+        )}
+      />
+      <ResultSheet resultId={opened?.id} row={opened} onClose={() => setTapped(undefined)} />
+    </>
+  );
+}
+
+/** A result's ID follows its place, so a live refresh can give the entry another one. */
+function sameEntry(results: Result[], tapped: Result): Result | undefined {
+  const same = results.filter(
+    ({ driverId, number }) => driverId === tapped.driverId && number === tapped.number,
+  );
+  return same.find(({ id }) => id === tapped.id) ?? same[0];
+}

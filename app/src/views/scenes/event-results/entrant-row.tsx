@@ -1,0 +1,105 @@
+import { formatTime, toMs } from '@autocross/rules/time';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { EventSummary, Result } from '~/lib/api/events';
+import { joinFacts } from '~/lib/format';
+import { space } from '~/lib/theme';
+import { PositionBadge } from '~/views/components/position-badge';
+import { Row } from '~/views/components/row';
+import { Tag } from '~/views/components/tag';
+import { Text } from '~/views/components/text';
+import { TrophyMark } from '~/views/components/trophy-mark';
+
+interface Props {
+  result: Result;
+  indexed: boolean;
+  eventStatus: EventSummary['status'];
+  relation: 'you' | 'rival' | undefined;
+  onPress: () => void;
+}
+
+const seconds = (time: number): string => formatTime(toMs(time));
+
+/** The time that decides the class is at the right, and what went into it is under the car. */
+export function EntrantRow({
+  result,
+  indexed,
+  eventStatus,
+  relation,
+  onPress,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { position, carClass, classCode, car, gap, trophy } = result;
+  const workings = workingsOf(t, result, indexed);
+  const carLine = joinFacts([carClass !== classCode && carClass, car]);
+
+  return (
+    <Row
+      tinted={!!relation}
+      onPress={onPress}
+      left={eventStatus !== 'scheduled' && <PositionBadge position={position} />}
+      title={
+        <View style={styles.name}>
+          <Text style={styles.shrinks}>{result.driverName || t('eventResults.unnamed')}</Text>
+          {trophy && <TrophyMark />}
+          {relation && <Tag label={t(`eventResults.${relation}`)} color="accent" />}
+        </View>
+      }
+      subtitle={
+        <>
+          {!!carLine && (
+            <Text size={14} color="quiet" numberOfLines={1}>
+              {carLine}
+            </Text>
+          )}
+          <View style={styles.workings}>
+            {workings.map(text => (
+              <Text key={text} size={12} color="quiet">
+                {text}
+              </Text>
+            ))}
+          </View>
+        </>
+      }
+      value={outcomeOf(t, result, indexed, eventStatus)}
+      subvalue={gap !== null && position !== 1 ? `+${seconds(gap)}` : undefined}
+    />
+  );
+}
+
+function outcomeOf(
+  t: TFunction,
+  { status, time, paxTime }: Result,
+  indexed: boolean,
+  eventStatus: EventSummary['status'],
+): string | undefined {
+  if (status === 'finished') {
+    const deciding = indexed ? paxTime : time;
+    return deciding === null ? '–' : seconds(deciding);
+  }
+  if (eventStatus === 'final' || status === 'dsq') return t(`eventResults.status.${status}`);
+  // Until the event ends, a driver with no time may still get one.
+  return eventStatus === 'live' ? '–' : undefined;
+}
+
+function workingsOf(t: TFunction, result: Result, indexed: boolean): string[] {
+  const { bestRaw, cones, time, paxTime } = result;
+  return [
+    bestRaw !== null && t('eventResults.raw', { time: seconds(bestRaw) }),
+    // Some archives hold totals and no runs.
+    bestRaw === null &&
+      indexed &&
+      time !== null &&
+      t('eventResults.total', { time: seconds(time) }),
+    !!cones && t('eventResults.cones', { count: cones }),
+    !indexed && paxTime !== null && t('eventResults.pax', { time: seconds(paxTime) }),
+  ].filter(text => text !== false);
+}
+
+const styles = StyleSheet.create({
+  name: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shrinks: { flexShrink: 1 },
+  workings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

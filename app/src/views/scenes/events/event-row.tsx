@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePrefetchEvent } from '~/hooks/use-events';
+import type { EventSummary } from '~/lib/api/events';
+import { entrantsText, whenAndWhere } from '~/lib/event-text';
+import { EventStatus } from '~/views/components/event-status';
+import { Row } from '~/views/components/row';
+import { Text } from '~/views/components/text';
+
+export function EventRow({ event }: { event: EventSummary }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const prefetch = usePrefetchEvent();
+  return (
+    <Row
+      title={event.name}
+      subtitle={whenAndWhere(event)}
+      value={<EventStatus status={event.status} />}
+      subvalue={
+        <Text size={12} color="quiet" align="right">
+          {/* On two lines, to leave a narrow screen to the name. */}
+          {entrantsText(t, event.entrantCount).replace(' ', '\n')}
+        </Text>
+      }
+      onPressIn={() => prefetch(event.id)}
+      onPress={() => navigation.navigate('EventResults', { eventId: event.id })}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import { useEventFilters, useEvents } from '~/hooks/use-events';
+import { ChipBar } from '~/views/components/chip';
+import { EmptyState } from '~/views/components/empty-state';
+import { PickerChip } from '~/views/components/picker-chip';
+import { QueryState } from '~/views/components/query-state';
+import { HeaderSearch } from '~/views/components/search-field';
+import { EventList } from './event-list';
+
+const TYPING_PAUSE_MS = 200;
+
+export function EventsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [year, setYear] = useState<number>();
+  const [region, setRegion] = useState<string>();
+  const [q] = useDebounce(typed.trim() || undefined, TYPING_PAUSE_MS);
+  const events = useEvents({ q, year, region });
+  const filters = useEventFilters();
+
+  function showAll(): void {
+    setTyped('');
+    setYear(undefined);
+    setRegion(undefined);
+  }
+
+  const empty =
+    q || year || region ? (
+      <EmptyState
+        icon="search"
+        title={t('events.noMatch.title')}
+        message={t('events.noMatch.message')}
+        action={{ label: t('events.noMatch.action'), onPress: showAll }}
+      />
+    ) : (
+      <EmptyState
+        icon="flag-outline"
+        title={t('events.empty.title')}
+        message={t('events.empty.message')}
+      />
+    );
+
+  return (
+    <>
+      <HeaderSearch label={t('events.search')} value={typed} onChangeText={setTyped} />
+      <ChipBar>
+        <PickerChip
+          title={t('events.year')}
+          anyLabel={t('events.allYears')}
+          options={(filters.data?.years ?? []).map(value => ({ value, label: String(value) }))}
+          value={year}
+          onChange={setYear}
+        />
+        <PickerChip
+          title={t('events.region')}
+          anyLabel={t('events.allRegions')}
+          options={(filters.data?.regions ?? []).map(value => ({ value, label: value }))}
+          value={region}
+          onChange={setRegion}
+        />
+      </ChipBar>
+      <QueryState query={events}>
+        {items => (
+          <EventList
+            // A new search starts at the top.
+            key={JSON.stringify([q, year, region])}
+            events={items}
+            empty={empty}
+            loadingMore={events.isFetchingNextPage}
+            onEndReached={() => events.hasNextPage && !events.isFetching && events.fetchNextPage()}
+            onRefresh={() => Promise.all([events.refetch(), filters.refetch()])}
+          />
+        )}
+      </QueryState>
+    </>
+  );
+}
