@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { client } from '~/lib/api/client';
 import { removeDataFile } from '~/lib/data-file';
 import { forgetNotebook, leaveNotebook } from '~/store/notebook';
+import { forgetRecentDrivers } from '~/store/recent-drivers';
 import { endSession, type User, useSessionStore } from '~/store/session';
 
 /** Ends the session on this device, and starts every screen afresh. */
@@ -11,6 +12,7 @@ function useLeave(): () => void {
   return () => {
     navigation.reset({ routes: [{ name: 'Tabs' }] });
     endSession();
+    forgetRecentDrivers();
     removeDataFile();
   };
 }

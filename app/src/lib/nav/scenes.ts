@@ -3,6 +3,7 @@ export { NotFoundScreen as NotFound } from '~/views/scenes/not-found';
 
 // Accounts and Home
 export { AccountScreen as Account } from '~/views/scenes/account';
+export { ClaimProfileScreen as ClaimProfile } from '~/views/scenes/claim-profile';
 export { MagicLinkScreen as MagicLink } from '~/views/scenes/magic-link';
 export { SignInScreen as SignIn, SignInScreen as SignUp } from '~/views/scenes/sign-in';
 export { StoredDataScreen as StoredData } from '~/views/scenes/stored-data';

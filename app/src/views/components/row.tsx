@@ -10,10 +10,10 @@ export interface RowProps {
   subtitle?: ReactNode;
   /** A badge or an icon. */
   left?: ReactNode;
-  /** The figure at the right, and the smaller one under it. With large text they go below. */
+  /** The figure at the right, and the smaller one under it. */
   value?: ReactNode;
   subvalue?: ReactNode;
-  /** After the figures: a mark or an icon. */
+  /** After the figures: a mark, an icon or a button. With large text all of these go below. */
   right?: ReactNode;
   chevron?: boolean;
   /** For the user and their rivals. */
@@ -47,10 +47,15 @@ export function Row(props: RowProps): ReactElement {
       <View style={styles.lines}>
         {slot(title, {})}
         {slot(subtitle, { size: 14, color: 'quiet' })}
-        {stacked && figures}
+        {stacked && (figures || !!right) && (
+          <View style={styles.below}>
+            {figures}
+            {right}
+          </View>
+        )}
       </View>
       {!stacked && figures}
-      {right}
+      {!stacked && right}
       {chevron && <Icon name="chevron-forward" size={18} />}
     </>
   );
@@ -93,7 +98,9 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1 },
   figures: { alignItems: 'flex-end', maxWidth: '55%' },
+  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   figuresBelow: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDriverProfile } from '~/hooks/use-driver-profile';
 import type { User } from '~/store/session';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -56,9 +57,10 @@ export function YouCard({ user }: { user: User }): ReactElement {
 
 function DriverName({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
+  const { data } = useDriverProfile(id);
   return (
     <Text size={14} color="quiet">
-      {t('account.unknownDriver')}
+      {data?.name ?? t('account.unknownDriver')}
     </Text>
   );
 }

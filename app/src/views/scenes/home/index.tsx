@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TabProps } from '~/lib/nav/routes';
 import { useUser } from '~/store/session';
 import { IconButton } from '~/views/components/icon-button';
+import { DriverHome } from './driver-home';
 import { GuestHome } from './guest-home';
 import { UnclaimedHome } from './unclaimed-home';
 
@@ -26,5 +27,5 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
   }, [navigation, signedIn, t]);
 
   if (!user) return <GuestHome />;
-  return <UnclaimedHome />;
+  return user.driverId ? <DriverHome driverId={user.driverId} /> : <UnclaimedHome />;
 }

@@ -28,8 +28,7 @@ export function SignInScreen({
     useCallback(() => {
       if (!user) return;
       if (reason) navigation.goBack();
-      else if (user.driverId || !navigation.getState().routeNames.includes('ClaimProfile'))
-        navigation.popTo('Tabs', { screen: 'Home' });
+      else if (user.driverId) navigation.popTo('Tabs', { screen: 'Home' });
       else navigation.replace('ClaimProfile');
     }, [user, reason, navigation]),
   );

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useOpenDriver } from '~/hooks/use-driver-profile';
+import { useTheme } from '~/hooks/use-theme';
+import type { Profile } from '~/lib/api/profiles';
+import { formatCount, formatRating, joinFacts } from '~/lib/format';
+import { space } from '~/lib/theme';
+import { Card } from '~/views/components/card';
+import { Change } from '~/views/components/change';
+import { Row } from '~/views/components/row';
+import { Text } from '~/views/components/text';
+
+export function RankCard({ driver }: { driver: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openDriver = useOpenDriver();
+  const { id, name, region, usualClass, rank, rankedCount, rating, ratingChange, ranks } = driver;
+
+  return (
+    <Card>
+      <Row
+        chevron
+        title={
+          <Text size={20} bold>
+            {name}
+          </Text>
+        }
+        subtitle={joinFacts([region, usualClass])}
+        onPress={() => openDriver(driver)}
+      />
+      <View style={styles.figures}>
+        <Figure
+          label={t('home.nationalRank')}
+          onPress={() => navigation.navigate('Ranking', rank ? { driverId: id } : undefined)}
+        >
+          <Text size={rank ? 40 : 28} bold color="accent" testID="home-rank" style={styles.number}>
+            {rank ? formatCount(rank) : t('common.unranked')}
+          </Text>
+          <Text size={14} color="quiet">
+            {rank
+              ? t('home.rankOf', { total: formatCount(rankedCount) })
+              : t('home.eventsNeeded', { count: ranks.eventsNeeded })}
+          </Text>
+        </Figure>
+        <Figure label={t('home.rating')} onPress={() => navigation.navigate('HowRatingsWork')}>
+          <Text size={rank ? 40 : 28} bold style={styles.number}>
+            {formatRating(rating)}
+          </Text>
+          {ratingChange !== null && (
+            <Text size={14} color="quiet">
+              <Change value={ratingChange} /> {t('home.sinceLast')}
+            </Text>
+          )}
+        </Figure>
+      </View>
+    </Card>
+  );
+}
+
+function Figure(props: { label: string; onPress: () => void; children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      role="button"
+      onPress={props.onPress}
+      style={({ pressed }) => [styles.figure, pressed && { backgroundColor: colors.pressed }]}
+    >
+      <Text size={14} color="quiet">
+        {props.label}
+      </Text>
+      {props.children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap' },
+  figure: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  number: { letterSpacing: -0.5 },
+});
