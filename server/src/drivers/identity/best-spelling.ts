@@ -1,5 +1,6 @@
 import { foldedWords } from '@autocross/rules/fold';
-import { best, compareText, groupBy } from './collections';
+import { groupBy } from '@autocross/rules/group-by';
+import { best, compareText } from './collections';
 import { isKnownGiven } from './likeness';
 import type { Name } from './name';
 

@@ -46,9 +46,12 @@ export function townsDiffer(a: Place, b: Place): boolean {
   return !a.state.startsWith(b.state) && !b.state.startsWith(a.state);
 }
 
-/** "Texas Region (#41)" is shown as "Texas Region". Empty for a bare number or "n/a". */
+/** "Texas Region (#41)" and "Texas Region SCCA" show as "Texas Region". Empty for "1" or "n/a". */
 export const regionName = remembering((text): string => {
-  const name = text.replace(/\(\s*#?\s*\d+\s*\)|#\s*\d+/g, '').trim();
+  const name = text
+    .replace(/\(\s*#?\s*\d+\s*\)|#\s*\d+/g, '')
+    .trim()
+    .replace(/(?<=\bRegion),? SCCA$/i, '');
   return /\p{L}/u.test(name) && unlessNothing(foldedWords(name).join('')) ? name : '';
 });
 

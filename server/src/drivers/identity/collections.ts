@@ -4,15 +4,6 @@ export function addTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Val
   else lists.set(key, [value]);
 }
 
-export function groupBy<Key, Value>(
-  values: Iterable<Value>,
-  keyOf: (value: Value) => Key,
-): Map<Key, Value[]> {
-  const groups = new Map<Key, Value[]>();
-  for (const value of values) addTo(groups, keyOf(value), value);
-  return groups;
-}
-
 export function overlap<Value>(a: ReadonlySet<Value>, b: ReadonlySet<Value>): boolean {
   if (a.size > b.size) return overlap(b, a);
   for (const value of a) if (b.has(value)) return true;

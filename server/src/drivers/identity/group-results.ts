@@ -1,7 +1,8 @@
+import { groupBy } from '@autocross/rules/group-by';
 import { Career, type Context } from './career';
 import type { Circle } from './circle';
 import { hostOf, modelOf, SUPPORT } from './clues';
-import { compareText, groupBy } from './collections';
+import { compareText } from './collections';
 import { joinCareers, type Joining } from './join-careers';
 import { mayBeSeveral, objectionTo } from './objections';
 import type { Appearance } from './roll';
@@ -80,10 +81,13 @@ export async function groupResults(
   if (context.bonds.of.size > 0) careers = joinBound(careers, context);
   if (careers.length === 1) return careers;
 
+  // A son often takes his father's name and town, so a suffix needs a car or a number as well.
   const areKin = (a: Career, b: Career): boolean =>
     [...a.names].some(one =>
       [...b.names].some(
-        other => one.key === other.key || circle.kin.get(one.key)?.includes(other.key),
+        other =>
+          (one.key === other.key || circle.kin.get(one.key)?.includes(other.key)) &&
+          (one.suffix === other.suffix || a.shares('car', b) || a.shares('member number', b)),
       ),
     );
   const eligible = (a: Career, b: Career): boolean =>

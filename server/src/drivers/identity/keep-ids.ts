@@ -64,15 +64,23 @@ function resemblance(career: Career, record: DriverRecord, index: NameIndex): nu
 
 /**
  * A merge that comes apart gives each part its own ID back, even if the part that was merged away
- * has since become the larger.
+ * has since become the larger. The other part is known by having the oldest signature of its own.
  */
 function reclaims({ career, record }: Claim, claims: Claim[], unused: DriverRecord[]): boolean {
-  return unused.some(
-    former =>
-      former.mergedInto === record.id &&
-      career.results.every(result => former.signatureIds.includes(result.signature.id)) &&
-      claims.some(rival => rival.record === record && signatureShare(rival.career, former) === 0),
-  );
+  return unused.some(former => {
+    if (former.mergedInto !== record.id || signatureShare(career, former) === 0) return false;
+    const oldestOwn = ({ results }: Career): number =>
+      results
+        .map(result => result.signature.id)
+        .filter(id => !former.signatureIds.includes(id))
+        .reduce((a, b) => Math.min(a, b), Infinity);
+    return claims.some(
+      rival =>
+        rival.record === record &&
+        signatureShare(rival.career, former) === 0 &&
+        oldestOwn(rival.career) < oldestOwn(career),
+    );
+  });
 }
 
 /** Each career keeps the ID that most of its results had, or else takes back one that it once had. */

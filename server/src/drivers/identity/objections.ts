@@ -1,6 +1,14 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Career, Context } from './career';
-import { hostOf, modelOf, placeOf, regionKey, townsDiffer, type MemberNumber } from './clues';
+import {
+  hostOf,
+  modelOf,
+  placeOf,
+  regionKey,
+  SUPPORT,
+  townsDiffer,
+  type MemberNumber,
+} from './clues';
 import { contradict } from './likeness';
 import type { Appearance } from './roll';
 
@@ -82,8 +90,8 @@ export function objectionTo(a: Career, b: Career, context: Context): Objection |
   const met = clashBetween(a, b, context);
   if (met === 'same event') return met;
   if (holdOtherNumbers(a, b)) return 'member number';
-  // Files carry wrong dates, so a shared town or member number outweighs the calendar.
-  return met && !a.shares('town', b) && !a.shares('member number', b) ? met : null;
+  // Files carry wrong dates, so anything that would join two spellings outweighs the calendar.
+  return met && !SUPPORT.some(kind => a.shares(kind, b)) ? met : null;
 }
 
 /** False for the usual name, whose results give no sign of a second person. */

@@ -1,5 +1,6 @@
 import { foldedWords } from '@autocross/rules/fold';
-import { addTo, groupBy } from './collections';
+import { groupBy } from '@autocross/rules/group-by';
+import { addTo } from './collections';
 import type { NameIndex, Spelling } from './name-index';
 import type { Appearance } from './roll';
 
