@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
 import createHttpError from 'http-errors';
+import { noteChangedPlayer } from '../contests/picks';
 import { magicLinks } from '../db/schema/magic-links';
 import { users } from '../db/schema/users';
 import { requireDriver } from '../drivers/require-driver';
+import { unfollow } from '../rivals/following';
 import type { Services } from '../services';
 import type { User } from './sessions';
 
@@ -21,14 +23,18 @@ export async function claimDriver(
   user: User,
   driverId: number | null,
 ): Promise<User> {
-  if (driverId === null) return updateUser(services, user, { driverId });
-  const driver = requireDriver(await services.archive.current(), driverId);
-  return updateUser(services, user, { driverId: driver.id });
+  const driver =
+    driverId === null ? null : requireDriver(await services.archive.current(), driverId);
+  const claimed = await updateUser(services, user, { driverId: driver?.id ?? null });
+  if (driver) await unfollow(services, user.id, driver.id);
+  await noteChangedPlayer(services.db, user.id);
+  return claimed;
 }
 
 /** Everything else of the user's goes with their row, by its foreign key. */
 export async function deleteAccount({ db }: Services, user: User): Promise<void> {
   await db.transaction(async tx => {
+    await noteChangedPlayer(tx, user.id);
     await tx.delete(magicLinks).where(eq(magicLinks.email, user.email));
     await tx.delete(users).where(eq(users.id, user.id));
   });

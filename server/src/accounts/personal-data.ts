@@ -1,4 +1,6 @@
+import { picksOf } from '../contests/picks';
 import { wholeNotebook } from '../notebook/changes';
+import { storedRivals } from '../rivals/following';
 import type { Services } from '../services';
 import { listSessions, type User } from './sessions';
 
@@ -6,6 +8,8 @@ import { listSessions, type User } from './sessions';
 // prettier-ignore
 const parts: Record<string, (services: Services, user: User) => Promise<unknown>> = {
   sessions: listSessions,
+  rivals: ({ db }, user) => storedRivals(db, user.id),
+  picks: ({ db }, user) => picksOf(db, user.id),
   notebook: ({ db }, user) => wholeNotebook(db, user.id),
 };
 

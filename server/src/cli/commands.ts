@@ -3,6 +3,7 @@ import { demoCommand } from './commands/demo';
 import { inspectCommand } from './commands/inspect';
 import { classIndexCommand } from './commands/class-index';
 import { driversCommand } from './commands/drivers';
+import { contestsCommand } from './commands/contests';
 import { eventsCommand } from './commands/events';
 import { importCommand } from './commands/import';
 import { ratingsCommand } from './commands/ratings';
@@ -20,6 +21,7 @@ export const commands: Command[] = [
   eventsCommand,
   classIndexCommand,
   driversCommand,
+  contestsCommand,
   ratingsCommand,
   backupCommand,
   restoreCommand,

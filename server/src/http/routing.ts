@@ -8,6 +8,8 @@ import { getBackup } from '../controllers/backup';
 import { getHealth, getServer } from '../controllers/server';
 import { getNotebook, postNotebookSync } from '../controllers/notebook';
 import { getClassIndex, postClassIndex } from '../controllers/class-index';
+import * as contests from '../controllers/contests';
+import { deleteRival, getRivals, postRival } from '../controllers/rivals';
 import { getEvent, getEventFilters, listEvents } from '../controllers/events';
 import { patchEvent, postEventFile, postPublish, removeEvent } from '../controllers/imports';
 import { getComparison, getProfile } from '../controllers/profiles';
@@ -52,6 +54,12 @@ export const routing: Routing = {
   'get /class-index': getClassIndex,
 
   // Rivals and contests
+  'get /me/rivals': getRivals,
+  'post /me/rivals': postRival,
+  'delete /me/rivals': deleteRival,
+  'get /contests': contests.getContests,
+  'get /contests/:id': contests.getContest,
+  'put /contests/:id/picks/:classCode': contests.putPick,
 
   // Notebook
   'get /me/notebook': getNotebook,
@@ -73,6 +81,9 @@ export const routing: Routing = {
   'delete /operator/rulings/:id': rulings.deleteRuling,
 
   // Operator: contests
+  'post /operator/contests': contests.postContest,
+  'patch /operator/contests/:id': contests.patchContest,
+  'delete /operator/contests/:id': contests.removeContest,
 
   // Operator: backups
   'get /operator/backup': getBackup,

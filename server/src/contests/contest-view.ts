@@ -1,0 +1,159 @@
+import { toSeconds } from '@autocross/rules/time';
+import { z } from 'zod';
+import type { Entry } from '../archive/archive';
+import { published } from '../ratings/published';
+import type { Services } from '../services';
+import {
+  type Contest,
+  contestClasses,
+  contestSummary,
+  contestSummarySchema,
+  requireContest,
+} from './contest';
+import { picksOf } from './picks';
+import { type Pool, poolOf } from './pool';
+import { type Standing, standingsOf } from './standings';
+
+const STANDINGS_SHOWN = 50;
+const driver = { driverId: z.string(), name: z.string() };
+
+const pickSchema = z.object({
+  ...driver,
+  classCode: z.string(),
+  state: z.enum(['entered', 'first', 'moved', 'withdrew']).describe('`first` earns the point.'),
+});
+
+export const contestViewSchema = z
+  .object({
+    ...contestSummarySchema.shape,
+    fields: z.array(
+      z.object({
+        code: z.string(),
+        name: z.string(),
+        entrants: z
+          .array(z.object({ ...driver, car: z.string(), rating: z.number() }))
+          .describe('While open. Best rated first.'),
+        leaders: z.array(z.object({ ...driver, time: z.number().nullable() })),
+      }),
+    ),
+    picks: z.array(pickSchema).describe("The user's own. Nobody else's are ever shown."),
+    score: z.object({ points: z.int(), correct: z.int(), rank: z.int() }).nullable(),
+    playerCount: z.int().nullable().describe('Once there are results.'),
+    standings: z
+      .array(
+        z.object({ rank: z.int(), name: z.string().nullable(), points: z.int(), you: z.boolean() }),
+      )
+      .describe('The first 50 players, and the user. A player with no claimed driver has no name.'),
+  })
+  .meta({ id: 'Contest' });
+
+type ContestView = z.infer<typeof contestViewSchema>;
+
+function named({ archive }: Contest, id: number): { driverId: string; name: string } {
+  const found = archive.driver(id);
+  return { driverId: String(found?.id ?? id), name: found?.name ?? '' };
+}
+
+function pickOf(
+  contest: Contest,
+  classCode: string,
+  pickedId: number,
+  leaders: readonly Entry[] = [],
+): z.infer<typeof pickSchema> {
+  const { archive, event } = contest;
+  const id = archive.driver(pickedId)?.id ?? pickedId;
+  const entries: Entry[] = [];
+  for (
+    let row = event.driverIds.indexOf(id);
+    row >= 0;
+    row = event.driverIds.indexOf(id, row + 1)
+  ) {
+    entries.push(archive.entry(event, row));
+  }
+  const taking = entries.filter(({ status }) => status !== 'dns' || event.status !== 'final');
+  const stateOf = (): z.infer<typeof pickSchema>['state'] => {
+    if (leaders.some(({ driverId }) => driverId === id)) return 'first';
+    if (taking.some(entry => entry.class.code === classCode)) return 'entered';
+    if (taking.length) return 'moved';
+    // A live page may list only those who have run.
+    return event.status === 'live' ? 'entered' : 'withdrew';
+  };
+  return { ...named(contest, id), classCode, state: stateOf() };
+}
+
+async function beforeResults(
+  services: Services,
+  contest: Contest,
+  userId?: number,
+): Promise<ContestView> {
+  const { archive, event, status } = contest;
+  const entrantsOf = (entries: Entry[]): ContestView['fields'][number]['entrants'] =>
+    entries
+      .filter(
+        ({ driverId }, index) =>
+          driverId && entries.findIndex(first => first.driverId === driverId) === index,
+      )
+      .map(({ driverId, car }) => ({
+        ...named(contest, driverId),
+        car,
+        rating: published(archive.rating(driverId)),
+      }))
+      .sort((a, b) => b.rating - a.rating);
+  const own = userId ? await picksOf(services.db, userId, contest.id) : [];
+  return {
+    ...contestSummary(contest),
+    fields: contestClasses(event).map(eventClass => ({
+      code: eventClass.code,
+      name: eventClass.name,
+      entrants: status === 'open' ? entrantsOf(archive.entriesIn(event, eventClass)) : [],
+      leaders: [],
+    })),
+    picks: own.map(({ classCode, driverId }) => pickOf(contest, classCode, driverId)),
+    score: null,
+    playerCount: null,
+    standings: [],
+  };
+}
+
+function withResults(contest: Contest, pool: Pool, userId = 0): ContestView {
+  const { leaders, players } = standingsOf(contest, pool);
+  const own = players.get(userId);
+  const shown = new Set<Standing>();
+  for (const player of players.values()) if (shown.add(player).size === STANDINGS_SHOWN) break;
+  if (own) shown.add(own);
+  return {
+    ...contestSummary(contest),
+    fields: contestClasses(contest.event).map(({ code, name }) => ({
+      code,
+      name,
+      entrants: [],
+      leaders: (leaders.get(code) ?? []).map(({ driverId, classMs }) => ({
+        ...named(contest, driverId),
+        time: toSeconds(classMs),
+      })),
+    })),
+    picks: [...pool.picks].flatMap(([classCode, made]) => {
+      const driverId = made.get(userId);
+      return driverId ? pickOf(contest, classCode, driverId, leaders.get(classCode)) : [];
+    }),
+    score: own ? { points: own.points, correct: own.points, rank: own.rank } : null,
+    playerCount: players.size,
+    standings: [...shown].map(({ rank, name, points, userId: id }) => ({
+      rank,
+      name,
+      points,
+      you: id === userId,
+    })),
+  };
+}
+
+export async function contestView(
+  services: Services,
+  id: number,
+  userId?: number,
+): Promise<ContestView> {
+  const contest = await requireContest(services, id);
+  return contest.event.status === 'scheduled'
+    ? beforeResults(services, contest, userId)
+    : withResults(contest, await poolOf(services.db, contest), userId);
+}

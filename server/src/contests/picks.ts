@@ -1,0 +1,64 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import createHttpError from 'http-errors';
+import type { Database } from '../db/database';
+import { contests } from '../db/schema/contests';
+import { picks } from '../db/schema/picks';
+import type { Services } from '../services';
+import { contestClasses, requireContest } from './contest';
+
+export type Pick = Omit<typeof picks.$inferSelect, 'userId'>;
+
+const nextRevision = { revision: sql`${contests.revision} + 1` };
+
+export function picksOf(db: Database, userId: number, contestId?: number): Promise<Pick[]> {
+  const { classCode, driverId, updatedAt } = picks;
+  return db
+    .select({ contestId: picks.contestId, classCode, driverId, updatedAt })
+    .from(picks)
+    .where(and(eq(picks.userId, userId), contestId ? eq(picks.contestId, contestId) : undefined));
+}
+
+export async function savePick(
+  services: Services,
+  userId: number,
+  wanted: Omit<Pick, 'updatedAt'>,
+): Promise<Pick> {
+  const locked = createHttpError(423, 'Picks locked');
+  const { id, archive, event, status } = await requireContest(services, wanted.contestId);
+  if (status !== 'open') throw locked;
+  const eventClass = contestClasses(event).find(
+    ({ code }) => code === wanted.classCode.toUpperCase(),
+  );
+  if (!eventClass) throw createHttpError(404, 'The contest has no such class.');
+  const driver = archive.driver(wanted.driverId);
+  if (!driver || !event.driverIds.subarray(eventClass.start, eventClass.end).includes(driver.id)) {
+    throw createHttpError(400, `That driver is not entered in ${eventClass.code}.`);
+  }
+
+  return services.db.transaction(async tx => {
+    // The clock is read again with the contest's row held, so a pick that waited cannot be late.
+    const [contest] = await tx
+      .update(contests)
+      .set(nextRevision)
+      .where(eq(contests.id, id))
+      .returning();
+    const pick = {
+      contestId: id,
+      classCode: eventClass.code,
+      driverId: driver.id,
+      updatedAt: services.clock.now(),
+    };
+    if (!contest || pick.updatedAt >= contest.lockAt) throw locked;
+    await tx
+      .insert(picks)
+      .values({ ...pick, userId })
+      .onConflictDoUpdate({ target: [picks.contestId, picks.classCode, picks.userId], set: pick });
+    return pick;
+  });
+}
+
+/** For when a player's name changes or their account goes: their standings are worked out again. */
+export async function noteChangedPlayer(tx: Database, userId: number): Promise<void> {
+  const played = tx.select({ id: picks.contestId }).from(picks).where(eq(picks.userId, userId));
+  await tx.update(contests).set(nextRevision).where(inArray(contests.id, played));
+}

@@ -1,0 +1,41 @@
+import { eq } from 'drizzle-orm';
+import createHttpError from 'http-errors';
+import { contests } from '../db/schema/contests';
+import { requireEvent } from '../events/event-summary';
+import type { Services } from '../services';
+import { type Contest, contestClasses, requireContest } from './contest';
+
+export async function openContest(
+  services: Services,
+  eventId: number,
+  lockAt: Date,
+): Promise<Contest> {
+  const event = requireEvent(await services.archive.current(), eventId);
+  if (event.status !== 'scheduled' || !contestClasses(event).length) {
+    throw createHttpError(
+      409,
+      'A contest needs a scheduled event with entrants. Import its entry list.',
+    );
+  }
+  if (lockAt <= services.clock.now()) throw createHttpError(400, 'That lock time has passed.');
+  const [opened] = await services.db
+    .insert(contests)
+    .values({ eventId, lockAt })
+    .onConflictDoNothing()
+    .returning();
+  if (!opened) throw createHttpError(409, 'That event has a contest already.');
+  return requireContest(services, opened.id);
+}
+
+/** With no time given, it locks now unless it has locked already. */
+export async function moveLock(services: Services, id: number, to?: Date): Promise<Contest> {
+  const contest = await requireContest(services, id);
+  const lockAt = to ?? (contest.status === 'open' ? services.clock.now() : contest.lockAt);
+  await services.db.update(contests).set({ lockAt }).where(eq(contests.id, id));
+  return requireContest(services, id);
+}
+
+export async function deleteContest({ db }: Services, id: number): Promise<void> {
+  const deleted = await db.delete(contests).where(eq(contests.id, id)).returning();
+  if (!deleted.length) throw createHttpError(404, 'There is no such contest.');
+}

@@ -1,0 +1,15 @@
+import { integer, pgTable } from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+import { events } from './events';
+
+/** A contest's status, classes and scores all follow from its event, and are not stored. */
+export const contests = pgTable('contests', {
+  id: integer().primaryKey().generatedByDefaultAsIdentity(),
+  eventId: integer()
+    .notNull()
+    .unique()
+    .references(() => events.id),
+  lockAt: instant().notNull(),
+  /** Rises when its picks or players change, which tells every process to read them again. */
+  revision: integer().notNull().default(0),
+});

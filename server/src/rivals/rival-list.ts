@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import type { User } from '../accounts/sessions';
+import { todayOn } from '../clock';
+import { appearancesOf } from '../drivers/profile/appearances';
+import { headToHeadOf, scorelineSchema } from '../drivers/profile/head-to-head';
+import { driverSummary, driverSummarySchema } from '../drivers/summary';
+import { published } from '../ratings/published';
+import type { Services } from '../services';
+import { followedDrivers } from './following';
+
+export const rivalSchema = z
+  .object({
+    ...driverSummarySchema.shape,
+    ratingGap: z
+      .number()
+      .nullable()
+      .describe("The user's rating less the rival's. Null with no claim."),
+    record: scorelineSchema.nullable().describe("From the user's side, by overall PAX position."),
+  })
+  .meta({ id: 'Rival' });
+
+/** Best ranked first, then the unranked by rating. */
+export async function rivalList(
+  services: Services,
+  user: User,
+): Promise<z.infer<typeof rivalSchema>[]> {
+  const archive = await services.archive.current();
+  const own = archive.driver(user.driverId ?? 0);
+  const ours = own && appearancesOf(archive, own.id);
+  return (await followedDrivers(services.db, archive, user))
+    .map(driver => ({
+      ...driverSummary(archive, driver, todayOn(services.clock)),
+      ratingGap: own ? published(archive.rating(own.id) - archive.rating(driver.id)) : null,
+      record: ours ? headToHeadOf(ours, appearancesOf(archive, driver.id)).overall : null,
+    }))
+    .sort((a, b) => Number(!a.rank) - Number(!b.rank) || b.rating - a.rating);
+}
