@@ -1,4 +1,4 @@
-import { bestRuns, isTimed, penalisedMs, type Run, type TimedRun } from './run';
+import { bestRuns, isTimed, sumMs, type Run, type TimedRun } from './run';
 
 export interface CountingRuns {
   runs: TimedRun[];
@@ -18,10 +18,6 @@ export const SCORINGS: readonly RunPick[] = [
   runs => runs.slice(0, 3).filter(isTimed),
   runs => bestRuns(runs.slice(0, 3)),
 ];
-
-function sumMs(runs: readonly TimedRun[]): number {
-  return runs.reduce((total, run) => total + penalisedMs(run.rawMs, run.cones), 0);
-}
 
 /** The runs that make up a result's time, or null if no way of scoring them gives it. */
 export function countingRuns(runs: readonly Run[], timeMs: number | null): CountingRuns | null {

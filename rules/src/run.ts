@@ -36,9 +36,13 @@ export function bestRuns(runs: readonly Run[]): TimedRun[] {
   return [...best.values()].sort((a, b) => a.course - b.course);
 }
 
+/** The runs' times with their cones, added. */
+export function sumMs(runs: readonly TimedRun[]): number {
+  return runs.reduce((total, run) => total + penalisedMs(run.rawMs, run.cones), 0);
+}
+
 /** The best penalised run of each course, added. Null with no timed run. */
 export function totalMs(runs: readonly Run[]): number | null {
   const best = bestRuns(runs);
-  if (best.length === 0) return null;
-  return best.reduce((sum, run) => sum + penalisedMs(run.rawMs, run.cones), 0);
+  return best.length === 0 ? null : sumMs(best);
 }

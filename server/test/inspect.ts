@@ -1,9 +1,13 @@
 import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { inspectFile } from '../src/import/inspect-file';
 
 /** One of the small, fictional files in test/files. */
 export const sample = (name: string) =>
   readFileSync(new URL(`files/${name}`, import.meta.url), 'utf8');
+
+/** Real result files, which are not part of the project. Tests that need them skip without them. */
+export const REAL_RESULTS = resolve(import.meta.dirname, '../../../shared/results');
 
 export const TEMPLATE = sample('../../../docs/results-template.csv');
 
