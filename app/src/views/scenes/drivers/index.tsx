@@ -2,6 +2,7 @@ import { MAX_QUERY_LENGTH } from '@autocross/rules/search/query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedCallback } from 'use-debounce';
+import { prefetchDriver, useOpenDriver } from '~/hooks/use-driver-profile';
 import type { RankingFilter } from '~/hooks/use-ranking';
 import type { DriverSummary } from '~/lib/api/drivers';
 import type { TabProps } from '~/lib/nav/routes';
@@ -16,6 +17,7 @@ const HALF_A_CHARACTER = /\p{Surrogate}/gu;
 
 export function DriversScreen({ route, navigation }: TabProps<'Drivers'>): ReactElement {
   const { t } = useTranslation();
+  const openDriver = useOpenDriver();
   const [filter, setFilter] = useState<RankingFilter>({});
 
   // The address holds the query, and the draft holds it only until the typing pauses.
@@ -33,7 +35,7 @@ export function DriversScreen({ route, navigation }: TabProps<'Drivers'>): React
 
   function open(driver: DriverSummary): void {
     putInAddress.flush();
-    navigation.navigate('DriverProfile', { driverId: driver.id });
+    openDriver(driver);
   }
 
   return (
@@ -42,6 +44,7 @@ export function DriversScreen({ route, navigation }: TabProps<'Drivers'>): React
       <DriverSearchList
         query={query}
         onPress={open}
+        onPressIn={prefetchDriver}
         idle={<Browse filter={filter} onFilter={setFilter} onOpen={open} />}
       />
     </>

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { prefetchDriver, useOpenDriver } from '~/hooks/use-driver-profile';
 import type { Ranking } from '~/hooks/use-ranking';
 import { useUser } from '~/store/session';
 import { EmptyState } from '~/views/components/empty-state';
@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function RankingList({ ranking, driverId, header, onShowAll }: Props): ReactElement {
-  const navigation = useNavigation();
+  const openDriver = useOpenDriver();
   const myId = useUser()?.driverId;
   const drivers = ranking.data?.drivers ?? [];
   const opensAt = drivers.findIndex(({ id }) => id === driverId) - ROWS_ABOVE;
@@ -58,7 +58,8 @@ export function RankingList({ ranking, driverId, header, onShowAll }: Props): Re
           <RankingRow
             driver={item}
             tinted={item.id === driverId || item.id === myId}
-            onPress={() => navigation.navigate('DriverProfile', { driverId: item.id })}
+            onPress={() => openDriver(item)}
+            onPressIn={() => prefetchDriver(item)}
           />
         )}
       />

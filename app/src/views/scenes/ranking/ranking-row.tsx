@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
+import { useLargeText } from '~/hooks/use-theme';
 import type { RankedDriver } from '~/lib/api/drivers';
 import { formatRating, joinFacts } from '~/lib/format';
 import { Change } from '~/views/components/change';
 import { RankBadge } from '~/views/components/rank-badge';
 import { Row } from '~/views/components/row';
 import { Text } from '~/views/components/text';
-import { useLargeText } from '~/hooks/use-theme';
 
 interface Props {
   driver: RankedDriver;
   tinted: boolean;
   onPress: () => void;
+  onPressIn: () => void;
 }
 
-export function RankingRow({ driver, tinted, onPress }: Props): ReactElement {
+export function RankingRow({ driver, tinted, onPress, onPressIn }: Props): ReactElement {
   const largeText = useLargeText();
   return (
     <Row
@@ -29,6 +30,7 @@ export function RankingRow({ driver, tinted, onPress }: Props): ReactElement {
       value={formatRating(driver.rating)}
       subvalue={driver.ratingChange === null ? undefined : <Change value={driver.ratingChange} />}
       onPress={onPress}
+      onPressIn={onPressIn}
     />
   );
 }
