@@ -1,3 +1,4 @@
+import { groupBy } from '@autocross/rules/group-by';
 import { addDays, addYears, lightFormat, parseISO } from 'date-fns';
 import type { Archive, Driver } from '../archive/archive';
 import { perArchive } from '../archive/per-archive';
@@ -41,8 +42,6 @@ export interface Standing {
 export interface Rankings {
   /** Best first, and by ID among equals. */
   national: readonly RankedDriver[];
-  byRegion: ReadonlyMap<string, readonly RankedDriver[]>;
-  byClass: ReadonlyMap<string, readonly RankedDriver[]>;
   list(filter: RankingFilter): readonly RankedDriver[];
   /** The national rank, or null. */
   rankOf(driverId: number): number | null;
@@ -98,8 +97,6 @@ function rank(archive: Archive, today: string): Rankings {
 
   return {
     national,
-    byRegion,
-    byClass,
     list({ region, classCode }) {
       if (!region) return classCode ? (byClass.get(classCode) ?? []) : national;
       const regional = byRegion.get(region) ?? [];
@@ -132,16 +129,4 @@ function rank(archive: Archive, today: string): Rankings {
 /** The first day on which an event no longer helps to hold a rank. */
 function expiryOf(date: string): string {
   return lightFormat(addDays(addYears(parseISO(date), RANKED_YEARS), 1), 'yyyy-MM-dd');
-}
-
-function groupBy(
-  list: readonly RankedDriver[],
-  keyOf: (ranked: RankedDriver) => string,
-): Map<string, RankedDriver[]> {
-  const groups = new Map<string, RankedDriver[]>();
-  for (const ranked of list) {
-    const key = keyOf(ranked);
-    if (key !== '') (groups.get(key) ?? groups.set(key, []).get(key)!).push(ranked);
-  }
-  return groups;
 }

@@ -1,7 +1,10 @@
+import { foldedWords } from '@autocross/rules/fold';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { DriverSummary, FoundDriver } from '~/lib/api/drivers';
 import { formatRating, formatSeasons, joinFacts } from '~/lib/format';
+import { space } from '~/lib/theme';
 import { useUser } from '~/store/session';
 import { Marked } from './marked';
 import { RankBadge } from './rank-badge';
@@ -26,13 +29,15 @@ export function DriverRow({ driver, onPress, onPressIn, right }: Props): ReactEl
   const { t } = useTranslation();
   const isMe = useUser()?.driverId === driver.id;
   const { spelling, details, marks } = driver.match ?? NO_MATCH;
-  const facts = [driver.region, driver.usualClass, driver.latestCar];
-  const earlier = details.filter(detail => !facts.includes(detail));
-  const career = [
-    driver.rank === null && t('common.unranked'),
+  const drives = joinFacts([driver.usualClass, driver.latestCar]);
+  const career = joinFacts([
+    driver.region,
     t('drivers.events', { count: driver.events }),
     formatSeasons(driver.firstSeason, driver.lastSeason),
-  ];
+  ]);
+  const narrowedBy = marks.filter(mark => holds(details.join(' '), mark));
+  const unexplained = narrowedBy.filter(mark => !holds(`${drives} ${driver.region}`, mark));
+  const earlier = details.filter(detail => unexplained.some(mark => holds(detail, mark)));
 
   return (
     <Row
@@ -40,21 +45,27 @@ export function DriverRow({ driver, onPress, onPressIn, right }: Props): ReactEl
       tinted={isMe}
       left={<RankBadge rank={driver.rank} />}
       title={
-        <Text>
-          <Marked text={driver.name} marks={marks} />
-        </Text>
+        <View style={styles.title}>
+          <Text style={styles.name}>
+            <Marked text={driver.name} marks={marks} />
+          </Text>
+          {driver.rank === null ? (
+            <Text size={12} color="quiet">
+              {t('common.unranked')}
+            </Text>
+          ) : (
+            !right && <Text bold>{formatRating(driver.rating)}</Text>
+          )}
+        </View>
       }
       subtitle={
         <>
-          {spelling && <Line lead={t('drivers.alsoRacedAs')} text={spelling} marks={marks} />}
-          <Line text={joinFacts(facts)} marks={details.length > earlier.length ? marks : []} />
-          <Line lead={t('drivers.hasDriven')} text={earlier.join(', ')} marks={marks} />
-          <Text size={12} color="quiet">
-            {joinFacts(career)}
-          </Text>
+          <Line lead={t('drivers.alsoRacedAs')} text={spelling ?? ''} marks={marks} />
+          <Line text={drives} marks={narrowedBy} />
+          <Line lead={t('drivers.hasDriven')} text={earlier.join(', ')} marks={narrowedBy} />
+          <Line text={career} marks={narrowedBy} size={12} />
         </>
       }
-      value={right || driver.events === 0 ? undefined : formatRating(driver.rating)}
       right={right}
       onPress={onPress}
       onPressIn={onPressIn}
@@ -62,12 +73,28 @@ export function DriverRow({ driver, onPress, onPressIn, right }: Props): ReactEl
   );
 }
 
-function Line(props: { lead?: string; text: string; marks: string[] }): ReactElement | null {
-  if (props.text === '') return null;
+function holds(text: string, mark: string): boolean {
+  return foldedWords(text).some(word => word.startsWith(mark));
+}
+
+function Line(props: { lead?: string; text: string; marks: string[]; size?: 12 | 14 }): ReactNode {
+  const { lead, text, marks, size = 14 } = props;
+  if (text === '') return null;
   return (
-    <Text size={14} color="quiet">
-      {props.lead}
-      <Marked text={props.text} marks={props.marks} size={14} />
+    <Text size={size} color="quiet">
+      {lead}
+      <Marked text={text} marks={marks} size={size} />
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  name: { flexShrink: 1 },
+});
