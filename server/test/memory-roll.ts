@@ -12,6 +12,7 @@ export class MemoryRoll implements Roll {
   signatures: Signature[] = [];
   drivers: (DriverRecord | undefined)[] = [];
   lastDriverId = 0;
+  onlyGrew = true;
   rulings: Ruling[] = [];
   readonly events = new Map<number, Appearance[]>();
   private readonly signaturesByText = new Map<string, Signature>();
@@ -54,13 +55,14 @@ export class MemoryRoll implements Roll {
       this.appearances[signature.id] = all.filter(({ event }) => event.id !== eventId);
       this.touched.add(signature.id);
     }
-    this.events.delete(eventId);
+    if (this.events.delete(eventId)) this.onlyGrew = false;
   }
 
   async publish(alsoTouched: Iterable<number> = []): Promise<void> {
     const touched = new Set([...this.touched, ...alsoTouched]);
     this.touched = new Set();
     const { drivers, assignments } = await identify(this, this.rulings, touched);
+    this.onlyGrew = true;
     for (const driver of drivers) {
       this.drivers[driver.id] = driver;
       this.lastDriverId = Math.max(this.lastDriverId, driver.id);

@@ -1,5 +1,5 @@
-import { cluesOf, SUPPORT, type Clues } from './clues';
-import { addTo, overlap } from './collections';
+import { cluesOf, hasSupport, type Clues } from './clues';
+import { addTo } from './collections';
 import type { Holders } from './holders';
 import { isCloseEnoughToJoin, likenessOf } from './likeness';
 import type { NameIndex, Spelling } from './name-index';
@@ -74,16 +74,18 @@ export class Circles {
       let clues: Clues | undefined;
       for (const near of this.index.near(spelling)) {
         if (this.drawn.has(near)) continue;
-        // Pat stays apart beside Patrick and Patricia, and may join one once the other is gone.
-        if (this.isTouched(spelling) && this.hasOtherTies(near)) this.pending.add(near);
         const theirs = this.resultsOf(near);
-        if (results.length === 0 || theirs.length === 0) {
-          // A corrected file may have mended the spelling, and the ID should follow.
-          if (this.isTouched(spelling) && this.isTouched(near)) include(near);
-        } else if (this.areKin(results, (clues ??= cluesOf(results)), theirs)) {
+        const supported = hasSupport((clues ??= cluesOf(results)), theirs);
+        if (supported && this.areKin(results, theirs)) {
           addTo(circle.kin, spelling.key, near.key);
           addTo(circle.kin, near.key, spelling.key);
           include(near);
+        } else if (this.isTouched(spelling)) {
+          // A corrected file may have mended the spelling, and the ID should follow.
+          if (results.length * theirs.length === 0 && this.isTouched(near)) include(near);
+          // Pat stays apart beside Patrick and Patricia, and may join one once the other is gone.
+          const mayHaveBeenKin = supported || !this.roll.onlyGrew;
+          if (mayHaveBeenKin && this.hasOtherTies(near)) this.pending.add(near);
         }
       }
       await pace();
@@ -91,9 +93,7 @@ export class Circles {
     return circle;
   }
 
-  private areKin(results: Appearance[], clues: Clues, theirs: Appearance[]): boolean {
-    const theirClues = cluesOf(theirs);
-    if (!SUPPORT.some(kind => overlap(clues[kind], theirClues[kind]))) return false;
+  private areKin(results: Appearance[], theirs: Appearance[]): boolean {
     const events = new Set(results.map(result => result.event.id));
     if (theirs.some(result => events.has(result.event.id))) return false;
     // The index also remembers names whose events are gone, and those must not count.

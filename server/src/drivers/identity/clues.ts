@@ -1,4 +1,5 @@
 import { foldedWords } from '@autocross/rules/fold';
+import { overlap } from './collections';
 import type { Appearance } from './roll';
 
 const MOST_REMEMBERED = 100_000;
@@ -164,4 +165,17 @@ export function cluesOf(results: readonly Appearance[]): Clues {
     }
   }
   return clues;
+}
+
+export function hasSupport(clues: Clues, results: readonly Appearance[]): boolean {
+  // Most near names are strangers from elsewhere, and are ruled out without reading their cars.
+  const worthReading = results.filter(
+    (result, at) =>
+      result.signature !== results[at - 1]?.signature ||
+      result.signature.memberNumber !== '' ||
+      clues.club.has(regionKey(hostOf(result))) ||
+      clues.club.has(regionKey(ownRegionOf(result))),
+  );
+  const theirs = cluesOf(worthReading);
+  return SUPPORT.some(kind => overlap(clues[kind], theirs[kind]));
 }

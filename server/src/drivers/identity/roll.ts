@@ -36,6 +36,8 @@ export interface Roll {
   appearancesOf(signatureId: number): Appearance[];
   /** The stored records by ID, without following merges. */
   drivers: readonly (DriverRecord | undefined)[];
+  /** True if no event has been corrected or deleted since the last time, which saves work. */
+  onlyGrew?: boolean;
   /** IDs above this are free. */
   lastDriverId: number;
 }
