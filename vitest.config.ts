@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{rules,server}/**/*.test.ts'],
+    include: ['{rules,server,test}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

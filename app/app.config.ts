@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 const APP_ID = process.env.APP_ID ?? 'org.autocrossresults.tracker';
 const ORANGE = '#C2410C';
@@ -46,4 +47,12 @@ const config: ExpoConfig = {
   plugins: [['expo-splash-screen', { image: MARK, imageWidth: 260, backgroundColor: ORANGE }]],
 };
 
-export default config;
+// Android caps all of AsyncStorage at 6 MB unless told otherwise, and a long notebook needs more.
+export default withGradleProperties(config, gradle => {
+  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradle.modResults,
+    'AsyncStorage_db_size_in_MB',
+    '200',
+  );
+  return gradle;
+});

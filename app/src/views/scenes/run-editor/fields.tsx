@@ -6,6 +6,7 @@ import { formatCount } from '~/lib/format';
 import type { RunForm } from '~/lib/notebook/run-form';
 import { Card } from '~/views/components/card';
 import { CheckField } from '~/views/components/check-field';
+import { Field } from '~/views/components/field';
 import { FieldRow } from '~/views/components/field-row';
 import { FormField } from '~/views/components/text-field';
 
@@ -38,7 +39,9 @@ export function TimeFields({ control }: Props): ReactElement {
           control={control}
           name="dnf"
           render={({ field: { value, onChange } }) => (
-            <CheckField label={t('notebook.form.dnf')} value={value} onChange={onChange} />
+            <Field label={t('notebook.form.outcome')}>
+              <CheckField label={t('notebook.form.dnf')} value={value} onChange={onChange} />
+            </Field>
           )}
         />
       </FieldRow>

@@ -1,0 +1,85 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { forgetNotebook, leaveNotebook } from '~/store/notebook';
+import { aUser, renderApp } from '../../../../test/render';
+import { calls, refusal, serve } from '../../../../test/stand-in';
+
+const press = async (name: string) => fireEvent.press(await screen.findByLabelText(name));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const sentRuns = () => calls.flatMap(call => call.body?.runs ?? []);
+const storedKeys = async () =>
+  (await AsyncStorage.getAllKeys()).filter(key => /notebook/.test(key));
+
+async function startRun(user = aUser()) {
+  serve({
+    'GET /me/notebook': { events: [], runs: [], cursor: '0.0', more: false, full: false },
+    'POST /me/notebook/sync': call => call.body,
+  });
+  await renderApp('/notebook', { user });
+  await press('Add event');
+  await type('Title', 'Points 1');
+  await press('Save event');
+  await press('Add run');
+}
+
+async function saveAndSync() {
+  await press('Save run');
+  await waitFor(() => expect(sentRuns()).toHaveLength(1));
+  await waitFor(() => expect(screen.queryByText('pending sync')).toBeNull());
+}
+
+test('a run typed in bar and °C is sent in psi and °F', async () => {
+  await startRun(aUser({ pressureUnit: 'bar', tempUnit: 'C' }));
+  await type('Raw time (s)', '1:02.345');
+  await type('Hot pressures (bar), Rear left', '2,2');
+  await type('Track (°C)', '-5');
+  await saveAndSync();
+  expect(sentRuns()).toMatchObject([
+    { rawTime: 62.345, pressuresHot: { rl: 31.9083 }, trackTemp: 23 },
+  ]);
+  expect(await screen.findByText('Hot – / – / 2.2 / – bar')).toBeOnTheScreen();
+});
+
+test('every faulty field says what it takes, and nothing is saved', async () => {
+  await startRun(aUser({ pressureUnit: 'bar' }));
+  await type('Cold pressures (bar), Front left', '32');
+  await type('Shock clicks, Rear right', 'two');
+  await type('Notes', 'x'.repeat(2001));
+  await press('Save run');
+  expect(await screen.findByText('Enter 0 to 6.89 bar.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a whole number from 0 to 99.')).toBeOnTheScreen();
+  expect(screen.getByText('Keep this to 2000 characters.')).toBeOnTheScreen();
+  expect(sentRuns()).toEqual([]);
+});
+
+test('a save that the phone cannot store says so, and keeps what was typed', async () => {
+  await startRun();
+  await type('Notes', 'Loose on exit');
+  const store = jest.mocked(AsyncStorage.multiSet);
+  const working = store.getMockImplementation();
+  store.mockRejectedValue(new Error('database or disk is full'));
+  await press('Save run');
+  expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
+  store.mockImplementation(working);
+  await saveAndSync();
+  expect(sentRuns()).toMatchObject([{ notes: 'Loose on exit' }]);
+});
+
+test('a refusal shows on its run, which is kept until the account is deleted', async () => {
+  await startRun();
+  serve({ 'POST /me/notebook/sync': refusal(409, 'The notebook is full.') });
+  await press('Save run');
+  expect(await screen.findByText('Not synced: The notebook is full.')).toBeOnTheScreen();
+  await act(leaveNotebook);
+  expect(await storedKeys()).not.toEqual([]);
+  await act(() => forgetNotebook(aUser()));
+  expect(await storedKeys()).toEqual([]);
+});
+
+test('signing out takes a synced notebook off the phone', async () => {
+  await startRun();
+  await saveAndSync();
+  await act(leaveNotebook);
+  expect(await storedKeys()).toEqual([]);
+});

@@ -1,0 +1,32 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { renderApp } from '../../../../test/render';
+import { NO_ANSWER, serve } from '../../../../test/stand-in';
+
+async function enter(time: string, className: string) {
+  fireEvent.changeText(await screen.findByLabelText('Raw time (s)'), time);
+  fireEvent.press(screen.getByLabelText(/^Class:/));
+  fireEvent.press(await screen.findByText(className));
+}
+
+test('the calculator works with no network, on the built-in index', async () => {
+  serve({ '*': NO_ANSWER });
+  await renderApp('/tools');
+  await enter('50,5', 'A Modified');
+  fireEvent.changeText(screen.getByLabelText('Cones'), '1');
+  expect(await within(screen.getByTestId('pax-time')).findByText('52.500')).toBeVisible();
+});
+
+test("the server's table replaces the built-in one, and the run carries to the head-to-head", async () => {
+  const season = 2100;
+  const items = [{ season, classCode: 'AS', name: 'Revised Street', index: 0.805 }];
+  serve({ 'GET /class-index': { season, items } });
+  await renderApp('/tools');
+  await enter('50.5', 'Revised Street');
+  expect(await screen.findByText('40.653')).toBeVisible();
+
+  fireEvent.press(screen.getByText('Head-to-Head'));
+  fireEvent.changeText(await screen.findByLabelText('Run B, Raw time (s)'), '50');
+  fireEvent.press(screen.getByLabelText(/^Run B, Class:/));
+  fireEvent.press(await screen.findByText('Revised Street'));
+  expect(await screen.findByText('Run B wins')).toBeVisible();
+});
