@@ -13,6 +13,7 @@ const WEB_SOURCES = [
   'app/index.ts',
   'app/app.config.ts',
   'app/babel.config.js',
+  'app/metro.config.js',
   'rules/src',
   'scripts/build-web.ts',
   'package-lock.json',

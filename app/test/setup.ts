@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
 import { queryClient } from '~/lib/query/query-client';
 import { endSession } from '~/store/session';
 import { resetStandIn } from './stand-in';
@@ -34,6 +34,8 @@ queryClient.setDefaultOptions({
   queries: { ...queries, retryDelay: 0, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
 });
+
+notifyManager.setNotifyFunction(notify => void act(notify));
 
 beforeEach(resetStandIn);
 

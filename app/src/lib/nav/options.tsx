@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { type Colors, fonts } from '~/lib/theme';
+import { CrashGuard } from '~/views/components/crash-guard';
 import { DemoLabel } from '~/views/components/demo-label';
 import { FrozenWhenCovered } from './frozen-when-covered';
 
@@ -21,7 +22,9 @@ export function screenLayout(screen: {
 }): ReactElement {
   return (
     <FrozenWhenCovered>
-      <View style={{ flex: 1 }}>{screen.children}</View>
+      <View style={{ flex: 1 }}>
+        <CrashGuard>{screen.children}</CrashGuard>
+      </View>
       {screen.route.name !== 'Tabs' && <DemoLabel />}
     </FrozenWhenCovered>
   );

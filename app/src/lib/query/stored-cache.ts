@@ -68,7 +68,7 @@ export function keepCacheStored(): () => void {
   return () => stops.forEach(stop => stop());
 }
 
-function forgetReplies(): void {
+export function forgetReplies(): void {
   queryClient.getMutationCache().clear();
   // Resetting also empties the screens that are showing a reply, which removing alone would not.
   void queryClient.resetQueries();
