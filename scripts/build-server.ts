@@ -1,15 +1,17 @@
-// Bundles the server and CLI into dist/, with the migrations and the web export if there is one.
+// Bundles the server and CLI, with the migrations and the web export if there is one, into dist/
+// or the folder given.
 import { cpSync, existsSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import { emptyDatabaseFile } from '../server/src/db/empty-database';
 
 process.chdir(join(import.meta.dirname, '..'));
-rmSync('dist', { recursive: true, force: true });
+const outdir = process.argv[2] ?? 'dist';
+rmSync(outdir, { recursive: true, force: true });
 
 await build({
   entryPoints: { autocross: 'server/src/cli/main.ts' },
-  outdir: 'dist',
+  outdir,
   bundle: true,
   // Each command loads only its own chunks.
   splitting: true,
@@ -28,6 +30,6 @@ const require = createBundleRequire(import.meta.url);`,
 });
 
 const emptyDatabase = await emptyDatabaseFile();
-cpSync(emptyDatabase, join('dist', basename(emptyDatabase)));
-cpSync('server/migrations', 'dist/migrations', { recursive: true });
-if (existsSync('app/dist')) cpSync('app/dist', 'dist/web', { recursive: true });
+cpSync(emptyDatabase, join(outdir, basename(emptyDatabase)));
+cpSync('server/migrations', join(outdir, 'migrations'), { recursive: true });
+if (existsSync('app/dist')) cpSync('app/dist', join(outdir, 'web'), { recursive: true });

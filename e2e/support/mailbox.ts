@@ -17,8 +17,8 @@ export class Mailbox {
     },
   });
 
-  async open() {
-    const listener = this.smtp.listen(0, '127.0.0.1');
+  async open(port = 0) {
+    const listener = this.smtp.listen(port, '127.0.0.1');
     await once(listener, 'listening');
     return `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
   }

@@ -2,12 +2,12 @@ import { type ChildProcess, execFile, fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
+import { freePort } from '../../server/test/free-port';
 import { axrFile, type TestEvent } from './events';
 import { Mailbox } from './mailbox';
 
@@ -18,14 +18,6 @@ export interface Account {
   email: string;
   password: string;
   token: string;
-}
-
-async function freePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
 }
 
 /** The built server, on an empty database of its own, with a mailbox for what it sends. */

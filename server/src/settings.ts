@@ -31,7 +31,13 @@ const environment = z
     SMTP_URL: url(/^smtps?:\/\//, 'smtps://user:password@host'),
     MAIL_FROM: z.string().optional(),
     PUBLIC_URL: url(/^https?:\/\/[^\s/?#]+\/?$/, 'https://results.example.org'),
-    TRUST_PROXY: z.string().default('0'),
+    TRUST_PROXY: z
+      .string()
+      .regex(
+        /^([\d\sa-f.:/,]|loopback|uniquelocal)+$/i,
+        'should be a count of proxies, or their addresses',
+      )
+      .default('0'),
     RATE_LIMITS: z.enum(['on', 'off']).default('on'),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     WEB_DIR: z.string().default(WEB_DIR),

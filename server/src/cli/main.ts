@@ -4,6 +4,13 @@ import { OperatorError } from '../operator-error';
 import { commands } from './commands';
 import { printError } from './terminal';
 
+/** An error with a code is the system's or the database's, and says enough without a stack. */
+function describe(error: Error): string {
+  if (error instanceof OperatorError) return error.message;
+  if (error.cause instanceof Error) return describe(error.cause);
+  return 'code' in error ? error.message || String(error.code) : String(error.stack);
+}
+
 program.name('autocross').description(description).version(version);
 for (const command of commands) program.addCommand(command);
 
@@ -16,8 +23,6 @@ try {
   await program.parseAsync();
 } catch (error) {
   if (!(error instanceof Error)) throw error;
-  // The system's own errors, such as a missing file or a port in use, say enough without a stack.
-  const expected = error instanceof OperatorError || 'syscall' in error;
-  printError(expected ? error.message : String(error.stack));
+  printError(describe(error));
   process.exitCode = 1;
 }

@@ -3,6 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Log } from '../log';
+import { OperatorError } from '../operator-error';
 import { MIGRATIONS_DIR } from '../paths';
 import { CASING, type Connection, type Database, type WithLock } from './database';
 import { localLocks } from './local-locks';
@@ -49,13 +50,21 @@ export async function openPostgres(url: string, log: Log): Promise<Connection> {
   // Locks have their own connections, so that waiting for one never starves the work under it.
   const lockPool = openPool(url, name, log);
   const db = drizzle(pool, { casing: CASING });
+  // Drizzle's own never gives the connection back when `begin` fails, as it can after a restart.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client, { casing: CASING })
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
   const withLock = advisoryLocks(lockPool);
   const close = async (): Promise<void> => void (await Promise.all([pool.end(), lockPool.end()]));
   try {
     await withLock('migrate', () => migrate(db, { migrationsFolder: MIGRATIONS_DIR }));
   } catch (error) {
     await close();
-    throw error;
+    const { message, code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
+    throw new OperatorError(`The database at DATABASE_URL cannot be opened: ${message || code}`);
   }
   return { engine: 'postgresql', db: db as unknown as Database, withLock, close };
 }

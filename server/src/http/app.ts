@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import { hashToken } from '../tokens';
 import type { AppLocals } from './access';
 import { readBody } from './bodies';
+import { type OpenApiDocument, openApiDocument } from './openapi';
 import { accountLimits, requestLimit } from './rate-limits';
 import { refuse } from './refusals';
 import { routing } from './routing';
@@ -42,6 +43,8 @@ export function createApp(services: Services, operatorToken: string): Express {
 
   const api = express.Router();
   api.use(services.settings.rateLimits ? [requestLimit(), readBody, accountLimits()] : readBody);
+  let document: OpenApiDocument | undefined;
+  api.get('/openapi.json', (_request, response) => response.json((document ??= openApiDocument())));
   attachRouting(
     { app: api, cors: false, startupLogo: false, accessLogger: null, logger: { level: 'warn' } },
     routing,

@@ -1,11 +1,27 @@
 import { Documentation } from 'express-zod-api';
+import { z } from 'zod';
 import { version } from '../../../package.json';
 import { routing } from './routing';
 
 export type OpenApiDocument = ReturnType<Documentation['getSpec']>;
 
+/** The library describes an upload's bytes, but not the fields that `readBody` takes from the query. */
+function describeUploadQueries({ paths = {} }: OpenApiDocument): void {
+  for (const [path, { post }] of Object.entries(paths)) {
+    const { inputSchema } = (routing[`post ${path}`] ?? {}) as { inputSchema?: z.ZodType };
+    if (!post || !(inputSchema instanceof z.ZodObject) || !inputSchema.shape.raw) continue;
+    const fields = z.toJSONSchema(inputSchema, { io: 'input', unrepresentable: 'any' });
+    post.parameters = Object.entries(fields.properties ?? {})
+      .filter(([name]) => name !== 'raw')
+      .map(([name, schema]) => {
+        const required = fields.required?.includes(name);
+        return { name, in: 'query', required, schema: schema as object };
+      });
+  }
+}
+
 export function openApiDocument(): OpenApiDocument {
-  return new Documentation({
+  const document = new Documentation({
     routing,
     config: { cors: false },
     title: 'Autocross Results Tracker',
@@ -18,4 +34,6 @@ export function openApiDocument(): OpenApiDocument {
       operator: 'These need the operator token.',
     },
   }).getSpec();
+  describeUploadQueries(document);
+  return document;
 }

@@ -1,0 +1,23 @@
+import { expect, test } from 'vitest';
+import { readSettings } from './settings';
+
+const read = (variables: Record<string, string>) => readSettings({ dataDir: 'data' }, variables);
+
+test('by default the server is local, limited and trusts no proxy', () => {
+  expect(read({ DATABASE_URL: '' })).toMatchObject({
+    host: '127.0.0.1',
+    rateLimits: true,
+    trustProxy: 0,
+    databaseUrl: undefined,
+  });
+});
+
+test.each([
+  [{ DATABASE_URL: 'mysql://ann:secret@db' }, /^DATABASE_URL: should look like postgres:/],
+  [{ SMTP_URL: 'smtp://ann:secret@mail' }, /^PUBLIC_URL: is needed with SMTP_URL/],
+  [{ PUBLIC_URL: 'results.example.org' }, /^PUBLIC_URL: should look like/],
+  [{ TRUST_PROXY: 'true' }, /^TRUST_PROXY: should be/],
+])('%j is refused by name, and its value is not repeated', (variables, message) => {
+  expect(() => read(variables)).toThrow(message);
+  expect(() => read(variables)).not.toThrow(/secret/);
+});
