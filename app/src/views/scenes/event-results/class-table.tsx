@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRivalIds } from '~/hooks/use-rivals';
 import type { EventClass, EventSummary, Result } from '~/lib/api/events';
 import { entrantsText } from '~/lib/event-text';
 import { joinFacts } from '~/lib/format';
@@ -19,10 +20,17 @@ interface Props {
 export function ClassTable({ eventClass, eventStatus, results, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
+  const rivalIds = useRivalIds();
   const [tapped, setTapped] = useState<Result>();
   const opened = tapped && sameEntry(results, tapped);
   const decidedOn = t(eventClass.indexed ? 'eventResults.paxTime' : 'eventResults.time');
   const entrants = entrantsText(t, eventClass.entrantCount);
+
+  function relationTo({ driverId }: Result): 'you' | 'rival' | undefined {
+    if (driverId === null) return undefined;
+    if (driverId === user?.driverId) return 'you';
+    return rivalIds.has(driverId) ? 'rival' : undefined;
+  }
 
   return (
     <>
@@ -31,7 +39,6 @@ export function ClassTable({ eventClass, eventStatus, results, onRefresh }: Prop
         detail={eventStatus === 'scheduled' ? undefined : decidedOn}
       />
       <List
-        testID="class-results"
         data={results}
         keyExtractor={result => result.id}
         onRefresh={onRefresh}
@@ -40,7 +47,7 @@ export function ClassTable({ eventClass, eventStatus, results, onRefresh }: Prop
             result={item}
             indexed={eventClass.indexed}
             eventStatus={eventStatus}
-            relation={item.driverId && item.driverId === user?.driverId ? 'you' : undefined}
+            relation={relationTo(item)}
             onPress={() => setTapped(item)}
           />
         )}

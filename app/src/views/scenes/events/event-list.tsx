@@ -30,7 +30,8 @@ export function EventList({ events, empty, loadingMore, ...handlers }: Props): R
 
   return (
     <List
-      testID="events"
+      // A heading that the next one pushes out would slide over the filters.
+      style={{ overflow: 'hidden' }}
       data={lines}
       stickyHeaderIndices={headings}
       keyExtractor={line => (isMonth(line) ? line : line.id)}

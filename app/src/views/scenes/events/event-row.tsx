@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrefetchEvent } from '~/hooks/use-events';
+import { useLargeText } from '~/hooks/use-theme';
 import type { EventSummary } from '~/lib/api/events';
 import { entrantsText, whenAndWhere } from '~/lib/event-text';
 import { EventStatus } from '~/views/components/event-status';
@@ -12,6 +13,9 @@ export function EventRow({ event }: { event: EventSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const prefetch = usePrefetchEvent();
+  // Beside the name the count takes two lines, to leave the name room on a narrow screen.
+  const entrants = entrantsText(t, event.entrantCount);
+  const isLarge = useLargeText();
   return (
     <Row
       title={event.name}
@@ -19,8 +23,7 @@ export function EventRow({ event }: { event: EventSummary }): ReactElement {
       value={<EventStatus status={event.status} />}
       subvalue={
         <Text size={12} color="quiet" align="right">
-          {/* On two lines, to leave a narrow screen to the name. */}
-          {entrantsText(t, event.entrantCount).replace(' ', '\n')}
+          {isLarge ? entrants : entrants.replace(' ', '\n')}
         </Text>
       }
       onPressIn={() => prefetch(event.id)}
