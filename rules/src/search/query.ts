@@ -55,12 +55,11 @@ export function readingsOf(typed: string[], known: Known): Reading[] {
 /** The ways to cut letters into whole words and a last piece, fewest pieces first. */
 function divide(letters: string, known: Known, mostPieces: number): string[][] {
   const divisions: string[][] = [];
-  // Only a middle initial stands alone: any word at all starts with some driver's initial.
-  const shortest = mostPieces === MOST_PIECES ? 2 : 1;
-  for (let cut = shortest; cut < letters.length && mostPieces > 1; cut++) {
+  for (let cut = 1; cut < letters.length && mostPieces > 1; cut++) {
     const [first, rest] = [letters.slice(0, cut), letters.slice(cut)];
     if (!known.isWord(first)) continue;
-    if (known.canEnd(rest)) divisions.push([first, rest]);
+    // Any word at all starts with somebody's initial, so only a whole word may follow one.
+    if (cut === 1 ? known.isWord(rest) : known.canEnd(rest)) divisions.push([first, rest]);
     for (const pieces of divide(rest, known, mostPieces - 1)) {
       if (known.isWord(pieces[pieces.length - 1]!)) divisions.push([first, ...pieces]);
     }
