@@ -1,6 +1,8 @@
 import { buildArchive } from '../src/archive/build-archive';
 import { lineUpResults } from '../src/archive/line-up-results';
-import { loadEvent } from '../src/archive/loaded-event';
+import { byDate, loadEvent } from '../src/archive/loaded-event';
+import { RowIndexer } from '../src/archive/row-index';
+import { replay } from '../src/ratings/replay';
 import { scoreEvent } from '../src/import/score-event';
 
 /** `['Ann', 50.1]`, `['Ann', null]` for a DNF, or with more ParsedEntry fields in third place. */
@@ -66,7 +68,10 @@ export async function archiveOf(events, driverDetails = {}) {
   const drivers = names.map((name, id) =>
     id ? { id, name, ...plain, ...driverDetails[name] } : undefined,
   );
-  return buildArchive({ revision: 1, events: loaded, drivers, labels });
+  loaded.sort(byDate);
+  const driverRows = await new RowIndexer(event => event.driverIds).index(loaded, drivers.length);
+  const rated = await replay(loaded, drivers.length);
+  return buildArchive({ revision: 1, events: loaded, drivers, labels, driverRows, rated });
 }
 
 export function idOf(archive, name) {

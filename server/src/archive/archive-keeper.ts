@@ -3,6 +3,7 @@ import { vacuum } from '../db/vacuum';
 import { warmIdentity } from '../drivers/identity/identify-drivers';
 import type { Roll } from '../drivers/identity/roll';
 import type { Log } from '../log';
+import { type Replay, replay } from '../ratings/replay';
 import type { Archive } from './archive';
 import { buildArchive } from './build-archive';
 import { Ledger } from './ledger';
@@ -21,6 +22,7 @@ const CHANGES_BEFORE_VACUUM = 1000;
 export class ArchiveKeeper {
   private readonly ledger: Ledger;
   private archive?: Archive;
+  private rated?: Replay;
   private catchingUp?: Promise<unknown>;
   private background: Promise<unknown> = Promise.resolve();
   private abandonTimer?: NodeJS.Timeout;
@@ -103,12 +105,18 @@ export class ArchiveKeeper {
   }
 
   private async build(): Promise<Archive> {
-    const { revision, events, drivers, labels } = this.ledger;
-    const archive = await buildArchive({
+    const { ledger } = this;
+    const { revision, drivers } = ledger;
+    const events = ledger.inDateOrder();
+    const driverRows = await ledger.driverRows.index(events, drivers.length);
+    const rated = (this.rated = await replay(events, drivers.length, this.rated));
+    const archive = buildArchive({
       revision,
-      events: events.values(),
+      events,
       drivers,
-      labels: labels.values,
+      labels: ledger.labels.values,
+      driverRows,
+      rated,
     });
     for (const prepare of this.preparations) await prepare(archive);
     return archive;

@@ -1,15 +1,18 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
 import { START_RATING } from '../ratings/elo';
-import { fieldOf, replay } from '../ratings/replay';
+import { fieldOf, type Replay } from '../ratings/replay';
 import type { Archive, ArchivedEvent, Driver, Entry, EventClass, RunTally } from './archive';
 import { UNKNOWN_SAVING } from './line-up-results';
 import type { Lineup } from './lineup';
-import { classMsOf, classOfRow, inDateOrder, type LoadedEvent } from './loaded-event';
-import { indexRows } from './row-index';
+import { classMsOf, classOfRow, type LoadedEvent } from './loaded-event';
+import type { RowIndex } from './row-index';
 
 export interface ArchiveSource {
   revision: number;
-  events: Iterable<LoadedEvent>;
+  /** In date order. */
+  events: readonly LoadedEvent[];
+  driverRows: RowIndex;
+  rated: Replay;
   /** Both by ID. */
   drivers: readonly (Driver | undefined)[];
   labels: readonly string[];
@@ -26,13 +29,10 @@ function runTallyOf(lineup: Lineup, row: number): RunTally | null {
   };
 }
 
-export async function buildArchive(source: ArchiveSource): Promise<Archive> {
-  const { revision, labels } = source;
-  const events = inDateOrder(source.events);
+export function buildArchive(source: ArchiveSource): Archive {
+  const { revision, events, labels, driverRows, rated } = source;
   const drivers = source.drivers.slice();
   const indexById = new Map(events.map((event, index) => [event.id, index]));
-  const rated = await replay(events, drivers.length);
-  const driverRows = await indexRows(events, event => event.driverIds, drivers.length);
 
   function indexOf(event: ArchivedEvent): number {
     const index = indexById.get(event.id);

@@ -8,9 +8,10 @@ import { signatures } from '../db/schema/signatures';
 import type { DriverRecord, Signature } from '../drivers/identity/roll';
 import { Dictionary } from './dictionary';
 import { unpackDriverIds, unpackLineup } from './lineup';
-import { type LoadedEvent, loadEvent } from './loaded-event';
+import { byDate, type LoadedEvent, loadEvent } from './loaded-event';
 import { pacer } from './pacer';
 import { readRevision } from './revisions';
+import { RowIndexer } from './row-index';
 
 const EVENTS_PER_PAGE = 200;
 const ROWS_PER_PAGE = 4000;
@@ -31,7 +32,22 @@ export class Ledger {
     [name, town, region, memberNumber].join('\0'),
   );
 
+  readonly signatureRows = new RowIndexer(event => event.lineup.signature);
+  readonly driverRows = new RowIndexer(event => event.driverIds);
+  private ordered: readonly LoadedEvent[] = [];
+  private readonly arrived = new Set<LoadedEvent>();
+
   constructor(readonly db: Database) {}
+
+  /** Starts from the last order, since sorting what is nearly sorted is quick. */
+  inDateOrder(): readonly LoadedEvent[] {
+    const held = [...this.ordered, ...this.arrived].filter(
+      event => this.events.get(event.id) === event,
+    );
+    this.arrived.clear();
+    this.ordered = held.sort(byDate);
+    return this.ordered;
+  }
 
   async catchUp(): Promise<void> {
     const { written } = await readRevision(this.db);
@@ -53,7 +69,9 @@ export class Ledger {
       lineup: held?.edition === row.edition ? held.lineup : unpackLineup(lineup),
       driverIds: unpackDriverIds(driverIds),
     };
-    this.events.set(id, loadEvent(stored, this.labels.values));
+    const event = loadEvent(stored, this.labels.values);
+    this.events.set(id, event);
+    this.arrived.add(event);
   }
 
   private async readAppended<Table extends typeof labels | typeof signatures, Value>(

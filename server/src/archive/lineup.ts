@@ -4,7 +4,7 @@ import { deflateRawSync, inflateRawSync } from 'node:zlib';
  * An event's results as columns of numbers, which is how two million of them load in a second
  * and fit in memory. Text is held as the ID of a label or a signature, and 0 is "none".
  */
-export type Lineup = Columns<typeof ROW_COLUMNS> & Columns<typeof CLASS_COLUMNS>;
+export type Lineup = Columns<typeof COLUMNS>;
 
 type Columns<T extends Record<string, ColumnType>> = { [Name in keyof T]: T[Name]['prototype'] };
 type ColumnType = Int32ArrayConstructor | Uint16ArrayConstructor | Uint8ArrayConstructor;
@@ -33,11 +33,13 @@ const ROW_COLUMNS = {
   status: Uint8Array,
   trophy: Uint8Array,
 };
+const COLUMNS = { ...CLASS_COLUMNS, ...ROW_COLUMNS };
 const HEADER_BYTES = 12;
-const LAYOUT: { name: string; type: ColumnType; perClass: boolean }[] = [
-  ...Object.entries(CLASS_COLUMNS).map(([name, type]) => ({ name, type, perClass: true })),
-  ...Object.entries(ROW_COLUMNS).map(([name, type]) => ({ name, type, perClass: false })),
-];
+const LAYOUT = Object.entries<ColumnType>(COLUMNS).map(([name, type]) => ({
+  name,
+  type,
+  perClass: name in CLASS_COLUMNS,
+}));
 
 function alignedBytes(type: ColumnType, length: number): number {
   return Math.ceil((length * type.BYTES_PER_ELEMENT) / 4) * 4;
@@ -48,12 +50,14 @@ function columnsOver(buffer: ArrayBuffer): Lineup {
   if (format !== FORMAT)
     throw new Error(`Stored results are in format ${format}: upgrade autocross.`);
   let offset = HEADER_BYTES;
-  const columns = LAYOUT.map(({ name, type, perClass }) => {
-    const column = new type(buffer, offset, perClass ? classes : rows);
-    offset += alignedBytes(type, column.length);
-    return [name, column];
-  });
-  return Object.fromEntries(columns) as Lineup;
+  // Starting from one shape keeps every lineup a fast object.
+  const lineup: Record<string, unknown> = { ...COLUMNS };
+  for (const { name, type, perClass } of LAYOUT) {
+    const length = perClass ? classes : rows;
+    lineup[name] = new type(buffer, offset, length);
+    offset += alignedBytes(type, length);
+  }
+  return lineup as Lineup;
 }
 
 export function emptyLineup(classes: number, rows: number): Lineup {

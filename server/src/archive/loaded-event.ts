@@ -5,16 +5,19 @@ import type { Lineup } from './lineup';
 const DNS = RESULT_STATUSES.indexOf('dns');
 
 export interface LoadedEvent extends ArchivedEvent {
-  /** A hash of the results. It orders events that nothing else tells apart. */
-  fingerprint: string;
+  /** Sorts by date, then name, then a hash of the results. */
+  order: string;
   lineup: Lineup;
   counting: Uint8Array;
 }
 
-export type StoredEvent = Omit<
-  LoadedEvent,
-  'classes' | 'entrantCount' | 'overallFieldSize' | 'counting'
->;
+export interface StoredEvent extends Omit<
+  ArchivedEvent,
+  'classes' | 'entrantCount' | 'overallFieldSize'
+> {
+  fingerprint: string;
+  lineup: Lineup;
+}
 
 export function loadEvent(stored: StoredEvent, labels: readonly string[]): LoadedEvent {
   const { lineup } = stored;
@@ -46,7 +49,15 @@ export function loadEvent(stored: StoredEvent, labels: readonly string[]): Loade
       fieldSize,
     });
   }
-  return { ...stored, classes, entrantCount, overallFieldSize, counting };
+  // Field by field: a spread gives a slow object, and would keep the stored row's packed text.
+  const { id, name, date, endDate, locationName, region, level, rated, status } = stored;
+  const { sourceFile, sourceFormat, edition, driverIds } = stored;
+  const order = [date, name.toLowerCase(), stored.fingerprint].join('\0');
+  // prettier-ignore
+  return {
+    id, name, date, endDate, locationName, region, level, rated, status, sourceFile, sourceFormat,
+    edition, driverIds, lineup, classes, entrantCount, overallFieldSize, counting, order,
+  };
 }
 
 /** The time that decided a row's class, or 0. */
@@ -54,22 +65,16 @@ export function classMsOf({ lineup }: LoadedEvent, eventClass: EventClass, row: 
   return (eventClass.indexed && lineup.paxMs[row]) || lineup.timeMs[row]!;
 }
 
-export function classOfRow({ classes }: ArchivedEvent, row: number): EventClass {
-  const found = classes.find(eventClass => row < eventClass.end);
-  if (!found) throw new RangeError(`The event has no row ${row}.`);
-  return found;
-}
-
-function compareText(a: string, b: string): number {
-  return a < b ? -1 : Number(a > b);
+export function classOfRow(
+  { classes, lineup: { classEnd } }: LoadedEvent,
+  row: number,
+): EventClass {
+  let index = 0;
+  while (classEnd[index]! <= row) index++;
+  return classes[index]!;
 }
 
 /** By date and then name, with nothing left to the order of import or the server's locale. */
-export function inDateOrder(events: Iterable<LoadedEvent>): LoadedEvent[] {
-  return [...events].sort(
-    (a, b) =>
-      compareText(a.date, b.date) ||
-      compareText(a.name.toLowerCase(), b.name.toLowerCase()) ||
-      compareText(a.fingerprint, b.fingerprint),
-  );
+export function byDate(a: LoadedEvent, b: LoadedEvent): number {
+  return a.order < b.order ? -1 : Number(a.order > b.order);
 }

@@ -9,6 +9,7 @@ const FINISHED = RESULT_STATUSES.indexOf('finished');
 
 /** By row. A row that was not rated has NaN for its change. */
 export interface EventRatings {
+  event: LoadedEvent;
   before: Float64Array;
   delta: Float64Array;
 }
@@ -16,12 +17,9 @@ export interface EventRatings {
 export interface Replay {
   /** By driver ID. */
   ratings: Float64Array;
-  /** In the order of the events. */
+  /** In date order. */
   events: EventRatings[];
 }
-
-/** An event whose drivers arrive with the same ratings as last time need not be rated again. */
-const lastRated = new WeakMap<LoadedEvent, EventRatings>();
 
 /** A class's named finishers. A driver who entered it twice is rated on the better entry. */
 function ratedRows(event: LoadedEvent, { start, end }: EventClass): number[] {
@@ -48,51 +46,46 @@ export function fieldOf(
   };
 }
 
+/** Rates an event, and moves `ratings` on past it. */
 function rateEvent(event: LoadedEvent, ratings: Float64Array): EventRatings {
   const { driverIds } = event;
-  const before = new Float64Array(driverIds.length);
-  const delta = new Float64Array(driverIds.length).fill(NaN);
+  const both = new Float64Array(driverIds.length * 2).fill(NaN);
+  const [before, delta] = [both.subarray(0, driverIds.length), both.subarray(driverIds.length)];
   for (let row = 0; row < driverIds.length; row++) before[row] = ratings[driverIds[row]!]!;
   for (const eventClass of event.classes) {
     const field = fieldOf(event, eventClass, before);
     const after = rateField(field);
-    field.rows.forEach((row, index) => (delta[row] = after[index]! - before[row]!));
+    field.rows.forEach((row, index) => {
+      delta[row] = after[index]! - before[row]!;
+      ratings[driverIds[row]!]! += delta[row];
+    });
   }
-  return { before, delta };
+  return { event, before, delta };
 }
 
-function stillHolds(
-  { before }: EventRatings,
-  driverIds: Int32Array,
-  ratings: Float64Array,
-): boolean {
-  for (let row = 0; row < driverIds.length; row++) {
-    if (before[row] !== ratings[driverIds[row]!]) return false;
-  }
-  return true;
+function undoEvent({ event: { driverIds }, before }: EventRatings, ratings: Float64Array): void {
+  for (let row = 0; row < driverIds.length; row++) ratings[driverIds[row]!] = before[row]!;
 }
 
-function applyEvent(event: LoadedEvent, ratings: Float64Array): EventRatings {
-  const { driverIds } = event;
-  const last = lastRated.get(event);
-  const rated = last && stillHolds(last, driverIds, ratings) ? last : rateEvent(event, ratings);
-  if (rated !== last) lastRated.set(event, rated);
-  for (let row = 0; row < driverIds.length; row++)
-    ratings[driverIds[row]!]! += rated.delta[row] || 0;
-  return rated;
-}
-
-/** Rates all of history, oldest event first. */
+/** Rates history, oldest event first. An earlier replay is kept up to the first event that differs. */
 export async function replay(
   events: readonly LoadedEvent[],
   lastDriverId: number,
+  earlier?: Replay,
 ): Promise<Replay> {
   const pace = pacer();
   const ratings = new Float64Array(lastDriverId + 1).fill(START_RATING);
-  const rated: EventRatings[] = [];
-  for (const event of events) {
-    rated.push(applyEvent(event, ratings));
-    await pace();
+  const rated = earlier?.events.slice() ?? [];
+  ratings.set(earlier?.ratings ?? []);
+  const differs = rated.findIndex(({ event }, index) => event !== events[index]);
+  while (differs >= 0 && rated.length > differs) {
+    undoEvent(rated.pop()!, ratings);
+    if (rated.length % 100 === 0) await pace();
+  }
+  for (const event of events.slice(rated.length)) {
+    rated.push(rateEvent(event, ratings));
+    const pause = pace();
+    if (pause) await pause;
   }
   return { ratings, events: rated };
 }
