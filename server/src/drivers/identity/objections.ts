@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Career, Context } from './career';
 import {
   hostOf,
@@ -31,6 +31,12 @@ function areTwoEntrants(a: Appearance, b: Appearance, { index, bonds }: Context)
   );
 }
 
+function isWeekend({ event: { date, endDate } }: Appearance): boolean {
+  return (
+    date === endDate || Date.parse(endDate) - Date.parse(date) < LONGEST_WEEKEND * millisecondsInDay
+  );
+}
+
 function areFarApart(a: Appearance, b: Appearance): boolean {
   const [here, there] = [placeOf(a.event.locationName), placeOf(b.event.locationName)];
   const far =
@@ -39,13 +45,7 @@ function areFarApart(a: Appearance, b: Appearance): boolean {
       : differ(regionKey(hostOf(a)), regionKey(hostOf(b)));
   // One car in two places is one event filed twice, or a wrong date.
   const sameCar = modelOf(a.car) !== '' && modelOf(a.car) === modelOf(b.car);
-  return (
-    far &&
-    !sameCar &&
-    [a, b].every(
-      ({ event }) => differenceInCalendarDays(event.endDate, event.date) < LONGEST_WEEKEND,
-    )
-  );
+  return far && !sameCar && isWeekend(a) && isWeekend(b);
 }
 
 function clash(a: Appearance, b: Appearance, context: Context): 'same event' | 'same day' | null {
