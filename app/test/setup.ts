@@ -15,6 +15,7 @@ jest.mock(
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 // Nothing is laid out under Jest, so lists are told the size of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

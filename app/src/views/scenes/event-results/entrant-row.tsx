@@ -99,7 +99,7 @@ function workingsOf(t: TFunction, result: Result, indexed: boolean): string[] {
 }
 
 const styles = StyleSheet.create({
-  name: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   shrinks: { flexShrink: 1 },
   workings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });
