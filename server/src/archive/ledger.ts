@@ -28,8 +28,9 @@ export class Ledger {
   readonly events = new Map<number, LoadedEvent>();
   readonly drivers: (DriverRecord | undefined)[] = [undefined];
   readonly labels = new Dictionary('', text => text);
-  readonly signatures = new Dictionary(NO_SIGNATURE, ({ name, town, region, memberNumber }) =>
-    [name, town, region, memberNumber].join('\0'),
+  private readonly signatures = new Dictionary(
+    NO_SIGNATURE,
+    ({ name, town, region, memberNumber }) => [name, town, region, memberNumber].join('\0'),
   );
 
   readonly signatureRows = new RowIndexer(event => event.lineup.signature);
@@ -53,10 +54,15 @@ export class Ledger {
     const { written } = await readRevision(this.db);
     if (written === this.revision) return;
     await this.readAppended(labels, this.labels.values, label => label.text);
-    await this.readAppended(signatures, this.signatures.values, signature => signature);
     await this.readChanged(drivers, ROWS_PER_PAGE, driver => (this.drivers[driver.id] = driver));
     await this.readChanged(events, EVENTS_PER_PAGE, event => this.keep(event));
     this.revision = written;
+  }
+
+  /** Only writers need these, so a server can answer before it has read them. */
+  async catchUpSignatures(): Promise<Dictionary<Signature>> {
+    await this.readAppended(signatures, this.signatures.values, signature => signature);
+    return this.signatures;
   }
 
   private keep(row: typeof events.$inferSelect): void {

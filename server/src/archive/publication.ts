@@ -46,13 +46,11 @@ export async function readUnpublished(db: Database): Promise<Unpublished> {
 /** Safe to do again after a crash: it works from the results, not from how far it had come. */
 export async function identifyChanged(
   ledger: Ledger,
-  { signatureIds }: Unpublished,
+  { signatureIds, outdatedEventIds }: Unpublished,
 ): Promise<void> {
   if (!signatureIds.size) return;
-  await storeIdentification(
-    ledger,
-    await identifyDrivers(ledger.db, await readRoll(ledger), signatureIds),
-  );
+  const roll = { ...(await readRoll(ledger)), onlyGrew: !outdatedEventIds.size };
+  await storeIdentification(ledger, await identifyDrivers(ledger.db, roll, signatureIds));
   await ledger.catchUp();
 }
 

@@ -27,7 +27,7 @@ class LedgerAppearance implements Appearance {
 /** The ledger as identity sees it. It holds until the ledger next catches up. */
 export async function readRoll(ledger: Ledger): Promise<Roll> {
   const events = ledger.inDateOrder();
-  const signatures = ledger.signatures.values;
+  const signatures = (await ledger.catchUpSignatures()).values;
   const rows = await ledger.signatureRows.index(events, signatures.length);
   return {
     signatures,

@@ -33,7 +33,7 @@ export async function storeEvent(
 ): Promise<void> {
   const classes = scored.filter(({ results }) => results.length);
   const newLabels = ledger.labels.draft();
-  const newSignatures = ledger.signatures.draft();
+  const newSignatures = (await ledger.catchUpSignatures()).draft();
   const lineup = lineUpResults(classes, {
     label: newLabels.idOf,
     signature: ({ name, town, region, memberNumber }) =>
