@@ -4,9 +4,15 @@ export const END = -1;
 
 /** Lists of numbers under small whole keys, newest first, in three flat arrays. */
 export class Lists {
-  readonly values: number[] = [];
-  readonly next: number[] = [];
-  private readonly heads: number[] = [];
+  readonly values: number[];
+  readonly next: number[];
+  private readonly heads: number[];
+
+  constructor(copied?: Lists) {
+    this.values = copied?.values.slice() ?? [];
+    this.next = copied?.next.slice() ?? [];
+    this.heads = copied?.heads.slice() ?? [];
+  }
 
   /** Where a key's list starts in `values`. Follow `next` from there until `END`. */
   first(key: number): number {
@@ -40,11 +46,12 @@ export class Roster {
   /** By name: each driver who bears it, doubled, plus 1 where it is only another spelling. */
   readonly bearers = new Lists();
   /** By driver. */
-  readonly details = new Lists();
+  readonly details: Lists;
 
   /** Rosters that share a vocabulary do not index the same text twice. */
-  constructor(vocabulary = new Vocabulary()) {
+  constructor(vocabulary = new Vocabulary(), details = new Lists()) {
     this.vocabulary = vocabulary;
+    this.details = details;
   }
 
   addDriver(driver: number, name: string, otherSpellings: readonly string[] = []): void {

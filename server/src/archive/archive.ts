@@ -118,7 +118,9 @@ export interface Archive {
   ratedField(event: ArchivedEvent, eventClass: EventClass): RatedField;
   /** 1 for each row whose entry `counts`, for scans too wide to make entries. */
   countingRows(event: ArchivedEvent): Uint8Array;
-  /** For the same scans: each row's `car` and `carClass`, as numbers that `label` spells out. */
-  labelRows(event: ArchivedEvent): { car: Int32Array; carClass: Int32Array };
+  /** For the same scans: an entry's fields by row, with texts as numbers that `label` spells out. */
+  columnsOf(
+    event: ArchivedEvent,
+  ): Record<'car' | 'carClass' | 'position', Int32Array> & Record<'status' | 'trophy', Uint8Array>;
   label(id: number): string;
 }

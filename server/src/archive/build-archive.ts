@@ -91,7 +91,7 @@ export function buildArchive(source: ArchiveSource): Archive {
       return fieldOf(events[index]!, eventClass, rated.events[index]!.before);
     },
     countingRows: event => events[indexOf(event)]!.counting,
-    labelRows: event => events[indexOf(event)]!.lineup,
+    columnsOf: event => events[indexOf(event)]!.lineup,
     label: id => labels[id]!,
   };
 }

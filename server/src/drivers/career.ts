@@ -1,18 +1,9 @@
 import { seasonOf } from '@autocross/rules/event';
-import type { Archive, Entry } from '../archive/archive';
-import { perArchive } from '../archive/per-archive';
+import type { Archive, ArchivedEvent, Entry } from '../archive/archive';
 import { activityOf } from './activity';
+import type { Tally } from './tally';
 
-export interface Tally {
-  /** An event counts once, and gives at most one win, however often the driver entered it. */
-  events: number;
-  classWins: number;
-  /** The class wins in which nobody else started. */
-  unopposedWins: number;
-  trophies: number;
-  /** Class wins ÷ events, and 0 with no events. */
-  winRate: number;
-}
+export { isClassWin, isUnopposedWin, type Tally, tallyOf } from './tally';
 
 export interface Career extends Tally {
   usualClass: string | null;
@@ -23,63 +14,47 @@ export interface Career extends Tally {
   ratingChange: number | null;
 }
 
-export function isClassWin(entry: Entry): boolean {
-  return entry.counts && entry.status === 'finished' && entry.position === 1;
-}
-
-export function isUnopposedWin(entry: Entry): boolean {
-  return isClassWin(entry) && entry.class.fieldSize === 1;
-}
-
-/** Counts any set of one driver's entries: a career, a season, a class. */
-export function tallyOf(entries: readonly Entry[]): Tally {
-  const entered = new Set<number>();
-  const won = new Set<number>();
-  const wonOpposed = new Set<number>();
-  let trophies = 0;
-  for (const entry of entries) {
-    if (!entry.counts) continue;
-    entered.add(entry.event.id);
-    if (entry.trophy) trophies++;
-    if (!isClassWin(entry)) continue;
-    won.add(entry.event.id);
-    if (!isUnopposedWin(entry)) wonOpposed.add(entry.event.id);
-  }
-  return {
-    events: entered.size,
-    classWins: won.size,
-    unopposedWins: won.size - wonOpposed.size,
-    trophies,
-    winRate: entered.size === 0 ? 0 : won.size / entered.size,
-  };
-}
-
-const careersIn = perArchive(() => new Map<number, Career>());
-
 export function careerOf(archive: Archive, driverId: number): Career {
-  const careers = careersIn(archive);
-  let career = careers.get(driverId);
-  if (!career) careers.set(driverId, (career = readCareer(archive, driverId)));
-  return career;
-}
-
-function readCareer(archive: Archive, driverId: number): Career {
-  const entries = archive.entriesOf(driverId);
-  const counting = entries.filter(entry => entry.counts);
+  const activity = activityOf(archive);
+  const { events, classWins, unopposedWins, trophies, winRate } = activity.tally(driverId);
   // Someone seen only at a school or on an entry list still has to be told from a namesake.
-  const telling = counting.length > 0 ? counting : entries;
-  const [first, last] = [telling[0], telling.at(-1)];
+  const others = events === 0 ? archive.entriesOf(driverId) : [];
+  const first = activity.firstEvent(driverId) ?? others[0]?.event;
+  const last = activity.latestEvent(driverId, 1) ?? others.at(-1)?.event;
   return {
-    ...tallyOf(counting),
-    usualClass: activityOf(archive).usualClass(driverId) ?? last?.carClass ?? null,
-    latestCar: telling.findLast(entry => entry.car !== '')?.car ?? null,
-    firstSeason: first ? seasonOf(first.event.date) : null,
-    lastSeason: last ? seasonOf(last.event.date) : null,
-    ratingChange: lastRatingChange(counting),
+    events,
+    classWins,
+    unopposedWins,
+    trophies,
+    winRate,
+    usualClass: activity.usualClass(driverId) ?? others.at(-1)?.carClass ?? null,
+    latestCar: activity.latestCar(driverId) ?? others.findLast(entry => entry.car)?.car ?? null,
+    firstSeason: first ? seasonOf(first.date) : null,
+    lastSeason: last ? seasonOf(last.date) : null,
+    ratingChange: lastRatingChange(archive, driverId),
   };
 }
 
-function lastRatingChange(entries: readonly Entry[]): number | null {
+/** The whole career is read only for a driver who was rated in none of the last three events. */
+function lastRatingChange(archive: Archive, driverId: number): number | null {
+  for (const nth of [1, 2, 3]) {
+    const event = activityOf(archive).latestEvent(driverId, nth);
+    if (!event) return null;
+    const change = lastChangeIn(entriesAt(archive, event, driverId));
+    if (change !== null) return change;
+  }
+  return lastChangeIn(archive.entriesOf(driverId));
+}
+
+function entriesAt(archive: Archive, event: ArchivedEvent, driverId: number): Entry[] {
+  const entries = [];
+  for (let row = -1; (row = event.driverIds.indexOf(driverId, row + 1)) >= 0;) {
+    entries.push(archive.entry(event, row));
+  }
+  return entries;
+}
+
+function lastChangeIn(entries: readonly Entry[]): number | null {
   const latest = entries.findLast(entry => entry.ratingDelta !== null);
   if (!latest) return null;
   return entries

@@ -1,6 +1,7 @@
 import { groupBy } from '@autocross/rules/group-by';
 import { addDays, addYears, lightFormat, parseISO } from 'date-fns';
 import type { Archive, Driver } from '../archive/archive';
+import { type Derived, inSteps, type Steps } from '../archive/in-steps';
 import { perArchive } from '../archive/per-archive';
 import { activityOf } from '../drivers/activity';
 import { published } from './published';
@@ -48,16 +49,25 @@ export interface Rankings {
   standingOf(driverId: number): Standing;
 }
 
-const latestIn = perArchive((): { today?: string; rankings?: Rankings } => ({}));
+const latestIn = perArchive((): { today?: string; rankings?: Derived<Rankings> } => ({}));
 
-/** The rankings on the ISO date `today`. Ranks lapse with the calendar, so none is ever stored. */
-export function rankingsOn(archive: Archive, today: string): Rankings {
+function derivedOn(archive: Archive, today: string): Derived<Rankings> {
   const latest = latestIn(archive);
   if (latest.today !== today || !latest.rankings) {
-    latest.rankings = rank(archive, today);
+    latest.rankings = inSteps(() => rank(archive, today));
     latest.today = today;
   }
   return latest.rankings;
+}
+
+/** The rankings on the ISO date `today`. Ranks lapse with the calendar, so none is ever stored. */
+export function rankingsOn(archive: Archive, today: string): Rankings {
+  return derivedOn(archive, today)(archive);
+}
+
+export async function prepareRankings(archive: Archive, today: string): Promise<void> {
+  await activityOf.prepare(archive);
+  await derivedOn(archive, today).prepare(archive);
 }
 
 /** The rank that `rating` has in a list that is sorted best first. */
@@ -71,21 +81,23 @@ export function rankAmong(list: readonly RankedDriver[], rating: number): number
   return low + 1;
 }
 
-function rank(archive: Archive, today: string): Rankings {
+function* rank(archive: Archive, today: string): Steps<Rankings> {
   const activity = activityOf(archive);
   // As text, so that 29 February has a day to count back to.
   const since = `${Number(today.slice(0, 4)) - RANKED_YEARS}${today.slice(4)}`;
   const isRecent = (id: number, nth: number): boolean =>
     (activity.latestEvent(id, nth)?.date ?? '') >= since;
 
-  const national = archive.drivers
-    .filter(driver => isRecent(driver.id, EVENTS_TO_RANK))
-    .map(driver => ({
-      driver,
-      rating: published(archive.rating(driver.id)),
-      usualClass: activity.usualClass(driver.id)!,
-    }))
-    .sort((a, b) => b.rating - a.rating);
+  const eligible = archive.drivers.filter(driver => isRecent(driver.id, EVENTS_TO_RANK));
+  yield;
+  const national = eligible.map(driver => ({
+    driver,
+    rating: published(archive.rating(driver.id)),
+    usualClass: activity.usualClass(driver.id)!,
+  }));
+  yield;
+  national.sort((a, b) => b.rating - a.rating);
+  yield;
   const byRegion = groupBy(national, ranked => ranked.driver.region);
   const byClass = groupBy(national, ranked => ranked.usualClass);
 

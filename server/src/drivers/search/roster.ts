@@ -1,40 +1,49 @@
-import { Roster, Vocabulary } from '@autocross/rules/search/roster';
-import type { Archive, ArchivedEvent } from '../../archive/archive';
+import { Lists, Roster, Vocabulary } from '@autocross/rules/search/roster';
+import type { Archive } from '../../archive/archive';
 import { inSteps, type Steps } from '../../archive/in-steps';
+import { runningTotal, tableOfDrivers } from '../../archive/running-total';
 
 const DRIVERS_A_STEP = 500;
 
 /** Only a cache of texts: a name that no driver of a snapshot bears finds nobody in it. */
 const vocabulary = new Vocabulary();
 
-/** Everyone who is not hidden, by each spelling, home region, and every class and car driven. */
-export const rosterOf = inSteps(function* (archive: Archive): Steps<Roster> {
-  const roster = new Roster(vocabulary);
-  for (const [index, { id, name, spellings, region, hidden }] of archive.drivers.entries()) {
-    if (hidden) continue;
-    roster.addDriver(id, name, spellings);
-    roster.addDetail(id, region);
-    if (index % DRIVERS_A_STEP === 0) yield;
-  }
+interface Driven {
+  roster: Roster;
+  /** Each driver's last car and class. Most rows repeat them, and are passed over on that alone. */
+  last: Int32Array;
+}
 
-  // Most rows repeat the driver's last car and class, and are passed over on that alone.
-  const last = new Int32Array(2 * ((archive.drivers.at(-1)?.id ?? 0) + 1));
-  function note(id: number, slot: number, label: number): void {
-    if (last[slot] === label) return;
-    last[slot] = label;
-    roster.addDetail(id, archive.label(label));
-  }
-  function noteRows(event: ArchivedEvent): void {
-    const { car, carClass } = archive.labelRows(event);
+/** A roster of every class and car driven, with no names yet. */
+const drivenIn = runningTotal<Driven>({
+  start: (archive, from) => ({
+    roster: new Roster(vocabulary, new Lists(from?.roster.details)),
+    last: tableOfDrivers(archive, 2, from?.last),
+  }),
+  add({ roster, last }, archive, event) {
+    const { car, carClass } = archive.columnsOf(event);
+    const note = (id: number, slot: number, label: number): void => {
+      if (id === 0 || last[slot] === label) return;
+      last[slot] = label;
+      roster.addDetail(id, archive.label(label));
+    };
     for (let row = 0; row < car.length; row++) {
       const id = event.driverIds[row]!;
-      if (id === 0) continue;
       note(id, 2 * id, car[row]!);
       note(id, 2 * id + 1, carClass[row]!);
     }
-  }
-  for (const event of archive.events) {
-    noteRows(event);
+  },
+});
+
+/** Everyone who is not hidden, by each spelling, home region, and every class and car driven. */
+export const rosterOf = inSteps(function* (archive: Archive): Steps<Roster> {
+  const { roster } = yield* drivenIn(archive);
+  for (let from = 0; from < archive.drivers.length; from += DRIVERS_A_STEP) {
+    archive.drivers.slice(from, from + DRIVERS_A_STEP).forEach(driver => {
+      if (driver.hidden) return;
+      roster.addDriver(driver.id, driver.name, driver.spellings);
+      roster.addDetail(driver.id, driver.region);
+    });
     yield;
   }
   return roster;

@@ -1,8 +1,7 @@
 import { findDrivers } from '@autocross/rules/search/find-drivers';
-import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import type { Archive } from '../../archive/archive';
-import { rankingsOn } from '../../ratings/rankings';
+import { prepareRankings, rankingsOn } from '../../ratings/rankings';
 import { activityOf } from '../activity';
 import { otherFormsOf } from '../nicknames';
 import { driverSummary, driverSummarySchema } from '../summary';
@@ -38,25 +37,23 @@ export function searchDrivers(
 
   function compareDrivers(a: number, b: number): number {
     const byRank = (rankings.rankOf(a) ?? unranked) - (rankings.rankOf(b) ?? unranked);
-    return byRank || (lastDriven(a) > lastDriven(b) ? -1 : Number(lastDriven(a) < lastDriven(b)));
+    if (byRank !== 0) return byRank;
+    const [first, second] = [lastDriven(a), lastDriven(b)];
+    return first > second ? -1 : Number(first < second);
   }
 
   const options = { limit, compareDrivers, otherFormsOf };
   const { found, more } = findDrivers(rosterOf(archive), query, options);
   return {
-    items: found.map(({ driver, match }) => ({
-      ...driverSummary(archive, archive.driver(driver)!, today),
-      match,
-    })),
+    items: found.map(({ driver, match }) =>
+      Object.assign(driverSummary(archive, archive.driver(driver)!, today), { match }),
+    ),
     more,
   };
 }
 
 /** Builds what search and the rankings read, so that no request waits for it. */
 export async function prepareDrivers(archive: Archive, today: string): Promise<void> {
-  await activityOf.prepare(archive);
-  await setImmediate();
-  rankingsOn(archive, today);
-  await setImmediate();
+  await prepareRankings(archive, today);
   await rosterOf.prepare(archive);
 }
