@@ -48,7 +48,7 @@ test('a guest tours everything with no wall, and the app contacts only its own s
   for (const [path, text] of [
     ['/ranking', driver.name],
     [`/events/${results[0].eventId}?classCode=${results[0].classCode}`, driver.name],
-    [`/drivers/${driver.id}/compare/${opponents[0].id}`, opponents[0].name],
+    [`/drivers/${driver.id}/compare/${opponents[0].driver.id}`, opponents[0].driver.name],
     ['/how-ratings-work', '1500'],
   ]) {
     await page.goto(path);
