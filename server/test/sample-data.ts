@@ -56,12 +56,23 @@ export async function signUp({ url }: Site, email: string) {
   return { ...caller(url, token), id: Number(user.id), email };
 }
 
-/** Three events, and a user with something in every table that can hold a user's data. */
+async function openContest({ url, operator }: Site): Promise<string> {
+  const [open] = (await ok(caller(url).get('/contests'))).items;
+  if (open) return open.id;
+  const entries = Buffer.from('Event,Far Off Open\nDate,2090-05-01\nClass,Driver\nAS,Ann Lee');
+  const { eventId } = await ok(operator.post('/operator/events?file=entries.csv', entries));
+  const lockAt = '2090-05-01T08:00:00Z';
+  return (await ok(operator.post('/operator/contests', { eventId, lockAt }))).id;
+}
+
+/** Three events and a contest, and a user with something in every table that can hold a user's data. */
 export async function fillWithSamples(site: Site, email = 'owner@example.org') {
   for (const number of [1, 2, 3]) await ok(importSample(site, number));
   const user = await signUp(site, email);
   await ok(user.put('/me/driver', { driverId: '1' }));
   await ok(user.patch('/me', { pressureUnit: 'bar' }));
+  await ok(user.post('/me/rivals', { driverId: '2' }));
+  await ok(user.put(`/contests/${await openContest(site)}/picks/AS`, { driverId: '1' }));
   const notebook = sampleNotebook();
   await ok(user.post('/me/notebook/sync', notebook));
   return { ...user, notebook };
@@ -80,4 +91,15 @@ export async function everyRow(db: Database): Promise<Record<string, string[]>> 
     }
   });
   return tables;
+}
+
+/** The careers of the three drivers who are in every sample event. */
+export async function standings(guest: Caller) {
+  const careers = [];
+  for (const query of ['Ann Lee', "Cy O'Dell", 'Zoe Nunez']) {
+    const [found] = (await ok(guest.get(`/drivers?q=${encodeURIComponent(query)}`))).items;
+    const { name, rating, events, classWins, trophies } = found;
+    careers.push({ name, rating, events, classWins, trophies });
+  }
+  return careers;
 }

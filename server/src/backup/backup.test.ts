@@ -1,0 +1,144 @@
+import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { builtCli, type Home, newHome, tempFolder } from '../../test/cli';
+import { openTestDatabase } from '../../test/database';
+import {
+  everyRow,
+  fillWithSamples,
+  importSample,
+  ok,
+  PASSWORD,
+  PRIVATE_NOTE,
+  sampleNotebook,
+  signUp,
+  standings,
+} from '../../test/sample-data';
+import { version } from '../../../package.json';
+import { caller } from '../../test/caller';
+import { sharedTestServer, startTestServer } from '../../test/server';
+import { restoreBackup } from './restore-backup';
+
+const cli = builtCli();
+const server = sharedTestServer();
+const served = (): Home => ({ dataDir: server.dataDir, env: {} });
+let user: Awaited<ReturnType<typeof fillWithSamples>>;
+beforeAll(async () => void (user = await fillWithSamples(server)));
+
+async function backUp(home = served()) {
+  const file = join(tempFolder(), 'results.backup.gz');
+  const { code, stderr } = await cli.run(home, 'backup', file);
+  expect(code, stderr).toBe(0);
+  return file;
+}
+
+async function restored(file: string) {
+  const connection = await openTestDatabase();
+  await restoreBackup(connection, file);
+  const copy = await startTestServer({ connection });
+  onTestFinished(copy.close);
+  return copy;
+}
+
+test('a restore gives back every row, and no ID is given out twice', async () => {
+  const deleted = await signUp(server, 'gone@example.org');
+  await ok(deleted.delete('/account'));
+  const file = await backUp();
+  expect(statSync(file).mode & 0o777).toBe(0o600);
+
+  const copy = await restored(file);
+  expect(await everyRow(copy.services.db)).toEqual(await everyRow(server.services.db));
+  expect(await standings(copy.guest)).toEqual(await standings(server.guest));
+  expect((await copy.newUser()).id).toBeGreaterThan(deleted.id);
+  await ok(importSample(copy, 4));
+});
+
+test('a backup is of one moment, while others write', async () => {
+  let writing = true;
+  const writer = (async () => {
+    while (writing) await ok((await server.newUser()).post('/me/notebook/sync', sampleNotebook()));
+  })();
+  const file = await backUp().finally(() => (writing = false));
+  await writer;
+  const rows = await everyRow((await restored(file)).services.db);
+  expect(rows.notebook_records).toHaveLength(rows.notebooks!.length * 2);
+});
+
+// With TEST_DATABASE_URL set, the second home is on PostgreSQL.
+test('the commands move an embedded database to a new home', async () => {
+  const [first, second] = [await newHome(null), await newHome()];
+  expect((await cli.run(first, 'restore', await backUp())).code).toBe(0);
+  const file = await backUp(first);
+  expect((await cli.run(second, 'restore', file)).code).toBe(0);
+  expect((await cli.run(second, 'restore', file)).stderr).toMatch(/already holds data/);
+  expect((await cli.run(second, 'restore', file, '--replace')).code).toBe(0);
+
+  const moved = await cli.serve(second);
+  expect(await standings(moved.guest)).toEqual(await standings(server.guest));
+  await ok(moved.guest.post('/auth/login', { email: user.email, password: PASSWORD }));
+  expect((await cli.run(second, 'restore', file, '--replace')).stderr).toMatch(/Stop it first/);
+});
+
+test('a backup neither overwrites a file nor copies a folder that holds nothing', async () => {
+  const file = await backUp();
+  expect((await cli.run(served(), 'backup', file)).stderr).toMatch(/exists/);
+  const mistyped = await cli.run(await newHome(null), 'backup', file, '--force');
+  expect(mistyped).toMatchObject({ code: 1, stderr: expect.stringMatching(/holds no database/) });
+});
+
+test('a damaged file is refused, and changes nothing', async () => {
+  const file = await backUp();
+  const whole = readFileSync(file);
+  const lines = gunzipSync(whole).toString().trimEnd().split('\n');
+  const connection = await openTestDatabase();
+  onTestFinished(connection.close);
+  await restoreBackup(connection, file);
+  const before = await everyRow(connection.db);
+
+  for (const [content, message] of [
+    ['', /not a backup/],
+    ['Class,Driver', /not a backup/],
+    [whole.subarray(0, -30), /cut short/],
+    [gzipSync(lines.slice(0, -1).join('\n')), /cut short/],
+    [gzipSync(lines.toSpliced(-2, 1).join('\n')), /cut short/],
+    [gzipSync(lines.join('\n').replace('"version":1', '"version":99')), /newer release/],
+    [gzipSync(lines.join('\n').replace('"migration":', '"migration":9')), /newer release/],
+  ] as const) {
+    writeFileSync(file, content);
+    await expect(restoreBackup(connection, file, { replace: true })).rejects.toThrow(message);
+  }
+  expect(await everyRow(connection.db)).toEqual(before);
+});
+
+describe('backups from every release', () => {
+  const releases = join(import.meta.dirname, '../../test/releases');
+
+  test.runIf(process.env.KEEP_RELEASE)("keeps this release's backup", async () => {
+    const samples = await startTestServer();
+    onTestFinished(samples.close);
+    await fillWithSamples(samples);
+    const file = await backUp({ dataDir: samples.dataDir, env: {} });
+    copyFileSync(file, join(releases, `${version}.backup.gz`));
+  });
+
+  test.each(readdirSync(releases))('%s opens whole', async name => {
+    const { guest, url } = await restored(join(releases, name));
+    expect((await standings(guest)).map(({ name, events }) => [name, events])).toEqual([
+      ['Ann Lee', 3],
+      ["Cy O'Dell", 3],
+      ['Zoë Ñúñez', 3],
+    ]);
+    const [winner] = (await ok(guest.get('/events/1/results?class=AS'))).items;
+    expect(winner.runs).toMatchObject([{ raw: 43.319, dnf: false }, { dnf: true }]);
+
+    const login = { email: 'owner@example.org', password: PASSWORD };
+    const owner = caller(url, (await ok(guest.post('/auth/login', login))).token);
+    expect(await ok(owner.get('/me/data'))).toMatchObject({
+      account: { driverId: '1', pressureUnit: 'bar' },
+      notebook: { runs: [{ rawTime: 50.123, notes: PRIVATE_NOTE }] },
+      rivals: [{ driverId: 2 }],
+      picks: [{ classCode: 'AS' }],
+    });
+  });
+});
