@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, onTestFinished, vi } from 'vitest';
 import { operatorToken } from '../src/data-folder';
 import { caller } from './caller';
 import { createPostgresDatabase, POSTGRES_URL } from './database';
@@ -42,6 +42,8 @@ async function stop(child: ChildProcess, signal: NodeJS.Signals): Promise<number
 
 /** Bundles the CLI once for a test file, to run as real processes that end with their test. */
 export function builtCli() {
+  // A test may start half a dozen processes, one after another.
+  vi.setConfig({ testTimeout: 300_000 });
   // Inside the checkout, where the bundle finds the packages that it leaves out.
   const outdir = join(ROOT, '.cache', `cli-${randomUUID()}`);
   beforeAll(() => {
