@@ -37,7 +37,7 @@ export function seenDrivers(cache: QueryClient, recent: readonly DriverSummary[]
   return {
     count: drivers.length,
     search(query) {
-      const options = { limit: MOST_RESULTS, compareDrivers, otherFormsOf: () => [] };
+      const options = { limit: MOST_RESULTS, compareDrivers };
       const { found, more } = findDrivers(roster, query, options);
       return { items: found.map(({ driver, match }) => ({ ...drivers[driver]!, match })), more };
     },

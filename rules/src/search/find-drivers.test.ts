@@ -9,8 +9,6 @@ interface Person {
   details?: string[];
 }
 
-const FORMS: Record<string, string[]> = { billy: ['william'], william: ['billy'] };
-
 /** Earlier people win ties, as better ranked drivers do. */
 function searchAmong(people: (Person | string)[], limit = 50, vocabulary = new Vocabulary()) {
   const listed = people.map(person => (typeof person === 'string' ? { name: person } : person));
@@ -23,7 +21,6 @@ function searchAmong(people: (Person | string)[], limit = 50, vocabulary = new V
     const { found, more } = findDrivers(roster, query, {
       limit,
       compareDrivers: (a, b) => a - b,
-      otherFormsOf: name => (Object.hasOwn(FORMS, name) ? FORMS[name]! : []),
     });
     return { found, more, names: found.map(({ driver }) => listed[driver]!.name) };
   };

@@ -1,3 +1,4 @@
+import { otherFormsOf } from '../nicknames';
 import { COST, NO_MATCH } from './costs';
 import { AS_DETAIL, Fitter } from './fit';
 import { queryWords, readingsOf } from './query';
@@ -19,7 +20,6 @@ export interface FindOptions {
   limit: number;
   /** Orders drivers who match equally well. */
   compareDrivers: (a: number, b: number) => number;
-  otherFormsOf: (givenName: string) => readonly string[];
 }
 
 /** One reading of the query, tried against the roster. */
@@ -46,7 +46,7 @@ export interface Findings {
 export function findDrivers(
   roster: Roster,
   query: string,
-  { limit, compareDrivers, otherFormsOf }: FindOptions,
+  { limit, compareDrivers }: FindOptions,
 ): Findings {
   const typed = queryWords(query);
   if (typed.length === 0) return { found: [], more: false };
@@ -54,7 +54,7 @@ export function findDrivers(
   const terms = new Map<string, Term>();
   const term = (word: string): Term => {
     const alone = typed.length === 1;
-    if (!terms.has(word)) terms.set(word, termOf(word, names, otherFormsOf(word), alone));
+    if (!terms.has(word)) terms.set(word, termOf(word, names, alone));
     return terms.get(word)!;
   };
   const readings = readingsOf(typed, {

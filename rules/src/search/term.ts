@@ -1,3 +1,4 @@
+import { otherFormsOf } from '../nicknames';
 import { COST, NO_MATCH } from './costs';
 import type { WordIndex } from './word-index';
 
@@ -15,12 +16,7 @@ export interface Term {
   reach: number;
 }
 
-export function termOf(
-  typed: string,
-  names: WordIndex,
-  otherForms: readonly string[],
-  alone: boolean,
-): Term {
+export function termOf(typed: string, names: WordIndex, alone: boolean): Term {
   const costs = new Uint8Array(names.words.length).fill(NO_MATCH);
   const term: Term = { typed, costs, words: [], reach: 0 };
   const offer = (word: number, cost: number): void => {
@@ -32,7 +28,7 @@ export function termOf(
   };
 
   names.eachCompletion(typed, (word, whole) => offer(word, whole ? 0 : COST.unfinished));
-  for (const form of otherForms) {
+  for (const form of otherFormsOf(typed)) {
     const word = names.find(form);
     if (word >= 0) offer(word, COST.nickname);
   }

@@ -1,4 +1,4 @@
-import { otherFormsOf } from '../nicknames';
+import { otherFormsOf } from '@autocross/rules/nicknames';
 import type { Name } from './name';
 
 /** Given names with no other form that lie one letter from another name, as Dana does from Dan. */

@@ -1,5 +1,5 @@
 import { pacer } from '../../archive/pacer';
-import { otherFormsOf } from '../nicknames';
+import { otherFormsOf } from '@autocross/rules/nicknames';
 import { isCloseEnoughToJoin, likenessOf, type Likeness } from './likeness';
 import { parseName, type Name } from './name';
 import type { Signature } from './roll';

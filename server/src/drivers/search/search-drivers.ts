@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { Archive } from '../../archive/archive';
 import { prepareRankings, rankingsOn } from '../../ratings/rankings';
 import { activityOf } from '../activity';
-import { otherFormsOf } from '../nicknames';
 import { driverSummary, driverSummarySchema } from '../summary';
 import { rosterOf } from './roster';
 
@@ -42,7 +41,7 @@ export function searchDrivers(
     return first > second ? -1 : Number(first < second);
   }
 
-  const options = { limit, compareDrivers, otherFormsOf };
+  const options = { limit, compareDrivers };
   const { found, more } = findDrivers(rosterOf(archive), query, options);
   return {
     items: found.map(({ driver, match }) =>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { prefetchDriver, useOpenDriver } from '~/hooks/use-driver-profile';
 import type { Ranking } from '~/hooks/use-ranking';
+import { useRivalIds } from '~/hooks/use-rivals';
 import { useUser } from '~/store/session';
 import { EmptyState } from '~/views/components/empty-state';
 import { ErrorState } from '~/views/components/error-state';
@@ -27,12 +28,18 @@ interface Props {
 export function RankingList({ ranking, driverId, header, onShowAll }: Props): ReactElement {
   const openDriver = useOpenDriver();
   const myId = useUser()?.driverId;
+  const rivalIds = useRivalIds();
   const drivers = ranking.data?.drivers ?? [];
   const opensAt = drivers.findIndex(({ id }) => id === driverId) - ROWS_ABOVE;
 
-  // Waits for a request under way, which could otherwise be cancelled or overwrite the new page.
-  const later = (): void => void ranking.fetchNextPage({ cancelRefetch: false });
-  const earlier = (): void => void ranking.fetchPreviousPage({ cancelRefetch: false });
+  // A list tells of its edge only once. Asking during another request just waits for that one.
+  async function extend(fetchPage: typeof ranking.fetchNextPage): Promise<void> {
+    const { data, isError } = await fetchPage({ cancelRefetch: false });
+    if (!isError && data?.drivers.length === drivers.length)
+      await fetchPage({ cancelRefetch: false });
+  }
+  const later = (): void => void extend(ranking.fetchNextPage);
+  const earlier = (): void => void extend(ranking.fetchPreviousPage);
 
   return (
     <>
@@ -42,7 +49,6 @@ export function RankingList({ ranking, driverId, header, onShowAll }: Props): Re
         key={driverId && `${drivers.length > 0}`}
         testID="ranking"
         data={drivers}
-        extraData={myId}
         keyExtractor={driver => driver.id}
         initialScrollIndex={opensAt > 0 ? opensAt : undefined}
         maintainVisibleContentPosition={{ disabled: !driverId }}
@@ -57,7 +63,7 @@ export function RankingList({ ranking, driverId, header, onShowAll }: Props): Re
         renderItem={({ item }) => (
           <RankingRow
             driver={item}
-            tinted={item.id === driverId || item.id === myId}
+            tinted={driverId ? item.id === driverId : item.id === myId || rivalIds.has(item.id)}
             onPress={() => openDriver(item)}
             onPressIn={() => prefetchDriver(item)}
           />

@@ -1,0 +1,132 @@
+import type { Page } from '@playwright/test';
+import { daysAgo, type Entry } from './support/events';
+import { press } from './support/steps';
+import { expect, expectAccessible, seen, test } from './support/test';
+
+test.use({ siteName: 'drivers' });
+
+const GIVEN = 'Avery Blake Casey Drew Emery Flynn Harper Jules Kendall Logan Morgan Noor'.split(
+  ' ',
+);
+const LAST = 'Reed Reyes Renner Redgrave Remington Revell Rexford Stone Marsh Quist'.split(' ');
+const field = GIVEN.flatMap(given => LAST.map(last => `${given} ${last}`));
+
+const searchBox = (page: Page) => page.getByRole('searchbox', { name: 'Search drivers' });
+const found = (page: Page) => page.getByTestId('driver-row');
+const ranked = (page: Page, name: string) =>
+  page.getByTestId('ranking-row').filter({ hasText: name, visible: true });
+
+/** Turns the wheel over the list until a row is in view. */
+async function scrollTo(page: Page, row: ReturnType<typeof found>, step: number) {
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, step);
+    await expect(row).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+}
+
+test.beforeAll(async ({ site }) => {
+  const AS = field.map((name, at): Entry => [name, 40 + at / 10]);
+  for (const days of [30, 20, 10]) {
+    const classes = { AS, DS: [['Jérôme Reed', 50]] as Entry[] };
+    await site.importEvent({ name: `Round ${days}`, date: daysAgo(days), classes });
+  }
+});
+
+test('a guest finds a mistyped name, opens it, and sees it among recent drivers', async ({
+  page,
+}) => {
+  await page.goto('/drivers');
+  await expect(ranked(page, 'Avery Reed')).toBeVisible();
+  await expectAccessible(page);
+  await searchBox(page).fill('r');
+  await expect(seen(page, 'Keep typing')).toBeVisible();
+  await searchBox(page).fill('reed jreome');
+  await expect(found(page)).toHaveCount(1);
+  await expect(found(page)).toContainText('DS · Mazda MX-5');
+  await expect(found(page).getByTestId('marked')).toHaveText(['Jérôme', 'Reed']);
+  await expectAccessible(page);
+
+  await found(page).click();
+  await expect(page).toHaveURL(/drivers\/\d+$/);
+  await expect(seen(page, 'Round 10')).toBeVisible();
+  await page.goBack();
+  await expect(searchBox(page)).toHaveValue('reed jreome');
+  await searchBox(page).fill('');
+  await expect(page.getByTestId('recent-drivers')).toContainText('Jérôme Reed');
+});
+
+test('going back keeps the query and the scroll position', async ({ page }) => {
+  await page.goto('/drivers');
+  await searchBox(page).fill('re');
+  await expect(seen(page, 'Best 50 matches')).toBeVisible();
+  const row = found(page).filter({ hasText: 'Emery Reyes' });
+  await scrollTo(page, row, 300);
+  await row.click();
+  await expect(page).toHaveURL(/drivers\/\d+$/);
+  await page.goBack();
+  await expect(searchBox(page)).toHaveValue('re');
+  await expect(row).toBeInViewport();
+  await expect(page).toHaveURL(/drivers\?q=re$/);
+});
+
+test('the last list stays until the next, and a late reply changes nothing', async ({ page }) => {
+  await page.goto('/drivers?q=jerome');
+  await expect(found(page)).toHaveCount(1);
+  let release = () => {};
+  const held = new Promise<void>(resolve => (release = resolve));
+  const late = page.waitForRequest(/q=stone/);
+  await page.route(/api\/drivers\?q=stone/, route => held.then(() => route.continue()));
+  await searchBox(page).fill('stone');
+  await late;
+  await expect(found(page)).toContainText('Jérôme Reed');
+  await searchBox(page).fill('noor quist');
+  await expect(found(page)).toContainText('Noor Quist');
+  release();
+  await page.unrouteAll({ behavior: 'wait' });
+  await expect(found(page)).toContainText('Noor Quist');
+});
+
+test('offline, it searches the drivers that it has seen', async ({ page, context }) => {
+  await page.goto('/drivers');
+  await expect(ranked(page, 'Avery Reed')).toBeVisible();
+  await context.setOffline(true);
+  await searchBox(page).fill('blkae stone');
+  await expect(seen(page, /Searching the \d+ drivers this phone has seen/)).toBeVisible();
+  await expect(found(page)).toContainText('Blake Stone');
+  await searchBox(page).fill('noor quist');
+  await expect(seen(page, /Only the drivers this phone has seen/)).toBeVisible();
+  await context.setOffline(false);
+  await expect(found(page)).toContainText('Noor Quist');
+});
+
+test('nonsense is harmless', async ({ page }) => {
+  await page.goto('/drivers');
+  for (const text of ['%%', '🏁🏁', `${'x'.repeat(99)}🏁`, `"'<b>zq`, 'lorem ipsum '.repeat(500)]) {
+    await searchBox(page).fill(text);
+    await expect(page).toHaveURL(/q=/);
+    await expect(seen(page, /Keep typing|No driver matches/)).toBeVisible();
+    await searchBox(page).fill('');
+    await expect(page).toHaveURL(/drivers$/);
+  }
+});
+
+test('the ranking scrolls to its end and filters by class', async ({ page }) => {
+  await page.goto('/drivers');
+  await expect(seen(page, '121 drivers')).toBeVisible();
+  await press(page, 'Class: All classes');
+  await page.getByRole('dialog').getByRole('button', { name: /^DS/ }).click();
+  await expect(seen(page, 'DS ranking')).toBeVisible();
+  await expect(ranked(page, 'Jérôme Reed').getByLabel('Rank 1')).toBeVisible();
+  await page.goto('/drivers');
+  await scrollTo(page, ranked(page, 'Noor Quist'), 2000);
+});
+
+test('the ranking opens at a driver and pages back to the top', async ({ page, site }) => {
+  // The first of the third page, so that the page before arrives while the driver is in view.
+  const { items } = await site.call('GET', '/rankings?offset=100');
+  await page.goto(`/ranking?driverId=${items[0].id}`);
+  await expect(page.getByLabel('Rank 100', { exact: true })).toBeVisible();
+  await expect(ranked(page, items[0].name)).toBeInViewport();
+  await scrollTo(page, ranked(page, 'Avery Reed'), -1500);
+});
