@@ -95,12 +95,14 @@ function attemptOn(roster: Roster, attempt: Attempt, shortlist: Shortlist<Found>
   const fitter = new Fitter(attempt.terms, vocabulary.names);
   const withDetails = attempt.detailCosts.some(Boolean);
 
-  function tryName(name: number): void {
+  /** `least` is the cost of the one word that led to the name, which rules most drivers out. */
+  function tryName(name: number, least: number): void {
     for (let at = bearers.first(name); at !== END; at = bearers.next[at]!) {
       const driver = bearers.values[at]! >> 1;
       const isOther = (bearers.values[at]! & 1) === 1;
-      if (withDetails && !priceDetails(roster, driver, attempt, fitter)) continue;
       const fixed = attempt.cost + (isOther ? COST.otherSpelling : 0);
+      if (!shortlist.admits(driver, fixed + least)) continue;
+      if (withDetails && !priceDetails(roster, driver, attempt, fitter)) continue;
       const cost = fixed + fitter.fit(name, shortlist.ceiling - fixed);
       if (!shortlist.admits(driver, cost)) continue;
       const spelling = isOther ? vocabulary.names.texts[name]! : null;
@@ -111,7 +113,7 @@ function attemptOn(roster: Roster, attempt: Attempt, shortlist: Shortlist<Found>
   for (const { words, costs } of leadingTerms(attempt)) {
     for (const word of words) {
       if (attempt.cost + costs[word]! > shortlist.ceiling) continue;
-      for (const name of vocabulary.names.textsWith[word]!) tryName(name);
+      for (const name of vocabulary.names.textsWith[word]!) tryName(name, costs[word]!);
     }
   }
 }

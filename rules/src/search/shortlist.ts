@@ -20,8 +20,8 @@ export class Shortlist<T extends Candidate> {
 
   /** Cheap enough to ask of every match before making a candidate of it. */
   admits(driver: number, cost: number): boolean {
-    const last = this.held[this.size - 1];
-    return cost <= this.ceiling && (!last || this.precedes(driver, cost, last));
+    if (cost > this.ceiling) return false;
+    return this.held.length < this.size || this.precedes(driver, cost, this.held[this.size - 1]!);
   }
 
   add(candidate: T): void {
