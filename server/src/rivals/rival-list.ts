@@ -15,7 +15,11 @@ export const rivalSchema = z
       .number()
       .nullable()
       .describe("The user's rating less the rival's. Null with no claim."),
-    record: scorelineSchema.nullable().describe("From the user's side, by overall PAX position."),
+    // A named schema loses its null in the OpenAPI document.
+    record: z
+      .object(scorelineSchema.shape)
+      .nullable()
+      .describe("From the user's side, by overall PAX position."),
   })
   .meta({ id: 'Rival' });
 

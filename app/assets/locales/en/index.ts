@@ -25,3 +25,5 @@ export { default as notebook } from './notebook.json';
 export { default as tools } from './tools.json';
 
 // Rivals and contests
+export { default as contests } from './contests.json';
+export { default as rivals } from './rivals.json';

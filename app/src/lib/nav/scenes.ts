@@ -30,3 +30,6 @@ export { NotebookEventEditorScreen as NotebookEventEditor } from '~/views/scenes
 export { RunEditorScreen as RunEditor } from '~/views/scenes/run-editor';
 
 // Rivals and contests
+export { ContestScreen as Contest } from '~/views/scenes/contest';
+export { ContestsScreen as Contests } from '~/views/scenes/contests';
+export { RivalsScreen as Rivals } from '~/views/scenes/rivals';

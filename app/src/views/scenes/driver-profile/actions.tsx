@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useClaimDriver } from '~/hooks/use-account';
+import { useFollow, useRivalIds } from '~/hooks/use-rivals';
 import type { DriverSummary } from '~/lib/api/drivers';
 import { space } from '~/lib/theme';
 import { useUser } from '~/store/session';
@@ -14,6 +15,8 @@ export function Actions({ driver }: { driver: DriverSummary }): ReactElement {
   const navigation = useNavigation();
   const user = useUser();
   const claim = useClaimDriver();
+  const following = useFollow();
+  const followed = useRivalIds().has(driver.id);
 
   return (
     <>
@@ -27,6 +30,16 @@ export function Actions({ driver }: { driver: DriverSummary }): ReactElement {
             style={styles.action}
           />
         )}
+        {user && user.driverId !== driver.id && (
+          <Button
+            needsNetwork
+            variant={followed || !user.driverId ? 'secondary' : 'primary'}
+            icon={followed ? 'checkmark' : 'person-add-outline'}
+            label={t(followed ? 'rivals.unfollow' : 'rivals.follow')}
+            onPress={() => following.mutate({ driver, follow: !followed })}
+            style={styles.action}
+          />
+        )}
         <Button
           variant="secondary"
           icon="git-compare-outline"
@@ -35,7 +48,7 @@ export function Actions({ driver }: { driver: DriverSummary }): ReactElement {
           style={styles.action}
         />
       </View>
-      <InlineError error={claim.error} />
+      <InlineError error={claim.error ?? following.error} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useDriverProfile } from '~/hooks/use-driver-profile';
 import { queryClient } from '~/lib/query/query-client';
@@ -7,21 +6,14 @@ import { Page } from '~/views/components/page';
 import { QueryState } from '~/views/components/query-state';
 import { ListSkeleton } from '~/views/components/skeleton';
 import { CareerCard } from './career-card';
+import { ContestsCard } from './contests-card';
 import { LatestCard } from './latest-card';
 import { RankCard } from './rank-card';
+import { RivalsCard } from './rivals-card';
 import { UnclaimedHome } from './unclaimed-home';
-
-/** Home stays mounted behind other screens, so coming back to it is when it catches up. */
-function refreshStale(): void {
-  void queryClient.refetchQueries(
-    { queryKey: ['get', '/drivers/{id}'], type: 'active', stale: true },
-    { cancelRefetch: false },
-  );
-}
 
 export function DriverHome({ driverId }: { driverId: string }): ReactElement {
   const profile = useDriverProfile(driverId);
-  useFocusEffect(refreshStale);
   const skeleton = (
     <Page>
       <Card>
@@ -39,6 +31,8 @@ export function DriverHome({ driverId }: { driverId: string }): ReactElement {
         <Page onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
           <RankCard driver={driver} />
           <CareerCard driver={driver} />
+          <RivalsCard />
+          <ContestsCard />
           <LatestCard driver={driver} />
         </Page>
       )}

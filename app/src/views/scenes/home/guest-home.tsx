@@ -8,6 +8,7 @@ import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { Page } from '~/views/components/page';
 import { Text } from '~/views/components/text';
+import { ContestsCard } from './contests-card';
 import { FindDriverCard } from './find-driver-card';
 
 const gains = [
@@ -43,6 +44,7 @@ export function GuestHome(): ReactElement {
           />
         </View>
       </Card>
+      <ContestsCard />
       <Button
         variant="link"
         label={t('titles.StoredData')}

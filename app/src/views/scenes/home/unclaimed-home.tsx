@@ -2,10 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountRefresh } from '~/hooks/use-account';
+import { queryClient } from '~/lib/query/query-client';
 import { Card } from '~/views/components/card';
 import { EmptyState } from '~/views/components/empty-state';
 import { Page } from '~/views/components/page';
 import { SavedCopyBanner } from '~/views/components/query-state';
+import { ContestsCard } from './contests-card';
+import { RivalsCard } from './rivals-card';
 
 /** `gone` is for a linked driver whom the server no longer has. */
 export function UnclaimedHome({ gone }: { gone?: boolean }): ReactElement {
@@ -15,7 +18,7 @@ export function UnclaimedHome({ gone }: { gone?: boolean }): ReactElement {
   return (
     <>
       <SavedCopyBanner query={account} />
-      <Page onRefresh={account.refetch}>
+      <Page onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <Card>
           <EmptyState
             icon="podium-outline"
@@ -27,6 +30,8 @@ export function UnclaimedHome({ gone }: { gone?: boolean }): ReactElement {
             }}
           />
         </Card>
+        <RivalsCard />
+        <ContestsCard />
       </Page>
     </>
   );

@@ -1,0 +1,70 @@
+import { useMutation, useMutationState, type UseQueryResult } from '@tanstack/react-query';
+import { api, client } from '~/lib/api/client';
+import type { ClassPick, Contest, ContestSummary } from '~/lib/api/contests';
+import { statusOf } from '~/lib/api/error';
+import { queryClient } from '~/lib/query/query-client';
+
+const contestQuery = (id: string) =>
+  api.queryOptions('get', '/contests/{id}', { params: { path: { id } } });
+
+export function useContests(): UseQueryResult<{ items: ContestSummary[] }, unknown> {
+  return api.useQuery('get', '/contests');
+}
+
+export function useContest(id: string): UseQueryResult<Contest, unknown> {
+  return api.useQuery('get', '/contests/{id}', { params: { path: { id } } });
+}
+
+/** The last change that the user made in a class. */
+export interface PickAttempt {
+  pick: ClassPick;
+  saving: boolean;
+  error: unknown;
+}
+
+async function amend(id: string, change: (contest: Contest) => Partial<Contest>): Promise<void> {
+  const { queryKey } = contestQuery(id);
+  // A read that began before the change would undo it.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<Contest>(
+    queryKey,
+    contest => contest && { ...contest, ...change(contest) },
+  );
+}
+
+/** The contest itself holds only what the server has confirmed, so a failed pick reverts. */
+export function usePicking(id: string): {
+  save: (pick: ClassPick) => void;
+  attempts: ReadonlyMap<string, PickAttempt>;
+} {
+  const mutationKey = ['pick', id];
+  const { mutate } = useMutation({
+    mutationKey,
+    // One at a time, so that the last tap wins.
+    scope: { id: 'picks' },
+    async mutationFn(pick: ClassPick) {
+      const { classCode, driverId } = pick;
+      await client.PUT('/contests/{id}/picks/{classCode}', {
+        params: { path: { id, classCode } },
+        body: { driverId },
+      });
+      await amend(id, ({ picks }) => ({
+        picks: [...picks.filter(other => other.classCode !== classCode), pick],
+      }));
+    },
+    async onError(error) {
+      if (statusOf(error) === 423) await amend(id, () => ({ status: 'locked' }));
+      void queryClient.invalidateQueries(contestQuery(id));
+      void queryClient.invalidateQueries({ queryKey: ['get', '/contests'] });
+    },
+  });
+  const made = useMutationState<PickAttempt>({
+    filters: { mutationKey },
+    select: ({ state }) => ({
+      pick: state.variables as ClassPick,
+      saving: state.status === 'pending',
+      error: state.error,
+    }),
+  });
+  return { save: mutate, attempts: new Map(made.map(each => [each.pick.classCode, each])) };
+}

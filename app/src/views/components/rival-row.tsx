@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenDriver } from '~/hooks/use-driver-profile';
+import type { Rival } from '~/hooks/use-rivals';
+import { formatRating, formatScoreline, joinFacts } from '~/lib/format';
+import { useUser } from '~/store/session';
+import { Change } from './change';
+import { RankBadge } from './rank-badge';
+import { Row } from './row';
+import { Text } from './text';
+
+/** Opens the comparison with the user, or the rival's profile while no driver is claimed. */
+export function RivalRow({ rival }: { rival: Rival }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openDriver = useOpenDriver();
+  const driverId = useUser()?.driverId;
+  const { ratingGap: gap, record } = rival;
+  const recordText =
+    record &&
+    (record.ahead + record.behind + record.tied > 0
+      ? t('rivals.record', { record: formatScoreline(record) })
+      : t('rivals.neverMet'));
+
+  return (
+    <Row
+      testID="rival-row"
+      left={<RankBadge rank={rival.rank} />}
+      title={rival.name}
+      subtitle={joinFacts([
+        rival.rank === null && t('common.unranked'),
+        recordText ?? rival.region,
+      ])}
+      value={gap === null ? formatRating(rival.rating) : <Change size={16} value={gap} />}
+      subvalue={
+        gap !== null && (
+          <Text size={12} color="quiet">
+            {t(`rivals.${sideOf(gap)}`)}
+          </Text>
+        )
+      }
+      onPress={() =>
+        driverId
+          ? navigation.navigate('Compare', { driverId, otherId: rival.id })
+          : openDriver(rival)
+      }
+    />
+  );
+}
+
+function sideOf(gap: number): 'lead' | 'trail' | 'level' {
+  if (Math.abs(gap) < 0.5) return 'level';
+  return gap > 0 ? 'lead' : 'trail';
+}

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/Swipeable';
+import { useTheme } from '~/hooks/use-theme';
+import { space } from '~/lib/theme';
+import { Text } from './text';
+
+interface Props {
+  /** Shown behind the row as it slides. */
+  label: string;
+  onSwipe: () => void;
+  disabled?: boolean;
+  children: ReactNode;
+}
+
+const FAR_ENOUGH = 96;
+
+/** A row that a swipe to the left removes. Give it a button too, for those who cannot swipe. */
+export function SwipeAway({ label, onSwipe, disabled, children }: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Swipeable
+      enabled={!disabled}
+      touchAction="pan-y"
+      rightThreshold={FAR_ENOUGH}
+      onSwipeableWillOpen={() => onSwipe()}
+      renderRightActions={() => (
+        <View aria-hidden style={[styles.behind, { backgroundColor: colors.danger }]}>
+          <Text bold color="onBrand">
+            {label}
+          </Text>
+        </View>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  behind: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', padding: space.lg },
+});
