@@ -4,9 +4,13 @@ import { forgetNotebook, leaveNotebook } from '~/store/notebook';
 import { aUser, renderApp } from '../../../../test/render';
 import { calls, refusal, serve } from '../../../../test/stand-in';
 
-const press = async (name: string) => fireEvent.press(await screen.findByLabelText(name));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+async function fire(label: string, event: string, ...data: string[]) {
+  const element = await screen.findByLabelText(label);
+  await act(async () => fireEvent(element, event, ...data));
+}
+
+const press = (name: string) => fire(name, 'press');
+const type = (label: string, text: string) => fire(label, 'changeText', text);
 const sentRuns = () => calls.flatMap(call => call.body?.runs ?? []);
 const storedKeys = async () =>
   (await AsyncStorage.getAllKeys()).filter(key => /notebook/.test(key));

@@ -1,18 +1,22 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderApp } from '../../../../test/render';
 import { NO_ANSWER, serve } from '../../../../test/stand-in';
 
+// The form checks its fields after a tick.
+const fire = (element: Parameters<typeof fireEvent>[0], event: string, ...data: string[]) =>
+  act(async () => fireEvent(element, event, ...data));
+
 async function enter(time: string, className: string) {
-  fireEvent.changeText(await screen.findByLabelText('Raw time (s)'), time);
-  fireEvent.press(screen.getByLabelText(/^Class:/));
-  fireEvent.press(await screen.findByText(className));
+  await fire(await screen.findByLabelText('Raw time (s)'), 'changeText', time);
+  await fire(screen.getByLabelText(/^Class:/), 'press');
+  await fire(await screen.findByText(className), 'press');
 }
 
 test('the calculator works with no network, on the built-in index', async () => {
   serve({ '*': NO_ANSWER });
   await renderApp('/tools');
   await enter('50,5', 'A Modified');
-  fireEvent.changeText(screen.getByLabelText('Cones'), '1');
+  await fire(screen.getByLabelText('Cones'), 'changeText', '1');
   expect(await within(screen.getByTestId('pax-time')).findByText('52.500')).toBeVisible();
 });
 
@@ -24,9 +28,9 @@ test("the server's table replaces the built-in one, and the run carries to the h
   await enter('50.5', 'Revised Street');
   expect(await screen.findByText('40.653')).toBeVisible();
 
-  fireEvent.press(screen.getByText('Head-to-Head'));
-  fireEvent.changeText(await screen.findByLabelText('Run B, Raw time (s)'), '50');
-  fireEvent.press(screen.getByLabelText(/^Run B, Class:/));
-  fireEvent.press(await screen.findByText('Revised Street'));
+  await fire(screen.getByText('Head-to-Head'), 'press');
+  await fire(await screen.findByLabelText('Run B, Raw time (s)'), 'changeText', '50');
+  await fire(screen.getByLabelText(/^Run B, Class:/), 'press');
+  await fire(await screen.findByText('Revised Street'), 'press');
   expect(await screen.findByText('Run B wins')).toBeVisible();
 });
