@@ -31,7 +31,6 @@ export function DriverRow({ driver, onPress, onPressIn, right }: Props): ReactEl
   const { spelling, details, marks } = driver.match ?? NO_MATCH;
   const drives = joinFacts([driver.usualClass, driver.latestCar]);
   const career = joinFacts([
-    driver.region,
     t('drivers.events', { count: driver.events }),
     formatSeasons(driver.firstSeason, driver.lastSeason),
   ]);
@@ -63,7 +62,10 @@ export function DriverRow({ driver, onPress, onPressIn, right }: Props): ReactEl
           <Line lead={t('drivers.alsoRacedAs')} text={spelling ?? ''} marks={marks} />
           <Line text={drives} marks={narrowedBy} />
           <Line lead={t('drivers.hasDriven')} text={earlier.join(', ')} marks={narrowedBy} />
-          <Line text={career} marks={narrowedBy} size={12} />
+          <View style={styles.career}>
+            <Line text={driver.region && `${driver.region} ·`} marks={narrowedBy} size={12} />
+            <Line text={career} marks={[]} size={12} />
+          </View>
         </>
       }
       right={right}
@@ -97,4 +99,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   name: { flexShrink: 1 },
+  career: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
 });

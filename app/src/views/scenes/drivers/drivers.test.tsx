@@ -45,7 +45,7 @@ it('says why each row matched', async () => {
   await type('Bil MIATA');
   expect(await screen.findByText('Also raced as Billy Hale')).toBeTruthy();
   expect(screen.getByText('Has driven Mazda Miata')).toBeTruthy();
-  expect(screen.getByText('Lakeside Region · 31 events · 2019–2026')).toBeTruthy();
+  expect(screen.getByText('31 events · 2019–2026')).toBeTruthy();
   expect(screen.getByText('Unranked')).toBeTruthy();
   expect(screen.getByText('Bil')).toBeTruthy();
 });
