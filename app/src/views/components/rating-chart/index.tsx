@@ -1,5 +1,6 @@
 import { seasonOf } from '@autocross/rules/event';
-import { type ReactElement, useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
@@ -31,6 +32,10 @@ export function RatingChart({ lines, onOpen }: Props): ReactElement {
   const [scrubbedTo, scrubTo] = useState<RatingPoint>();
   const fontSize = 12 * Math.min(useTextScale(), 1.5);
   const height = 15 * fontSize;
+
+  // iOS would take a scrub to the right for a swipe back. The swipe from the edge still works.
+  const navigation = useNavigation();
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   const { frame, plotted, marks, label } = useMemo(() => {
     const frame = {

@@ -35,8 +35,8 @@ export interface Plot<Point> {
   xOf: (time: number) => number;
 }
 
-const RATING_STEPS = [10, 20, 50, 100, 200, 500, 1000];
-const MOST_STEPS = 4;
+const RATING_STEPS = [10, 20, 50, 100, 200, 250, 500, 1000];
+const MOST_STEPS = 6;
 
 /** Lays out lines of points, each oldest first, on shared axes. Null when there are no points. */
 export function plot<Point extends DatedRating>(
@@ -76,7 +76,7 @@ export function plot<Point extends DatedRating>(
   };
 }
 
-/** Round ratings that enclose the given ones: 1488 and 1562 give 1450, 1500, 1550 and 1600. */
+/** Round ratings that enclose the given ones: 1488 and 1512 give 1480 to 1520, by tens. */
 function gridRatings(ratings: number[]): number[] {
   const low = Math.min(...ratings) - 1;
   const high = Math.max(...ratings) + 1;

@@ -54,6 +54,9 @@ function TrophyCase({ profile, showResults }: SectionProps): ReactElement {
                 {resultIds.slice(0, MOST_DRAWN).map((id, index) => (
                   <Icon key={id} name={index < wins ? 'trophy' : 'trophy-outline'} color="trophy" />
                 ))}
+                {resultIds.length > MOST_DRAWN && (
+                  <Text size={14} color="quiet">{` +${resultIds.length - MOST_DRAWN}`}</Text>
+                )}
               </View>
             }
             value={

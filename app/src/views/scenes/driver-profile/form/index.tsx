@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Stint } from '~/lib/api/profiles';
-import { formatSeasons, joinFacts } from '~/lib/format';
-import { FactRow } from '~/views/components/fact-row';
+import { formatSeasons } from '~/lib/format';
+import { Row } from '~/views/components/row';
+import { Text } from '~/views/components/text';
 import { Cards } from '../cards';
 import { Nothing } from '../nothing';
 import type { SectionProps } from '../sections';
@@ -17,14 +18,16 @@ export function Form(props: SectionProps): ReactElement {
   if (profile.events === 0) return <Nothing of="form" />;
 
   const stintRow = (stint: Stint, by: 'classCode' | 'car'): ReactElement => (
-    <FactRow
+    <Row
+      chevron
       key={stint.name}
-      label={stint.name}
-      note={joinFacts([
-        formatSeasons(stint.firstSeason, stint.lastSeason),
-        tallyLine(t, { classWins: stint.classWins, trophies: stint.trophies }),
-      ])}
-      value={tallyLine(t, { events: stint.events })}
+      title={stint.name}
+      subtitle={tallyLine(t, stint)}
+      value={
+        <Text size={14} color="quiet">
+          {formatSeasons(stint.firstSeason, stint.lastSeason)}
+        </Text>
+      }
       onPress={() => showResults({ [by]: stint.name })}
     />
   );

@@ -1,0 +1,46 @@
+import { nearest, plot } from './plot';
+import { timeOf, timeTicks } from './time-window';
+
+const frame = { left: 0, top: 0, right: 100, bottom: 50 };
+const on = (date: string, rating = 1500) => ({ date, rating });
+
+it('draws nothing for no points, and centres one', () => {
+  expect(plot([[]], 'all', frame)).toBeNull();
+  const [mark] = plot([[on('2026-06-01')]], 'all', frame)!.lines[0]!.marks;
+  expect(mark).toMatchObject({ x: expect.closeTo(50, 0), y: 25 });
+});
+
+it('spaces points by time, not by count', () => {
+  const points = [on('2026-06-01'), on('2026-06-02'), on('2026-06-11')];
+  const { marks } = plot([points], 'all', frame)!.lines[0]!;
+  expect(marks.map(mark => Math.round(mark.x))).toEqual([0, 10, 100]);
+  expect(nearest(marks, { x: 50, y: 0 })?.point).toBe(points[1]);
+});
+
+it('starts a season from the rating carried into it', () => {
+  const points = [on('2024-06-01', 1400), on('2026-07-01', 1600)];
+  const { marks, trace } = plot([points], 'season', frame)!.lines[0]!;
+  expect(marks.map(mark => mark.point)).toEqual([points[1]]);
+  expect(trace[0]!.x).toBe(0);
+  expect(trace[0]!.y).toBeGreaterThan(marks[0]!.y);
+});
+
+it.each(['season', 'threeYears', 'all'] as const)('keeps 500 points in the frame: %s', range => {
+  const points = Array.from({ length: 500 }, (_, i) =>
+    on(
+      new Date(Date.UTC(1995, 0, 1 + 22 * i)).toISOString().slice(0, 10),
+      1200 + ((i * 37) % 1300),
+    ),
+  );
+  const { trace } = plot([points], range, frame)!.lines[0]!;
+  expect(trace.length).toBeGreaterThan(1);
+  expect(trace.filter(({ x, y }) => !(x >= 0 && x <= 100 && y >= 0 && y <= 50))).toEqual([]);
+});
+
+it('labels years, months or days, as the window needs', () => {
+  const labels = (from: string, to: string) =>
+    timeTicks({ from: timeOf(from), to: timeOf(to) }, 4).map(tick => tick.label);
+  expect(labels('1995-09-01', '2026-09-01')).toEqual(['2000', '2010', '2020']);
+  expect(labels('2026-01-01', '2026-12-31')).toEqual(['2026', 'Apr', 'Jul', 'Oct']);
+  expect(labels('2026-06-06', '2026-06-20')).toEqual(['Jun 6', 'Jun 20']);
+});
