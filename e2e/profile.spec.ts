@@ -1,0 +1,111 @@
+import { daysAgo } from './support/events';
+import { importShortSeason } from './support/season';
+import { press } from './support/steps';
+import { expect, expectAccessible, openTab, seen, test } from './support/test';
+
+test.use({ siteName: 'profile' });
+
+let avery: string;
+test.beforeAll(async ({ site }) => {
+  await importShortSeason(site);
+  avery = await site.driverId('Avery Stone');
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`a guest opens every section from a link, in ${colorScheme}`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    expect(await (await page.goto(`/drivers/${avery}`))?.text()).toContain('<title>Avery Stone');
+    await expect(page).toHaveTitle('Avery Stone · Autocross');
+    await expect(page.getByTestId('profile-header')).toContainText(/1\sof\s3.*67%\s2\sof\s3/);
+    const sections = {
+      Overview: 'Rating history',
+      Results: 'All classes',
+      Trophies: 'Trophy case',
+      Form: 'Clean runs',
+      Opponents: 'Blake Rivers',
+    };
+    for (const [section, text] of Object.entries(sections)) {
+      await openTab(page, section);
+      await expect(seen(page, text)).toBeVisible();
+      await expectAccessible(page);
+    }
+  });
+}
+
+test('the win rate opens the wins, and a win its runs and rating change', async ({ page }) => {
+  await page.goto(`/drivers/${avery}`);
+  await press(page, /^Win rate 67%/);
+  await expect(seen(page, '2 of 3 results')).toBeVisible();
+  await press(page, /^Points Event 1,/);
+  await expect(page.getByTestId('run')).toHaveText([/Counts48\.000/, /DNF/]);
+  await expect(page.getByTestId('rating-change')).toContainText(/\+24\.0.*\+12\.0.*\+12\.0/);
+  await expectAccessible(page);
+  await press(page, 'How ratings work');
+  await expect(seen(page, 'Does it predict finishes?')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('the chart names the event under the mouse, and follows the arrow keys', async ({ page }) => {
+  await page.goto(`/drivers/${avery}`);
+  const chart = page.getByRole('slider', { name: /over 3 events/ });
+  const readout = page.getByTestId('chart-readout');
+  await expect(readout).toContainText('Points Event 3');
+  await chart.hover({ position: { x: 45, y: 60 } });
+  await expect(readout).toContainText(/Points Event 1.*1524/);
+  await chart.press('ArrowRight');
+  await expect(readout).toContainText('Points Event 2');
+});
+
+test('a searched driver is compared with', async ({ page }) => {
+  await page.goto(`/drivers/${avery}`);
+  await press(page, 'Compare');
+  await page.getByRole('searchbox', { name: 'Find the other driver' }).fill('blake');
+  await page.getByTestId('found-drivers').getByTestId('driver-row').click();
+  await expect(page).toHaveTitle('Avery Stone vs Blake Rivers · Autocross');
+  await expect(page.getByTestId('scoreboard')).toContainText(/Avery.*AS2Blake.*AS1/);
+  await expectAccessible(page);
+});
+
+test('the header paints from the tapped row while the server is silent', async ({ page }) => {
+  await page.route(`**/api/drivers/${avery}`, () => {});
+  await page.goto('/drivers?q=avery');
+  await page.getByTestId('driver-row').click();
+  await expect(page.getByTestId('profile-header')).toContainText(/Avery Stone.*67%/);
+});
+
+test('sharing copies a link, and a user with no claim can claim', async ({
+  page,
+  site,
+  openAs,
+}) => {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.addInitScript('delete Navigator.prototype.share');
+  const account = await site.signUp();
+  await openAs(account, `/drivers/${avery}?show=form`);
+  await press(page, 'Share this profile');
+  await expect(seen(page, 'Link copied')).toBeVisible();
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe(
+    `${site.url}/drivers/${avery}`,
+  );
+  await press(page, 'This is me');
+  await expect(page.getByRole('button', { name: 'This is me' })).toBeHidden();
+  expect((await site.call('GET', '/me', undefined, account.token)).driverId).toBe(avery);
+});
+
+test('an old link follows a merge, and an unknown one says so', async ({ page, site }) => {
+  const names = ['Dana Frost', 'Dana Winter'];
+  for (const [day, name] of names.entries()) {
+    await site.importEvent({ name, date: daysAgo(90 + day), classes: { BS: [[name, 50]] } });
+  }
+  const ids = await Promise.all(names.map(name => site.driverId(name)));
+  await site.cli('drivers', 'merge', ...ids);
+  const { id } = await site.call('GET', `/drivers/${ids[0]}`);
+  await page.goto(`/drivers/${ids.find(old => old !== id)}`);
+  await expect(page).toHaveURL(`/drivers/${id}`);
+  await expect(seen(page, 'Needs 1 more event')).toBeVisible();
+  await expect(seen(page, 'Unopposed')).toBeVisible();
+
+  await page.goto('/drivers/987654');
+  await expect(seen(page, 'No such driver')).toBeVisible();
+  await expectAccessible(page);
+});
