@@ -1,0 +1,53 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { aProfile, theWin } from '../../../../test/profiles';
+import { renderApp } from '../../../../test/render';
+import { serve } from '../../../../test/stand-in';
+
+beforeEach(() => serve({ 'GET /drivers/7': aProfile(), 'GET /results/2-0': theWin }));
+
+it('shows the headline figures and the chart, and opens a result', async () => {
+  await renderApp('/drivers/7');
+  expect(await screen.findByTestId('profile-header')).toHaveTextContent(/12\sof\s1,018.*1512.*50%/);
+  fireEvent(await screen.findByTestId('rating-chart'), 'layout', {
+    nativeEvent: { layout: { width: 320 } },
+  });
+  expect(screen.getByLabelText(/1512 on Apr 5, 2026, after one event/)).toBeTruthy();
+  fireEvent.press(screen.getByTestId('chart-readout'));
+  expect(await screen.findByText('Beat Bo Park')).toBeTruthy();
+  expect(screen.getByText(/totals only/)).toBeTruthy();
+});
+
+it('filters the history', async () => {
+  await renderApp('/drivers/7?show=results');
+  expect(await screen.findByText('Fall Finale')).toBeTruthy();
+  fireEvent.press(screen.getByText('Wins'));
+  expect(await screen.findByText('1 of 2 results')).toBeTruthy();
+  expect(screen.queryByText('Fall Finale')).toBeNull();
+});
+
+it('leaves out the form that has no data', async () => {
+  await renderApp('/drivers/7?show=form');
+  expect(await screen.findByText('90th percentile')).toBeTruthy();
+  expect(screen.queryByText('2025')).toBeNull();
+  expect(screen.queryByText('Cones')).toBeNull();
+});
+
+it('opens the comparison with an opponent', async () => {
+  const score = { ahead: 0, behind: 0, tied: 0 };
+  const sides = { first: aProfile(), second: aProfile({ id: '8', name: 'Bo Park' }) };
+  serve({ 'GET /drivers/7/compare/8': { ...sides, overall: score, inClass: score, meetings: [] } });
+  await renderApp('/drivers/7?show=opponents');
+  fireEvent.press(await screen.findByText('Bo Park'));
+  expect(await screen.findByText('They haven’t entered the same event yet.')).toBeTruthy();
+});
+
+it("gives the server's record at predicting finishes", async () => {
+  serve({ 'GET /ratings/record': { since: 2022, pairs: 1000, correct: 824, accuracy: 0.824 } });
+  await renderApp('/how-ratings-work');
+  expect(await screen.findByText('82.4%')).toBeTruthy();
+});
+
+it('says when there is no such driver', async () => {
+  await renderApp('/drivers/9');
+  expect(await screen.findByText('No such driver')).toBeTruthy();
+});
