@@ -36,7 +36,9 @@ export interface Plot<Point> {
 }
 
 const RATING_STEPS = [10, 20, 50, 100, 200, 250, 500, 1000];
-const MOST_STEPS = 6;
+const MOST_STEPS = 7;
+/** A narrower axis would make a cliff of a small change. */
+const LEAST_SPAN = 50;
 
 /** Lays out lines of points, each oldest first, on shared axes. Null when there are no points. */
 export function plot<Point extends DatedRating>(
@@ -76,10 +78,11 @@ export function plot<Point extends DatedRating>(
   };
 }
 
-/** Round ratings that enclose the given ones: 1488 and 1512 give 1480 to 1520, by tens. */
+/** Round ratings that enclose the given ones: 1488 and 1512 give 1470 to 1530, by tens. */
 function gridRatings(ratings: number[]): number[] {
-  const low = Math.min(...ratings) - 1;
-  const high = Math.max(...ratings) + 1;
+  const [least, most] = [Math.min(...ratings), Math.max(...ratings)];
+  const margin = Math.max(1, (LEAST_SPAN - (most - least)) / 2);
+  const [low, high] = [least - margin, most + margin];
   const stepsOf = (step: number): number => Math.ceil(high / step) - Math.floor(low / step);
   const step = RATING_STEPS.find(candidate => stepsOf(candidate) <= MOST_STEPS) ?? 2000;
   return Array.from({ length: stepsOf(step) + 1 }, (_, i) => (Math.floor(low / step) + i) * step);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { useTheme } from '~/hooks/use-theme';
+import { useLargeText, useTheme } from '~/hooks/use-theme';
 import { formatDate, formatRating } from '~/lib/format';
 import { space, TARGET } from '~/lib/theme';
 import { Change } from '../change';
@@ -17,6 +17,13 @@ interface Props {
 
 /** Names the chosen event. Its lines never wrap, or the chart would jump under the finger. */
 export function Readout({ lines, point, onOpen }: Props): ReactElement {
+  const isLarge = useLargeText();
+  const figures = lines.length === 1 && (
+    <View style={isLarge ? styles.figuresBelow : styles.figures}>
+      <Text bold>{formatRating(point.rating)}</Text>
+      <Change value={point.change} size={12} />
+    </View>
+  );
   return (
     <View>
       {lines.length > 1 &&
@@ -34,13 +41,9 @@ export function Readout({ lines, point, onOpen }: Props): ReactElement {
           <Text size={12} color="quiet" numberOfLines={1}>
             {formatDate(point.date)}
           </Text>
+          {isLarge && figures}
         </View>
-        {lines.length === 1 && (
-          <View style={styles.figures}>
-            <Text bold>{formatRating(point.rating)}</Text>
-            <Change value={point.change} size={12} />
-          </View>
-        )}
+        {!isLarge && figures}
         <Icon name="chevron-forward" size={18} />
       </Pressable>
     </View>
@@ -79,5 +82,6 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   grow: { flex: 1 },
   figures: { alignItems: 'flex-end' },
+  figuresBelow: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   legend: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -23,16 +23,20 @@ export function Scoreboard({ comparison }: { comparison: Comparison }): ReactEle
 
   return (
     <View testID="scoreboard" style={[styles.board, { backgroundColor: colors.brand }]}>
-      <View style={styles.sides}>
+      <View style={[styles.sides, !isLarge && styles.across]}>
         {sides.map(({ driver, score }) => (
           <Pressable
             key={driver.id}
             role="button"
             onPress={() => openDriver(driver)}
-            style={({ pressed }) => [styles.side, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.side,
+              !isLarge && styles.half,
+              pressed && styles.pressed,
+            ]}
           >
             <View>
-              <Text size={isLarge ? 14 : 20} bold color="onBrand" align="center">
+              <Text size={20} bold color="onBrand" align="center">
                 {driver.name}
               </Text>
               <Text size={12} color="onBrand" align="center">
@@ -40,7 +44,7 @@ export function Scoreboard({ comparison }: { comparison: Comparison }): ReactEle
               </Text>
             </View>
             {isScored && (
-              <Text size={40} bold color="onBrand" align="center">
+              <Text size={isLarge ? 28 : 40} bold color="onBrand" align="center">
                 {score}
               </Text>
             )}
@@ -61,7 +65,9 @@ export function Scoreboard({ comparison }: { comparison: Comparison }): ReactEle
 
 const styles = StyleSheet.create({
   board: { paddingHorizontal: space.md, paddingBottom: space.lg, gap: space.xs },
-  sides: { flexDirection: 'row', gap: space.md },
-  side: { flex: 1, minHeight: TARGET, justifyContent: 'space-between', gap: space.xs },
+  sides: { gap: space.md },
+  across: { flexDirection: 'row' },
+  half: { flex: 1 },
+  side: { minHeight: TARGET, justifyContent: 'space-between', gap: space.xs },
   pressed: { opacity: 0.7 },
 });

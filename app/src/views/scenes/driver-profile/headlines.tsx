@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLargeText, useTheme } from '~/hooks/use-theme';
 import type { DriverSummary } from '~/lib/api/drivers';
 import type { Profile } from '~/lib/api/profiles';
@@ -100,11 +100,18 @@ function Headline(props: {
 }
 
 function Figure({ value, after }: { value: string; after?: string }): ReactElement {
+  const isNarrow = useWindowDimensions().width < 360;
   return (
-    <Text size={28} bold color="accent">
-      {value}
-      {after && <Text size={14} color="quiet">{` ${after.replaceAll(' ', '\u00a0')}`}</Text>}
-    </Text>
+    <>
+      <Text size={28} bold color="accent">
+        {after ? `${value} ` : value}
+      </Text>
+      {after && (
+        <Text size={isNarrow ? 12 : 14} color="quiet" style={styles.after}>
+          {after}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -117,5 +124,7 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     borderBottomWidth: 1,
   },
-  figure: { flexDirection: 'row', alignItems: 'baseline', columnGap: space.sm },
+  // The figure before it ends in a space, for screen readers.
+  after: { marginLeft: -space.sm },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 });
