@@ -16,7 +16,7 @@ import { webApp } from './web-app';
 const notFound: RequestHandler = (_request, _response, next) =>
   next(createHttpError(404, 'There is nothing at this address.'));
 
-// eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express counts the parameters
+// Express knows an error handler by its four parameters.
 const onError: ErrorRequestHandler = (error, request, response, _next) =>
   refuse(error, request, response);
 

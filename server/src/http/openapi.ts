@@ -15,7 +15,7 @@ function describeUploadQueries({ paths = {} }: OpenApiDocument): void {
       .filter(([name]) => name !== 'raw')
       .map(([name, schema]) => {
         const required = fields.required?.includes(name);
-        return { name, in: 'query', required, schema: schema as object };
+        return { name, in: 'query', required, schema: schema as Record<string, unknown> };
       });
   }
 }
