@@ -39,6 +39,9 @@ export class ArchiveKeeper {
   async open(): Promise<void> {
     await this.publish();
     this.inBackground(() => this.withRoll(warmIdentity));
+    this.inBackground(() =>
+      this.locked(async () => (await this.ledger.catchUpSignatures()).draft()),
+    );
   }
 
   async close(): Promise<void> {

@@ -55,7 +55,10 @@ export class Ledger {
     if (written === this.revision) return;
     await this.readAppended(labels, this.labels.values, label => label.text);
     await this.readChanged(drivers, ROWS_PER_PAGE, driver => (this.drivers[driver.id] = driver));
-    await this.readChanged(events, EVENTS_PER_PAGE, event => this.keep(event));
+    await this.readChanged(events, EVENTS_PER_PAGE, event => this.keep(event), [
+      'lineup',
+      'driverIds',
+    ]);
     this.revision = written;
   }
 
@@ -98,12 +101,13 @@ export class Ledger {
     table: Table,
     pageSize: number,
     keep: (row: Table['$inferSelect']) => void,
+    longText?: string[],
   ): Promise<void> {
     const pace = pacer();
     let last: { revision: number; id: number } | undefined = { revision: this.revision + 1, id: 0 };
     for (; last; await pace()) {
       const page = sql`where (revision, id) > (${last.revision}, ${last.id}) order by revision, id limit ${pageSize}`;
-      const rows: Table['$inferSelect'][] = await selectBulk(this.db, table, page);
+      const rows: Table['$inferSelect'][] = await selectBulk(this.db, table, page, longText);
       rows.forEach(keep);
       last = rows[pageSize - 1];
     }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { bulkRows } from '../db/bulk';
 import { classSheets } from '../db/schema/class-sheets';
@@ -49,6 +50,7 @@ export async function storeEvent(
           : NO_SIGNATURE,
       ),
   });
+  await setImmediate();
   const previous = ledger.events.get(record.id);
   const sheets = classes.map(({ results, ...heading }, index) => ({
     eventId: record.id,

@@ -15,17 +15,26 @@ export function bulkRows<Table extends PgTable>(
   return sql`select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as bulk(${sql.join(columns, sql`, `)})`;
 }
 
-/** Selects a page of whole rows. Dates come as ISO text, so the table must have no timestamp. */
+/**
+ * Selects a page of whole rows. Dates come as ISO text, so the table must have no timestamp.
+ * `longText` names columns that are fetched beside the JSON, because escaping them is slow.
+ */
 export async function selectBulk<Table extends PgTable>(
   db: Database,
   table: Table,
   page: SQL,
+  longText: readonly string[] = [],
 ): Promise<Table['$inferSelect'][]> {
-  const columns = Object.entries(getTableColumns(table)).map(
-    ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
-  );
+  const select = (long: boolean): SQL => {
+    const columns = Object.entries(getTableColumns(table))
+      .filter(([key]) => longText.includes(key) === long)
+      .map(([key, column]) => sql`${column} as ${sql.identifier(key)}`);
+    return sql`select ${sql.join(columns, sql`, `)} from ${table} ${page}`;
+  };
   const { rows } = await db.execute<{ page: string | null }>(
-    sql`select json_agg(page)::text as page from (select ${sql.join(columns, sql`, `)} from ${table} ${page}) page`,
+    sql`select json_agg(page)::text as page from (${select(false)}) page`,
   );
-  return JSON.parse(rows[0]?.page ?? '[]') as Table['$inferSelect'][];
+  const selected = JSON.parse(rows[0]?.page ?? '[]') as Table['$inferSelect'][];
+  const texts = longText.length && selected.length ? (await db.execute(select(true))).rows : [];
+  return selected.map((row, index) => Object.assign(row, texts[index]));
 }

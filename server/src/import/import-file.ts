@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { EVENT_STATUSES, seasonOf } from '@autocross/rules/event';
 import type { EventDetails } from '../archive/archive';
 import type { Ledger } from '../archive/ledger';
@@ -117,5 +118,7 @@ export async function importFile(
   upload: Upload,
 ): Promise<ImportReport> {
   const parsed = await readEvent(upload.bytes);
+  // A championship's file takes a while to read, so waiting requests go before it is stored.
+  await setImmediate();
   return archive.write(ledger => importParsed(ledger, parsed, upload));
 }

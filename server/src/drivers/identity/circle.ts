@@ -1,4 +1,4 @@
-import { cluesOf, hasSupport, type Clues } from './clues';
+import { supportOf, hasSupport, type Clues } from './clues';
 import { addTo } from './collections';
 import type { Holders } from './holders';
 import { isCloseEnoughToJoin, likenessOf } from './likeness';
@@ -75,7 +75,7 @@ export class Circles {
       for (const near of this.index.near(spelling)) {
         if (this.drawn.has(near)) continue;
         const theirs = this.resultsOf(near);
-        const supported = hasSupport((clues ??= cluesOf(results)), theirs);
+        const supported = hasSupport((clues ??= supportOf(results)), theirs);
         if (supported && this.areKin(results, theirs)) {
           addTo(circle.kin, spelling.key, near.key);
           addTo(circle.kin, near.key, spelling.key);

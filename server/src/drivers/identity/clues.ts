@@ -141,10 +141,16 @@ export const SUPPORT: readonly ClueKind[] = ['member number', 'town', 'club and 
 export type Clues = Record<ClueKind, Set<string>>;
 
 export function cluesOf(results: readonly Appearance[]): Clues {
+  const clues = supportOf(results);
+  for (const { classCode } of results) if (classCode) clues.class.add(classCode);
+  return clues;
+}
+
+/** Every clue but the class, which is slow to look up and never support. */
+export function supportOf(results: readonly Appearance[]): Clues {
   const clues = Object.fromEntries(CLUE_KINDS.map(kind => [kind, new Set()])) as Clues;
   let last: Appearance | undefined;
   for (const result of results) {
-    if (result.classCode) clues.class.add(result.classCode);
     const repeats =
       result.signature === last?.signature &&
       result.car === last.car &&
@@ -176,6 +182,6 @@ export function hasSupport(clues: Clues, results: readonly Appearance[]): boolea
       clues.club.has(regionKey(hostOf(result))) ||
       clues.club.has(regionKey(ownRegionOf(result))),
   );
-  const theirs = cluesOf(worthReading);
+  const theirs = supportOf(worthReading);
   return SUPPORT.some(kind => overlap(clues[kind], theirs[kind]));
 }

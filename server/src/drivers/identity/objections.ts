@@ -43,9 +43,9 @@ function areFarApart(a: Appearance, b: Appearance): boolean {
     here.state && there.state
       ? here.state !== there.state
       : differ(regionKey(hostOf(a)), regionKey(hostOf(b)));
+  if (!far || !isWeekend(a) || !isWeekend(b)) return false;
   // One car in two places is one event filed twice, or a wrong date.
-  const sameCar = modelOf(a.car) !== '' && modelOf(a.car) === modelOf(b.car);
-  return far && !sameCar && isWeekend(a) && isWeekend(b);
+  return modelOf(a.car) === '' || modelOf(a.car) !== modelOf(b.car);
 }
 
 function clash(a: Appearance, b: Appearance, context: Context): 'same event' | 'same day' | null {
