@@ -153,6 +153,8 @@ export async function contestView(
   userId?: number,
 ): Promise<ContestView> {
   const contest = await requireContest(services, id);
+  // Reads the picks ahead of the first live page. If that fails, the first live poll tries again.
+  if (contest.status === 'locked') poolOf(services.db, contest).catch(() => {});
   return contest.event.status === 'scheduled'
     ? beforeResults(services, contest, userId)
     : withResults(contest, await poolOf(services.db, contest), userId);

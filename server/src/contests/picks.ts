@@ -8,8 +8,6 @@ import { contestClasses, requireContest } from './contest';
 
 export type Pick = Omit<typeof picks.$inferSelect, 'userId'>;
 
-const nextRevision = { revision: sql`${contests.revision} + 1` };
-
 export function picksOf(db: Database, userId: number, contestId?: number): Promise<Pick[]> {
   const { classCode, driverId, updatedAt } = picks;
   return db
@@ -39,7 +37,7 @@ export async function savePick(
     // The clock is read again with the contest's row held, so a pick that waited cannot be late.
     const [contest] = await tx
       .update(contests)
-      .set(nextRevision)
+      .set({ revision: sql`${contests.revision} + 1` })
       .where(eq(contests.id, id))
       .returning();
     const pick = {
@@ -60,5 +58,8 @@ export async function savePick(
 /** For when a player's name changes or their account goes: their standings are worked out again. */
 export async function noteChangedPlayer(tx: Database, userId: number): Promise<void> {
   const played = tx.select({ id: picks.contestId }).from(picks).where(eq(picks.userId, userId));
-  await tx.update(contests).set(nextRevision).where(inArray(contests.id, played));
+  await tx
+    .update(contests)
+    .set({ playersRevision: sql`${contests.playersRevision} + 1` })
+    .where(inArray(contests.id, played));
 }

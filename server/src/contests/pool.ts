@@ -7,21 +7,23 @@ import { users } from '../db/schema/users';
 import type { Contest } from './contest';
 
 const POOLS_KEPT = 16;
-const PLAYERS_PER_PAGE = 2000;
+const PLAYERS_PER_PAGE = 500;
+
+/** By class, the driver that each user picked. */
+type PicksByClass = Map<string, Map<number, number>>;
 
 /** Everybody's picks in one contest. */
 export interface Pool {
-  /** By class, the driver that each user picked. */
-  picks: Map<string, Map<number, number>>;
-  /** Each player's claimed driver. */
+  picks: PicksByClass;
+  /** Each player's claimed driver. A deleted account is missing here, and so scores nothing. */
   claims: Map<number, number | null>;
 }
 
 /** A class at a time, so that the embedded database answers others in between. */
-async function readPool(db: Database, contestId: number): Promise<Pool> {
+async function readPicks(db: Database, contest: Contest): Promise<PicksByClass> {
   const pace = pacer();
-  const pool: Pool = { picks: new Map(), claims: new Map() };
-  const inContest = eq(picks.contestId, contestId);
+  const byClass: PicksByClass = new Map();
+  const inContest = eq(picks.contestId, contest.id);
   for (let after = ''; ; await pace()) {
     const next = db
       .select({ code: sql`min(${picks.classCode})` })
@@ -35,37 +37,50 @@ async function readPool(db: Database, contestId: number): Promise<Pool> {
       .from(picks)
       .where(and(inContest, eq(picks.classCode, next)))
       .groupBy(picks.classCode);
-    if (!row) break;
-    pool.picks.set(row.code, new Map(row.made));
+    if (!row) return byClass;
+    byClass.set(row.code, new Map(row.made));
     after = row.code;
   }
+}
 
+async function readPool(db: Database, contest: Contest): Promise<Pool> {
+  const pace = pacer();
+  const pool: Pool = { picks: await keptPicks(db, contest), claims: new Map() };
   const players = new Set<number>();
-  for (const made of pool.picks.values()) for (const userId of made.keys()) players.add(userId);
+  for (const made of pool.picks.values()) {
+    for (const userId of made.keys()) players.add(userId);
+    await pace();
+  }
   const ids = [...players];
   for (let start = 0; start < ids.length; start += PLAYERS_PER_PAGE, await pace()) {
-    const page = inArray(users.id, ids.slice(start, start + PLAYERS_PER_PAGE));
-    for (const { id, driverId } of await db
+    const page = await db
       .select({ id: users.id, driverId: users.driverId })
       .from(users)
-      .where(page)) {
-      pool.claims.set(id, driverId);
-    }
+      .where(inArray(users.id, ids.slice(start, start + PLAYERS_PER_PAGE)));
+    for (const { id, driverId } of page) pool.claims.set(id, driverId);
   }
   return pool;
 }
 
-const pools = new WeakMap<Database, LRUCache<string, Pool, number>>();
+type Read<T> = (db: Database, contest: Contest) => Promise<T>;
 
-/** Read once and kept, since a locked contest's picks do not change. */
-export function poolOf(db: Database, { id, revision }: Contest): Promise<Pool> {
-  const kept =
-    pools.get(db) ??
-    new LRUCache<string, Pool, number>({
-      max: POOLS_KEPT,
-      ignoreFetchAbort: true,
-      fetchMethod: (_key, _stale, { context }) => readPool(db, context),
-    });
-  pools.set(db, kept);
-  return kept.forceFetch(`${id} ${revision}`, { context: id });
+/** Reads once for each version of a contest, and keeps only the latest. */
+function kept<T>(read: Read<T>, versionOf: (contest: Contest) => string): Read<T> {
+  const caches = new WeakMap<Database, LRUCache<number, { version: string; value: Promise<T> }>>();
+  return (db, contest) => {
+    const cache = caches.get(db) ?? new LRUCache({ max: POOLS_KEPT });
+    caches.set(db, cache);
+    const version = versionOf(contest);
+    const found = cache.get(contest.id);
+    if (found?.version === version) return found.value;
+    const value = read(db, contest);
+    cache.set(contest.id, { version, value });
+    value.catch(() => cache.delete(contest.id));
+    return value;
+  };
 }
+
+const keptPicks = kept(readPicks, ({ revision }) => String(revision));
+
+/** A locked contest's picks do not change, so a new claim reads only the players again. */
+export const poolOf = kept(readPool, contest => `${contest.revision} ${contest.playersRevision}`);

@@ -10,6 +10,8 @@ export const contests = pgTable('contests', {
     .unique()
     .references(() => events.id),
   lockAt: instant().notNull(),
-  /** Rises when its picks or players change, which tells every process to read them again. */
+  /** Rises when its picks change, which tells every process to read them again. */
   revision: integer().notNull().default(0),
+  /** The same for its players' claims and accounts, which are far fewer to read. */
+  playersRevision: integer().notNull().default(0),
 });

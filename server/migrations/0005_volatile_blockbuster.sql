@@ -1,0 +1,1 @@
+ALTER TABLE "contests" ADD COLUMN "players_revision" integer DEFAULT 0 NOT NULL;
