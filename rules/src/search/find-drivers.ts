@@ -1,10 +1,13 @@
 import { otherFormsOf } from '../nicknames';
 import { COST, NO_MATCH } from './costs';
 import { AS_DETAIL, Fitter } from './fit';
+import { END } from './lists';
 import { queryWords, readingsOf } from './query';
-import { END, type Roster } from './roster';
+import type { Roster } from './roster';
 import { type Candidate, Shortlist } from './shortlist';
 import { detailCostsOf, type Term, termOf } from './term';
+
+const NO_DETAIL = -1;
 
 /** Why a driver was found. */
 export interface Match {
@@ -97,9 +100,9 @@ function attemptOn(roster: Roster, attempt: Attempt, shortlist: Shortlist<Found>
 
   /** `least` is the cost of the one word that led to the name, which rules most drivers out. */
   function tryName(name: number, least: number): void {
-    for (let at = bearers.first(name); at !== END; at = bearers.next[at]!) {
-      const driver = bearers.values[at]! >> 1;
-      const isOther = (bearers.values[at]! & 1) === 1;
+    for (let at = bearers.first(name); at !== END; at = bearers.after(at)) {
+      const driver = bearers.valueAt(at) >> 1;
+      const isOther = (bearers.valueAt(at) & 1) === 1;
       const fixed = attempt.cost + (isOther ? COST.otherSpelling : 0);
       if (!shortlist.admits(driver, fixed + least)) continue;
       if (withDetails && !priceDetails(roster, driver, attempt, fitter)) continue;
@@ -123,18 +126,18 @@ function priceDetails(roster: Roster, driver: number, attempt: Attempt, fitter: 
   let any = false;
   for (let index = 0; index < attempt.terms.length; index++) {
     const costs = attempt.detailCosts[index];
-    const detail = costs ? cheapestDetail(roster, driver, costs) : END;
-    fitter.detailCosts[index] = detail === END ? NO_MATCH : costs![detail]!;
-    any ||= detail !== END;
+    const detail = costs ? cheapestDetail(roster, driver, costs) : NO_DETAIL;
+    fitter.detailCosts[index] = detail === NO_DETAIL ? NO_MATCH : costs![detail]!;
+    any ||= detail !== NO_DETAIL;
   }
   return any;
 }
 
 function cheapestDetail({ details }: Roster, driver: number, costs: Uint8Array): number {
-  let cheapest = END;
+  let cheapest = NO_DETAIL;
   let least = NO_MATCH;
-  for (let at = details.first(driver); at !== END; at = details.next[at]!) {
-    const detail = details.values[at]!;
+  for (let at = details.first(driver); at !== END; at = details.after(at)) {
+    const detail = details.valueAt(at);
     if (costs[detail]! >= least) continue;
     cheapest = detail;
     least = costs[detail]!;

@@ -1,38 +1,5 @@
+import { Lists } from './lists';
 import { WordIndex } from './word-index';
-
-export const END = -1;
-
-/** Lists of numbers under small whole keys, newest first, in three flat arrays. */
-export class Lists {
-  readonly values: number[];
-  readonly next: number[];
-  private readonly heads: number[];
-
-  constructor(copied?: Lists) {
-    this.values = copied?.values.slice() ?? [];
-    this.next = copied?.next.slice() ?? [];
-    this.heads = copied?.heads.slice() ?? [];
-  }
-
-  /** Where a key's list starts in `values`. Follow `next` from there until `END`. */
-  first(key: number): number {
-    return key < this.heads.length ? this.heads[key]! : END;
-  }
-
-  /** Does nothing if the list holds the value. */
-  addOnce(key: number, value: number): void {
-    for (let at = this.first(key); at !== END; at = this.next[at]!) {
-      if (this.values[at] === value) return;
-    }
-    this.add(key, value);
-  }
-
-  add(key: number, value: number): void {
-    while (this.heads.length <= key) this.heads.push(END);
-    this.next.push(this.heads[key]!);
-    this.heads[key] = this.values.push(value) - 1;
-  }
-}
 
 /** Every name, and every class, region and car, ever put on a roster. */
 export class Vocabulary {

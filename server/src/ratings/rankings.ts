@@ -90,13 +90,17 @@ function* rank(archive: Archive, today: string): Steps<Rankings> {
 
   const eligible = archive.drivers.filter(driver => isRecent(driver.id, EVENTS_TO_RANK));
   yield;
-  const national = eligible.map(driver => ({
-    driver,
-    rating: published(archive.rating(driver.id)),
-    usualClass: activity.usualClass(driver.id)!,
-  }));
+  // Sorting indexes by plain numbers is faster than sorting the objects.
+  const ratings = new Float64Array(eligible.map(({ id }) => published(archive.rating(id))));
+  const order = eligible.map((_, index) => index).sort((a, b) => ratings[b]! - ratings[a]!);
   yield;
-  national.sort((a, b) => b.rating - a.rating);
+  const classes = eligible.map(({ id }) => activity.usualClass(id)!);
+  yield;
+  const national = order.map(index => ({
+    driver: eligible[index]!,
+    rating: ratings[index]!,
+    usualClass: classes[index]!,
+  }));
   yield;
   const byRegion = groupBy(national, ranked => ranked.driver.region);
   const byClass = groupBy(national, ranked => ranked.usualClass);

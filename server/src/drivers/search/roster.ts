@@ -1,4 +1,5 @@
-import { Lists, Roster, Vocabulary } from '@autocross/rules/search/roster';
+import { Lists } from '@autocross/rules/search/lists';
+import { Roster, Vocabulary } from '@autocross/rules/search/roster';
 import type { Archive } from '../../archive/archive';
 import { inSteps, type Steps } from '../../archive/in-steps';
 import { runningTotal, tableOfDrivers } from '../../archive/running-total';
