@@ -68,7 +68,11 @@ export async function archiveOf(events, driverDetails = {}) {
   const drivers = names.map((name, id) =>
     id ? { id, name, ...plain, ...driverDetails[name] } : undefined,
   );
-  loaded.sort(byDate);
+  return snapshotOf(loaded.sort(byDate), drivers, labels);
+}
+
+/** An archive of events that are already loaded and in order. */
+export async function snapshotOf(loaded, drivers, labels) {
   const driverRows = await new RowIndexer(event => event.driverIds).index(loaded, drivers.length);
   const rated = await replay(loaded, drivers.length);
   return buildArchive({ revision: 1, events: loaded, drivers, labels, driverRows, rated });

@@ -1,6 +1,5 @@
 import { expect, it } from 'vitest';
-import { archiveOf } from '../../test/archive';
-import { buildArchive } from '../archive/build-archive';
+import { archiveOf, snapshotOf } from '../../test/archive';
 import { UNSETTLED_EVENTS } from '../archive/running-total';
 import { daysAfter } from '../demo/calendar';
 import { Chance } from '../demo/chance';
@@ -30,7 +29,7 @@ it('equals a count of the entries, whichever events came or went since the last 
   const without = index => whole.events.toSpliced(index, 1);
 
   for (const events of [whole.events.slice(0, -20), whole.events, without(300), without(5)]) {
-    const archive = await buildArchive({ revision: 1, events, drivers, labels });
+    const archive = await snapshotOf(events, drivers, labels);
     for (const { id } of archive.drivers) {
       expect(careerOf(archive, id)).toMatchObject(tallyOf(archive.entriesOf(id)));
     }
