@@ -18,7 +18,7 @@ test.describe('with the app kept by the browser', () => {
     await site.call('PATCH', '/me', { pressureUnit: 'bar' }, account.token);
     await openAs(account, '/');
     await expect.poll(() => storedText(page)).toContain('Avery Stone');
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
     await context.setOffline(true);
 
     // The second start shows that failing to refresh did not cost the saved copy.

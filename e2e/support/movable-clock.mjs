@@ -8,6 +8,12 @@ globalThis.Date = new Proxy(Date, {
   get: (date, key) => (key === 'now' ? () => now() + aheadMs : date[key]),
 });
 
+// Once the clock goes back, PostgreSQL's alarm is further off than a timer can count, and would spin.
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply: (start, self, [work, ms = 0, ...rest]) =>
+    Reflect.apply(start, self, [work, Math.min(ms, 2 ** 31 - 1), ...rest]),
+});
+
 process.on('message', ms => {
   aheadMs = ms;
   process.send('moved');

@@ -3,6 +3,10 @@ import { keepAppForOffline } from '~/lib/open-offline';
 import { watchConnection } from '~/lib/query/connection';
 import { keepCacheStored, restoreCache } from '~/lib/query/stored-cache';
 import { keepNotebookSynced } from '~/store/notebook';
+// Modules load on first use, and these stores must have read the phone before then.
+import '~/store/link-request';
+import '~/store/recent-drivers';
+import '~/store/tools';
 import { followOtherTabs, useSessionStore } from '~/store/session';
 
 /** True once the session and the cache are read, so that the first screen opens with its figures. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { type Colors, fonts } from '~/lib/theme';
+import { type Colors, fonts, space } from '~/lib/theme';
 import { CrashGuard } from '~/views/components/crash-guard';
 import { DemoLabel } from '~/views/components/demo-label';
 import { FrozenWhenCovered } from './frozen-when-covered';
@@ -12,7 +12,12 @@ export const sharedOptions = (colors: Colors) =>
     headerStyle: { backgroundColor: colors.brand },
     headerTintColor: colors.onBrand,
     headerTitleAlign: 'center',
-    headerTitleStyle: { fontFamily: fonts.bold, fontSize: 18, fontWeight: 'normal' },
+    headerTitleStyle: {
+      fontFamily: fonts.bold,
+      fontSize: 18,
+      fontWeight: 'normal',
+      marginHorizontal: space.lg,
+    },
     headerShadowVisible: false,
   }) as const;
 

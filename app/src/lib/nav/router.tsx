@@ -19,7 +19,7 @@ import { useSignInOnExpiry } from './use-sign-in-on-expiry';
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const screens: Partial<Record<StackName, unknown>> = scenes;
-const names = (Object.keys(stackPaths) as StackName[]).filter(name => screens[name]);
+const names = (Object.keys(stackPaths) as StackName[]).filter(name => name in screens);
 
 export function Router(): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +60,7 @@ export function Router(): ReactElement {
           <Stack.Screen
             key={name}
             name={name}
-            component={screens[name] as ComponentType}
+            getComponent={() => screens[name] as ComponentType}
             options={{ title: t(`titles.${name}`) }}
           />
         ))}

@@ -6,7 +6,7 @@ import { useTheme } from '~/hooks/use-theme';
 import { fonts } from '~/lib/theme';
 import { Icon } from '~/views/components/icon';
 import { screenLayout, sharedOptions } from './options';
-import type { TabName, TabRoutes } from './routes';
+import type { TabRoutes } from './routes';
 import * as scenes from './scenes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -18,8 +18,6 @@ const tabs = [
   { name: 'Tools', icon: 'calculator' },
   { name: 'Notebook', icon: 'book' },
 ] as const;
-
-const screens: Partial<Record<TabName, unknown>> = scenes;
 
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
@@ -36,26 +34,30 @@ export function Tabs(): ReactElement {
         tabBarActiveTintColor: colors.onBrand,
         tabBarInactiveTintColor: colors.onBrand,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: {
+          fontFamily: fonts.regular,
+          fontSize: 12,
+          lineHeight: 16,
+          marginHorizontal: -5,
+          maxWidth: 80,
+        },
         tabBarAllowFontScaling: false,
         tabBarHideOnKeyboard: true,
       }}
     >
-      {tabs
-        .filter(({ name }) => screens[name])
-        .map(({ name, icon }) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            component={screens[name] as ComponentType}
-            options={{
-              title: t(`titles.${name}`),
-              tabBarIcon: ({ focused }) => (
-                <Icon name={focused ? icon : `${icon}-outline`} size={22} color="onBrand" />
-              ),
-            }}
-          />
-        ))}
+      {tabs.map(({ name, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          getComponent={() => scenes[name] as ComponentType}
+          options={{
+            title: t(`titles.${name}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={22} color="onBrand" />
+            ),
+          }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }
