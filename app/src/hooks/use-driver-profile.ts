@@ -6,6 +6,7 @@ import type { DriverSummary } from '~/lib/api/drivers';
 import type { Comparison, Profile } from '~/lib/api/profiles';
 import { queryClient } from '~/lib/query/query-client';
 
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the generated types give it
 const profileQuery = (id: string) =>
   api.queryOptions('get', '/drivers/{id}', { params: { path: { id } } });
 

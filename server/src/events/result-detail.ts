@@ -17,7 +17,7 @@ export const resultDetailSchema = resultSchema
     overallFieldSize: z.int(),
     gapToTrophy: z.number().nullable().describe('To the last trophy. Negative when ahead of it.'),
     source: z.object({ file: z.string(), format: z.string() }),
-    rating: ratingChangeSchema.nullable(),
+    rating: z.union([ratingChangeSchema, z.null()]),
   })
   .meta({ id: 'ResultDetail' });
 

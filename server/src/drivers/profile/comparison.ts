@@ -11,7 +11,7 @@ const sideSchema = z
   .object({
     ...driverSummarySchema.shape,
     ratingHistory: z.array(ratingPointSchema),
-    peak: ratingPointSchema.nullable(),
+    peak: z.union([ratingPointSchema, z.null()]),
   })
   .meta({ id: 'ComparedDriver' });
 

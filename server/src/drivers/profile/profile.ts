@@ -18,7 +18,7 @@ export const profileSchema = z
   .object({
     ...driverSummarySchema.shape,
     ratingHistory: z.array(ratingPointSchema).describe('Oldest first.'),
-    peak: ratingPointSchema.nullable(),
+    peak: z.union([ratingPointSchema, z.null()]),
     ranks: z.object({
       national: place.nullable(),
       regional: place.extend({ region: z.string() }).nullable(),
@@ -32,7 +32,7 @@ export const profileSchema = z
     trophyCase: z.array(trophyShelfSchema),
     classes: z.array(stintSchema),
     cars: z.array(stintSchema),
-    coneRecord: coneRecordSchema.nullable(),
+    coneRecord: z.union([coneRecordSchema, z.null()]),
     opponents: z.array(opponentSchema),
   })
   .meta({ id: 'DriverProfile' });

@@ -1,13 +1,7 @@
-import {
-  type ReactElement,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { keepProfile, useDriverProfile, useTappedDriver } from '~/hooks/use-driver-profile';
+import { usePainted } from '~/hooks/use-painted';
 import { statusOf } from '~/lib/api/error';
 import type { ScreenProps } from '~/lib/nav/routes';
 import { rememberDriver } from '~/store/recent-drivers';
@@ -40,13 +34,16 @@ export function DriverProfileScreen({
   const profile = isGone ? undefined : query.data;
   const driver = isGone ? undefined : (profile ?? tapped);
 
+  // The header goes on screen first, and everything else a frame later.
+  const isPainted = usePainted();
+
   useEffect(() => {
-    if (!profile) return;
+    if (!profile || !isPainted) return;
     rememberDriver(profile, driverId);
     if (profile.id === driverId) return;
     keepProfile(profile);
     navigation.setParams({ driverId: profile.id });
-  }, [profile, driverId, navigation]);
+  }, [profile, isPainted, driverId, navigation]);
 
   const show = useCallback(
     (next: Section) => navigation.setParams({ show: next === 'overview' ? undefined : next }),
@@ -60,8 +57,6 @@ export function DriverProfileScreen({
     [show],
   );
 
-  // The header goes on screen first, and the sections a frame later.
-  const isPainted = useDeferredValue(true, false);
   const items = useMemo(
     () =>
       profile && isPainted ? itemsOf(section, filter, { profile, openResult, showResults }) : [],
@@ -71,7 +66,7 @@ export function DriverProfileScreen({
   if (isGone) return <DriverNotFound />;
   return (
     <>
-      {driver && (
+      {driver && isPainted && (
         <ShareButton
           title={driver.name}
           label={t('profile.share')}
@@ -84,7 +79,7 @@ export function DriverProfileScreen({
         header={
           <Header driver={driver} ranks={profile?.ranks} show={show} showResults={showResults} />
         }
-        tabs={<SectionTabs value={section} onChange={show} />}
+        tabs={isPainted && <SectionTabs value={section} onChange={show} />}
         items={items}
         page={`${section} ${JSON.stringify(filter)}`}
         onRefresh={query.refetch}

@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { usePageTitle } from '~/hooks/use-page-title';
 import { space } from '~/lib/theme';
@@ -13,7 +20,7 @@ const NAME_HEIGHT = 40;
 interface Props {
   name: string | undefined;
   header: ReactElement;
-  tabs: ReactElement;
+  tabs: ReactNode;
   items: Item[];
   /** When this changes, the items are read from their top. */
   page: string;
