@@ -42,6 +42,7 @@ test('the win rate opens the wins, and a win its runs and rating change', async 
   await expectAccessible(page);
   await press(page, 'How ratings work');
   await expect(seen(page, 'Does it predict finishes?')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expectAccessible(page);
 });
 

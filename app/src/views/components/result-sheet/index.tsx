@@ -32,6 +32,12 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
   const detail = row && query.data?.driverId !== row.driverId ? undefined : query.data;
   const result = detail ?? row;
 
+  // A covered screen is frozen as it stands, so the sheet has to be gone before it is covered.
+  const leaveFor = (open: () => void) => () => {
+    onClose();
+    setTimeout(open);
+  };
+
   const loading = (
     <Card>
       <ListSkeleton rows={result ? 3 : 8} />
@@ -49,7 +55,7 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
     <Sheet visible title={result?.driverName || t('result.title')} onClose={onClose}>
       {result && (
         <>
-          <Summary result={result} detail={detail} onLeave={onClose} />
+          <Summary result={result} detail={detail} leaveFor={leaveFor} />
           <Runs result={result} />
           <Times result={result} detail={detail} />
         </>
@@ -61,7 +67,7 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
       >
         {shown => (
           <>
-            <RatingChange detail={shown} onLeave={onClose} />
+            <RatingChange detail={shown} leaveFor={leaveFor} />
             <Text size={12} color="quiet">
               {t('result.source', shown.source)}
             </Text>

@@ -12,11 +12,12 @@ import { Text } from '../text';
 
 interface Props {
   detail: ResultDetail;
-  onLeave: () => void;
+  /** Makes a handler that closes the sheet and then opens a screen. */
+  leaveFor: (open: () => void) => () => void;
 }
 
 /** The change, and the parts that add up to it. */
-export function RatingChange({ detail, onLeave }: Props): ReactElement {
+export function RatingChange({ detail, leaveFor }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openDriver = useOpenDriver();
@@ -31,10 +32,6 @@ export function RatingChange({ detail, onLeave }: Props): ReactElement {
       </Card>
     );
   }
-  const leaveFor = (open: () => void) => () => {
-    onLeave();
-    open();
-  };
   return (
     <Card title={t('result.rating.title')} testID="rating-change">
       <Row

@@ -15,11 +15,12 @@ import { TrophyMark } from '../trophy-mark';
 interface Props {
   result: Result;
   detail: ResultDetail | undefined;
-  onLeave: () => void;
+  /** Makes a handler that closes the sheet and then opens a screen. */
+  leaveFor: (open: () => void) => () => void;
 }
 
 /** The finish, with links to its event and its driver but not to the screen under the sheet. */
-export function Summary({ result, detail, onLeave }: Props): ReactElement {
+export function Summary({ result, detail, leaveFor }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const screen = useRoute().name;
@@ -54,19 +55,13 @@ export function Summary({ result, detail, onLeave }: Props): ReactElement {
         <LinkRow
           label={detail.event.name}
           note={joinFacts([formatDate(detail.event.date), detail.event.locationName])}
-          onPress={() => {
-            onLeave();
-            navigation.navigate('EventResults', { eventId, classCode });
-          }}
+          onPress={leaveFor(() => navigation.navigate('EventResults', { eventId, classCode }))}
         />
       )}
       {driverId !== null && screen !== 'DriverProfile' && (
         <LinkRow
           label={t('result.openProfile')}
-          onPress={() => {
-            onLeave();
-            openDriver({ id: driverId });
-          }}
+          onPress={leaveFor(() => openDriver({ id: driverId }))}
         />
       )}
     </Card>
