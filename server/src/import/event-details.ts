@@ -1,3 +1,4 @@
+import { seasonOf } from '@autocross/rules/event';
 import type { EventDetails } from '../archive/archive';
 import { dateInFileName, nameInFileName } from './file-name';
 import type { GivenDetails } from './given-details';
@@ -9,6 +10,13 @@ const PRACTICE =
 
 export function soundsLikePractice(name: string): boolean {
   return PRACTICE.test(name);
+}
+
+/** A printed year gives way only when both the file's stamp and its name speak against it. */
+export function dateOfFile({ date, dateIfSlipped }: ParsedEvent, fileName: string): string | null {
+  const filed = dateInFileName(fileName);
+  const slipped = dateIfSlipped && filed && seasonOf(filed) === seasonOf(dateIfSlipped);
+  return slipped ? dateIfSlipped : (date ?? filed);
 }
 
 /** An event that the operator moves to another date becomes a one-day event. */
@@ -24,7 +32,7 @@ export function eventDetails(
   given: GivenDetails,
   known?: EventDetails,
 ): EventDetails {
-  const date = parsed.date ?? dateInFileName(fileName) ?? known?.date ?? given.date;
+  const date = dateOfFile(parsed, fileName) ?? known?.date ?? given.date;
   if (!date) {
     throw new FileRefusal(
       'The file has no date. Give one with --date, or put it in the file name, like 2026-05-17.',

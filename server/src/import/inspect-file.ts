@@ -2,7 +2,7 @@ import { builtInIndex } from '@autocross/rules/class-index';
 import { type ResultStatus, seasonOf } from '@autocross/rules/event';
 import { isTimed } from '@autocross/rules/run';
 import { toSeconds } from '@autocross/rules/time';
-import { dateInFileName } from './file-name';
+import { dateOfFile } from './event-details';
 import type { ParsedEvent } from './parsed-event';
 import { readEvent } from './read-event';
 import { scoreEvent } from './score-event';
@@ -31,8 +31,9 @@ export interface Inspection {
 
 /** What a file would give, scored with the built-in index and no database. Throws `FileRefusal`. */
 export async function inspectFile(fileName: string, bytes: Buffer): Promise<Inspection> {
-  const { classes, warnings, ...event } = await readEvent(bytes);
-  const date = event.date ?? dateInFileName(fileName);
+  const parsed = await readEvent(bytes);
+  const { classes, warnings, ...event } = parsed;
+  const date = dateOfFile(parsed, fileName);
   const table = date === null ? [] : builtInIndex(seasonOf(date));
   const indexes = new Map(table.map(({ classCode, index }) => [classCode, index]));
   const scored = scoreEvent(classes, code => indexes.get(code) ?? null);
@@ -56,5 +57,9 @@ export async function inspectFile(fileName: string, bytes: Buffer): Promise<Insp
       })),
     })),
   );
-  return { event: { ...event, date }, results, warnings: [...warnings, ...scored.warnings] };
+  return {
+    event: { ...event, date, dateIfSlipped: undefined },
+    results,
+    warnings: [...warnings, ...scored.warnings],
+  };
 }

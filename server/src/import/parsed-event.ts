@@ -9,6 +9,8 @@ export interface ParsedEvent {
   /** ISO dates. A one-day event has no `endDate`. */
   date: string | null;
   endDate: string | null;
+  /** The same day of the year in which the file was made, where `date` looks a year out. */
+  dateIfSlipped?: string;
   locationName: string | null;
   /** The club or region that ran the event. */
   region: string | null;

@@ -1,23 +1,26 @@
 import { totalMs } from '@autocross/rules/run';
 import { addDays, formatISO, parseISO } from 'date-fns';
 import { and, between, eq, lte, or } from 'drizzle-orm';
-import type { EventDetails } from '../archive/archive';
 import { readSheets } from '../archive/class-sheets';
 import type { Ledger } from '../archive/ledger';
-import type { EventRecord } from '../archive/store-event';
 import { events } from '../db/schema/events';
 import { eventRecord } from './event-record';
-import { type Likeness, likenessOf, sameWords } from './likeness';
-import type { ParsedClass } from './parsed-event';
+import { type Likeness, likenessOf } from './likeness';
 import { FileRefusal } from './refusal';
+import {
+  type Arrival,
+  type Candidate,
+  isCopy,
+  otherClub,
+  sameDay,
+  sameName,
+  sureness,
+} from './sureness';
 
 /** No event lasts longer. */
 const LONGEST_DAYS = 14;
-/** This many of the same people with the same times, to the thousandth, is no accident. */
-const TELLING_RUNS = 8;
-
-export type Arrival = Omit<EventRecord, 'id' | 'edition' | 'given'> & { classes: ParsedClass[] };
-export type Candidate = EventRecord & { deleted: boolean };
+/** A correction may take this many drivers out of even the smallest event. */
+const FEW_DRIVERS = 4;
 
 export interface Recognition {
   same?: Candidate;
@@ -25,52 +28,16 @@ export interface Recognition {
   namesake?: Candidate;
 }
 
-function sameDay(a: Arrival, b: Candidate): boolean {
-  return (
-    (a.date <= b.endDate && b.date <= a.endDate) ||
-    (!!a.sourceDate && a.sourceDate === b.sourceDate)
-  );
-}
-
-/** A name that the operator gives sets an event apart, whatever its file is titled. */
-function sameName(a: Arrival, b: Candidate): boolean {
-  const named = a.sourceName !== null && a.name !== a.sourceName;
-  return sameWords(a.name, b.name) || (!named && sameWords(a.sourceName, b.sourceName));
-}
-
-function otherClub(a: EventDetails, b: EventDetails): boolean {
-  return !!a.region && !!b.region && !sameWords(a.region, b.region);
-}
-
-/** 0 for a different event. Otherwise, the higher the surer. */
-function sureness(arrival: Arrival, candidate: Candidate, likeness: Likeness): number {
-  const named = sameName(arrival, candidate);
-  const { entrantShare, timeShare, sharedRuns } = likeness;
-  const otherTitle =
-    !!arrival.sourceName && !!arrival.sourceDate && !named && !sameDay(arrival, candidate);
-  if (sharedRuns >= TELLING_RUNS && timeShare >= 0.5 && !otherTitle) return 4 + timeShare;
-  if (!sameDay(arrival, candidate)) return 0;
-  const sameFile = arrival.sourceFile === candidate.sourceFile;
-  const statuses = [arrival.status, candidate.status];
-  if (!statuses.includes('scheduled')) {
-    const corrected = named && timeShare >= 0.25 && (sharedRuns > 0 || entrantShare >= 0.5);
-    if (corrected) return 3 + timeShare;
-    // Early in the day a live page has few times, or none.
-    return statuses.includes('live') && (named || sharedRuns > 2) && entrantShare >= 0.5 ? 2 : 0;
+/** One class's page, or a file that was cut short, must not take the place of the whole event. */
+function refusePart(arrival: Arrival, { id, status }: Candidate, like: Likeness): void {
+  const [arriving, stored] = like.entrants;
+  const bothFinal = arrival.status === 'final' && status === 'final';
+  if (bothFinal && stored - arriving > Math.max(FEW_DRIVERS, stored / 2)) {
+    throw new FileRefusal(
+      `This is only part of event ${id}: ${arriving} of its ${stored} drivers. ` +
+        `Import the whole event's file, or give --replace ${id} to drop the others.`,
+    );
   }
-  if (named && (entrantShare > 0 || !otherClub(arrival, candidate))) return 2;
-  const bothLists = arrival.status === candidate.status;
-  return entrantShare >= 0.5 && (!bothLists || sameFile) ? entrantShare : 0;
-}
-
-/** Times alone tell a copy. An entry list or a handful of times must agree on the day as well. */
-function isCopy(arrival: Arrival, candidate: Candidate): boolean {
-  if (arrival.fingerprint !== candidate.fingerprint) return false;
-  const sameTitle =
-    arrival.sourceName === candidate.sourceName && arrival.sourceDate === candidate.sourceDate;
-  const refiled =
-    arrival.status !== 'scheduled' && sameTitle && arrival.sourceFile === candidate.sourceFile;
-  return refiled || (sameDay(arrival, candidate) && sameName(arrival, candidate));
 }
 
 async function candidatesFor({ db }: Ledger, arrival: Arrival): Promise<Candidate[]> {
@@ -104,7 +71,10 @@ export async function recogniseEvent(ledger: Ledger, arrival: Arrival): Promise<
     matches.push({ candidate, like, sureness: sureness(arrival, candidate, like) });
   }
   const [best] = matches.sort((a, b) => b.sureness - a.sureness);
-  if (best?.sureness) return { same: best.candidate };
+  if (best?.sureness) {
+    refusePart(arrival, best.candidate, best.like);
+    return { same: best.candidate };
+  }
 
   const isNamesake = (other: Candidate): boolean =>
     sameDay(arrival, other) && sameName(arrival, other) && !otherClub(arrival, other);
@@ -112,12 +82,14 @@ export async function recogniseEvent(ledger: Ledger, arrival: Arrival): Promise<
     ({ candidate, like }) =>
       isNamesake(candidate) &&
       like.entrantShare >= 0.5 &&
+      // A date that the operator gives sets it apart.
+      [arrival.sourceDate, candidate.date].includes(arrival.date) &&
       candidate.sourceFile === arrival.sourceFile,
   );
   if (doubtful) {
     const { id } = doubtful.candidate;
     throw new FileRefusal(
-      `Event ${id} has this name, date and file name, but none of these times. ` +
+      `Event ${id} has this name, date and file name, but other times and cones. ` +
         `Give --replace ${id} to replace it, or another --name to keep both.`,
     );
   }

@@ -27,6 +27,7 @@ export function readAxware(bytes: Buffer): ParsedEvent {
     format: 'AXWare',
     name: title.name,
     date: title.date,
+    dateIfSlipped: title.dateIfSlipped,
     endDate: null,
     locationName: null,
     region: title.club,

@@ -1,9 +1,10 @@
-import { differenceInCalendarDays, format, isValid, parse } from 'date-fns';
+import { addYears, differenceInCalendarDays, format, isValid, parse, parseISO } from 'date-fns';
 import type { Page } from './page';
 
 export interface Title {
   name: string | null;
   date: string | null;
+  dateIfSlipped?: string;
   club: string | null;
   live: boolean;
   warnings: string[];
@@ -40,12 +41,15 @@ export function readTitle(page: Page, titleLines: string[]): Title {
   return {
     name: tidyName(parts.filter(part => !isField(part)).join(' - '), number),
     date,
+    dateIfSlipped: yearSlipped
+      ? format(addYears(parseISO(date!), Math.sign(daysLater)), 'yyyy-MM-dd')
+      : undefined,
     club: licenceHolder(page) ?? (club.replace(DATE, '').trim() || null),
     // A live page that was made after the event is its last word, and so is final.
     live: inProgress && (daysLater ?? 0) < eventDays,
     warnings: yearSlipped
       ? [
-          `The title's date is ${date}, but the page was made on ${madeOn}. If the year is a slip, give the right date.`,
+          `The title's date is ${date}, but the page was made on ${madeOn}. The year is mended if a date in the file's name agrees; otherwise give --date.`,
         ]
       : [],
   };

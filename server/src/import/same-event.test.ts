@@ -1,0 +1,128 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { deleteEveryEvent, resultsOf, upload } from '../../test/results';
+import { sharedTestServer } from '../../test/server';
+
+const server = sharedTestServer();
+beforeEach(() => deleteEveryEvent(server));
+
+const NAMES = [
+  'Ann Lee',
+  'Bo Diaz',
+  'Cy Park',
+  'Di Moss',
+  'Ed Shaw',
+  'Flo Nash',
+  'Gil Orr',
+  'Hal Voss',
+  'Ida Kerr',
+  'Jo Tate',
+];
+const TITLE = 'Event,Points 9\nDate,2026-05-03\n';
+const TOLD = { name: 'Points 9', date: '2026-05-03' };
+
+/** Two runs each. `pace` sets every time, and `coned` is the run that takes a cone. */
+function sheet({ title = TITLE, drivers = 10, pace = 0.137, shift = 0, coned = 0 } = {}) {
+  const rows = NAMES.slice(0, drivers).map((name, row) => {
+    const run = n => `${(50 + shift + pace * (row * 2 + n)).toFixed(3)}${n === coned ? '+1' : ''}`;
+    return `AS,${name},${run(1)},${run(2)}`;
+  });
+  return `${title}Class,Driver,Run 1,Run 2\n${rows.join('\n')}`;
+}
+const list = (title, names = NAMES) =>
+  `${title}Class,Driver\n${names.map(name => `AS,${name}`).join('\n')}`;
+const send = async (file, text, query = {}) => (await upload(server, file, text, query)).body;
+const tiny = { drivers: 2 };
+const bare = { title: '', drivers: 2 };
+const live = `${TITLE}Status,live\n`;
+
+describe('a corrected file replaces its event', () => {
+  it.each([
+    [
+      'one time of a tiny event',
+      ['a.csv', sheet(tiny)],
+      ['b.csv', sheet(tiny).replace('50.137', '49.000')],
+    ],
+    ['every time', ['a.csv', sheet(tiny)], ['a.csv', sheet({ ...tiny, pace: 0.211 })]],
+    ['every time by one amount, renamed', ['a.csv', sheet()], ['b.csv', sheet({ shift: 0.5 })]],
+    [
+      'every time but no cone, renamed',
+      ['a.csv', sheet({ coned: 1 })],
+      ['b.csv', sheet({ coned: 1, pace: 0.211 })],
+    ],
+    [
+      'every time, named by the operator',
+      ['a.csv', sheet(bare), TOLD],
+      ['b.csv', sheet({ ...bare, pace: 0.211 }), TOLD],
+    ],
+    ['a driver added', ['a.csv', sheet(tiny)], ['b.csv', sheet({ drivers: 3 })]],
+    ['a driver removed', ['a.csv', sheet(tiny)], ['b.csv', sheet({ drivers: 1 })]],
+    [
+      'no title, renamed',
+      ['2026-05-03-a.csv', sheet(bare)],
+      ['2026-05-03-a v2.csv', sheet(bare).replace('50.137', '49.000')],
+    ],
+    [
+      'only its date',
+      ['a.csv', sheet(bare), TOLD],
+      ['a.csv', sheet(bare), { ...TOLD, date: '2026-06-07' }],
+    ],
+  ])('%s', async (_change, first, second) => {
+    const { eventId } = await send(first[0], first[1], first[2]);
+    expect(await send(second[0], second[1], second[2])).toMatchObject({
+      outcome: 'replaced',
+      eventId,
+    });
+  });
+
+  it('and a renamed copy with no title changes nothing', async () => {
+    await send('2026-05-03-a.csv', sheet(bare));
+    expect(await send('2026-05-03-a (1).csv', sheet(bare))).toMatchObject({ outcome: 'unchanged' });
+  });
+});
+
+describe('another event never overwrites one', () => {
+  const other = { pace: 0.211, coned: 2 };
+  it.each([
+    ['the afternoon under one title', ['am.csv', sheet({ coned: 1 })], ['pm.csv', sheet(other)]],
+    ['the same with no cones', ['am.csv', sheet()], ['pm.csv', sheet({ pace: 0.211 })]],
+    [
+      'the same while the morning is live',
+      ['am.csv', sheet({ title: live })],
+      ['pm.csv', sheet(other)],
+    ],
+    [
+      'a stale title with a date given',
+      ['a.csv', sheet()],
+      ['a.csv', sheet({ pace: 0.211 }), { date: '2026-06-07' }],
+    ],
+    [
+      "last month's file sent by mistake",
+      ['a.csv', sheet({ title: '' }), TOLD],
+      ['a.csv', sheet({ title: '' }), { name: 'Points 10', date: '2026-06-07' }],
+    ],
+    [
+      "another club's entry list",
+      ['2026-05-03-entries.csv', list('', NAMES.slice(0, 5))],
+      ['2026-05-03-entries.csv', list('', NAMES.slice(5))],
+    ],
+    [
+      "the next round's entry list",
+      ['pm.csv', list(TITLE.replace('9', '10'))],
+      ['am.csv', sheet()],
+    ],
+  ])('%s', async (_case, first, second) => {
+    await send(first[0], first[1], first[2]);
+    expect(await send(second[0], second[1], second[2])).toMatchObject({ outcome: 'added' });
+    expect((await server.guest.get('/events')).body.items).toHaveLength(2);
+  });
+
+  it.each([
+    ['other times and cones under the same title and file name', sheet(other)],
+    ['a small part of the event', sheet({ drivers: 4, coned: 1 })],
+  ])('and asks about %s', async (_case, text) => {
+    const { eventId } = await send('a.csv', sheet({ coned: 1 }));
+    const before = await resultsOf(server, eventId);
+    expect((await send('a.csv', text)).message).toContain(`--replace ${eventId}`);
+    expect(await resultsOf(server, eventId)).toEqual(before);
+  });
+});
