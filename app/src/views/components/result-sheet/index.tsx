@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResult } from '~/hooks/use-result';
 import type { Result } from '~/lib/api/events';
@@ -33,9 +33,11 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
   const result = detail ?? row;
 
   // A covered screen is frozen as it stands, so the sheet has to be gone before it is covered.
+  const next = useRef<() => void>(undefined);
+  useEffect(() => () => next.current?.(), []);
   const leaveFor = (open: () => void) => () => {
+    next.current = open;
     onClose();
-    setTimeout(open);
   };
 
   const loading = (
