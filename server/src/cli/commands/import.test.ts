@@ -1,0 +1,49 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { axrFile } from '../../../../e2e/support/events';
+import { builtCli, newHome, tempFolder } from '../../../test/cli';
+
+const cli = builtCli();
+
+function folderOf(files) {
+  const folder = tempFolder();
+  for (const [name, content] of Object.entries(files)) writeFileSync(join(folder, name), content);
+  return folder;
+}
+
+test('a folder import carries on past a bad file, and its events can be corrected', async () => {
+  const home = await newHome();
+  const round = (name, date) =>
+    axrFile({
+      name,
+      date,
+      classes: {
+        AS: [
+          ['Ann Lee', 50.1],
+          ['Bo Diaz', 51.2],
+        ],
+      },
+    });
+  const folder = folderOf({
+    'a.json': round('Opener', '2026-04-12'),
+    'b.pdf': '%PDF-1.7',
+    'c.json': round('Finale', '2026-09-13'),
+    '.DS_Store': 'x',
+  });
+
+  const imported = await cli.run(home, 'import', folder, '--region', 'Hill Region');
+  expect(imported.code).toBe(1);
+  expect(imported.stderr).toMatch(/b\.pdf: refused\. .*PDF/);
+  expect(imported.stdout).toContain(
+    '2 events added, 0 replaced, 0 unchanged; 4 results, 2 new drivers, 0 warnings, 1 file refused.',
+  );
+
+  await cli.serve(home);
+  await cli.run(home, 'events', 'edit', '1', '--name', 'Practice', '--unrated');
+  await cli.run(home, 'events', 'delete', '2');
+  const { stdout } = await cli.run(home, 'events', 'list');
+  expect(stdout.trim().split('\n').slice(1)).toEqual([
+    expect.stringMatching(/^1 +2026-04-12 +Practice +Hill Region .*final, unrated/),
+  ]);
+});
