@@ -121,6 +121,8 @@ export interface Archive {
   /** For the same scans: an entry's fields by row, with texts as numbers that `label` spells out. */
   columnsOf(
     event: ArchivedEvent,
-  ): Record<'car' | 'carClass' | 'position', Int32Array> & Record<'status' | 'trophy', Uint8Array>;
+  ): Record<'car' | 'carClass' | 'position', Int32Array> &
+    Record<'overallPosition', Uint16Array> &
+    Record<'status' | 'trophy', Uint8Array>;
   label(id: number): string;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { User } from '../accounts/sessions';
 import { todayOn } from '../clock';
 import { appearancesOf } from '../drivers/profile/appearances';
-import { headToHeadOf, scorelineSchema } from '../drivers/profile/head-to-head';
+import { scorelinesAgainst, scorelineSchema } from '../drivers/profile/head-to-head';
 import { driverSummary, driverSummarySchema } from '../drivers/summary';
 import { published } from '../ratings/published';
 import type { Services } from '../services';
@@ -30,12 +30,15 @@ export async function rivalList(
 ): Promise<z.infer<typeof rivalSchema>[]> {
   const archive = await services.archive.current();
   const own = archive.driver(user.driverId ?? 0);
-  const ours = own && appearancesOf(archive, own.id);
-  return (await followedDrivers(services.db, archive, user))
+  const rivals = await followedDrivers(services.db, archive, user);
+  const rivalIds = rivals.map(rival => rival.id);
+  const scorelines = own && scorelinesAgainst(archive, appearancesOf(archive, own.id), rivalIds);
+  const today = todayOn(services.clock);
+  return rivals
     .map(driver => ({
-      ...driverSummary(archive, driver, todayOn(services.clock)),
+      ...driverSummary(archive, driver, today),
       ratingGap: own ? published(archive.rating(own.id) - archive.rating(driver.id)) : null,
-      record: ours ? headToHeadOf(ours, appearancesOf(archive, driver.id)).overall : null,
+      record: scorelines?.get(driver.id)?.overall ?? null,
     }))
     .sort((a, b) => Number(!a.rank) - Number(!b.rank) || b.rating - a.rating);
 }

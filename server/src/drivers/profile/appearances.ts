@@ -5,7 +5,11 @@ import { groupBy } from '@autocross/rules/group-by';
 export type Appearances = Map<ArchivedEvent, Entry[]>;
 
 export function appearancesOf(archive: Archive, driverId: number): Appearances {
-  const counting = archive.entriesOf(driverId).filter(entry => entry.counts);
+  return appearancesIn(archive.entriesOf(driverId));
+}
+
+export function appearancesIn(entries: readonly Entry[]): Appearances {
+  const counting = entries.filter(entry => entry.counts);
   return groupBy(counting, entry => entry.event);
 }
 

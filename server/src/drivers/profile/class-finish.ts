@@ -1,12 +1,23 @@
+import { RESULT_STATUSES } from '@autocross/rules/event';
 import { groupBy } from '@autocross/rules/group-by';
 import type { Archive, Entry } from '../../archive/archive';
 import { byPlace } from './appearances';
 
-/** An entry beside the other drivers who started in its class. */
+const FINISHED = RESULT_STATUSES.indexOf('finished');
+
+/** An entry beside the other drivers who started in its class, each by their best entry. */
 export interface ClassFinish {
   entry: Entry;
-  /** One entry for each other driver, their best. The driver's own second entry is no opponent. */
-  opponents: Entry[];
+  /** The driver's own second entry is no opponent. */
+  opponentsFaced: number;
+  /** A driver with no time beats nobody, and a tie is not a win over the other. */
+  opponentsBeaten: number;
+  coneCost: ConeCost;
+}
+
+export interface ConeCost {
+  win: boolean;
+  trophy: boolean;
 }
 
 /** One for each class of each event in which the driver's entries count. */
@@ -20,34 +31,30 @@ export function classFinishes(archive: Archive, entries: readonly Entry[]): Clas
   );
 }
 
+/** Reads columns, since a career's classes hold many times more rows than the career. */
 function classFinish(archive: Archive, entry: Entry): ClassFinish {
-  const seen = new Set([entry.driverId]);
-  const opponents = archive.entriesIn(entry.event, entry.class).filter(other => {
-    if (other.status === 'dns' || seen.has(other.driverId)) return false;
+  const { event } = entry;
+  const started = archive.countingRows(event);
+  const { status, position } = archive.columnsOf(event);
+  const seen = new Set<number>().add(entry.driverId);
+  const rowsAhead = [];
+  let opponentsFaced = 0;
+  let opponentsBeaten = 0;
+  for (let row = entry.class.start; row < entry.class.end; row++) {
+    const driverId = event.driverIds[row]!;
+    if (!started[row] || seen.has(driverId)) continue;
     // Entrants with no name all have the ID 0, and are different people.
-    if (other.driverId !== 0) seen.add(other.driverId);
-    return true;
-  });
-  return { entry, opponents };
-}
-
-/** A driver with no time beats nobody, and a tie is not a win over the other. */
-export function opponentsBeaten({ entry, opponents }: ClassFinish): number {
-  if (entry.status !== 'finished') return 0;
-  return opponents.filter(other => byPlace(entry.position, placeOf(other)) < 0).length;
-}
-
-function placeOf(entry: Entry): number | null {
-  return entry.status === 'finished' ? entry.position : null;
-}
-
-export interface ConeCost {
-  win: boolean;
-  trophy: boolean;
+    if (driverId !== 0) seen.add(driverId);
+    opponentsFaced++;
+    const order = byPlace(entry.position, (status[row] === FINISHED && position[row]) || null);
+    if (order > 0) rowsAhead.push(row);
+    else if (order < 0 && entry.status === 'finished') opponentsBeaten++;
+  }
+  return { entry, opponentsFaced, opponentsBeaten, coneCost: coneCost(archive, entry, rowsAhead) };
 }
 
 /** What the entry would have taken had its own cones cost nothing, with everyone else's standing. */
-export function coneCost({ entry, opponents }: ClassFinish): ConeCost {
+function coneCost(archive: Archive, entry: Entry, rowsAhead: readonly number[]): ConeCost {
   const { timeMs, classMs } = entry;
   const coneFreeMs = entry.runTally?.coneFreeMs ?? null;
   if (timeMs === null || classMs === null || coneFreeMs === null || coneFreeMs >= timeMs) {
@@ -57,7 +64,7 @@ export function coneCost({ entry, opponents }: ClassFinish): ConeCost {
   const coneFreeClassMs = Math.round((coneFreeMs * classMs) / timeMs);
   const wouldMatch = (other: Entry): boolean =>
     other.classMs !== null && coneFreeClassMs <= other.classMs;
-  const ahead = opponents.filter(other => byPlace(placeOf(other), entry.position) < 0);
+  const ahead = rowsAhead.map(row => archive.entry(entry.event, row));
   return {
     win: ahead.length > 0 && ahead.every(wouldMatch),
     trophy: !entry.trophy && ahead.some(other => other.trophy && wouldMatch(other)),

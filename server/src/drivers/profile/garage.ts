@@ -41,5 +41,8 @@ export function withCarsSpeltAlike(entries: readonly Entry[]): Entry[] {
     if (!latest.has(key)) latest.set(key, key === '' ? '' : car);
     spelling.set(car, latest.get(key) ?? car);
   }
-  return entries.map(entry => ({ ...entry, car: spelling.get(entry.car) ?? entry.car }));
+  return entries.map(entry => {
+    const car = spelling.get(entry.car) ?? entry.car;
+    return car === entry.car ? entry : { ...entry, car };
+  });
 }

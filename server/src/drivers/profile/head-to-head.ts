@@ -1,5 +1,6 @@
+import { groupBy } from '@autocross/rules/group-by';
 import { z } from 'zod';
-import type { Archive, ArchivedEvent, Entry } from '../../archive/archive';
+import type { Archive, ArchivedEvent, Entry, EventClass } from '../../archive/archive';
 import { appearancesOf, bestEntry, type Appearances } from './appearances';
 
 /** From the first driver's side. */
@@ -16,47 +17,82 @@ export interface Meeting {
   second: Entry;
 }
 
-export interface HeadToHead {
+export interface Scorelines {
   /** By overall PAX position, in the events where both have one. */
   overall: Scoreline;
   /** By class position, in the classes that both started in. */
   inClass: Scoreline;
+}
+
+export interface HeadToHead extends Scorelines {
   /** Oldest first. */
   meetings: Meeting[];
 }
 
 export function headToHead(archive: Archive, firstId: number, secondId: number): HeadToHead {
-  return headToHeadOf(appearancesOf(archive, firstId), appearancesOf(archive, secondId));
-}
-
-/** For holding one driver against many, without reading their career each time. */
-export function headToHeadOf(firsts: Appearances, seconds: Appearances): HeadToHead {
-  const overall = { ahead: 0, behind: 0, tied: 0 };
-  const inClass = { ahead: 0, behind: 0, tied: 0 };
-  const meetings: Meeting[] = [];
-  for (const [event, ours] of firsts) {
+  const [firsts, seconds] = [appearancesOf(archive, firstId), appearancesOf(archive, secondId)];
+  const meetings = [...firsts].flatMap(([event, ours]) => {
     const theirs = seconds.get(event);
-    if (!theirs) continue;
-    const first = bestEntry(ours);
-    const second = bestEntry(theirs);
-    meetings.push({ event, first, second });
-    if (first.overallPosition !== null && second.overallPosition !== null) {
-      score(overall, first.overallPosition - second.overallPosition);
-    }
-    const order = classOrder(ours, theirs);
-    if (order !== null) score(inClass, order);
-  }
-  return { overall, inClass, meetings };
+    return theirs ? { event, first: bestEntry(ours), second: bestEntry(theirs) } : [];
+  });
+  return { ...scorelinesAgainst(archive, firsts, [secondId]).get(secondId)!, meetings };
 }
 
-/** Null unless they shared a class in which at least one of them was placed. */
-function classOrder(ours: readonly Entry[], theirs: readonly Entry[]): number | null {
-  const shared = ours.find(our => theirs.some(their => their.class === our.class))?.class;
-  if (!shared) return null;
-  const placeOf = (entries: readonly Entry[]): number =>
-    Math.min(...entries.map(entry => (entry.class === shared && entry.position) || Infinity));
-  const order = placeOf(ours) - placeOf(theirs);
-  return Number.isNaN(order) ? null : order;
+/** Holds one driver against many in one pass over that driver's events, reading no other career. */
+export function scorelinesAgainst(
+  archive: Archive,
+  appearances: Appearances,
+  otherIds: readonly number[],
+): Map<number, Scorelines> {
+  const level = (): Scoreline => ({ ahead: 0, behind: 0, tied: 0 });
+  const against = new Map(otherIds.map(id => [id, { overall: level(), inClass: level() }]));
+  for (const [event, entries] of appearances) {
+    const { position, overallPosition } = archive.columnsOf(event);
+    const ours = entries.map(entry => entry.row);
+    for (const [id, theirs] of countingRowsOf(archive, event, against)) {
+      const { overall, inClass } = against.get(id)!;
+      const overallOrder = bestPlace(overallPosition, ours) - bestPlace(overallPosition, theirs);
+      if (Number.isFinite(overallOrder)) score(overall, overallOrder);
+
+      const shared = entries.find(our => theirs.some(row => holds(our.class, row)))?.class;
+      if (!shared) continue;
+      const classOrder = bestPlace(position, ours, shared) - bestPlace(position, theirs, shared);
+      // Any place beats none, but two drivers with none have no order.
+      if (!Number.isNaN(classOrder)) score(inClass, classOrder);
+    }
+  }
+  return against;
+}
+
+function countingRowsOf(
+  archive: Archive,
+  event: ArchivedEvent,
+  drivers: ReadonlyMap<number, unknown>,
+): Map<number, number[]> {
+  const { driverIds } = event;
+  const counting = archive.countingRows(event);
+  const rows = [];
+  for (let row = 0; row < driverIds.length; row++) {
+    if (drivers.has(driverIds[row]!) && counting[row]) rows.push(row);
+  }
+  return groupBy(rows, row => driverIds[row]!);
+}
+
+function holds({ start, end }: EventClass, row: number): boolean {
+  return row >= start && row < end;
+}
+
+/** Infinity when none of the rows was placed. */
+function bestPlace(
+  places: ArrayLike<number>,
+  rows: readonly number[],
+  within?: EventClass,
+): number {
+  let best = Infinity;
+  for (const row of rows) {
+    if (!within || holds(within, row)) best = Math.min(best, places[row] || Infinity);
+  }
+  return best;
 }
 
 function score(scoreline: Scoreline, order: number): void {

@@ -5,7 +5,7 @@ import type { Entry } from '../../archive/archive';
 import { resultId } from '../../events/result-id';
 import { published } from '../../ratings/published';
 import { isClassWin } from '../career';
-import { coneCost, type ClassFinish } from './class-finish';
+import type { ClassFinish } from './class-finish';
 
 export const historyRowSchema = z
   .object({
@@ -42,7 +42,7 @@ export function historyOf(
   entries: readonly Entry[],
   finishes: readonly ClassFinish[],
 ): HistoryRow[] {
-  const costs = new Map(finishes.map(finish => [finish.entry, coneCost(finish)]));
+  const costs = new Map(finishes.map(finish => [finish.entry, finish.coneCost]));
   return entries.toReversed().map(entry => ({
     id: resultId(entry),
     eventId: String(entry.event.id),

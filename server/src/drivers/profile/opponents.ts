@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { Archive } from '../../archive/archive';
+import type { Archive, Driver } from '../../archive/archive';
 import { driverSummary, driverSummarySchema } from '../summary';
-import { appearancesOf } from './appearances';
-import { headToHeadOf, scorelineSchema } from './head-to-head';
+import type { Appearances } from './appearances';
+import { scorelinesAgainst, scorelineSchema } from './head-to-head';
 
 const MOST_OPPONENTS = 10;
 
@@ -18,34 +18,54 @@ export const opponentSchema = z
 type Opponent = z.infer<typeof opponentSchema>;
 
 /** The drivers met in class most often, and among equals the most recently met. */
-export function frequentOpponents(archive: Archive, driverId: number, today: string): Opponent[] {
-  const appearances = appearancesOf(archive, driverId);
-  const met = new Map<number, number>();
+export function frequentOpponents(
+  archive: Archive,
+  driverId: number,
+  appearances: Appearances,
+  today: string,
+): Opponent[] {
+  const met = classMeetingsOf(archive, appearances);
+  const drivers: Driver[] = [];
+  for (const { id } of [...met.values()].sort((a, b) => b.events - a.events)) {
+    if (drivers.length === MOST_OPPONENTS) break;
+    const driver = archive.driver(id);
+    if (driver && !driver.hidden && id !== driverId) drivers.push(driver);
+  }
+  const scorelines = scorelinesAgainst(
+    archive,
+    appearances,
+    drivers.map(driver => driver.id),
+  );
+  return drivers.map(driver => ({
+    driver: driverSummary(archive, driver, today),
+    classMeetings: met.get(driver.id)!.events,
+    ...scorelines.get(driver.id)!,
+  }));
+}
+
+interface Met {
+  id: number;
+  events: number;
+  countedEventId: number;
+}
+
+/** Everyone named in the driver's classes, the most recently met first. */
+function classMeetingsOf(archive: Archive, appearances: Appearances): Map<number, Met> {
+  const met = new Map<number, Met>();
   for (const [event, entries] of [...appearances].reverse()) {
     const counting = archive.countingRows(event);
-    const others = new Set<number>();
     for (const { start, end } of entries.map(entry => entry.class)) {
       for (let row = start; row < end; row++) {
-        if (counting[row]) others.add(event.driverIds[row] ?? 0);
+        const id = event.driverIds[row];
+        if (!id || !counting[row]) continue;
+        const other = met.get(id);
+        if (!other) met.set(id, { id, events: 1, countedEventId: event.id });
+        else if (other.countedEventId !== event.id) {
+          other.events++;
+          other.countedEventId = event.id;
+        }
       }
     }
-    for (const id of others) met.set(id, (met.get(id) ?? 0) + 1);
   }
-  met.delete(0);
-  met.delete(driverId);
-
-  const opponents: Opponent[] = [];
-  for (const [id, classMeetings] of [...met].sort((a, b) => b[1] - a[1])) {
-    if (opponents.length === MOST_OPPONENTS) break;
-    const driver = archive.driver(id);
-    if (!driver || driver.hidden) continue;
-    const { overall, inClass } = headToHeadOf(appearances, appearancesOf(archive, id));
-    opponents.push({
-      driver: driverSummary(archive, driver, today),
-      classMeetings,
-      overall,
-      inClass,
-    });
-  }
-  return opponents;
+  return met;
 }

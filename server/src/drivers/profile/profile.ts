@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Archive, Driver } from '../../archive/archive';
 import { rankingsOn } from '../../ratings/rankings';
 import { driverSummary, driverSummarySchema } from '../summary';
+import { appearancesIn } from './appearances';
 import { classFinishes } from './class-finish';
 import { coneRecord, coneRecordSchema } from './cones';
 import { stintSchema, stintsOf, withCarsSpeltAlike } from './garage';
@@ -58,6 +59,6 @@ export function profileOf(archive: Archive, driver: Driver, today: string): Prof
     classes: stintsOf(entries, entry => entry.carClass),
     cars: stintsOf(entries, entry => entry.car),
     coneRecord: coneRecord(entries, results),
-    opponents: frequentOpponents(archive, driver.id, today),
+    opponents: frequentOpponents(archive, driver.id, appearancesIn(entries), today),
   };
 }

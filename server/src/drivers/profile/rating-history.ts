@@ -18,7 +18,7 @@ export type RatingPoint = z.infer<typeof ratingPointSchema>;
 
 /** The sum of the entries' rating changes, or null when none was rated. */
 export function ratingChangeOver(entries: readonly Entry[]): number | null {
-  const changes = entries.flatMap(entry => entry.ratingDelta ?? []);
+  const changes = entries.map(entry => entry.ratingDelta).filter(change => change !== null);
   return changes.length === 0 ? null : changes.reduce((sum, change) => sum + change);
 }
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Archive, Entry } from '../../archive/archive';
 import { published } from '../../ratings/published';
 import { tallyOf } from '../career';
-import { bestEntry } from './appearances';
+import { appearancesIn, bestEntry } from './appearances';
 import { offTopPax, paxPercentile } from './pace';
 import { ratingChangeOver } from './rating-history';
 
@@ -35,23 +35,22 @@ export function seasonsOf(
   return [...bySeason].reverse().map(([season, inSeason]) => {
     const { events, classWins, trophies } = tallyOf(inSeason);
     const change = ratingChangeOver(inSeason);
-    const counting = inSeason.filter(entry => entry.counts);
-    const best = [...groupBy(counting, entry => entry.event).values()].map(bestEntry);
+    const best = [...appearancesIn(inSeason).values()].map(bestEntry);
     return {
       season,
       events,
       classWins,
       trophies,
       ratingChange: change === null ? null : published(change),
-      paxPercentile: median(best.flatMap(entry => paxPercentile(entry) ?? [])),
-      offTopPax: median(best.flatMap(entry => offTopPax(archive, entry) ?? [])),
+      paxPercentile: median(best.map(paxPercentile)),
+      offTopPax: median(best.map(entry => offTopPax(archive, entry))),
     };
   });
 }
 
 /** One broken car or one downpour would drag a mean for the whole season. */
-function median(values: readonly number[]): number | null {
-  const sorted = values.toSorted((a, b) => a - b);
+function median(values: readonly (number | null)[]): number | null {
+  const sorted = values.filter(value => value !== null).sort((a, b) => a - b);
   const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
   return low === undefined || high === undefined ? null : Number(((low + high) / 2).toFixed(5));
 }

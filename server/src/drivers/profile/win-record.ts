@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { tallyOf } from '../career';
-import { opponentsBeaten, type ClassFinish } from './class-finish';
+import type { ClassFinish } from './class-finish';
 
 export const winRecordSchema = z
   .object({
@@ -19,7 +19,7 @@ export function winRecord(finishes: readonly ClassFinish[]): z.infer<typeof winR
     unopposedWins: tallyOf(entries).unopposedWins,
     contestedEvents: contested.events,
     contestedWins: contested.classWins,
-    opponentsFaced: finishes.reduce((sum, finish) => sum + finish.opponents.length, 0),
-    opponentsBeaten: finishes.reduce((sum, finish) => sum + opponentsBeaten(finish), 0),
+    opponentsFaced: finishes.reduce((sum, finish) => sum + finish.opponentsFaced, 0),
+    opponentsBeaten: finishes.reduce((sum, finish) => sum + finish.opponentsBeaten, 0),
   };
 }
