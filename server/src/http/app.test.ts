@@ -61,6 +61,23 @@ test("a driver's name stays text in the title of their link", async () => {
   expect(page).not.toMatch(/<script/i);
 });
 
+test.each([
+  ['gzip, br', 'br'],
+  ['gzip, br;q=0', 'gzip'],
+  ['deflate', 'deflate'],
+  ['identity', null],
+])('a caller that accepts %s gets a long reply in %s', async (accepted, encoding) => {
+  const field = Array.from({ length: 8 }, (_, n) => [`Pat ${'BCDFGHJK'[n]}ood`, 50 + n]);
+  await importEvent(server, { name: 'Long', date: '2026-06-01', classes: { AS: field } });
+  const reply = await fetch(`${server.url}/api/drivers?q=pat`, {
+    headers: { 'accept-encoding': accepted },
+  });
+  expect(reply.headers.get('content-encoding')).toBe(encoding);
+  expect(reply.headers.get('vary')).toBe('Accept-Encoding');
+  expect(reply.headers.get('content-type')).toBe('application/json; charset=utf-8');
+  expect((await reply.json()).items).toHaveLength(8);
+});
+
 test('the OpenAPI document describes the query of an upload', async () => {
   const { paths } = (await server.guest.get('/openapi.json')).body;
   expect(paths['/operator/events'].post.parameters).toContainEqual(

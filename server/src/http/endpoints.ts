@@ -8,6 +8,7 @@ import type { User } from '../accounts/sessions';
 import type { Services } from '../services';
 import { bearerToken, requireOperator, requireUser, servicesOf } from './access';
 import { refuse } from './refusals';
+import { sendJson } from './send-json';
 
 export type Access = 'guest' | 'user' | 'operator';
 
@@ -17,7 +18,7 @@ const plainResults = new ResultHandler({
   positive: output => output,
   negative: refusal,
   handler: ({ error, output, request, response }) =>
-    error ? refuse(error, request, response) : void response.json(output),
+    error ? refuse(error, request, response) : sendJson(request, response, output),
 });
 
 export const downloadSchema = z.object({ file: z.custom<Readable>() });
