@@ -75,6 +75,18 @@ export default defineConfig(
     },
   },
   {
+    files: ['server/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[object.name=/Schema$/][property.name="nullable"]',
+          message: "OpenAPI would lose a named schema's null. Use a union with z.null().",
+        },
+      ],
+    },
+  },
+  {
     files: ['app/src/**', 'rules/src/**'],
     ignores: tests,
     rules: {

@@ -85,6 +85,13 @@ test('the OpenAPI document describes the query of an upload', async () => {
   );
 });
 
+test('the OpenAPI document keeps the null of a named schema', async () => {
+  const { body } = await server.guest.get('/openapi.json');
+  expect(JSON.stringify(body)).toContain(
+    '"peak":{"anyOf":[{"$ref":"#/components/schemas/RatingPoint"},{"type":"null"}]}',
+  );
+});
+
 test('a failed query is logged without its parameters', async () => {
   const { db, log } = server.services;
   await db
