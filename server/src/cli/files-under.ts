@@ -1,6 +1,14 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
 
+const collator = new Intl.Collator('en', { numeric: true });
+
+/** "opener" before "opener-v2" before "opener-v10", so that a correction goes in last. */
+function byStem(a: string, b: string): number {
+  const stem = (file: string): string => file.replace(/\.[a-z]+$/i, '');
+  return collator.compare(stem(a), stem(b)) || collator.compare(a, b);
+}
+
 /** Each path, or for a folder its files in order of name, without hidden ones such as .DS_Store. */
 export async function filesUnder(paths: readonly string[]): Promise<string[]> {
   const found: string[][] = [];
@@ -17,7 +25,7 @@ export async function filesUnder(paths: readonly string[]): Promise<string[]> {
             .split(sep)
             .some(part => part.startsWith('.')),
       );
-    found.push(files?.sort() ?? [path]);
+    found.push(files?.sort(byStem) ?? [path]);
   }
   return found.flat();
 }

@@ -32,6 +32,7 @@ export async function importFiles(
   const publish = (): Promise<{ drivers: number }> => operator.post('/operator/publish');
   const before = await publish();
   const totals = { added: 0, replaced: 0, unchanged: 0, results: 0, warnings: 0, refused: 0 };
+  const fileOfEvent = new Map<number | string, string>();
 
   for (const [index, file] of files.entries()) {
     const progress = `[${index + 1}/${files.length}] ${file}`;
@@ -42,6 +43,10 @@ export async function importFiles(
       print(
         `${progress}: ${outcome} event ${eventId}, ${name}, ${date}, ${counted(results, 'result')}`,
       );
+      const earlier = fileOfEvent.get(eventId);
+      if (earlier && outcome === 'replaced')
+        warnings.unshift(`${earlier} is the same event. This file takes its place.`);
+      fileOfEvent.set(eventId, file);
       const shown = verbose ? warnings : warnings.slice(0, WARNINGS_SHOWN);
       for (const warning of shown) printError(`  warning: ${warning}`);
       if (shown.length < warnings.length)

@@ -130,6 +130,14 @@ describe('importing a file', () => {
     expect((await resultsOf(server, eventId))[0].ratingDelta).toBe(36);
   });
 
+  it('rates a renamed event as importing it again would', async () => {
+    const practice = { ...opener, name: 'Test and Tune' };
+    const { eventId } = await importEvent(server, practice);
+    await server.operator.patch(`/operator/events/${eventId}`, { name: 'Points 1' });
+    expect(await events()).toMatchObject([{ rated: true }]);
+    expect(await importEvent(server, practice)).toMatchObject({ outcome: 'unchanged' });
+  });
+
   it('gives a deleted event and its drivers their IDs back', async () => {
     const { eventId } = await importEvent(server, opener);
     const before = await resultsOf(server, eventId);

@@ -5,7 +5,7 @@ import type { Ledger } from '../archive/ledger';
 import { dropEvent, storeEvent } from '../archive/store-event';
 import { indexLookup } from '../class-index/season-index';
 import type { Services } from '../services';
-import { withGiven } from './event-details';
+import { soundsLikePractice, withGiven } from './event-details';
 import { readEventRecord } from './event-record';
 import type { GivenDetails } from './given-details';
 import { scoreEvent } from './score-event';
@@ -17,10 +17,12 @@ export async function rescoreEvent(
   given: GivenDetails = {},
 ): Promise<void> {
   const stored = await readEventRecord(ledger.db, id);
+  const told = { ...stored.given, ...given };
   const record = {
     ...stored,
     ...withGiven(stored, given),
-    given: { ...stored.given, ...given },
+    rated: told.rated ?? !soundsLikePractice(given.name ?? stored.name),
+    given: told,
     edition: stored.edition + 1,
   };
   const indexOf = await indexLookup(ledger.db, seasonOf(record.date));

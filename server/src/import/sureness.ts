@@ -43,8 +43,8 @@ function otherRound(a: Arrival, b: Candidate): boolean {
 
 /** Tells a correction of every time from a second event that the same people ran under one title. */
 function isRetimed(arrival: Arrival, candidate: Candidate, like: Likeness): boolean {
-  const sameField = like.entrantShare >= 0.5 && !otherClub(arrival, candidate);
-  if (!sameField || !like.penaltiesAgree || arrival.date !== candidate.date) return false;
+  if (like.entrantShare < 0.5 || !like.penaltiesAgree || arrival.date !== candidate.date)
+    return false;
   const namedByOperator = isTitled(arrival) && arrival.name !== arrival.sourceName;
   return (
     arrival.sourceFile === candidate.sourceFile ||
