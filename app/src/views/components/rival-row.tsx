@@ -10,8 +10,14 @@ import { RankBadge } from './rank-badge';
 import { Row } from './row';
 import { Text } from './text';
 
+interface Props {
+  rival: Rival;
+  /** Ignores presses. */
+  inert?: boolean;
+}
+
 /** Opens the comparison with the user, or the rival's profile while no driver is claimed. */
-export function RivalRow({ rival }: { rival: Rival }): ReactElement {
+export function RivalRow({ rival, inert }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openDriver = useOpenDriver();
@@ -22,6 +28,12 @@ export function RivalRow({ rival }: { rival: Rival }): ReactElement {
     (record.ahead + record.behind + record.tied > 0
       ? t('rivals.record', { record: formatScoreline(record) })
       : t('rivals.neverMet'));
+
+  function open(): void {
+    if (inert) return;
+    if (driverId) navigation.navigate('Compare', { driverId, otherId: rival.id });
+    else openDriver(rival);
+  }
 
   return (
     <Row
@@ -40,11 +52,7 @@ export function RivalRow({ rival }: { rival: Rival }): ReactElement {
           </Text>
         )
       }
-      onPress={() =>
-        driverId
-          ? navigation.navigate('Compare', { driverId, otherId: rival.id })
-          : openDriver(rival)
-      }
+      onPress={open}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { useTheme } from '~/hooks/use-theme';
@@ -10,7 +10,8 @@ interface Props {
   label: string;
   onSwipe: () => void;
   disabled?: boolean;
-  children: ReactNode;
+  /** In a browser, letting go of a drag also presses the row. It should ignore that press. */
+  children: (dragged: boolean) => ReactNode;
 }
 
 const FAR_ENOUGH = 96;
@@ -18,11 +19,14 @@ const FAR_ENOUGH = 96;
 /** A row that a swipe to the left removes. Give it a button too, for those who cannot swipe. */
 export function SwipeAway({ label, onSwipe, disabled, children }: Props): ReactElement {
   const { colors } = useTheme();
+  const [dragged, setDragged] = useState(false);
   return (
     <Swipeable
       enabled={!disabled}
       touchAction="pan-y"
       rightThreshold={FAR_ENOUGH}
+      onSwipeableOpenStartDrag={() => setDragged(true)}
+      onSwipeableClose={() => setDragged(false)}
       onSwipeableWillOpen={() => onSwipe()}
       renderRightActions={() => (
         <View aria-hidden style={[styles.behind, { backgroundColor: colors.danger }]}>
@@ -32,7 +36,7 @@ export function SwipeAway({ label, onSwipe, disabled, children }: Props): ReactE
         </View>
       )}
     >
-      {children}
+      {children(dragged)}
     </Swipeable>
   );
 }

@@ -22,17 +22,19 @@ export function RivalCard({ rival, onUnfollow }: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <SwipeAway label={t('rivals.unfollow')} disabled={offline} onSwipe={onUnfollow}>
-        <View style={[styles.line, { backgroundColor: colors.surface }]}>
-          <View style={styles.row}>
-            <RivalRow rival={rival} />
+        {dragged => (
+          <View style={[styles.line, { backgroundColor: colors.surface }]}>
+            <View style={styles.row}>
+              <RivalRow rival={rival} inert={dragged} />
+            </View>
+            <IconButton
+              icon="close-circle-outline"
+              label={t('rivals.unfollowName', { name: rival.name })}
+              disabled={offline || dragged}
+              onPress={onUnfollow}
+            />
           </View>
-          <IconButton
-            icon="close-circle-outline"
-            label={t('rivals.unfollowName', { name: rival.name })}
-            disabled={offline}
-            onPress={onUnfollow}
-          />
-        </View>
+        )}
       </SwipeAway>
     </Card>
   );

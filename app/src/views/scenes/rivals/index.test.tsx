@@ -1,0 +1,48 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { aUser, renderApp } from '../../../../test/render';
+import { calls, refusal, serve } from '../../../../test/stand-in';
+
+const user = aUser({ driverId: '7' });
+
+const rival = (id, name, rank, ratingGap, record) => ({
+  id,
+  name,
+  region: 'Lakeside',
+  rank,
+  rating: 1600 - ratingGap,
+  ratingGap,
+  record: { ahead: 0, behind: 0, tied: 0, ...record },
+});
+
+const items = [
+  rival('1', 'Ann Lee', 4, -52.4, { ahead: 1, behind: 3 }),
+  rival('2', 'Bo Diaz', 9, 0.2, { ahead: 2, behind: 2, tied: 1 }),
+  rival('3', 'Cy Park', 31, 18, { ahead: 5 }),
+  rival('4', 'Di Moss', null, 140, {}),
+];
+
+test('each rival has a rank, a record and a gap', async () => {
+  serve({ 'GET /me/rivals': { items } });
+  await renderApp('/rivals', { user });
+  await screen.findByText('4 rivals');
+  const [ann, bo, , di] = screen.getAllByTestId('rival-row');
+  expect(ann).toHaveTextContent('4Ann LeeRecord 1–3−52you trail');
+  expect(bo).toHaveTextContent('9Bo DiazRecord 2–2–10level');
+  expect(di).toHaveTextContent('–Di MossUnranked · No shared events+140you lead');
+});
+
+test('an unfollow that fails says why, and the rival comes back', async () => {
+  serve({ 'GET /me/rivals': { items }, 'DELETE /me/rivals': refusal(429, 'Too many requests.') });
+  await renderApp('/rivals', { user });
+  fireEvent.press(await screen.findByRole('button', { name: 'Unfollow Bo Diaz' }));
+  expect(await screen.findByText('Too many requests.')).toBeOnTheScreen();
+  expect(await screen.findByText('Bo Diaz')).toBeOnTheScreen();
+  expect(calls.find(({ route }) => route === 'DELETE /me/rivals').query).toEqual({ driverId: '2' });
+});
+
+test('Home shows the first three', async () => {
+  serve({ 'GET /me/rivals': { items } });
+  await renderApp('/', { user: aUser() });
+  await screen.findByText('Cy Park');
+  expect(within(screen.getByTestId('home-rivals')).getAllByTestId('rival-row')).toHaveLength(3);
+});
