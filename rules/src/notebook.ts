@@ -92,6 +92,8 @@ export interface NotebookPage extends NotebookRecords {
   more: boolean;
   /** This page starts a full copy: whatever it and the pages after it leave out is gone. */
   full: boolean;
+  /** The full copy is of a restored backup: what it leaves out was lost, so send that again. */
+  restored: boolean;
 }
 
 export function isRunEntry(record: NotebookRecord): record is RunEntry {

@@ -3,7 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
 import type { Edit } from '~/lib/notebook/edits';
-import { editNotebook, ownerOf } from '~/store/notebook';
+import { ownerOf } from '~/lib/owner';
+import { editNotebook } from '~/store/notebook';
 import { useSessionStore, useUser } from '~/store/session';
 
 export interface Editor {

@@ -13,6 +13,7 @@ import {
 import { notebookServer } from '~/lib/notebook/notebook-server';
 import { NotebookStorage } from '~/lib/notebook/notebook-storage';
 import { SyncLoop } from '~/lib/notebook/sync-loop';
+import { ownerOf } from '~/lib/owner';
 import { type User, useSessionStore } from './session';
 
 /** The signed-in user's notebook. For a guest it is empty. */
@@ -26,11 +27,6 @@ interface Opened {
 }
 
 let opened: Opened | null = null;
-
-/** An ID alone can come round again, when another database is served at the same address. */
-export function ownerOf(user: User): string {
-  return `${user.id}@${user.createdAt}`;
-}
 
 function signedInOwner(): string | undefined {
   const { user } = useSessionStore.getState();
@@ -104,8 +100,22 @@ export function usePendingCount(): number {
   return useNotebookStore(({ entries }) => pendingRecords(entries).length);
 }
 
+const LAST_SYNC_WAIT_MS = 2000;
+
+/** The server may have been restored since it confirmed the entries, and only a sync can tell. */
+function syncBriefly(loop: SyncLoop): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, LAST_SYNC_WAIT_MS);
+    void loop.sync().then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
 /** For signing out. The phone's copy goes, unless the server lacks some of it. */
 export async function leaveNotebook(): Promise<void> {
+  if (opened && onlineManager.isOnline()) await syncBriefly(opened.loop);
   const notebook = opened?.notebook;
   await close();
   // A copy that cannot be read or removed stays where it is, and must not stop the sign-out.

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { components } from '~/lib/api/schema';
+import { ownerOf } from '~/lib/owner';
 import { storedAs } from './storage';
 
 export type User = components['schemas']['User'];
@@ -28,7 +29,8 @@ export function startSession(token: string, user: User): void {
 
 /** A late reply about someone who has since signed out changes nothing. */
 export function updateUser(user: User): void {
-  if (useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });
+  const signedIn = useSessionStore.getState().user;
+  if (signedIn && ownerOf(signedIn) === ownerOf(user)) useSessionStore.setState({ user });
 }
 
 export function endSession(): void {

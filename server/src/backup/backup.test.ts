@@ -48,7 +48,10 @@ test('a restore gives back every row, and no ID is given out twice', async () =>
   expect(statSync(file).mode & 0o777).toBe(0o600);
 
   const copy = await restored(file);
-  expect(await everyRow(copy.services.db)).toEqual(await everyRow(server.services.db));
+  expect(await everyRow(copy.services.db)).toEqual({
+    ...(await everyRow(server.services.db)),
+    last_restore: [expect.any(String)],
+  });
   expect(await standings(copy.guest)).toEqual(await standings(server.guest));
   expect((await copy.newUser()).id).toBeGreaterThan(deleted.id);
   await ok(importSample(copy, 4));

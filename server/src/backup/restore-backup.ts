@@ -3,6 +3,7 @@ import type { MigrationMeta } from 'drizzle-orm/migrator';
 import type { Connection, Database } from '../db/database';
 import { readMigrations, schemaObjects } from '../db/migrations';
 import { APPLICATION_PREFIX } from '../db/postgres';
+import { lastRestore } from '../db/schema/last-restore';
 import { OperatorError } from '../operator-error';
 import { readBackup } from './read-backup';
 
@@ -36,6 +37,12 @@ async function apply(tx: Database, migrations: MigrationMeta[]): Promise<void> {
   for (const statement of migrations.flatMap(migration => migration.sql)) {
     await tx.execute(sql.raw(statement));
   }
+}
+
+/** Phones see the new ID in their next sync, and send again what the backup lacks. */
+async function markRestored(tx: Database): Promise<void> {
+  await tx.delete(lastRestore);
+  await tx.insert(lastRestore).values({});
 }
 
 /**
@@ -73,6 +80,7 @@ export async function restoreBackup(
       from json_each_text(${JSON.stringify(sequences)}::text::json)
       where to_regclass(quote_ident(key)) is not null`);
     await apply(tx, pending);
+    await markRestored(tx);
     await tx.execute(sql`analyze`);
     return rowCount;
   });

@@ -16,7 +16,12 @@ function batchOf<Item>(item: z.ZodType<Item>): z.ZodType<Item[]> {
 export const getNotebook = userEndpoints.build({
   shortDescription: 'What changed in the notebook since a cursor, a page at a time',
   input: z.object({ since: z.string().optional() }),
-  output: records.extend({ cursor: z.string(), more: z.boolean(), full: z.boolean() }),
+  output: records.extend({
+    cursor: z.string(),
+    more: z.boolean(),
+    full: z.boolean(),
+    restored: z.boolean(),
+  }),
   handler: ({ input, ctx }) => changesSince(ctx.services.db, ctx.user.id, input.since),
 });
 

@@ -1,20 +1,33 @@
 import { byKind, type NotebookPage, type NotebookRecords } from '@autocross/rules/notebook';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { lastRestore } from '../db/schema/last-restore';
 import { notebookRecords } from '../db/schema/notebook-records';
 import { notebooks } from '../db/schema/notebooks';
 
 const PAGE_SIZE = 500;
 
-/**
- * A cursor is the last revision that a phone has, and how far purging had gone when it was issued.
- * Null means that the phone may have missed a deletion since purged, and needs a full copy.
- */
-function resumeAfter(cursor: string | undefined, purgedRevision: number): number | null {
-  const match = /^(\d{1,15})\.(\d{1,15})$/.exec(cursor ?? '');
+/** The last revision that a phone has, and where purging and restoring stood when it was issued. */
+interface Cursor {
+  revision: number;
+  purgedRevision: number;
+  restoreId: string;
+}
+
+const NEVER_RESTORED = '0';
+
+function formatCursor({ revision, purgedRevision, restoreId }: Cursor): string {
+  return `${revision}.${purgedRevision}.${restoreId}`;
+}
+
+function parseCursor(text = ''): Cursor | null {
+  const match = /^(\d{1,15})\.(\d{1,15})\.([\da-f-]{1,36})$/.exec(text);
   if (!match) return null;
-  const [revision, purgedThen] = [Number(match[1]), Number(match[2])];
-  return revision >= purgedRevision || purgedThen === purgedRevision ? revision : null;
+  return { revision: Number(match[1]), purgedRevision: Number(match[2]), restoreId: match[3]! };
+}
+
+function missedPurge(cursor: Cursor, purgedRevision: number): boolean {
+  return cursor.revision < purgedRevision && cursor.purgedRevision !== purgedRevision;
 }
 
 export function changesSince(db: Database, userId: number, since?: string): Promise<NotebookPage> {
@@ -22,19 +35,26 @@ export function changesSince(db: Database, userId: number, since?: string): Prom
     async tx => {
       const [notebook] = await tx.select().from(notebooks).where(eq(notebooks.userId, userId));
       const { revision = 0, purgedRevision = 0 } = notebook ?? {};
-      const after = resumeAfter(since, purgedRevision);
+      const [restore] = await tx.select().from(lastRestore);
+      const restoreId = restore?.id ?? NEVER_RESTORED;
+      const cursor = parseCursor(since);
+      const restored = cursor !== null && cursor.restoreId !== restoreId;
+      const full = cursor === null || restored || missedPurge(cursor, purgedRevision);
+      const after = full ? 0 : cursor.revision;
       const rows = await tx
         .select({ record: notebookRecords.record, revision: notebookRecords.revision })
         .from(notebookRecords)
-        .where(and(eq(notebookRecords.userId, userId), gt(notebookRecords.revision, after ?? 0)))
+        .where(and(eq(notebookRecords.userId, userId), gt(notebookRecords.revision, after)))
         .orderBy(notebookRecords.revision)
         .limit(PAGE_SIZE);
       const more = rows.length === PAGE_SIZE;
+      const reached = more ? rows.at(-1)!.revision : revision;
       return {
         ...byKind(rows.map(row => row.record)),
-        cursor: `${more ? rows.at(-1)!.revision : revision}.${purgedRevision}`,
+        cursor: formatCursor({ revision: reached, purgedRevision, restoreId }),
         more,
-        full: after === null,
+        full,
+        restored,
       };
     },
     // One snapshot, so that no sync or purge falls between the cursor and the records.

@@ -83,7 +83,7 @@ async function store(
   now: Date,
 ): Promise<void> {
   if (versions.length === 0) return;
-  // Following the clock keeps revisions ahead of phones' cursors after an old backup is restored.
+  // Following the clock keeps revisions ahead of cursors even if PostgreSQL's own tools rewind it.
   const first = Math.max(lastRevision + 1, now.getTime());
   const rows = versions.map(({ record, clampedVersions }, offset) => ({
     userId,

@@ -6,6 +6,7 @@ import {
   isCurrent,
   isLiveEvent,
   isLiveRun,
+  queued,
   runsOf,
   withChanges,
 } from './entries';
@@ -66,4 +67,12 @@ export function receiveFullCopy(entries: Entries, records: readonly NotebookReco
     if (needed.has(record.id)) changes.set(record.id, { record, pendingSync: true });
   }
   return changes;
+}
+
+/** Drops nothing: whatever a restored server lacks, or has otherwise, is queued for it to judge. */
+export function receiveRestoredCopy(entries: Entries, records: readonly NotebookRecord[]): Changes {
+  const onServer = new Set(records.map(canonical));
+  const confirmed = [...entries.values()].filter(e => !e.pendingSync).map(e => e.record);
+  const again = queued(confirmed.filter(record => !onServer.has(canonical(record))));
+  return new Map([...again, ...receive(withChanges(entries, again), records)]);
 }

@@ -7,7 +7,7 @@ import {
 } from '@autocross/rules/notebook';
 import { isCurrent, pendingRecords } from './entries';
 import type { LocalNotebook } from './local-notebook';
-import { confirm, receive, receiveFullCopy } from './reconcile';
+import { confirm, receive, receiveFullCopy, receiveRestoredCopy } from './reconcile';
 
 /** The notebook's two calls, as one user. A refusal is an error with the reply's `status`. */
 export interface NotebookServer {
@@ -55,30 +55,40 @@ async function push(
 }
 
 /** Pages are applied together, since only a whole copy can say what is gone. */
-async function pull(notebook: LocalNotebook, server: NotebookServer): Promise<void> {
+async function pull(
+  notebook: LocalNotebook,
+  server: NotebookServer,
+): Promise<{ restored: boolean }> {
   const records = new Map<string, NotebookRecord>();
   let { cursor } = notebook.state.getState();
-  let apply = receive;
+  let full = false;
+  let restored = false;
   let page: NotebookPage;
   do {
     page = await server.pull(cursor);
-    if (page.full) {
-      records.clear();
-      apply = receiveFullCopy;
-    }
+    if (page.full) records.clear();
+    full ||= page.full;
+    restored ||= page.restored;
     for (const record of [...page.events, ...page.runs]) records.set(record.id, record);
     cursor = page.cursor;
   } while (page.more);
+
+  // The storage may hold the only copy of what another browser tab synced.
+  if (restored) await notebook.load();
+  const apply = restored ? receiveRestoredCopy : full ? receiveFullCopy : receive;
   await notebook.change(entries => apply(entries, [...records.values()]), cursor);
+  return { restored };
 }
 
 /** Sends the queue and takes in other devices' changes. True if more was queued meanwhile. */
 export async function syncOnce(notebook: LocalNotebook, server: NotebookServer): Promise<boolean> {
+  // Only a cursor shows a restore, so nothing is confirmed before the phone has one.
+  if (!notebook.state.getState().cursor && queueOf(notebook).length) await pull(notebook, server);
   const queue = queueOf(notebook);
   for (let at = 0; at < queue.length; at += MAX_SYNC_RECORDS) {
     await push(notebook, server, queue.slice(at, at + MAX_SYNC_RECORDS));
   }
-  await pull(notebook, server);
+  const { restored } = await pull(notebook, server);
   const sent = new Map(queue.map(record => [record.id, record.updatedAt]));
-  return queueOf(notebook).some(record => sent.get(record.id) !== record.updatedAt);
+  return queueOf(notebook).some(record => restored || sent.get(record.id) !== record.updatedAt);
 }

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, focusManager, hydrate, type QueryKey } from '@tanstack/react-query';
 import { statusOf } from '~/lib/api/error';
-import { useSessionStore } from '~/store/session';
+import { ownerOf } from '~/lib/owner';
+import { type User, useSessionStore } from '~/store/session';
 import { queryClient } from './query-client';
 import { chooseSavedCopies } from './saved-copies';
 
@@ -10,8 +11,10 @@ export const CACHE_KEY = 'autocross.cache';
 const CACHE_VERSION = 1;
 const SAVE_DELAY_MS = 500;
 
+const readerOf = (user: User | null): string => (user ? ownerOf(user) : 'guest');
+
 /** A cache opens only for the version and the user that wrote it. */
-const owner = (): string => `${CACHE_VERSION}:${useSessionStore.getState().user?.id ?? 'guest'}`;
+const owner = (): string => `${CACHE_VERSION}:${readerOf(useSessionStore.getState().user)}`;
 
 /** What Home shows is never pushed out by browsing. */
 function isPinned({ queryKey }: { queryKey: QueryKey }): boolean {
@@ -59,7 +62,7 @@ export function keepCacheStored(): () => void {
       if (!focused && timer) saveNow();
     }),
     useSessionStore.subscribe(({ user }, before) => {
-      if (user?.id === before.user?.id) return;
+      if (readerOf(user) === readerOf(before.user)) return;
       if (before.user) forgetReplies();
       else void queryClient.invalidateQueries();
       saveNow();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SignInReason } from '~/lib/nav/routes';
+import { ownerOf } from '~/lib/owner';
 import { useUser } from '~/store/session';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
@@ -17,7 +18,7 @@ export function SignInGate({ reason, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  if (user) return <Fragment key={user.id}>{children}</Fragment>;
+  if (user) return <Fragment key={ownerOf(user)}>{children}</Fragment>;
 
   return (
     <Page>

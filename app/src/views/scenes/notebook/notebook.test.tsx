@@ -17,7 +17,14 @@ const storedKeys = async () =>
 
 async function startRun(user = aUser()) {
   serve({
-    'GET /me/notebook': { events: [], runs: [], cursor: '0.0', more: false, full: false },
+    'GET /me/notebook': {
+      events: [],
+      runs: [],
+      cursor: '0.0.0',
+      more: false,
+      full: false,
+      restored: false,
+    },
     'POST /me/notebook/sync': call => call.body,
   });
   await renderApp('/notebook', { user });
