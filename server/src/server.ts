@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { type Clock, systemClock } from './clock';
 import { databaseName, type FolderLock, operatorToken } from './data-folder';
 import type { Connection } from './db/database';
 import { openDatabase } from './db/open-database';
 import { createApp } from './http/app';
+import { httpServer } from './http/http-server';
 import { jobs } from './jobs/jobs';
 import { scheduleJobs } from './jobs/schedule';
 import { createLog, type Log } from './log';
@@ -59,7 +59,7 @@ export async function startServer(
     cleanUps.push(() => services.archive.close());
     await options.prepare?.(services);
 
-    const http = createServer(createApp(services, token)).listen(settings.port, settings.host);
+    const http = httpServer(createApp(services, token)).listen(settings.port, settings.host);
     await once(http, 'listening');
     cleanUps.push(async () => {
       const deadline = setTimeout(() => http.closeAllConnections(), GRACE_MS);
