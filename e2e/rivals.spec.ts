@@ -71,7 +71,7 @@ test('a long swipe or the button unfollows, and a short swipe does nothing', asy
   await openAs(account, '/rivals');
   async function swipe(distance: number) {
     await rows(page).first().hover();
-    const box = await rows(page).first().boundingBox();
+    const box = (await rows(page).first().boundingBox())!;
     await page.mouse.down();
     for (let moved = 5; moved <= distance; moved += 5) {
       await page.mouse.move(box.x + box.width / 2 - moved, box.y + box.height / 2);

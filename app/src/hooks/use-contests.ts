@@ -1,11 +1,16 @@
-import { useMutation, useMutationState, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryKey,
+  useMutation,
+  useMutationState,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { api, client } from '~/lib/api/client';
 import type { ClassPick, Contest, ContestSummary } from '~/lib/api/contests';
 import { statusOf } from '~/lib/api/error';
 import { queryClient } from '~/lib/query/query-client';
 
-const contestQuery = (id: string) =>
-  api.queryOptions('get', '/contests/{id}', { params: { path: { id } } });
+const keyOf = (id: string): QueryKey =>
+  api.queryOptions('get', '/contests/{id}', { params: { path: { id } } }).queryKey;
 
 export function useContests(): UseQueryResult<{ items: ContestSummary[] }, unknown> {
   return api.useQuery('get', '/contests');
@@ -23,7 +28,7 @@ export interface PickAttempt {
 }
 
 async function amend(id: string, change: (contest: Contest) => Partial<Contest>): Promise<void> {
-  const { queryKey } = contestQuery(id);
+  const queryKey = keyOf(id);
   // A read that began before the change would undo it.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData<Contest>(
@@ -54,7 +59,7 @@ export function usePicking(id: string): {
     },
     async onError(error) {
       if (statusOf(error) === 423) await amend(id, () => ({ status: 'locked' }));
-      void queryClient.invalidateQueries(contestQuery(id));
+      void queryClient.invalidateQueries({ queryKey: keyOf(id) });
       void queryClient.invalidateQueries({ queryKey: ['get', '/contests'] });
     },
   });

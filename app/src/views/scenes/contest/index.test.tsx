@@ -36,7 +36,7 @@ test('the list leads to a contest, where a pick is saved at once', async () => {
     expect(screen.getByTestId('class-AS')).toHaveTextContent(/Bo Diaz/);
     expect(screen.getByLabelText('Saved')).toBeOnTheScreen();
   });
-  expect(calls.find(({ route }) => route.startsWith('PUT')).body).toEqual({ driverId: '2' });
+  expect(calls.find(({ route }) => route.startsWith('PUT'))?.body).toEqual({ driverId: '2' });
 });
 
 test('a late pick is told of the lock, and the old one stays', async () => {

@@ -4,7 +4,13 @@ import { calls, refusal, serve } from '../../../../test/stand-in';
 
 const user = aUser({ driverId: '7' });
 
-const rival = (id, name, rank, ratingGap, record) => ({
+const rival = (
+  id: string,
+  name: string,
+  rank: number | null,
+  ratingGap: number,
+  record: object,
+) => ({
   id,
   name,
   region: 'Lakeside',
@@ -37,7 +43,9 @@ test('an unfollow that fails says why, and the rival comes back', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Unfollow Bo Diaz' }));
   expect(await screen.findByText('Too many requests.')).toBeOnTheScreen();
   expect(await screen.findByText('Bo Diaz')).toBeOnTheScreen();
-  expect(calls.find(({ route }) => route === 'DELETE /me/rivals').query).toEqual({ driverId: '2' });
+  expect(calls.find(({ route }) => route === 'DELETE /me/rivals')?.query).toEqual({
+    driverId: '2',
+  });
 });
 
 test('Home shows the first three', async () => {
