@@ -1,7 +1,7 @@
 import { seasonOf } from '@autocross/rules/event';
 import { foldedWords } from '@autocross/rules/fold';
 import type { Archive, ArchivedEvent } from '../archive/archive';
-import { pacer } from '../archive/pacer';
+import { inSteps, type Steps } from '../archive/in-steps';
 import { perArchive } from '../archive/per-archive';
 
 export interface EventQuery {
@@ -10,44 +10,58 @@ export interface EventQuery {
   region?: string;
 }
 
-const searchTexts = new WeakMap<ArchivedEvent, string>();
+/** What a query is held against, so that a search of every event reads none of them. */
+interface Listing {
+  event: ArchivedEvent;
+  season: number;
+  /** In lower case. */
+  region: string;
+  /** Each word follows a space, so that a query's words match from their start. */
+  text: string;
+}
 
-/** Each word follows a space, so that a query's words match from their start. */
-function searchText(event: ArchivedEvent): string {
-  let text = searchTexts.get(event);
-  if (text === undefined) {
+const listings = new WeakMap<ArchivedEvent, Listing>();
+
+function listingOf(event: ArchivedEvent): Listing {
+  let listing = listings.get(event);
+  if (!listing) {
     const { name, locationName, region, date } = event;
-    text = ` ${foldedWords(`${name} ${locationName} ${region} ${seasonOf(date)}`).join(' ')} `;
-    searchTexts.set(event, text);
+    const season = seasonOf(date);
+    const text = ['', ...foldedWords(`${name} ${locationName} ${region} ${season}`), ''].join(' ');
+    listing = { event, season, region: region.toLowerCase(), text };
+    listings.set(event, listing);
   }
-  return text;
+  return listing;
 }
 
-export async function prepareEventSearch({ events }: Archive): Promise<void> {
-  const pace = pacer();
+const newestFirst = inSteps(function* ({ events }: Archive): Steps<Listing[]> {
+  const listed = [];
   for (const event of events) {
-    searchText(event);
-    await pace();
+    listed.push(listingOf(event));
+    yield;
   }
-}
+  return listed.reverse();
+});
+
+export const prepareEventSearch = newestFirst.prepare;
 
 /** Newest first. A number must match whole, so that "event 2" is not every event of 2025. */
 export function findEvents(
-  { events }: Archive,
+  archive: Archive,
   { q = '', year, region }: EventQuery,
 ): ArchivedEvent[] {
   const words = [...new Set(foldedWords(q))].map(word =>
     /^\d+$/.test(word) ? ` ${word} ` : ` ${word}`,
   );
   const regionName = region?.toLowerCase();
-  return events
+  return newestFirst(archive)
     .filter(
-      event =>
-        (!year || seasonOf(event.date) === year) &&
-        (!regionName || event.region.toLowerCase() === regionName) &&
-        words.every(word => searchText(event).includes(word)),
+      listing =>
+        (!year || listing.season === year) &&
+        (!regionName || listing.region === regionName) &&
+        words.every(word => listing.text.includes(word)),
     )
-    .reverse();
+    .map(listing => listing.event);
 }
 
 export const eventFilters = perArchive(({ events }) => {
