@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import { hashToken } from '../tokens';
 import type { AppLocals } from './access';
 import { readBody } from './bodies';
+import { keptReplies } from './kept-replies';
 import { type OpenApiDocument, openApiDocument } from './openapi';
 import { accountLimits, requestLimit } from './rate-limits';
 import { refuse } from './refusals';
@@ -45,6 +46,7 @@ export function createApp(services: Services, operatorToken: string): Express {
   api.use(services.settings.rateLimits ? [requestLimit(), readBody, accountLimits()] : readBody);
   let document: OpenApiDocument | undefined;
   api.get('/openapi.json', (_request, response) => response.json((document ??= openApiDocument())));
+  api.get(['/drivers', '/drivers/:id'], keptReplies);
   attachRouting(
     { app: api, cors: false, startupLogo: false, accessLogger: null, logger: { level: 'warn' } },
     routing,

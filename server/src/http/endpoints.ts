@@ -7,8 +7,9 @@ import { z } from 'zod';
 import type { User } from '../accounts/sessions';
 import type { Services } from '../services';
 import { bearerToken, requireOperator, requireUser, servicesOf } from './access';
+import { keepReply, PUBLIC } from './kept-replies';
 import { refuse } from './refusals';
-import { sendJson } from './send-json';
+import { encodeJson, sendJson } from './send-json';
 
 export type Access = 'guest' | 'user' | 'operator';
 
@@ -17,8 +18,12 @@ const refusal = z.object({ message: z.string() }).meta({ id: 'Refusal' });
 const plainResults = new ResultHandler({
   positive: output => output,
   negative: refusal,
-  handler: ({ error, output, request, response }) =>
-    error ? refuse(error, request, response) : sendJson(request, response, output),
+  handler: ({ error, output, request, response }) => {
+    if (error) return refuse(error, request, response);
+    const reply = encodeJson(request, output);
+    keepReply(response, reply);
+    sendJson(response, reply);
+  },
 });
 
 export const downloadSchema = z.object({ file: z.custom<Readable>() });
@@ -76,8 +81,8 @@ class Endpoints<Context extends FlatObject> extends EndpointsFactory<
 
 const PERSONAL = 'private, no-store';
 
-/** For anyone, with the same reply for everyone. Caches may keep it, and must check its ETag. */
-export const guestEndpoints = new Endpoints('guest', 'public, no-cache', async () => ({}));
+/** For anyone, with the same reply for everyone. */
+export const guestEndpoints = new Endpoints('guest', PUBLIC, async () => ({}));
 
 /** For anyone, with more for a signed-in user. A token that is sent must be a live one. */
 export const viewerEndpoints = new Endpoints<{ user: User | null }>(

@@ -11,18 +11,29 @@ const COMPRESSORS = {
   gzip: (body: Buffer): Buffer => gzipSync(body, { level: 3 }),
 };
 
+type Encoding = keyof typeof COMPRESSORS;
+
+export interface EncodedJson {
+  body: Buffer;
+  encoding?: Encoding;
+}
+
+export function acceptedEncoding(request: Request): Encoding | undefined {
+  return (['br', 'gzip'] as const).find(name => request.acceptsEncodings(name));
+}
+
 /**
  * Compresses in one quick call. For a reply of ordinary size, the stream that `compression` sets up
  * and its trips to the thread pool cost more than working the reply out.
  */
-export function sendJson(request: Request, response: Response, reply: unknown): void {
+export function encodeJson(request: Request, reply: unknown): EncodedJson {
   const body = Buffer.from(JSON.stringify(reply));
-  response.set('Content-Type', 'application/json; charset=utf-8');
   const encoding =
-    body.length >= LEAST_BYTES &&
-    body.length <= MOST_BYTES &&
-    (['br', 'gzip'] as const).find(name => request.acceptsEncodings(name));
-  if (!encoding) return void response.send(body);
-  response.vary('Accept-Encoding').set('Content-Encoding', encoding);
-  response.send(COMPRESSORS[encoding](body));
+    body.length >= LEAST_BYTES && body.length <= MOST_BYTES && acceptedEncoding(request);
+  return encoding ? { body: COMPRESSORS[encoding](body), encoding } : { body };
+}
+
+export function sendJson(response: Response, { body, encoding }: EncodedJson): void {
+  if (encoding) response.vary('Accept-Encoding').set('Content-Encoding', encoding);
+  response.set('Content-Type', 'application/json; charset=utf-8').send(body);
 }
