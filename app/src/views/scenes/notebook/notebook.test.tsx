@@ -94,3 +94,17 @@ test('signing out takes a synced notebook off the phone', async () => {
   await act(leaveNotebook);
   expect(await storedKeys()).toEqual([]);
 });
+
+test('signing out just after a restore sends what the server lost', async () => {
+  await startRun();
+  await saveAndSync();
+  const empty = { events: [], runs: [], cursor: '0.0.1', more: false };
+  serve({
+    'GET /me/notebook': () => {
+      const restored = sentRuns().length === 1;
+      return { ...empty, full: restored, restored };
+    },
+  });
+  await act(leaveNotebook);
+  expect(sentRuns()).toHaveLength(2);
+});

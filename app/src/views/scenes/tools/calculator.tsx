@@ -19,6 +19,7 @@ export function Calculator({ control, classes }: ToolProps): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
   const { timeMs, cones, chosen } = enteredRun(useWatch({ control, name: 'a' }), classes);
   const run = timeMs !== null && chosen ? { timeMs, index: chosen.index } : null;
+  const prompt = t(timeMs === null ? 'tools.prompt' : 'tools.promptClass');
   const conesAdded = t('tools.conesAdded', { count: cones, seconds: toSeconds(cones * CONE_MS) });
 
   return (
@@ -34,7 +35,7 @@ export function Calculator({ control, classes }: ToolProps): ReactElement {
         <FactRow
           testID="pax-time"
           label={t('tools.pax')}
-          note={run ? `${formatTime(run.timeMs)} × ${formatIndex(run.index)}` : t('tools.prompt')}
+          note={run ? `${formatTime(run.timeMs)} × ${formatIndex(run.index)}` : prompt}
           value={
             <Text aria-live="polite" size={28} bold color="accent">
               {run ? formatTime(paxMs(run.timeMs, run.index)) : NO_FIGURE}
