@@ -46,6 +46,28 @@ test('the win rate opens the wins, and a win its runs and rating change', async 
   await expectAccessible(page);
 });
 
+test('a sheet leaves with its screen, and the screen works after going back', async ({ page }) => {
+  await page.goto(`/drivers/${avery}?show=results`);
+  await press(page, /^Points Event 1,/);
+  await press(page, 'How ratings work');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.goBack();
+  await press(page, /^Points Event 2,/);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  // The browser's Forward covers the screen without closing the sheet.
+  await page.goForward();
+  await expect(seen(page, 'Does it predict finishes?')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a sheet over a tab leaves with it', async ({ page, site, openAs }) => {
+  await openAs(await site.signUp({ claim: 'Blake Rivers' }), '/');
+  await page.getByTestId('result-row').first().click();
+  await press(page, 'How ratings work');
+  await expect(seen(page, 'Does it predict finishes?')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('the chart names the event under the mouse, and follows the arrow keys', async ({ page }) => {
   await page.goto(`/drivers/${avery}`);
   const chart = page.getByRole('slider', { name: /over 3 events/ });

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '~/hooks/use-theme';
+import { useFreezeHold } from '~/lib/nav/frozen-when-covered';
 import { space } from '~/lib/theme';
 
 interface Props {
@@ -16,7 +18,10 @@ interface Props {
 export function Overlay({ visible, label, onClose, place, children }: Props): ReactElement | null {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  if (!visible) return null;
+  // It is drawn above every screen, so it has to leave when its own is covered.
+  const shown = useIsFocused() && visible;
+  useFreezeHold(shown);
+  if (!shown) return null;
   return (
     <Modal
       transparent

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResult } from '~/hooks/use-result';
 import type { Result } from '~/lib/api/events';
@@ -32,14 +32,6 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
   const detail = row && query.data?.driverId !== row.driverId ? undefined : query.data;
   const result = detail ?? row;
 
-  // A covered screen is frozen as it stands, so the sheet has to be gone before it is covered.
-  const next = useRef<() => void>(undefined);
-  useEffect(() => () => next.current?.(), []);
-  const leaveFor = (open: () => void) => () => {
-    next.current = open;
-    onClose();
-  };
-
   const loading = (
     <Card>
       <ListSkeleton rows={result ? 3 : 8} />
@@ -57,7 +49,7 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
     <Sheet visible title={result?.driverName || t('result.title')} onClose={onClose}>
       {result && (
         <>
-          <Summary result={result} detail={detail} leaveFor={leaveFor} />
+          <Summary result={result} detail={detail} onLeave={onClose} />
           <Runs result={result} />
           <Times result={result} detail={detail} />
         </>
@@ -69,7 +61,7 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
       >
         {shown => (
           <>
-            <RatingChange detail={shown} leaveFor={leaveFor} />
+            <RatingChange detail={shown} onLeave={onClose} />
             <Text size={12} color="quiet">
               {t('result.source', shown.source)}
             </Text>

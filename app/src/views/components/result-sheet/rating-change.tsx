@@ -12,12 +12,11 @@ import { Text } from '../text';
 
 interface Props {
   detail: ResultDetail;
-  /** Makes a handler that closes the sheet and then opens a screen. */
-  leaveFor: (open: () => void) => () => void;
+  onLeave: () => void;
 }
 
 /** The change, and the parts that add up to it. */
-export function RatingChange({ detail, leaveFor }: Props): ReactElement {
+export function RatingChange({ detail, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openDriver = useOpenDriver();
@@ -32,6 +31,10 @@ export function RatingChange({ detail, leaveFor }: Props): ReactElement {
       </Card>
     );
   }
+  const leaveFor = (open: () => void) => () => {
+    onLeave();
+    open();
+  };
   return (
     <Card title={t('result.rating.title')} testID="rating-change">
       <Row

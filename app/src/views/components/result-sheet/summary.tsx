@@ -15,12 +15,11 @@ import { TrophyMark } from '../trophy-mark';
 interface Props {
   result: Result;
   detail: ResultDetail | undefined;
-  /** Makes a handler that closes the sheet and then opens a screen. */
-  leaveFor: (open: () => void) => () => void;
+  onLeave: () => void;
 }
 
 /** The finish, with links to its event and its driver but not to the screen under the sheet. */
-export function Summary({ result, detail, leaveFor }: Props): ReactElement {
+export function Summary({ result, detail, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const screen = useRoute().name;
@@ -55,13 +54,19 @@ export function Summary({ result, detail, leaveFor }: Props): ReactElement {
         <LinkRow
           label={detail.event.name}
           note={joinFacts([formatDate(detail.event.date), detail.event.locationName])}
-          onPress={leaveFor(() => navigation.navigate('EventResults', { eventId, classCode }))}
+          onPress={() => {
+            onLeave();
+            navigation.navigate('EventResults', { eventId, classCode });
+          }}
         />
       )}
       {driverId !== null && screen !== 'DriverProfile' && (
         <LinkRow
           label={t('result.openProfile')}
-          onPress={leaveFor(() => openDriver({ id: driverId }))}
+          onPress={() => {
+            onLeave();
+            openDriver({ id: driverId });
+          }}
         />
       )}
     </Card>
