@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountRefresh } from '~/hooks/use-account';
 import { useTheme } from '~/hooks/use-theme';
 import { linking, stackPaths } from './linking';
-import { screenLayout, sharedOptions } from './options';
+import { ownOptions, screenLayout, sharedOptions } from './options';
 import type { StackName, StackRoutes } from './routes';
 import * as scenes from './scenes';
 import { Tabs } from './tabs';
@@ -61,7 +61,7 @@ export function Router(): ReactElement {
             key={name}
             name={name}
             getComponent={() => screens[name] as ComponentType}
-            options={{ title: t(`titles.${name}`) }}
+            options={{ title: t(`titles.${name}`), ...ownOptions[name] }}
           />
         ))}
       </Stack.Navigator>

@@ -34,7 +34,7 @@ export function DriverProfileScreen({
   const profile = isGone ? undefined : query.data;
   const driver = isGone ? undefined : (profile ?? tapped);
 
-  // The header goes on screen first, and everything else a frame later.
+  // The header goes on screen first, and everything else a frame later: the list is slow to mount.
   const isPainted = usePainted();
 
   useEffect(() => {
@@ -64,9 +64,20 @@ export function DriverProfileScreen({
   );
 
   if (isGone) return <DriverNotFound />;
+  const header = (
+    <Header driver={driver} ranks={profile?.ranks} show={show} showResults={showResults} />
+  );
+  if (!isPainted) {
+    return (
+      <>
+        <SavedCopyBanner query={query} />
+        {header}
+      </>
+    );
+  }
   return (
     <>
-      {driver && isPainted && (
+      {driver && (
         <ShareButton
           title={driver.name}
           label={t('profile.share')}
@@ -76,19 +87,17 @@ export function DriverProfileScreen({
       <SavedCopyBanner query={query} />
       <ProfileList
         name={driver?.name}
-        header={
-          <Header driver={driver} ranks={profile?.ranks} show={show} showResults={showResults} />
-        }
-        tabs={isPainted && <SectionTabs value={section} onChange={show} />}
+        header={header}
+        tabs={<SectionTabs value={section} onChange={show} />}
         items={items}
         page={`${section} ${JSON.stringify(filter)}`}
         onRefresh={query.refetch}
         empty={
           query.error && !profile ? (
             <ErrorState error={query.error} onRetry={query.refetch} />
-          ) : isPainted ? (
+          ) : (
             <ListSkeleton rows={6} badge />
-          ) : null
+          )
         }
       />
       <ResultSheet resultId={resultId} onClose={() => openResult(null)} />
