@@ -3,6 +3,7 @@ import { foldedWords } from '@autocross/rules/fold';
 import type { Archive, ArchivedEvent } from '../archive/archive';
 import { inSteps, type Steps } from '../archive/in-steps';
 import { perArchive } from '../archive/per-archive';
+import { fullClubNames } from './club-names';
 
 export interface EventQuery {
   q?: string;
@@ -53,22 +54,27 @@ export function findEvents(
   const words = [...new Set(foldedWords(q))].map(word =>
     /^\d+$/.test(word) ? ` ${word} ` : ` ${word}`,
   );
-  const regionName = region?.toLowerCase();
+  const fullNames = fullClubNames(archive);
+  const clubOf = (name: string): string => (fullNames.get(name) ?? name).toLowerCase();
+  const club = region ? clubOf(region) : '';
+  const namesOfClub = [club, ...[...fullNames.keys()].filter(short => clubOf(short) === club)];
+  const regions = new Set(namesOfClub.map(name => name.toLowerCase()));
   return newestFirst(archive)
     .filter(
       listing =>
         (!year || listing.season === year) &&
-        (!regionName || listing.region === regionName) &&
+        (!region || regions.has(listing.region)) &&
         words.every(word => listing.text.includes(word)),
     )
     .map(listing => listing.event);
 }
 
-export const eventFilters = perArchive(({ events }) => {
+export const eventFilters = perArchive(archive => {
+  const { events } = archive;
   const regions = new Map(
     [...new Set(events.map(({ region }) => region))].map(name => [name.toLowerCase(), name]),
   );
-  regions.delete('');
+  for (const name of ['', ...fullClubNames(archive).keys()]) regions.delete(name.toLowerCase());
   return {
     years: [...new Set(events.map(({ date }) => seasonOf(date)))].reverse(),
     regions: [...regions.values()].sort((a, b) => a.localeCompare(b, 'en')),
