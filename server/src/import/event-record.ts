@@ -4,7 +4,6 @@ import type { EventRecord } from '../archive/store-event';
 import type { Database } from '../db/database';
 import { events } from '../db/schema/events';
 
-// eslint-disable-next-line @typescript-eslint/no-unused-vars -- named only to be left out
 const { lineup, driverIds, deleted, revision, ...recordColumns } = getTableColumns(events);
 
 /** An event's columns without its results. */
