@@ -1,8 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { eq, inArray, lte } from 'drizzle-orm';
 import { sessions } from '../db/schema/sessions';
 import { users } from '../db/schema/users';
+import { together } from '../db/together';
 import type { Services } from '../services';
 import { hashToken, newToken } from '../tokens';
 
@@ -36,19 +37,25 @@ export async function startSession(
   return { token, user, session };
 }
 
+const sessionWithHash = together<string, SignedIn>(
+  (db, hashes) =>
+    db
+      .select({ user: users, session: sessions })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(inArray(sessions.tokenHash, hashes)),
+  ({ session }) => session.tokenHash,
+);
+
 /** Whose live session this is. Using it renews it, with at most one write a day. */
 export async function resumeSession({ db, clock }: Store, token: string): Promise<SignedIn | null> {
   const now = clock.now();
-  const thisSession = eq(sessions.tokenHash, hashToken(token));
-  const [found] = await db
-    .select({ user: users, session: sessions })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(thisSession, gt(sessions.expiresAt, now)));
-  if (!found) return null;
+  const tokenHash = hashToken(token);
+  const found = await sessionWithHash(db, tokenHash);
+  if (!found || found.session.expiresAt <= now) return null;
   const expiresAt = addDays(now, SESSION_DAYS);
   if (found.session.expiresAt < subDays(expiresAt, 1)) {
-    await db.update(sessions).set({ expiresAt }).where(thisSession);
+    await db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
   }
   return found;
 }

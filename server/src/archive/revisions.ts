@@ -1,31 +1,21 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { archiveRevision } from '../db/schema/archive-revision';
 import { unpublishedChanges } from '../db/schema/unpublished-changes';
+import { together } from '../db/together';
 
 interface Revision {
   written: number;
   published: number;
 }
 
-const unsent = new WeakMap<Database, Promise<Revision>>();
+const revisionRow = together(
+  db => db.select().from(archiveRevision),
+  row => row.id,
+);
 
-/**
- * Every read on PostgreSQL asks this, so callers in one turn of the event loop share a query. None
- * joins a query already sent, whose answer could be older than the call.
- */
-export function readRevision(db: Database): Promise<Revision> {
-  const revision = unsent.get(db) ?? queryNextTurn(db);
-  unsent.set(db, revision);
-  return revision;
-}
-
-async function queryNextTurn(db: Database): Promise<Revision> {
-  await setImmediate();
-  unsent.delete(db);
-  const [row] = await db.select().from(archiveRevision);
-  return row ?? { written: 0, published: 0 };
+export async function readRevision(db: Database): Promise<Revision> {
+  return (await revisionRow(db, 1)) ?? { written: 0, published: 0 };
 }
 
 export async function nextRevision(tx: Database): Promise<number> {

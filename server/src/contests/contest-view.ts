@@ -1,6 +1,7 @@
 import { toSeconds } from '@autocross/rules/time';
 import { z } from 'zod';
 import type { Entry } from '../archive/archive';
+import { perArchive } from '../archive/per-archive';
 import { published } from '../ratings/published';
 import type { Services } from '../services';
 import {
@@ -115,7 +116,12 @@ async function beforeResults(
   };
 }
 
+/** Thousands of players pick the same few drivers. */
+const knownPicks = perArchive(() => new Map<string, z.infer<typeof pickSchema>>());
+
 function withResults(contest: Contest, pool: Pool, userId = 0): ContestView {
+  const { archive, event } = contest;
+  const known = knownPicks(archive);
   const { leaders, players } = standingsOf(contest, pool);
   const own = players.get(userId);
   const shown = new Set<Standing>();
@@ -123,7 +129,7 @@ function withResults(contest: Contest, pool: Pool, userId = 0): ContestView {
   if (own) shown.add(own);
   return {
     ...contestSummary(contest),
-    fields: contestClasses(contest.event).map(({ code, name }) => ({
+    fields: contestClasses(event).map(({ code, name }) => ({
       code,
       name,
       entrants: [],
@@ -134,7 +140,11 @@ function withResults(contest: Contest, pool: Pool, userId = 0): ContestView {
     })),
     picks: [...pool.picks].flatMap(([classCode, made]) => {
       const driverId = made.get(userId);
-      return driverId ? pickOf(contest, classCode, driverId, leaders.get(classCode)) : [];
+      if (!driverId) return [];
+      const key = `${event.id} ${driverId} ${classCode}`;
+      if (!known.has(key))
+        known.set(key, pickOf(contest, classCode, driverId, leaders.get(classCode)));
+      return known.get(key)!;
     }),
     score: own ? { points: own.points, correct: own.points, rank: own.rank } : null,
     playerCount: players.size,

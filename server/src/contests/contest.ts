@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import createHttpError from 'http-errors';
 import { z } from 'zod';
 import type { Archive, ArchivedEvent, EventClass } from '../archive/archive';
 import { contests } from '../db/schema/contests';
+import { together } from '../db/together';
 import { eventSummary, eventSummarySchema } from '../events/event-summary';
 import type { Services } from '../services';
 
@@ -42,8 +43,13 @@ function contestOf(stored: StoredContest, archive: Archive, now: Date): Contest 
   };
 }
 
+const contestWithId = together<number, StoredContest>(
+  (db, ids) => db.select().from(contests).where(inArray(contests.id, ids)),
+  ({ id }) => id,
+);
+
 export async function requireContest(services: Services, id: number): Promise<Contest> {
-  const [stored] = await services.db.select().from(contests).where(eq(contests.id, id));
+  const stored = await contestWithId(services.db, id);
   const contest =
     stored && contestOf(stored, await services.archive.current(), services.clock.now());
   if (!contest) throw createHttpError(404, 'There is no such contest.');
@@ -64,7 +70,8 @@ export async function listContests(services: Services): Promise<Contest[]> {
 /** Time-only and fun classes have no winner to pick. */
 export function contestClasses({ classes, driverIds }: ArchivedEvent): EventClass[] {
   return classes.filter(
-    ({ counted, start, end }) => counted && driverIds.subarray(start, end).some(Boolean),
+    ({ counted, start, end }) =>
+      counted && (driverIds[start] || driverIds.subarray(start, end).some(Boolean)),
   );
 }
 
