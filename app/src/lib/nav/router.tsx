@@ -18,8 +18,8 @@ import { useSignInOnExpiry } from './use-sign-in-on-expiry';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const screens: Partial<Record<StackName, unknown>> = scenes;
-const names = (Object.keys(stackPaths) as StackName[]).filter(name => name in screens);
+const screens: Record<StackName, unknown> = scenes;
+const names = Object.keys(stackPaths) as StackName[];
 
 export function Router(): ReactElement {
   const { t } = useTranslation();
