@@ -106,12 +106,16 @@ test('a contest runs from entry list through live page to final results', async 
   // Nothing is asked while another screen covers it.
   await row(page, 'AS').click();
   await expect(page).toHaveURL(/\/events\//);
+  await expect(row(page, 'AS')).toBeHidden();
+  await expect(seen(page, 'Bo Diaz')).toBeVisible();
   const polls: string[] = [];
   page.on('request', request => request.url().endsWith(`/api${path}`) && polls.push(request.url()));
   await page.clock.fastForward(90_000);
+  // Any poll would have left before this later request is answered.
+  await page.evaluate(() => fetch('/api/health'));
+  expect(polls).toEqual([]);
   await page.goBack();
   await expect(row(page, 'AS')).toBeVisible();
-  expect(polls).toEqual([]);
 
   const final = ['AS,Ann Lee,50', 'AS,Bo Diaz,50', 'AS,Di Moss,55', 'BS,Cy Park,52'];
   await post(site, 'Fall Open', 'final', final);
