@@ -14,6 +14,15 @@ export interface RatingRecord {
   accuracy: number | null;
 }
 
+interface Tally {
+  event: ArchivedEvent;
+  /** Null before the seasons tested. */
+  record: { pairs: number; correct: number } | null;
+}
+
+/** The last run over a history, by its first event. It holds up to the first event that differs. */
+const lastTallies = new WeakMap<ArchivedEvent, Tally[]>();
+
 /**
  * How often the higher rated of two finishers in a class came out ahead, by the ratings held before
  * the event. Both must have three earlier events. Dead heats are left out, and equal ratings miss.
@@ -25,10 +34,10 @@ async function backtest(archive: Archive): Promise<RatingRecord> {
   const since = Math.max(seasonOf(first.date), seasonOf(last.date) - SEASONS_TESTED + 1);
   const earlier = new Int32Array((archive.drivers.at(-1)?.id ?? 0) + 1);
   const lastEntered = new Int32Array(earlier.length);
-  let pairs = 0;
-  let correct = 0;
 
-  function predict(event: ArchivedEvent): void {
+  function predict(event: ArchivedEvent): Tally['record'] {
+    let pairs = 0;
+    let correct = 0;
     for (const eventClass of event.classes) {
       const { rows, ratings, places } = archive.ratedField(event, eventClass);
       const known = rows.map(row => earlier[event.driverIds[row]!]! >= EARLIER_EVENTS_NEEDED);
@@ -40,6 +49,7 @@ async function backtest(archive: Archive): Promise<RatingRecord> {
         }
       }
     }
+    return { pairs, correct };
   }
 
   function enter(event: ArchivedEvent): void {
@@ -52,11 +62,20 @@ async function backtest(archive: Archive): Promise<RatingRecord> {
   }
 
   const pace = pacer();
-  for (const event of events) {
-    if (seasonOf(event.date) >= since) predict(event);
+  const tallies: Tally[] = [];
+  let held = lastTallies.get(first) ?? [];
+  let pairs = 0;
+  let correct = 0;
+  for (const [index, event] of events.entries()) {
+    if (held[index]?.event !== event) held = [];
+    const record = seasonOf(event.date) < since ? null : (held[index]?.record ?? predict(event));
+    tallies.push({ event, record });
+    pairs += record?.pairs ?? 0;
+    correct += record?.correct ?? 0;
     enter(event);
     await pace();
   }
+  lastTallies.set(first, tallies);
   return { since, pairs, correct, accuracy: pairs ? correct / pairs : null };
 }
 
