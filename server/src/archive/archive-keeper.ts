@@ -7,6 +7,7 @@ import { type Replay, replay } from '../ratings/replay';
 import type { Archive } from './archive';
 import { buildArchive } from './build-archive';
 import { Ledger } from './ledger';
+import { giveWay } from './pacer';
 import { identifyChanged, markPublished, readUnpublished } from './publication';
 import { readRoll } from './read-roll';
 import { readRevision, recordChange } from './revisions';
@@ -102,6 +103,7 @@ export class ArchiveKeeper {
 
   private locked<T>(work: () => Promise<T>): Promise<T> {
     return this.connection.withLock('archive', async () => {
+      await giveWay();
       await this.ledger.catchUp();
       return work();
     });
@@ -121,7 +123,10 @@ export class ArchiveKeeper {
       driverRows,
       rated,
     });
-    for (const prepare of this.preparations) await prepare(archive);
+    for (const prepare of this.preparations) {
+      await giveWay();
+      await prepare(archive);
+    }
     return archive;
   }
 

@@ -1,13 +1,20 @@
 import { setImmediate } from 'node:timers/promises';
 
 const SLICE_MS = 15;
+/** A request takes a turn of the event loop to arrive, and one for each shared query. */
+const TURNS_FOR_A_REQUEST = 5;
+
+/** Lets waiting requests run to their end. With none waiting it takes microseconds. */
+export async function giveWay(): Promise<void> {
+  for (let turn = 0; turn < TURNS_FOR_A_REQUEST; turn++) await setImmediate();
+}
 
 /** Await the returned function inside a long loop: it lets waiting requests through when due. */
 export function pacer(): () => Promise<void> | undefined {
   let due = performance.now() + SLICE_MS;
   return () => {
     if (performance.now() < due) return undefined;
-    return setImmediate().then(() => {
+    return giveWay().then(() => {
       due = performance.now() + SLICE_MS;
     });
   };

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { bulkRows } from '../db/bulk';
 import { classSheets } from '../db/schema/class-sheets';
@@ -11,6 +10,7 @@ import { type Ledger, NO_SIGNATURE } from './ledger';
 import { lineUpResults } from './line-up-results';
 import { type Lineup, packDriverIds, packLineup } from './lineup';
 import type { LoadedEvent } from './loaded-event';
+import { giveWay } from './pacer';
 import { recordChange } from './revisions';
 
 export type EventRow = typeof events.$inferSelect;
@@ -50,7 +50,7 @@ export async function storeEvent(
           : NO_SIGNATURE,
       ),
   });
-  await setImmediate();
+  await giveWay();
   const previous = ledger.events.get(record.id);
   const sheets = classes.map(({ results, ...heading }, index) => ({
     eventId: record.id,
@@ -63,6 +63,7 @@ export async function storeEvent(
     driverIds: packDriverIds(carriedOver(lineup, previous)),
   };
 
+  await giveWay();
   await ledger.db.transaction(async tx => {
     const touched = [...lineup.signature, ...(previous?.lineup.signature ?? [])];
     const revision = await recordChange(tx, touched, previous?.id);

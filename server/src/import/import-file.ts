@@ -1,7 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
 import { EVENT_STATUSES, seasonOf } from '@autocross/rules/event';
 import type { EventDetails } from '../archive/archive';
 import type { Ledger } from '../archive/ledger';
+import { giveWay } from '../archive/pacer';
 import { type EventRecord, storeEvent } from '../archive/store-event';
 import { indexLookup } from '../class-index/season-index';
 import type { Services } from '../services';
@@ -97,6 +97,7 @@ async function importParsed(
     return report('unchanged', known, []);
   }
 
+  await giveWay();
   const scored = scoreEvent(classes, await indexLookup(ledger.db, seasonOf(details.date)));
   await storeEvent(ledger, record, scored.classes);
   const warnings = [...parsed.warnings, ...scored.warnings];
@@ -119,6 +120,6 @@ export async function importFile(
 ): Promise<ImportReport> {
   const parsed = await readEvent(upload.bytes);
   // A championship's file takes a while to read, so waiting requests go before it is stored.
-  await setImmediate();
+  await giveWay();
   return archive.write(ledger => importParsed(ledger, parsed, upload));
 }
