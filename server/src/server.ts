@@ -9,7 +9,8 @@ import { httpServer } from './http/http-server';
 import { jobs } from './jobs/jobs';
 import { scheduleJobs } from './jobs/schedule';
 import { createLog, type Log } from './log';
-import { createServices, type Services } from './services';
+import type { Services } from './services';
+import { ServicesKeeper } from './services-keeper';
 import type { Settings } from './settings';
 
 export interface ServerOptions {
@@ -54,12 +55,11 @@ export async function startServer(
     const token = operatorToken(settings.dataDir);
     const connection = options.connection ?? (await openDatabase(settings, log));
     cleanUps.push(() => connection.close());
-    const { db, engine, withLock } = connection;
-    const services = await createServices({ db, engine, withLock, clock, log, settings });
-    cleanUps.push(() => services.archive.close());
-    await options.prepare?.(services);
+    const keeper = await ServicesKeeper.open(connection, { clock, log, settings });
+    cleanUps.push(() => keeper.close());
+    await options.prepare?.(keeper.latest);
 
-    const http = httpServer(createApp(services, token)).listen(settings.port, settings.host);
+    const http = httpServer(createApp(keeper, token)).listen(settings.port, settings.host);
     await once(http, 'listening');
     cleanUps.push(async () => {
       const deadline = setTimeout(() => http.closeAllConnections(), GRACE_MS);
@@ -72,10 +72,17 @@ export async function startServer(
     settings.publicUrl ??= url;
 
     if (!transient) {
-      cleanUps.push(scheduleJobs(jobs, services));
+      cleanUps.push(scheduleJobs(jobs, keeper));
       lock?.announce({ url, pid: process.pid, database: databaseName(settings.databaseUrl) });
     }
-    return { url, operatorToken: token, services, close };
+    return {
+      url,
+      operatorToken: token,
+      get services() {
+        return keeper.latest;
+      },
+      close,
+    };
   } catch (error) {
     await close();
     throw error;

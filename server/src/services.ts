@@ -7,7 +7,7 @@ import { preparations } from './preparations';
 import type { Settings } from './settings';
 
 /** Everything with state or effects. It is passed in, so that a process can run several servers. */
-export interface Services extends Omit<Connection, 'close'> {
+export interface Services extends Omit<Connection, 'successor' | 'close'> {
   clock: Clock;
   log: Log;
   settings: Settings;

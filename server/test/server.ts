@@ -48,19 +48,23 @@ export async function startTestServer(options: TestServerOptions = {}) {
       log,
     },
   );
-  const { url, services } = server;
+  const { url } = server;
   let userCount = 0;
 
   return {
     url,
     dataDir,
-    services,
+    /** A restore replaces them. */
+    get services() {
+      return server.services;
+    },
     clock,
     logLines,
     guest: caller(url),
     operator: caller(url, server.operatorToken),
     /** A new, signed-in user, made without the cost of hashing a password. */
     async newUser(fields: Partial<typeof users.$inferInsert> = {}) {
+      const { services } = server;
       const [user] = await services.db
         .insert(users)
         .values({ email: `user${++userCount}@example.org`, createdAt: clock.now(), ...fields })
@@ -80,7 +84,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** One server for a file or a `describe` block. Its fields are there once the tests run. */
 export function sharedTestServer(options?: TestServerOptions): TestServer {
   const server = {} as TestServer;
-  beforeAll(async () => void Object.assign(server, await startTestServer(options)));
+  beforeAll(async () => void Object.setPrototypeOf(server, await startTestServer(options)));
   afterAll(() => server.close?.());
   return server;
 }

@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { beforeEach, expect, test } from 'vitest';
 import { deleteRecord } from '../../app/src/lib/notebook/edits';
 import { queued } from '../../app/src/lib/notebook/entries';
 import { ownerOf } from '../../app/src/lib/owner';
-import { restoreBackup } from '../../server/src/backup/restore-backup';
-import { backupStream } from '../../server/src/backup/write-backup';
 import { purgeNotebooks } from '../../server/src/notebook/purge';
+import { ok } from '../../server/test/sample-data';
 import { sharedTestServer } from '../../server/test/server';
 import { byId, DAY_MS, Phone, working } from './phone';
 
@@ -22,15 +18,13 @@ const pushed = phone =>
 const ownerName = async caller => ownerOf((await caller.get('/me')).body);
 
 async function backUp() {
-  const file = join(server.dataDir, `${randomUUID()}.backup.gz`);
-  await pipeline(backupStream(server.services), createWriteStream(file));
+  const file = await ok(server.operator.get('/operator/backup'));
   later();
   return file;
 }
 
-/** In place, which is safe here because the server keeps no account or notebook in memory. */
 async function restore(file = backup) {
-  await restoreBackup(server.services, file, { replace: true });
+  await ok(server.operator.post('/operator/restore?replace=true', file));
   later();
 }
 

@@ -29,11 +29,11 @@ export class ArchiveKeeper {
   private abandonTimer?: NodeJS.Timeout;
 
   constructor(
-    private readonly connection: Omit<Connection, 'close'>,
+    private readonly connection: Pick<Connection, 'db' | 'engine' | 'locks'>,
     private readonly log: Log,
     private readonly preparations: readonly Preparation[],
   ) {
-    this.ledger = new Ledger(connection.db);
+    this.ledger = new Ledger(connection.locks.archive.db);
   }
 
   /** Loads the archive, and finishes whatever a crash left unpublished. */
@@ -46,7 +46,7 @@ export class ArchiveKeeper {
   }
 
   async close(): Promise<void> {
-    clearTimeout(this.abandonTimer);
+    clearInterval(this.abandonTimer);
     await this.background;
   }
 
@@ -63,11 +63,7 @@ export class ArchiveKeeper {
   /** Stores a change that readers see after the next `publish`. */
   write<T>(change: (ledger: Ledger) => Promise<T>): Promise<T> {
     return this.locked(async () => {
-      clearTimeout(this.abandonTimer);
-      this.abandonTimer = setTimeout(
-        () => this.inBackground(() => this.publish()),
-        ABANDONED_AFTER_MS,
-      ).unref();
+      this.publishIfAbandoned();
       return change(this.ledger);
     });
   }
@@ -82,7 +78,7 @@ export class ArchiveKeeper {
       if (unpublished.changes) await markPublished(ledger, unpublished);
       if (unpublished.changes >= CHANGES_BEFORE_VACUUM)
         this.inBackground(() => vacuum(this.connection));
-      clearTimeout(this.abandonTimer);
+      clearInterval(this.abandonTimer);
       return this.archive;
     });
   }
@@ -101,8 +97,17 @@ export class ArchiveKeeper {
     return this.locked(async () => read(await readRoll(this.ledger)));
   }
 
+  /** Goes on trying until something publishes, since the database may be down for a while. */
+  private publishIfAbandoned(): void {
+    clearInterval(this.abandonTimer);
+    this.abandonTimer = setInterval(
+      () => this.inBackground(() => this.publish()),
+      ABANDONED_AFTER_MS,
+    ).unref();
+  }
+
   private locked<T>(work: () => Promise<T>): Promise<T> {
-    return this.connection.withLock('archive', async () => {
+    return this.connection.locks.archive.hold(async () => {
       await giveWay();
       await this.ledger.catchUp();
       return work();

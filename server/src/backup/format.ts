@@ -22,4 +22,5 @@ export const trailerSchema = z.object({
 });
 
 export type Header = z.infer<typeof headerSchema>;
+export type Batch = z.infer<typeof batchSchema>;
 export type Trailer = z.infer<typeof trailerSchema>;

@@ -1,11 +1,10 @@
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import split from 'split2';
-import type { z } from 'zod';
 import { OperatorError } from '../operator-error';
 import {
   BACKUP_VERSION,
+  type Batch,
   batchSchema,
   type Header,
   headerSchema,
@@ -15,36 +14,41 @@ import {
 
 const MOST_LINE_LENGTH = 256 * 2 ** 20;
 
-export interface BackupReader {
-  header(header: Header): Promise<void>;
-  batch(batch: z.infer<typeof batchSchema>): Promise<void>;
+export class DamagedBackup extends OperatorError {
+  override message = 'The file is not a backup, or is damaged or cut short.';
 }
 
-async function* jsonLines(file: string, damaged: Error): AsyncGenerator<unknown> {
+export class NewerBackup extends OperatorError {
+  override message = 'The backup is from a newer release. Upgrade, then restore it.';
+}
+
+interface BackupReader {
+  header(header: Header): Promise<void>;
+  batch(batch: Batch): Promise<void>;
+}
+
+async function* jsonLines(file: Readable): AsyncGenerator<unknown> {
   const lines = split({ maxLength: MOST_LINE_LENGTH, readableHighWaterMark: 1 });
-  pipeline(createReadStream(file), createGunzip(), lines, () => {});
+  pipeline(file, createGunzip(), lines, () => {});
   try {
     for await (const line of lines) yield JSON.parse(line as string);
   } catch (error) {
-    throw 'syscall' in (error as Error) ? error : damaged;
+    throw 'syscall' in (error as Error) ? error : new DamagedBackup();
   }
 }
 
 /** Hands a backup's parts to `reader`, and returns its trailer only if the file is whole. */
-export async function readBackup(file: string, reader?: BackupReader): Promise<Trailer> {
-  const damaged = new OperatorError(`${file} is not a backup, or is damaged or cut short.`);
+export async function readBackup(file: Readable, reader?: BackupReader): Promise<Trailer> {
   let header: Header | undefined;
   let trailer: Trailer | undefined;
   let rowCount = 0;
 
-  for await (const line of jsonLines(file, damaged)) {
-    if (trailer) throw damaged;
+  for await (const line of jsonLines(file)) {
+    if (trailer) throw new DamagedBackup();
     if (!header) {
       header = headerSchema.safeParse(line).data;
-      if (!header) throw damaged;
-      if (header.version > BACKUP_VERSION) {
-        throw new OperatorError(`${file} is from a newer release. Upgrade, then restore it.`);
-      }
+      if (!header) throw new DamagedBackup();
+      if (header.version > BACKUP_VERSION) throw new NewerBackup();
       await reader?.header(header);
       continue;
     }
@@ -54,9 +58,9 @@ export async function readBackup(file: string, reader?: BackupReader): Promise<T
       await reader?.batch(batch);
     } else {
       trailer = trailerSchema.safeParse(line).data;
-      if (!trailer) throw damaged;
+      if (!trailer) throw new DamagedBackup();
     }
   }
-  if (trailer?.rowCount !== rowCount) throw damaged;
+  if (trailer?.rowCount !== rowCount) throw new DamagedBackup();
   return trailer;
 }

@@ -1,42 +1,43 @@
+import type { Readable } from 'node:stream';
 import { sql } from 'drizzle-orm';
-import type { MigrationMeta } from 'drizzle-orm/migrator';
 import type { Connection, Database } from '../db/database';
-import { readMigrations, schemaObjects } from '../db/migrations';
-import { APPLICATION_PREFIX } from '../db/postgres';
+import { schemaObjects } from '../db/migrations';
 import { lastRestore } from '../db/schema/last-restore';
 import { OperatorError } from '../operator-error';
-import { readBackup } from './read-backup';
+import { discardStage, STAGE, stageBackup } from './stage-backup';
 
-async function refuseIfServed(db: Database): Promise<void> {
-  const { rows } = await db.execute(sql`
-    select from pg_stat_activity
-    where datname = current_database() and starts_with(application_name, ${APPLICATION_PREFIX})
-      and application_name <> current_setting('application_name')`);
-  if (rows.length) throw new OperatorError('A server is using this database. Stop it first.');
+type Target = Pick<Connection, 'locks' | 'cutOff'>;
+
+export interface RestoreOptions {
+  /** Discards what the database holds. */
+  replace?: boolean;
+  signal?: AbortSignal;
+}
+
+export class DatabaseFilled extends OperatorError {
+  override message =
+    'This database already holds data. Restore into a new one, or add --replace to discard it.';
 }
 
 async function refuseIfFilled(db: Database): Promise<void> {
   for (const table of schemaObjects().tables) {
     const { rows } = await db.execute(sql`select from ${sql.identifier(table)} limit 1`);
-    if (rows.length) {
-      throw new OperatorError(
-        'This database already holds data. Restore into a new one, or add --replace to discard it.',
-      );
-    }
+    if (rows.length) throw new DatabaseFilled();
   }
 }
 
-async function dropEverything(tx: Database): Promise<void> {
+async function replaceTables(tx: Database): Promise<void> {
   const { tables, sequences, types } = schemaObjects();
-  for (const name of tables.reverse()) await tx.execute(sql`drop table ${sql.identifier(name)}`);
-  for (const name of sequences) await tx.execute(sql`drop sequence ${sql.identifier(name)}`);
-  for (const name of types) await tx.execute(sql`drop type ${sql.identifier(name)}`);
-}
-
-async function apply(tx: Database, migrations: MigrationMeta[]): Promise<void> {
-  for (const statement of migrations.flatMap(migration => migration.sql)) {
-    await tx.execute(sql.raw(statement));
+  const objects = Object.entries({
+    table: tables.reverse(),
+    sequence: sequences,
+    type: types,
+  }).flatMap(([kind, names]) => names.map(name => [sql.raw(kind), sql.identifier(name)]));
+  for (const [kind, name] of objects) await tx.execute(sql`drop ${kind} ${name}`);
+  for (const [kind, name] of objects) {
+    await tx.execute(sql`alter ${kind} ${STAGE}.${name} set schema public`);
   }
+  await discardStage(tx);
 }
 
 /** Phones see the new ID in their next sync, and send again what the backup lacks. */
@@ -45,43 +46,46 @@ async function markRestored(tx: Database): Promise<void> {
   await tx.insert(lastRestore).values({});
 }
 
-/**
- * Rebuilds the tables as they were when the backup was made, fills them, and then applies the
- * migrations since. It is one transaction, so a failure changes nothing. Returns the row count.
- */
-export async function restoreBackup(
-  { db, engine }: Connection,
-  file: string,
-  { replace = false } = {},
-): Promise<number> {
-  if (engine === 'postgresql') await refuseIfServed(db);
-  if (!replace) await refuseIfFilled(db);
-  const pending = readMigrations();
+function takeOver({ locks, cutOff }: Target, { replace, signal }: RestoreOptions): Promise<void> {
+  return locks.archive.hold(() =>
+    locks.archive.db.transaction(async tx => {
+      signal?.throwIfAborted();
+      // Every request would otherwise wait with it, behind something such as pg_dump.
+      await tx.execute(sql`set local lock_timeout = '5s'`);
+      await cutOff(tx);
+      // Someone may have signed up meanwhile.
+      if (!replace) await refuseIfFilled(tx);
+      await replaceTables(tx);
+      await markRestored(tx);
+    }),
+  );
+}
 
-  return db.transaction(async tx => {
-    const { rowCount, sequences } = await readBackup(file, {
-      async header({ migration }) {
-        const known = pending.findIndex(({ folderMillis }) => folderMillis === migration) + 1;
-        if (!known) {
-          throw new OperatorError(`${file} is from a newer release. Upgrade, then restore it.`);
-        }
-        await dropEverything(tx);
-        await apply(tx, pending.splice(0, known));
-      },
-      async batch({ table, rows }) {
-        const name = sql.identifier(table);
-        await tx.execute(sql`
-          insert into ${name} overriding system value
-          select * from json_populate_recordset(null::${name}, ${JSON.stringify(rows)}::text::json)`);
-      },
-    });
-    await tx.execute(sql`
-      select setval(quote_ident(key), value::bigint)
-      from json_each_text(${JSON.stringify(sequences)}::text::json)
-      where to_regclass(quote_ident(key)) is not null`);
-    await apply(tx, pending);
-    await markRestored(tx);
-    await tx.execute(sql`analyze`);
-    return rowCount;
+/**
+ * Builds the backup's tables beside those in use, and puts them in their place in one short
+ * transaction, so a failure changes nothing. It cuts `target` off. Returns the row count.
+ */
+export function restoreBackup(
+  target: Target,
+  file: Readable,
+  options: RestoreOptions = {},
+): Promise<number> {
+  const { db, hold } = target.locks.backup;
+  return hold(async () => {
+    if (!options.replace) await refuseIfFilled(db);
+    try {
+      const rowCount = await stageBackup(db, file, options.signal);
+      await takeOver(target, options);
+      return rowCount;
+    } catch (error) {
+      // If the database is what failed, `discardUnfinishedRestore` does it later.
+      await discardStage(db).catch(() => {});
+      throw error;
+    }
   });
+}
+
+/** A restore that was killed leaves its tables behind. */
+export function discardUnfinishedRestore({ locks }: Pick<Target, 'locks'>): Promise<void> {
+  return locks.backup.hold(() => discardStage(locks.backup.db));
 }

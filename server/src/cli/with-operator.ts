@@ -1,23 +1,37 @@
+import type { FolderLock } from '../data-folder';
+import type { Settings } from '../settings';
 import type { OperatorClient } from './operator-client';
 import type { DataOptions } from './options';
 import { waitForFolder } from './wait-for-folder';
 
-/** Gives `work` the data folder's running server, or starts one for as long as it takes. */
-export async function withOperator<T>(
-  { data }: DataOptions,
-  work: (operator: OperatorClient) => Promise<T>,
-): Promise<T> {
+type Found =
+  | { operator: OperatorClient; settings?: never; lock?: never }
+  | { operator?: never; settings: Settings; lock?: FolderLock };
+
+/** The data folder's running server, or else what it takes to open the database. */
+export async function findServer({ data }: DataOptions): Promise<Found> {
   const { databaseName, operatorToken } = await import('../data-folder');
-  const { OperatorClient } = await import('./operator-client');
   const { lock, holder } = await waitForFolder(data);
   const databaseUrl = process.env.DATABASE_URL;
   if (holder && (!databaseUrl || holder.database === databaseName(databaseUrl))) {
-    return work(new OperatorClient(holder.url, operatorToken(data)));
+    const { OperatorClient } = await import('./operator-client');
+    return { operator: new OperatorClient(holder.url, operatorToken(data)) };
   }
-
   const { readSettings } = await import('../settings');
+  const logLevel = process.env.LOG_LEVEL || 'warn';
+  return { settings: readSettings({ dataDir: data, logLevel }), lock };
+}
+
+/** Gives `work` the data folder's running server, or starts one for as long as it takes. */
+export async function withOperator<T>(
+  options: DataOptions,
+  work: (operator: OperatorClient) => Promise<T>,
+): Promise<T> {
+  const { operator, settings, lock } = await findServer(options);
+  if (operator) return work(operator);
+
+  const { OperatorClient } = await import('./operator-client');
   const { startServer } = await import('../server');
-  const settings = readSettings({ dataDir: data, logLevel: process.env.LOG_LEVEL || 'warn' });
   const server = await startServer(settings, { lock, transient: true });
   try {
     return await work(new OperatorClient(server.url, server.operatorToken));

@@ -1,4 +1,4 @@
-export type Fault = 'unreachable' | 'diskFull' | 'badValue' | 'conflict';
+export type Fault = 'unreachable' | 'restored' | 'diskFull' | 'badValue' | 'conflict';
 
 /** By SQLSTATE, or by the system's error code. */
 const CODES: [RegExp, Fault][] = [
@@ -7,14 +7,21 @@ const CODES: [RegExp, Fault][] = [
     /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)$/,
     'unreachable',
   ],
+  [/^RESTORED$/, 'restored'],
   // Such as a NUL character, or a number or date out of range.
   [/^(22...|54000)$/, 'badValue'],
   // Such as a write for a user who has just been deleted.
-  [/^(23503|40001|40P01)$/, 'conflict'],
+  [/^(23503|40001|40P01|55P03)$/, 'conflict'],
 ];
 
 /** node-postgres gives these no code. */
 const LOST_CONNECTION = /^Connection terminated|is not queryable$|^timeout exceeded when trying/;
+
+/** What a query fails with after `cutOff`. */
+export function restoredError(): Error {
+  const message = 'The database was restored from a backup meanwhile.';
+  return Object.assign(new Error(message), { code: 'RESTORED' });
+}
 
 /** What went wrong in the database, where the cause is not a bug. Drizzle wraps the engines' errors. */
 export function faultOf(error: unknown): Fault | undefined {

@@ -2,17 +2,22 @@ import type { Request } from 'express';
 import createHttpError from 'http-errors';
 import { resumeSession, type SignedIn } from '../accounts/sessions';
 import type { Services } from '../services';
+import type { ServicesKeeper } from '../services-keeper';
 import { hashToken } from '../tokens';
 
 /** What `createApp` leaves for its requests. */
 export interface AppLocals {
-  services: Services;
+  keeper: ServicesKeeper;
   operatorTokenHash: string;
 }
 
 const locals = (request: Request): AppLocals => request.app.locals as AppLocals;
 
-export const servicesOf = (request: Request): Services => locals(request).services;
+export const servicesOf = (request: Request): Services => locals(request).keeper.latest;
+
+/** Waits while the server loads a database that has been restored. */
+export const currentServices = (request: Request): Promise<Services> =>
+  locals(request).keeper.current();
 
 export function bearerToken(request: Request): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

@@ -3,9 +3,9 @@ import express, { type ErrorRequestHandler, type Express, type RequestHandler } 
 import { attachRouting } from 'express-zod-api';
 import helmet from 'helmet';
 import createHttpError from 'http-errors';
-import type { Services } from '../services';
+import type { ServicesKeeper } from '../services-keeper';
 import { hashToken } from '../tokens';
-import type { AppLocals } from './access';
+import { type AppLocals, currentServices } from './access';
 import { readBody } from './bodies';
 import { keptReplies } from './kept-replies';
 import { type OpenApiDocument, openApiDocument } from './openapi';
@@ -17,15 +17,22 @@ import { webApp } from './web-app';
 const notFound: RequestHandler = (_request, _response, next) =>
   next(createHttpError(404, 'There is nothing at this address.'));
 
+/** Requests wait here while a restored database is loaded, except those that need no database. */
+const awaitServices: RequestHandler = async (request, _response, next) => {
+  if (request.path !== '/health' && request.path !== '/server') await currentServices(request);
+  next();
+};
+
 // Express knows an error handler by its four parameters.
 const onError: ErrorRequestHandler = (error, request, response, _next) =>
   refuse(error, request, response);
 
-export function createApp(services: Services, operatorToken: string): Express {
+export function createApp(keeper: ServicesKeeper, operatorToken: string): Express {
+  const { settings } = keeper.latest;
   const app = express();
-  const locals: AppLocals = { services, operatorTokenHash: hashToken(operatorToken) };
+  const locals: AppLocals = { keeper, operatorTokenHash: hashToken(operatorToken) };
   Object.assign(app.locals, locals);
-  app.set('trust proxy', services.settings.trustProxy);
+  app.set('trust proxy', settings.trustProxy);
 
   app.use(
     helmet({
@@ -43,7 +50,8 @@ export function createApp(services: Services, operatorToken: string): Express {
   );
 
   const api = express.Router();
-  api.use(services.settings.rateLimits ? [requestLimit(), readBody, accountLimits()] : readBody);
+  api.use(settings.rateLimits ? [requestLimit(), readBody, accountLimits()] : readBody);
+  api.use(awaitServices);
   let document: OpenApiDocument | undefined;
   api.get('/openapi.json', (_request, response) => response.json((document ??= openApiDocument())));
   api.get(['/drivers', '/drivers/:id'], keptReplies);
@@ -52,6 +60,6 @@ export function createApp(services: Services, operatorToken: string): Express {
     routing,
   );
   app.use('/api', api, notFound);
-  app.use(webApp(services), notFound, onError);
+  app.use(webApp(settings.webDir), notFound, onError);
   return app;
 }

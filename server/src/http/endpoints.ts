@@ -102,6 +102,12 @@ async function admitOperator(request: Request): Promise<Record<never, never>> {
 
 export const operatorEndpoints = new Endpoints('operator', PERSONAL, admitOperator);
 
+/** For a file that `readBody` leaves unread. */
+export const operatorUploads = new Endpoints('operator', PERSONAL, async request => {
+  requireOperator(request);
+  return { request };
+});
+
 /** Replies with the bytes of a `downloadSchema`. */
 export const operatorDownloads = new Endpoints(
   'operator',

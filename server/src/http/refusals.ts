@@ -8,6 +8,7 @@ import { servicesOf } from './access';
 
 const FAULTS: Record<Fault, [status: number, message: string]> = {
   unreachable: [503, 'The database cannot be reached. Try again shortly.'],
+  restored: [503, 'The database has just been restored from a backup. Try again.'],
   diskFull: [507, "The server's disk is full, so nothing was saved."],
   badValue: [400, 'The request holds a value that cannot be stored.'],
   conflict: [409, 'Something else changed at the same time. Try again.'],

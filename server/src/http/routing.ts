@@ -4,7 +4,7 @@ import * as auth from '../controllers/auth';
 import { getDrivers } from '../controllers/driver-search';
 import { getRankingFilters, getRankings } from '../controllers/rankings';
 import * as rulings from '../controllers/driver-rulings';
-import { getBackup } from '../controllers/backup';
+import { getBackup, postRestore } from '../controllers/backup';
 import { getHealth, getServer } from '../controllers/server';
 import { getNotebook, postNotebookSync } from '../controllers/notebook';
 import { getClassIndex, postClassIndex } from '../controllers/class-index';
@@ -87,4 +87,5 @@ export const routing: Routing = {
 
   // Operator: backups
   'get /operator/backup': getBackup,
+  'post /operator/restore': postRestore,
 };

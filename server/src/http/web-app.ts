@@ -3,7 +3,7 @@ import { join, sep } from 'node:path';
 import escapeHtml from 'escape-html';
 import express, { type Response, Router } from 'express';
 import createHttpError from 'http-errors';
-import type { Services } from '../services';
+import { currentServices } from './access';
 import { pageTitles } from './page-titles';
 
 /** The export names these files by a hash of their content. */
@@ -16,9 +16,7 @@ function withTitle(page: string, title: string): string {
 }
 
 /** The web build's files, and its one page for every other address. */
-export function webApp(services: Services): Router {
-  const { webDir } = services.settings;
-
+export function webApp(webDir: string): Router {
   async function sendPage(response: Response, title?: string): Promise<void> {
     const page = await readFile(join(webDir, 'index.html'), 'utf8').catch(() => {
       throw createHttpError(404, 'This server has no web app. Its API is under /api.');
@@ -38,9 +36,10 @@ export function webApp(services: Services): Router {
     }),
   );
   for (const { path, title } of pageTitles) {
-    router.get(path, async (request, response) =>
-      sendPage(response, await title(request.params as Record<string, string>, services)),
-    );
+    router.get(path, async (request, response) => {
+      const services = await currentServices(request);
+      await sendPage(response, await title(request.params as Record<string, string>, services));
+    });
   }
   // A missing script or font is a 404, not the page.
   router.get(/^(?!\/_expo\/|\/assets\/)/, (_request, response) => sendPage(response));

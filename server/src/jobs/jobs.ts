@@ -1,5 +1,6 @@
 import { purgeMagicLinks } from '../accounts/magic-links';
 import { purgeSessions } from '../accounts/sessions';
+import { discardUnfinishedRestore } from '../backup/restore-backup';
 import { vacuum } from '../db/vacuum';
 import { purgeNotebooks } from '../notebook/purge';
 import { HOUR_MS, type Job } from './schedule';
@@ -9,4 +10,5 @@ export const jobs: Job[] = [
   { name: 'purge sessions', everyMs: HOUR_MS, run: purgeSessions },
   { name: 'purge magic links', everyMs: HOUR_MS, run: purgeMagicLinks },
   { name: 'purge notebooks', everyMs: 6 * HOUR_MS, run: purgeNotebooks },
+  { name: 'discard an unfinished restore', everyMs: 6 * HOUR_MS, run: discardUnfinishedRestore },
 ];

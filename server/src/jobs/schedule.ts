@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import type { ServicesKeeper } from '../services-keeper';
 
 export interface Job {
   name: string;
@@ -13,16 +14,16 @@ export const HOUR_MS = 3_600_000;
 const FIRST_RUN_MS = 5 * 60_000;
 
 /** Returns a function that stops the jobs, and waits for any that are running. */
-export function scheduleJobs(jobs: readonly Job[], services: Services): () => Promise<void> {
+export function scheduleJobs(jobs: readonly Job[], keeper: ServicesKeeper): () => Promise<void> {
   let stopped = false;
   const timers = new Map<Job, NodeJS.Timeout>();
   const runs = new Map<Job, Promise<void>>();
 
   async function run(job: Job): Promise<void> {
     try {
-      await job.run(services);
+      await job.run(await keeper.current());
     } catch (err) {
-      services.log.error({ err, job: job.name }, 'A job failed');
+      keeper.latest.log.error({ err, job: job.name }, 'A job failed');
     }
     if (!stopped) runAfter(job, job.everyMs);
   }

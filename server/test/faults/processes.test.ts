@@ -1,6 +1,7 @@
 import { statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import pg from 'pg';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { caller } from '../caller';
 import { builtCli, newHome, tempFolder } from '../cli';
 import { POSTGRES_BIN, startPostgresCluster } from '../postgres-cluster';
@@ -42,10 +43,15 @@ describe.skipIf(!POSTGRES_BIN)('on PostgreSQL', () => {
   beforeAll(async () => void (cluster = await startPostgresCluster()));
   afterAll(() => cluster.remove());
 
-  test('two servers agree', async () => {
+  async function twoServers() {
     const home = await newHome(cluster.url);
     const otherHome = { ...home, dataDir: tempFolder() };
     const [one, two] = await Promise.all([cli.serve(home), cli.serve(otherHome)]);
+    return { home, one, two };
+  }
+
+  test('two servers agree', async () => {
+    const { one, two } = await twoServers();
     await Promise.all([1, 2, 3, 4, 5, 6].map(n => ok(importSample(n % 2 ? one : two, n))));
     expect((await standings(one.guest)).map(driver => driver.events)).toEqual([6, 6, 6]);
     expect(await standings(two.guest)).toEqual(await standings(one.guest));
@@ -55,6 +61,61 @@ describe.skipIf(!POSTGRES_BIN)('on PostgreSQL', () => {
     const user = await signUp(one, 'ann@example.org');
     await ok(caller(two.url, user.token).post('/auth/logout'));
     expect((await user.get('/me')).status).toBe(401);
+  });
+
+  test('an import that loses its lock stops, and the other server takes over', async () => {
+    const { home, one, two } = await twoServers();
+    await ok(importSample(one, 1));
+    const admin = new pg.Client(home.env.DATABASE_URL);
+    await admin.connect();
+    onTestFinished(() => admin.end());
+    const locks = async (select: string, where: string) =>
+      (await admin.query(`select ${select} from pg_locks where ${where}`)).rowCount;
+
+    // The import is held up halfway through its transaction.
+    await admin.query('begin; lock table class_sheets in share mode');
+    const interrupted = importSample(one, 2, 20);
+    await expect
+      .poll(() => locks('pid', "locktype = 'relation' and not granted"), { timeout: 30_000 })
+      .toBe(1);
+    await locks(
+      'pg_terminate_backend(pid)',
+      "locktype = 'advisory' and mode = 'ExclusiveLock' and granted",
+    );
+    const other = importSample(two, 3, 20);
+    await admin.query('rollback');
+
+    expect(await interrupted).toMatchObject({
+      status: 503,
+      body: { message: expect.stringMatching(/cannot be reached/) },
+    });
+    await ok(other);
+    expect((await ok(one.guest.get('/events'))).total).toBe(2);
+    await ok(importSample(one, 2, 20));
+    expect((await standings(one.guest)).map(driver => driver.events)).toEqual([3, 3, 3]);
+    expect(await standings(two.guest)).toEqual(await standings(one.guest));
+  });
+
+  test('every server follows a restore, made through one of them or beside them', async () => {
+    const { home, one, two } = await twoServers();
+    await ok(importSample(one, 1));
+    const backedUp = await standings(two.guest);
+    const file = join(tempFolder(), 'results.backup.gz');
+    expect((await cli.run(home, 'backup', file)).code).toBe(0);
+
+    for (const from of [home, { ...home, dataDir: tempFolder() }]) {
+      await ok(importSample(two, 2, 20));
+      const late = await signUp(two, 'late@example.org');
+      expect(await standings(one.guest)).not.toEqual(backedUp);
+      expect(await cli.run(from, 'restore', file, '--replace')).toMatchObject({
+        code: 0,
+        stderr: '',
+      });
+      expect(await standings(two.guest)).toEqual(backedUp);
+      expect(await standings(one.guest)).toEqual(backedUp);
+      expect((await late.get('/me')).status).toBe(401);
+    }
+    expect([await one.stop('SIGTERM'), await two.stop('SIGTERM')]).toEqual([0, 0]);
   });
 
   test('a restart gives a clear error, and the server recovers by itself', async () => {

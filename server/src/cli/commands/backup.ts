@@ -1,4 +1,4 @@
-import { createWriteStream, existsSync } from 'node:fs';
+import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -33,7 +33,7 @@ export const backupCommand = new Command('backup')
         ),
       );
       const { readBackup } = await import('../../backup/read-backup');
-      const { rowCount } = await readBackup(partial);
+      const { rowCount } = await readBackup(createReadStream(partial));
       await rename(partial, file);
       print(`Backed up ${rowCount} rows to ${file}.`);
     } finally {

@@ -1,31 +1,39 @@
+import { open } from 'node:fs/promises';
+import type { Readable } from 'node:stream';
 import { Command } from 'commander';
-import { OperatorError } from '../../operator-error';
 import { type DataOptions, dataOption } from '../options';
 import { print } from '../terminal';
-import { waitForFolder } from '../wait-for-folder';
+import { findServer } from '../with-operator';
 
-// The one command that opens the database itself: a server's memory would outlive its tables.
+type Options = DataOptions & { replace?: boolean };
+
+async function restore(file: Readable, options: Options): Promise<number> {
+  const { replace } = options;
+  const { operator, settings, lock } = await findServer(options);
+  if (operator) {
+    return (await operator.upload<{ rows: number }>('/operator/restore', file, { replace })).rows;
+  }
+
+  // No server is started, since the data to be replaced may be too damaged for one to start.
+  const { restoreBackup } = await import('../../backup/restore-backup');
+  const { openDatabase } = await import('../../db/open-database');
+  const { createLog } = await import('../../log');
+  const connection = await openDatabase(settings, createLog('error'));
+  try {
+    return await restoreBackup(connection, file, { replace });
+  } finally {
+    await connection.close();
+    lock?.release();
+  }
+}
+
 export const restoreCommand = new Command('restore')
-  .description('fill a database that no server is using from a backup')
+  .description('fill the database from a backup, while it is served or not')
   .argument('<file>', 'a file that `autocross backup` wrote')
   .option('--replace', 'discard what the database holds now')
   .addOption(dataOption())
-  .action(async (file: string, { data, replace }: DataOptions & { replace?: boolean }) => {
-    const { restoreBackup } = await import('../../backup/restore-backup');
-    const { openDatabase } = await import('../../db/open-database');
-    const { createLog } = await import('../../log');
-    const { readSettings } = await import('../../settings');
-
-    const settings = readSettings({ dataDir: data });
-    const { lock, holder } = await waitForFolder(data);
-    if (holder && !settings.databaseUrl) {
-      throw new OperatorError(`The server at ${holder.url} is using ${data}. Stop it first.`);
-    }
-    const connection = await openDatabase(settings, createLog('warn'));
-    try {
-      print(`Restored ${await restoreBackup(connection, file, { replace })} rows from ${file}.`);
-    } finally {
-      await connection.close();
-      lock?.release();
-    }
+  .action(async (path: string, options: Options) => {
+    const file = await open(path);
+    const rows = await restore(file.createReadStream(), options).finally(() => file.close());
+    print(`Restored ${rows} rows from ${path}.`);
   });
