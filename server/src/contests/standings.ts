@@ -1,6 +1,6 @@
+import { placesOf } from '@autocross/rules/places';
 import type { Entry, EventClass } from '../archive/archive';
 import { perArchive } from '../archive/per-archive';
-import { placesOf } from '../ratings/places';
 import { type Contest, contestClasses } from './contest';
 import type { Pool } from './pool';
 

@@ -1,4 +1,5 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
+import { placesOf } from '@autocross/rules/places';
 import { formatTime } from '@autocross/rules/time';
 import type { ParsedClass } from './parsed-event';
 import type { ScoredClass, ScoredResult } from './scored-event';
@@ -58,12 +59,9 @@ export function placeOverall(classes: readonly ScoredClass[]): string[] {
     );
 }
 
-/** Equal times share a place: 1, 1, 3. */
 function placesByTime(times: readonly (number | null)[]): Map<number | null, number> {
-  const places = new Map<number | null, number>();
   const sorted = times.filter(ms => ms !== null).sort((a, b) => a - b);
-  sorted.forEach((ms, ahead) => places.set(ms, places.get(ms) ?? ahead + 1));
-  return places;
+  return new Map(placesOf(sorted).map((place, at) => [sorted[at]!, place]));
 }
 
 function lowestFirst(a: number | null, b: number | null): number {

@@ -1,9 +1,9 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
+import { placesOf } from '@autocross/rules/places';
 import type { EventClass, RatedField } from '../archive/archive';
 import { classMsOf, type LoadedEvent } from '../archive/loaded-event';
 import { pacer } from '../archive/pacer';
 import { rateField, START_RATING } from './elo';
-import { placesOf } from './places';
 
 const FINISHED = RESULT_STATUSES.indexOf('finished');
 
