@@ -11,9 +11,12 @@ const PLAIN: Record<string, string> = {
   ı: 'i',
 };
 const UNSPLIT = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
+/** Most names are plain words with single spaces, and a server folds them all as it starts. */
+const NOTHING_TO_FOLD = /^[A-Za-z\d]+(?: [A-Za-z\d]+){0,7}$/;
 
 /** Text without case, accents or apostrophes, as words: "Jérôme O'Dell-Roy" is jerome, odell, roy. */
 export function foldedWords(text: string): string[] {
+  if (NOTHING_TO_FOLD.test(text)) return text.toLowerCase().split(' ');
   return (
     text
       .replace(/['’‘`´ʼ]/g, '')

@@ -58,11 +58,9 @@ export async function archiveOf(events, driverDetails = {}) {
       sourceFormat: 'AXR',
       edition: 1,
       fingerprint: String(index),
-      lineup,
-      driverIds: lineup.signature,
       ...details,
     };
-    return loadEvent(stored, labels);
+    return loadEvent(stored, lineup, lineup.signature, labels);
   });
   const plain = { region: '', spellings: [], hidden: false, mergedInto: null };
   const drivers = names.map((name, id) =>

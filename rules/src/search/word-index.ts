@@ -22,6 +22,7 @@ export class WordIndex {
   readonly starts = [0];
 
   private readonly numbers = new Map<string, number>();
+  private readonly wordNumbers = new Map<string, number>();
   // One slot a node, in flat arrays: objects would take five times the memory.
   private readonly letter = [0];
   private readonly firstChild = [NONE];
@@ -35,7 +36,7 @@ export class WordIndex {
     const number = this.texts.push(text) - 1;
     this.numbers.set(text, number);
     for (const spelled of foldedWords(text).slice(0, MOST_WORDS)) {
-      const word = this.addWord(spelled);
+      const word = this.wordNumbers.get(spelled) ?? this.addWord(spelled);
       this.wordsInOrder.push(word);
       this.textsWith[word]!.push(number);
     }
@@ -45,7 +46,7 @@ export class WordIndex {
 
   /** The number of a folded word, or −1. */
   find(spelled: string): number {
-    return this.wordAt[this.follow(ROOT, spelled, 0)] ?? NONE;
+    return this.wordNumbers.get(spelled) ?? NONE;
   }
 
   /** Visits the words that start with `typed`. */
@@ -111,10 +112,9 @@ export class WordIndex {
       }
       node = child;
     }
-    if (this.wordAt[node] === NONE) {
-      this.wordAt[node] = this.words.push(spelled) - 1;
-      this.textsWith.push([]);
-    }
-    return this.wordAt[node]!;
+    const word = (this.wordAt[node] = this.words.push(spelled) - 1);
+    this.wordNumbers.set(spelled, word);
+    this.textsWith.push([]);
+    return word;
   }
 }

@@ -41,7 +41,7 @@ export class ArchiveKeeper {
     await this.publish();
     this.inBackground(() => this.withRoll(warmIdentity));
     this.inBackground(() =>
-      this.locked(async () => (await this.ledger.catchUpSignatures()).draft()),
+      this.locked(async () => (await this.ledger.catchUpSignatures()).indexValues()),
     );
   }
 

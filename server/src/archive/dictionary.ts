@@ -11,11 +11,16 @@ export class Dictionary<Value> {
     this.values = [none];
   }
 
-  /** Numbers new values without keeping them: they count only once the database has them. */
-  draft(): { idOf(value: Value): number; added: { id: number; value: Value }[] } {
+  /** Takes in what was added to `values`. Called ahead, it spares the first draft the work. */
+  indexValues(): void {
     for (; this.indexed < this.values.length; this.indexed++) {
       this.ids.set(this.keyOf(this.values[this.indexed]!), this.indexed);
     }
+  }
+
+  /** Numbers new values without keeping them: they count only once the database has them. */
+  draft(): { idOf(value: Value): number; added: { id: number; value: Value }[] } {
+    this.indexValues();
     const drafted = new Map<string, number>();
     const added: { id: number; value: Value }[] = [];
     const idOf = (value: Value): number => {

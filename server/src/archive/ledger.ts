@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { selectBulk } from '../db/bulk';
+import { pagesOf, type Paging } from '../db/bulk';
 import type { Database } from '../db/database';
 import { drivers } from '../db/schema/drivers';
 import { events } from '../db/schema/events';
@@ -9,11 +9,10 @@ import type { DriverRecord, Signature } from '../drivers/identity/roll';
 import { Dictionary } from './dictionary';
 import { unpackDriverIds, unpackLineup } from './lineup';
 import { byDate, type LoadedEvent, loadEvent } from './loaded-event';
-import { pacer } from './pacer';
 import { readRevision } from './revisions';
 import { RowIndexer } from './row-index';
 
-const EVENTS_PER_PAGE = 200;
+const EVENT_PAGES = { size: 400, packed: ['lineup', 'driverIds'] } as const;
 const ROWS_PER_PAGE = 4000;
 
 export const NO_SIGNATURE: Signature = { id: 0, name: '', town: '', region: '', memberNumber: '' };
@@ -54,11 +53,8 @@ export class Ledger {
     const { written } = await readRevision(this.db);
     if (written === this.revision) return;
     await this.readAppended(labels, this.labels.values, label => label.text);
-    await this.readChanged(drivers, ROWS_PER_PAGE, driver => (this.drivers[driver.id] = driver));
-    await this.readChanged(events, EVENTS_PER_PAGE, event => this.keep(event), [
-      'lineup',
-      'driverIds',
-    ]);
+    await this.readChanged(drivers, { size: ROWS_PER_PAGE }, row => (this.drivers[row.id] = row));
+    await this.readChanged(events, EVENT_PAGES, event => this.keep(event));
     this.revision = written;
   }
 
@@ -73,12 +69,12 @@ export class Ledger {
     this.lastEventId = Math.max(this.lastEventId, id);
     if (deleted) return void this.events.delete(id);
     const held = this.events.get(id);
-    const stored = {
-      ...row,
-      lineup: held?.edition === row.edition ? held.lineup : unpackLineup(lineup),
-      driverIds: unpackDriverIds(driverIds),
-    };
-    const event = loadEvent(stored, this.labels.values);
+    const event = loadEvent(
+      row,
+      held?.edition === row.edition ? held.lineup : unpackLineup(lineup),
+      unpackDriverIds(driverIds),
+      this.labels.values,
+    );
     this.events.set(id, event);
     this.arrived.add(event);
   }
@@ -88,28 +84,20 @@ export class Ledger {
     values: Value[],
     valueOf: (row: Table['$inferSelect']) => Value,
   ): Promise<void> {
-    const pace = pacer();
-    for (let full = true; full; await pace()) {
-      const page = sql`where id >= ${values.length} order by id limit ${ROWS_PER_PAGE}`;
-      const rows = await selectBulk(this.db, table, page);
+    const after: Paging<Table>['after'] = last =>
+      sql`where id > ${last?.id ?? values.length - 1} order by id`;
+    for await (const rows of pagesOf(this.db, table, { size: ROWS_PER_PAGE, after })) {
       values.push(...rows.map(valueOf));
-      full = rows.length === ROWS_PER_PAGE;
     }
   }
 
   private async readChanged<Table extends typeof drivers | typeof events>(
     table: Table,
-    pageSize: number,
+    paging: Omit<Paging<Table>, 'after'>,
     keep: (row: Table['$inferSelect']) => void,
-    longText?: string[],
   ): Promise<void> {
-    const pace = pacer();
-    let last: { revision: number; id: number } | undefined = { revision: this.revision + 1, id: 0 };
-    for (; last; await pace()) {
-      const page = sql`where (revision, id) > (${last.revision}, ${last.id}) order by revision, id limit ${pageSize}`;
-      const rows: Table['$inferSelect'][] = await selectBulk(this.db, table, page, longText);
-      rows.forEach(keep);
-      last = rows[pageSize - 1];
-    }
+    const after: Paging<Table>['after'] = last =>
+      sql`where (revision, id) > (${last?.revision ?? this.revision + 1}, ${last?.id ?? 0}) order by revision, id`;
+    for await (const rows of pagesOf(this.db, table, { ...paging, after })) rows.forEach(keep);
   }
 }

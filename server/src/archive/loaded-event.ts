@@ -13,14 +13,12 @@ export interface LoadedEvent extends ArchivedEvent {
 
 export interface StoredEvent extends Omit<
   ArchivedEvent,
-  'classes' | 'entrantCount' | 'overallFieldSize'
+  'classes' | 'entrantCount' | 'overallFieldSize' | 'driverIds'
 > {
   fingerprint: string;
-  lineup: Lineup;
 }
 
-export function loadEvent(stored: StoredEvent, labels: readonly string[]): LoadedEvent {
-  const { lineup } = stored;
+export function loadEvent(stored: StoredEvent, lineup: Lineup, driverIds: Int32Array, labels: readonly string[]): LoadedEvent {
   const final = stored.status === 'final';
   const counting = new Uint8Array(lineup.status.length);
   const classes: EventClass[] = [];
@@ -51,7 +49,7 @@ export function loadEvent(stored: StoredEvent, labels: readonly string[]): Loade
   }
   // Field by field: a spread gives a slow object, and would keep the stored row's packed text.
   const { id, name, date, endDate, locationName, region, level, rated, status } = stored;
-  const { sourceFile, sourceFormat, edition, driverIds } = stored;
+  const { sourceFile, sourceFormat, edition } = stored;
   const order = [date, name.toLowerCase(), stored.fingerprint].join('\0');
   // prettier-ignore
   return {

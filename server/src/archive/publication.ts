@@ -1,5 +1,5 @@
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
-import { selectBulk } from '../db/bulk';
+import { pagesOf } from '../db/bulk';
 import type { Database } from '../db/database';
 import { archiveRevision } from '../db/schema/archive-revision';
 import { classSheets } from '../db/schema/class-sheets';
@@ -7,7 +7,6 @@ import { events } from '../db/schema/events';
 import { unpublishedChanges } from '../db/schema/unpublished-changes';
 import { identifyDrivers } from '../drivers/identity/identify-drivers';
 import type { Ledger } from './ledger';
-import { pacer } from './pacer';
 import { readRoll } from './read-roll';
 import { storeIdentification } from './store-identification';
 
@@ -20,25 +19,21 @@ export interface Unpublished {
 }
 
 export async function readUnpublished(db: Database): Promise<Unpublished> {
-  const pace = pacer();
   const unpublished: Unpublished = {
     changes: 0,
     signatureIds: new Set(),
     outdatedEventIds: new Set(),
   };
-  for (let after: number | undefined = 0; after !== undefined; await pace()) {
-    const page = sql`where revision > ${after} order by revision limit ${CHANGES_PER_PAGE}`;
-    const changes: (typeof unpublishedChanges.$inferSelect)[] = await selectBulk(
-      db,
-      unpublishedChanges,
-      page,
-    );
+  const pages = pagesOf(db, unpublishedChanges, {
+    size: CHANGES_PER_PAGE,
+    after: last => sql`where revision > ${last?.revision ?? 0} order by revision`,
+  });
+  for await (const changes of pages) {
     for (const { signatureIds, outdatedEventId } of changes) {
       for (const id of signatureIds) unpublished.signatureIds.add(id);
       if (outdatedEventId) unpublished.outdatedEventIds.add(outdatedEventId);
     }
     unpublished.changes += changes.length;
-    after = changes[CHANGES_PER_PAGE - 1]?.revision;
   }
   return unpublished;
 }

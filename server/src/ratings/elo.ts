@@ -14,9 +14,8 @@ function strength(rating: number): number {
   return Math.exp(((rating - START_RATING) * Math.LN10) / SCALE);
 }
 
-function score(place: number, opponentPlace: number): number {
-  return (Math.sign(opponentPlace - place) + 1) / 2;
-}
+/** Shared by every game, since a replay rates half a million classes. */
+const strengths: number[] = [];
 
 /**
  * Plays every pair as one game and reports the points that the first of the pair took from the
@@ -24,18 +23,25 @@ function score(place: number, opponentPlace: number): number {
  */
 function play(field: Field, onGame?: (a: number, b: number, points: number) => void): number[] {
   const { places } = field;
-  const ratings = [...field.ratings];
-  const steps = Math.ceil((ratings.length - 1) / OPPONENTS_PER_STEP);
+  const ratings = field.ratings.slice();
+  const size = ratings.length;
+  const steps = Math.ceil((size - 1) / OPPONENTS_PER_STEP);
+  const stake = K / steps;
   for (let step = 0; step < steps; step++) {
-    const strengths = ratings.map(strength);
-    for (let a = 0; a < ratings.length; a++) {
-      for (let b = a + 1; b < ratings.length; b++) {
-        const expected = strengths[a]! / (strengths[a]! + strengths[b]!);
-        const points = (K / steps) * (score(places[a]!, places[b]!) - expected);
-        ratings[a]! += points;
+    for (let a = 0; a < size; a++) strengths[a] = strength(ratings[a]!);
+    for (let a = 0; a < size; a++) {
+      const own = strengths[a]!;
+      const place = places[a]!;
+      let rating = ratings[a]!;
+      for (let b = a + 1; b < size; b++) {
+        // Finishers are in order, so the first of a pair has won or drawn.
+        const score = places[b] === place ? 0.5 : 1;
+        const points = stake * (score - own / (own + strengths[b]!));
+        rating += points;
         ratings[b]! -= points;
         onGame?.(a, b, points);
       }
+      ratings[a] = rating;
     }
   }
   return ratings;

@@ -21,29 +21,30 @@ export interface Replay {
   events: EventRatings[];
 }
 
-/** A class's named finishers. A driver who entered it twice is rated on the better entry. */
-function ratedRows(event: LoadedEvent, { start, end }: EventClass): number[] {
-  const { lineup, driverIds, counting } = event;
-  const rows: number[] = [];
-  for (let row = start; row < end; row++) {
-    const finished = counting[row] && lineup.status[row] === FINISHED && lineup.position[row];
-    if (finished && driverIds[row] && driverIds.indexOf(driverIds[row]!, start) === row)
-      rows.push(row);
-  }
-  return rows;
+function enteredAbove(driverIds: Int32Array, start: number, row: number): boolean {
+  for (let above = start; above < row; above++) if (driverIds[above] === driverIds[row]) return true;
+  return false;
 }
 
+/** A class's named finishers. A driver who entered it twice is rated on the better entry. */
 export function fieldOf(
   event: LoadedEvent,
   eventClass: EventClass,
   before: Float64Array,
 ): RatedField {
-  const rows = ratedRows(event, eventClass);
-  return {
-    rows,
-    ratings: rows.map(row => before[row]!),
-    places: placesOf(rows.map(row => classMsOf(event, eventClass, row))),
-  };
+  const { driverIds, counting } = event;
+  const { status, position } = event.lineup;
+  const rows: number[] = [];
+  const ratings: number[] = [];
+  const times: number[] = [];
+  for (let row = eventClass.start; row < eventClass.end; row++) {
+    const finished = counting[row] && status[row] === FINISHED && position[row];
+    if (!finished || !driverIds[row] || enteredAbove(driverIds, eventClass.start, row)) continue;
+    rows.push(row);
+    ratings.push(before[row]!);
+    times.push(classMsOf(event, eventClass, row));
+  }
+  return { rows, ratings, places: placesOf(times) };
 }
 
 /** Rates an event, and moves `ratings` on past it. */
@@ -55,10 +56,11 @@ function rateEvent(event: LoadedEvent, ratings: Float64Array): EventRatings {
   for (const eventClass of event.classes) {
     const field = fieldOf(event, eventClass, before);
     const after = rateField(field);
-    field.rows.forEach((row, index) => {
+    for (let index = 0; index < after.length; index++) {
+      const row = field.rows[index]!;
       delta[row] = after[index]! - before[row]!;
       ratings[driverIds[row]!]! += delta[row];
-    });
+    }
   }
   return { event, before, delta };
 }

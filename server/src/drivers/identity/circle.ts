@@ -1,4 +1,4 @@
-import { supportOf, hasSupport, type Clues } from './clues';
+import { supportFor } from './clues';
 import { addTo } from './collections';
 import type { Holders } from './holders';
 import { isCloseEnoughToJoin, likenessOf } from './likeness';
@@ -71,11 +71,11 @@ export class Circles {
         for (const mark of marksOf(ruling.decision))
           include(this.index.spellingOf(mark.signatureId));
       }
-      let clues: Clues | undefined;
+      const isSupportedBy = supportFor(results);
       for (const near of this.index.near(spelling)) {
         if (this.drawn.has(near)) continue;
         const theirs = this.resultsOf(near);
-        const supported = hasSupport((clues ??= supportOf(results)), theirs);
+        const supported = isSupportedBy(theirs);
         if (supported && this.areKin(results, theirs)) {
           addTo(circle.kin, spelling.key, near.key);
           addTo(circle.kin, near.key, spelling.key);
@@ -112,9 +112,6 @@ export class Circles {
   }
 
   private resultsOf({ signatures }: Spelling): Appearance[] {
-    const results: Appearance[] = [];
-    for (const { id } of signatures)
-      for (const result of this.roll.appearancesOf(id)) results.push(result);
-    return results;
+    return ([] as Appearance[]).concat(...signatures.map(({ id }) => this.roll.appearancesOf(id)));
   }
 }

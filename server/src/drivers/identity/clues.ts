@@ -140,22 +140,18 @@ export const SUPPORT: readonly ClueKind[] = ['member number', 'town', 'club and 
 
 export type Clues = Record<ClueKind, Set<string>>;
 
-export function cluesOf(results: readonly Appearance[]): Clues {
-  const clues = supportOf(results);
-  for (const { classCode } of results) if (classCode) clues.class.add(classCode);
-  return clues;
-}
-
-/** Every clue but the class, which is slow to look up and never support. */
-export function supportOf(results: readonly Appearance[]): Clues {
+/** Cars and classes are slow to look up, so a quick reading leaves them out. */
+export function cluesOf(results: readonly Appearance[], reading: 'full' | 'quick' = 'full'): Clues {
   const clues = Object.fromEntries(CLUE_KINDS.map(kind => [kind, new Set()])) as Clues;
   let last: Appearance | undefined;
   for (const result of results) {
+    const car = reading === 'full' ? result.car : '';
+    if (reading === 'full' && result.classCode) clues.class.add(result.classCode);
     const repeats =
       result.signature === last?.signature &&
-      result.car === last.car &&
       result.event.region === last.event.region &&
-      result.event.level === last.event.level;
+      result.event.level === last.event.level &&
+      (reading === 'quick' || car === last.car);
     last = result;
     if (repeats) continue;
     const member = memberNumberOf(result);
@@ -163,7 +159,7 @@ export function supportOf(results: readonly Appearance[]): Clues {
     const { town, state } = placeOf(result.signature.town);
     if (town) clues.town.add(`${town} ${state}`);
     if (state) clues.state.add(state);
-    const model = modelOf(result.car);
+    const model = modelOf(car);
     if (model) clues.car.add(model);
     for (const club of [regionKey(ownRegionOf(result)), regionKey(hostOf(result))]) {
       if (club) clues.club.add(club);
@@ -173,15 +169,15 @@ export function supportOf(results: readonly Appearance[]): Clues {
   return clues;
 }
 
-export function hasSupport(clues: Clues, results: readonly Appearance[]): boolean {
-  // Most near names are strangers from elsewhere, and are ruled out without reading their cars.
-  const worthReading = results.filter(
-    (result, at) =>
-      result.signature !== results[at - 1]?.signature ||
-      result.signature.memberNumber !== '' ||
-      clues.club.has(regionKey(hostOf(result))) ||
-      clues.club.has(regionKey(ownRegionOf(result))),
-  );
-  const theirs = supportOf(worthReading);
-  return SUPPORT.some(kind => overlap(clues[kind], theirs[kind]));
+/** Tells whether other results have enough in common with these to join two spellings. */
+export function supportFor(ours: readonly Appearance[]): (theirs: readonly Appearance[]) => boolean {
+  let quick: Clues | undefined;
+  let full: Clues | undefined;
+  const supports = (a: Clues, b: Clues): boolean => SUPPORT.some(kind => overlap(a[kind], b[kind]));
+  return theirs => {
+    const theirQuick = cluesOf(theirs, 'quick');
+    if (supports((quick ??= cluesOf(ours, 'quick')), theirQuick)) return true;
+    // Most near names are strangers from other clubs, whose cars would say nothing.
+    return overlap(quick.club, theirQuick.club) && supports((full ??= cluesOf(ours)), cluesOf(theirs));
+  };
 }

@@ -5,7 +5,7 @@ import { hostOf, modelOf, SUPPORT } from './clues';
 import { compareText } from './collections';
 import { joinCareers, type Joining } from './join-careers';
 import { mayBeSeveral, objectionTo } from './objections';
-import type { Appearance } from './roll';
+import type { Appearance, Signature } from './roll';
 
 /** Text that says nothing of IDs, so sorting by it gives one order whatever was imported first. */
 function describe({ signature, event, classCode, car }: Appearance): string {
@@ -22,14 +22,21 @@ function inFixedOrder(careers: Career[]): Career[] {
     .map(({ career }) => career);
 }
 
+const isBare = ({ town, memberNumber }: Signature): boolean => town === '' && memberNumber === '';
+
 /** Results that nothing could tell apart, and that therefore go to one namesake together. */
 function lotOf(result: Appearance, { bonds }: Context): string {
   const { signature } = result;
   const bond = bonds.of.get(result);
   if (bond?.boundBy) return `ruling ${bond.boundBy}`;
-  const bare = signature.town === '' && signature.memberNumber === '';
-  const circumstances = bare ? `${hostOf(result)} ${modelOf(result.car)}` : '';
+  const circumstances = isBare(signature) ? `${hostOf(result)} ${modelOf(result.car)}` : '';
   return `${signature.id} ${circumstances}`;
+}
+
+/** The usual case, in which a long career need not be read to know that it cannot be divided. */
+function isOneLot(results: readonly Appearance[], { bonds }: Context): boolean {
+  const { signature } = results[0]!;
+  return bonds.of.size === 0 && !isBare(signature) && results.every(result => result.signature === signature);
 }
 
 /** One name is one person until something says otherwise. After that, evidence decides. */
@@ -39,6 +46,7 @@ async function divideAmongNamesakes(
   joining: Joining,
 ): Promise<Career[]> {
   const whole = new Career(results, context);
+  if (isOneLot(results, context)) return [whole];
   if (whole.sides.size === 0 && !mayBeSeveral(whole, context)) return [whole];
   const lots = [...groupBy(results, result => lotOf(result, context)).values()];
   const careers = await joinCareers(
