@@ -2,12 +2,14 @@ import { otherFormsOf } from '../nicknames';
 import { COST, NO_MATCH } from './costs';
 import { AS_DETAIL, Fitter } from './fit';
 import { END } from './lists';
-import { queryWords, readingsOf } from './query';
+import { queryWords, type Reading, readingsOf } from './query';
 import type { Roster } from './roster';
 import { type Candidate, Shortlist } from './shortlist';
 import { detailCostsOf, type Term, termOf } from './term';
 
 const NO_DETAIL = -1;
+/** Unfinished slips are very many and seldom needed, so a first search goes without them. */
+const BUDGETS = [COST.unfinishedSlip - 1, NO_MATCH];
 
 /** Why a driver was found. */
 export interface Match {
@@ -55,29 +57,31 @@ export function findDrivers(
   if (typed.length === 0) return { found: [], more: false };
   const { names, details } = roster.vocabulary;
   const terms = new Map<string, Term>();
-  const term = (word: string): Term => {
-    const alone = typed.length === 1;
-    if (!terms.has(word)) terms.set(word, termOf(word, names, alone));
+  const term = (word: string, most: number): Term => {
+    const known = terms.get(word);
+    if (!known || known.most < most) terms.set(word, termOf(word, names, typed.length === 1, most));
     return terms.get(word)!;
   };
   const readings = readingsOf(typed, {
     isWord: letters => names.find(letters) >= 0 || otherFormsOf(letters).length > 0,
-    canEnd: letters => term(letters).reach > 0,
+    canEnd: letters => names.hasCompletion(letters) || term(letters, NO_MATCH).reach > 0,
   });
 
   const shortlist = new Shortlist<Found>(limit + 1, compareDrivers);
-  // Names alone go first: once they fill the list, the dearer attempts end before they start.
-  for (const withDetails of [false, true]) {
-    for (const { words, cost } of readings) {
-      const most = shortlist.ceiling - cost;
-      if (most < 0 || (withDetails && (words.length === 1 || words.length > typed.length)))
-        continue;
-      const detailCosts = words.map(word =>
-        withDetails ? detailCostsOf(word, details, most) : null,
-      );
-      if (withDetails && !detailCosts.some(Boolean)) continue;
-      attemptOn(roster, { terms: words.map(term), cost, detailCosts }, shortlist);
-    }
+  const tryReading = ({ words, cost }: Reading, withDetails: boolean, budget: number): void => {
+    const most = Math.min(shortlist.ceiling, budget) - cost;
+    if (most < 0 || (withDetails && (words.length === 1 || words.length > typed.length))) return;
+    const detailCosts = words.map(word =>
+      withDetails ? detailCostsOf(word, details, most) : null,
+    );
+    if (withDetails && !detailCosts.some(Boolean)) return;
+    attemptOn(roster, { terms: words.map(word => term(word, most)), cost, detailCosts }, shortlist);
+  };
+  for (const budget of BUDGETS) {
+    // Names alone go first: once they fill the list, the dearer attempts end before they start.
+    for (const reading of readings) tryReading(reading, false, budget);
+    for (const reading of readings) tryReading(reading, true, budget);
+    if (shortlist.ceiling <= budget) break;
   }
   const best = shortlist.best();
   return {

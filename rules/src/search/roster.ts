@@ -5,6 +5,8 @@ import { WordIndex } from './word-index';
 export class Vocabulary {
   readonly names = new WordIndex();
   readonly details = new WordIndex();
+  /** By driver, the name that they last had. */
+  readonly lastNames: number[] = [];
 }
 
 /** Who can be found, and by what. Drivers are small whole numbers of the caller's choosing. */
@@ -22,8 +24,9 @@ export class Roster {
   }
 
   addDriver(driver: number, name: string, otherSpellings: readonly string[] = []): void {
-    const { names } = this.vocabulary;
-    this.bearers.add(names.add(name), driver * 2);
+    const { names, lastNames } = this.vocabulary;
+    lastNames[driver] = names.add(name, lastNames[driver]);
+    this.bearers.add(lastNames[driver], driver * 2);
     for (const spelling of otherSpellings) this.bearers.add(names.add(spelling), driver * 2 + 1);
   }
 

@@ -14,27 +14,32 @@ export interface Term {
   /** The words that it can be taken for, and how many names hold them. */
   words: number[];
   reach: number;
+  /** Words that cost more than this were not looked for. */
+  most: number;
 }
 
-export function termOf(typed: string, names: WordIndex, alone: boolean): Term {
+export function termOf(typed: string, names: WordIndex, alone: boolean, most: number): Term {
   const costs = new Uint8Array(names.words.length).fill(NO_MATCH);
-  const term: Term = { typed, costs, words: [], reach: 0 };
+  const term: Term = { typed, costs, words: [], reach: 0, most };
   const offer = (word: number, cost: number): void => {
     if (costs[word] === NO_MATCH) {
       term.words.push(word);
-      term.reach += names.textsWith[word]!.length;
+      term.reach += names.uses[word]!;
     }
     if (cost < costs[word]!) costs[word] = cost;
   };
+  const offerWord = (spelled: string, cost: number): void => {
+    const word = names.find(spelled);
+    if (word >= 0) offer(word, cost);
+  };
 
-  names.eachCompletion(typed, (word, whole) => offer(word, whole ? 0 : COST.unfinished));
-  for (const form of otherFormsOf(typed)) {
-    const word = names.find(form);
-    if (word >= 0) offer(word, COST.nickname);
-  }
-  if (!alone || typed.length >= SLIP_ALONE_FROM) {
-    names.eachSlip(typed, typed.length >= UNFINISHED_SLIP_FROM, (word, whole) => {
-      const isInitial = names.words[word]!.length === 1;
+  offerWord(typed, 0);
+  if (most >= COST.unfinished) names.eachCompletion(typed, word => offer(word, COST.unfinished));
+  for (const form of otherFormsOf(typed)) offerWord(form, COST.nickname);
+  if (most >= COST.slip && (!alone || typed.length >= SLIP_ALONE_FROM)) {
+    const unfinished = most >= COST.unfinishedSlip && typed.length >= UNFINISHED_SLIP_FROM;
+    names.eachSlip(typed, unfinished, (word, whole) => {
+      const isInitial = names.lengths[word] === 1;
       if (!isInitial) offer(word, whole ? COST.slip : COST.unfinishedSlip);
     });
   }

@@ -17,6 +17,9 @@ export class WordIndex {
   readonly words: string[] = [];
   /** For each word, the texts that hold it. */
   readonly textsWith: number[][] = [];
+  /** For each word, its length and how many texts hold it, which saves visiting either. */
+  readonly lengths: number[] = [];
+  readonly uses: number[] = [];
   /** A text's words are `wordsInOrder` from `starts[text]` up to `starts[text + 1]`. */
   readonly wordsInOrder: number[] = [];
   readonly starts = [0];
@@ -29,8 +32,9 @@ export class WordIndex {
   private readonly sibling = [NONE];
   private readonly wordAt = [NONE];
 
-  /** The text's number, adding it if it is new. */
-  add(text: string): number {
+  /** The text's number, adding it if it is new. A right `guess` saves looking it up. */
+  add(text: string, guess = 0): number {
+    if (this.texts[guess] === text) return guess;
     const known = this.numbers.get(text);
     if (known !== undefined) return known;
     const number = this.texts.push(text) - 1;
@@ -38,7 +42,7 @@ export class WordIndex {
     for (const spelled of foldedWords(text).slice(0, MOST_WORDS)) {
       const word = this.wordNumbers.get(spelled) ?? this.addWord(spelled);
       this.wordsInOrder.push(word);
-      this.textsWith[word]!.push(number);
+      this.uses[word] = this.textsWith[word]!.push(number);
     }
     this.starts.push(this.wordsInOrder.length);
     return number;
@@ -47,6 +51,10 @@ export class WordIndex {
   /** The number of a folded word, or −1. */
   find(spelled: string): number {
     return this.wordNumbers.get(spelled) ?? NONE;
+  }
+
+  hasCompletion(typed: string): boolean {
+    return this.follow(ROOT, typed, 0) !== NONE;
   }
 
   /** Visits the words that start with `typed`. */
@@ -115,6 +123,7 @@ export class WordIndex {
     const word = (this.wordAt[node] = this.words.push(spelled) - 1);
     this.wordNumbers.set(spelled, word);
     this.textsWith.push([]);
+    this.lengths.push(spelled.length);
     return word;
   }
 }

@@ -32,11 +32,14 @@ function runTallyOf(lineup: Lineup, row: number): RunTally | null {
 export function buildArchive(source: ArchiveSource): Archive {
   const { revision, events, labels, driverRows, rated } = source;
   const drivers = source.drivers.slice();
-  const indexById = new Map(events.map((event, index) => [event.id, index]));
+  const indexById = new Int32Array(events.reduce((last, { id }) => Math.max(last, id), 0) + 1).fill(
+    -1,
+  );
+  events.forEach(({ id }, index) => (indexById[id] = index));
 
   function indexOf(event: ArchivedEvent): number {
-    const index = indexById.get(event.id);
-    if (index === undefined) throw new RangeError(`Event ${event.id} is not in this archive.`);
+    const index = indexById[event.id] ?? -1;
+    if (index < 0) throw new RangeError(`Event ${event.id} is not in this archive.`);
     return index;
   }
 
@@ -70,7 +73,7 @@ export function buildArchive(source: ArchiveSource): Archive {
     revision,
     events,
     drivers: drivers.filter((driver): driver is Driver => !!driver && driverRows.has(driver.id)),
-    event: id => events[indexById.get(id) ?? -1],
+    event: id => events[indexById[id] ?? -1],
     driver(id) {
       let driver = drivers[id];
       while (driver?.mergedInto) driver = drivers[driver.mergedInto];

@@ -18,7 +18,12 @@ export interface StoredEvent extends Omit<
   fingerprint: string;
 }
 
-export function loadEvent(stored: StoredEvent, lineup: Lineup, driverIds: Int32Array, labels: readonly string[]): LoadedEvent {
+export function loadEvent(
+  stored: StoredEvent,
+  lineup: Lineup,
+  driverIds: Int32Array,
+  labels: readonly string[],
+): LoadedEvent {
   const final = stored.status === 'final';
   const counting = new Uint8Array(lineup.status.length);
   const classes: EventClass[] = [];

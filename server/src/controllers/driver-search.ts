@@ -1,14 +1,13 @@
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@autocross/rules/search/query';
 import { z } from 'zod';
-import { todayOn } from '../clock';
 import { foundDriverSchema, searchDrivers } from '../drivers/search/search-drivers';
-import { guestEndpoints } from '../http/endpoints';
+import { archiveEndpoints } from '../http/endpoints';
 import { listOf } from '../http/schemas';
 
 const MOST_RESULTS = 50;
 const TOO_SHORT = `Type at least ${MIN_QUERY_LENGTH} characters.`;
 
-export const getDrivers = guestEndpoints.build({
+export const getDrivers = archiveEndpoints.build({
   shortDescription: 'Finds drivers by name, best match first',
   input: z.object({
     q: z
@@ -26,11 +25,6 @@ export const getDrivers = guestEndpoints.build({
   output: listOf(foundDriverSchema).extend({
     more: z.boolean().describe('More drivers match than the limit allows.'),
   }),
-  handler: async ({ input: { q, limit }, ctx: { services } }) =>
-    searchDrivers(
-      await services.archive.current(),
-      q,
-      Math.min(limit, MOST_RESULTS),
-      todayOn(services.clock),
-    ),
+  handler: async ({ input: { q, limit }, ctx: { archive, today } }) =>
+    searchDrivers(archive, q, Math.min(limit, MOST_RESULTS), today),
 });

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { todayOn } from '../clock';
-import { guestEndpoints } from '../http/endpoints';
+import { archiveEndpoints } from '../http/endpoints';
 import { idInput } from '../http/schemas';
 import {
   rankingChoices,
@@ -14,7 +13,7 @@ const filter = z.object({
   class: z.string().optional().describe('Only drivers with this usual class.'),
 });
 
-export const getRankings = guestEndpoints.build({
+export const getRankings = archiveEndpoints.build({
   shortDescription: 'A page of the national ranking, or of a region’s or a class’s',
   input: filter.extend({
     offset: z.coerce.number().int().min(0).default(0),
@@ -22,22 +21,16 @@ export const getRankings = guestEndpoints.build({
     driver: idInput.optional().describe('Gives the page that holds this driver, if one does.'),
   }),
   output: rankingPageSchema,
-  handler: async ({ input: { class: classCode, driver: driverId, ...rest }, ctx: { services } }) =>
-    rankingPage(
-      await services.archive.current(),
-      { ...rest, classCode, driverId },
-      todayOn(services.clock),
-    ),
+  handler: async ({
+    input: { class: classCode, driver: driverId, ...rest },
+    ctx: { archive, today },
+  }) => rankingPage(archive, { ...rest, classCode, driverId }, today),
 });
 
-export const getRankingFilters = guestEndpoints.build({
+export const getRankingFilters = archiveEndpoints.build({
   shortDescription: 'The regions and classes that have ranked drivers',
   input: filter,
   output: rankingChoicesSchema,
-  handler: async ({ input: { region, class: classCode }, ctx: { services } }) =>
-    rankingChoices(
-      await services.archive.current(),
-      { region, classCode },
-      todayOn(services.clock),
-    ),
+  handler: async ({ input: { region, class: classCode }, ctx: { archive, today } }) =>
+    rankingChoices(archive, { region, classCode }, today),
 });

@@ -54,7 +54,7 @@ export function createApp(keeper: ServicesKeeper, operatorToken: string): Expres
   api.use(awaitServices);
   let document: OpenApiDocument | undefined;
   api.get('/openapi.json', (_request, response) => response.json((document ??= openApiDocument())));
-  api.get(['/drivers', '/drivers/:id'], keptReplies);
+  api.get(['/drivers{/*rest}', '/rankings{/*rest}'], keptReplies);
   attachRouting(
     { app: api, cors: false, startupLogo: false, accessLogger: null, logger: { level: 'warn' } },
     routing,

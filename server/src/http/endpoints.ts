@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { User } from '../accounts/sessions';
 import type { Services } from '../services';
 import { bearerToken, requireOperator, requireUser, servicesOf } from './access';
-import { keepReply, PUBLIC } from './kept-replies';
+import { keepReply, PUBLIC, readingOf } from './kept-replies';
 import { refuse } from './refusals';
 import { encodeJson, sendJson } from './send-json';
 
@@ -44,12 +44,17 @@ const downloadResults = new ResultHandler({
   },
 });
 
-/**
- * Checking a reply against its schema also strips fields that the schema does not name, so it
- * stays on. Zod compiles only synchronous checks, which are several times faster.
- */
-function checkedSynchronously<Schema extends z.ZodType>(output: Schema): Schema {
-  return Object.assign(output, { parseAsync: async (reply: unknown) => output.parse(reply) });
+interface Replying {
+  results?: ConstructorParameters<typeof EndpointsFactory>[0];
+  /** Checking a reply against its schema also strips fields that the schema does not name. */
+  checked?: boolean;
+}
+
+/** Zod compiles only synchronous checks, which are several times faster. */
+function withCheck<Schema extends z.ZodType>(output: Schema, checked: boolean): Schema {
+  const parseAsync = async (reply: unknown): Promise<unknown> =>
+    checked ? output.parse(reply) : reply;
+  return Object.assign(output, { parseAsync });
 }
 
 /** Builds the endpoints of one access rule, which becomes their tag in the OpenAPI document. */
@@ -61,7 +66,7 @@ class Endpoints<Context extends FlatObject> extends EndpointsFactory<
     access: Access,
     caching: string,
     admit: (request: Request) => Promise<Context>,
-    results: ConstructorParameters<typeof EndpointsFactory>[0] = plainResults,
+    { results = plainResults, checked = true }: Replying = {},
   ) {
     super(results);
     this.middlewares.push(
@@ -75,7 +80,7 @@ class Endpoints<Context extends FlatObject> extends EndpointsFactory<
     );
     const build = this.build.bind(this);
     this.build = props =>
-      build({ ...props, tag: access, output: checkedSynchronously(props.output) });
+      build({ ...props, tag: access, output: withCheck(props.output, checked) });
   }
 }
 
@@ -83,6 +88,12 @@ const PERSONAL = 'private, no-store';
 
 /** For anyone, with the same reply for everyone. */
 export const guestEndpoints = new Endpoints('guest', PUBLIC, async () => ({}));
+
+/**
+ * For anyone, from the archive alone. These replies are long and hold nothing private, so their
+ * shape is checked by tests, and not at a tenth of the cost of every request.
+ */
+export const archiveEndpoints = new Endpoints('guest', PUBLIC, readingOf, { checked: false });
 
 /** For anyone, with more for a signed-in user. A token that is sent must be a live one. */
 export const viewerEndpoints = new Endpoints<{ user: User | null }>(
@@ -109,9 +120,6 @@ export const operatorUploads = new Endpoints('operator', PERSONAL, async request
 });
 
 /** Replies with the bytes of a `downloadSchema`. */
-export const operatorDownloads = new Endpoints(
-  'operator',
-  PERSONAL,
-  admitOperator,
-  downloadResults,
-);
+export const operatorDownloads = new Endpoints('operator', PERSONAL, admitOperator, {
+  results: downloadResults,
+});

@@ -1,5 +1,6 @@
-import type { RequestHandler, Response } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
 import { LRUCache } from 'lru-cache';
+import type { Archive } from '../archive/archive';
 import { perArchive } from '../archive/per-archive';
 import { todayOn } from '../clock';
 import { servicesOf } from './access';
@@ -19,18 +20,26 @@ const repliesFrom = perArchive(
     }),
 );
 
+/** All that a kept reply may follow from, besides its address. */
+export type Reading = { archive: Archive; today: string };
+
 interface Keeping {
+  reading?: Reading;
   keep?(reply: EncodedJson): void;
 }
 
-/**
- * Answers a repeated read with the bytes sent before. Only for a guest's routes whose reply follows
- * from the address, the archive and the day, and from nothing else.
- */
-export const keptReplies: RequestHandler = async (request, response, next) => {
+/** Asks the database for the latest revision only once in a request. */
+export async function readingOf(request: Request): Promise<Reading> {
   const { archive, clock } = servicesOf(request);
-  const replies = repliesFrom(await archive.current());
-  const key = `${todayOn(clock)} ${acceptedEncoding(request)} ${request.url}`;
+  const keeping: Keeping = request.res!.locals;
+  return (keeping.reading ??= { archive: await archive.current(), today: todayOn(clock) });
+}
+
+/** Answers a repeated read with the bytes sent before. Only for routes of `archiveEndpoints`. */
+export const keptReplies: RequestHandler = async (request, response, next) => {
+  const { archive, today } = await readingOf(request);
+  const replies = repliesFrom(archive);
+  const key = `${today} ${acceptedEncoding(request)} ${request.url}`;
   const kept = replies.get(key);
   if (kept) return sendJson(response.set('Cache-Control', PUBLIC), kept);
   // A copy, because the body is a slice that would hold on to a larger buffer.

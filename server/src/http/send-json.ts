@@ -7,7 +7,7 @@ const MOST_BYTES = 512 * 1024;
 
 const COMPRESSORS = {
   br: (body: Buffer): Buffer =>
-    brotliCompressSync(body, { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } }),
+    brotliCompressSync(body, { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } }),
   gzip: (body: Buffer): Buffer => gzipSync(body, { level: 3 }),
 };
 

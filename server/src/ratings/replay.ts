@@ -22,7 +22,8 @@ export interface Replay {
 }
 
 function enteredAbove(driverIds: Int32Array, start: number, row: number): boolean {
-  for (let above = start; above < row; above++) if (driverIds[above] === driverIds[row]) return true;
+  for (let above = start; above < row; above++)
+    if (driverIds[above] === driverIds[row]) return true;
   return false;
 }
 

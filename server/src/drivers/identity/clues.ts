@@ -170,7 +170,9 @@ export function cluesOf(results: readonly Appearance[], reading: 'full' | 'quick
 }
 
 /** Tells whether other results have enough in common with these to join two spellings. */
-export function supportFor(ours: readonly Appearance[]): (theirs: readonly Appearance[]) => boolean {
+export function supportFor(
+  ours: readonly Appearance[],
+): (theirs: readonly Appearance[]) => boolean {
   let quick: Clues | undefined;
   let full: Clues | undefined;
   const supports = (a: Clues, b: Clues): boolean => SUPPORT.some(kind => overlap(a[kind], b[kind]));
@@ -178,6 +180,8 @@ export function supportFor(ours: readonly Appearance[]): (theirs: readonly Appea
     const theirQuick = cluesOf(theirs, 'quick');
     if (supports((quick ??= cluesOf(ours, 'quick')), theirQuick)) return true;
     // Most near names are strangers from other clubs, whose cars would say nothing.
-    return overlap(quick.club, theirQuick.club) && supports((full ??= cluesOf(ours)), cluesOf(theirs));
+    return (
+      overlap(quick.club, theirQuick.club) && supports((full ??= cluesOf(ours)), cluesOf(theirs))
+    );
   };
 }

@@ -2,7 +2,6 @@ import { seasonOf } from '@autocross/rules/event';
 import { bestSpelling } from './best-spelling';
 import { hostOf, ownRegionOf, regionName } from './clues';
 import { best, compareText } from './collections';
-import type { Name } from './name';
 import type { NameIndex } from './name-index';
 import type { Appearance, DriverRecord } from './roll';
 
@@ -50,19 +49,18 @@ export function describeDriver(results: readonly Appearance[], index: NameIndex)
       a.row - b.row,
   );
   const lastSeason = seasonOf(newestFirst[0]?.event.date ?? '');
-  const weights = new Map<Name, number>();
-  const signatureIds = new Set<number>();
-  for (const { signature, event } of newestFirst) {
+  const signatures = new Set(newestFirst.map(result => result.signature));
+  const names = new Set([...signatures].map(signature => index.nameOf(signature)));
+  const weights = new Map([...names].map(name => [name, 0]));
+  for (const { signature, event } of names.size === 1 ? [] : newestFirst) {
     // Use fades with age, so a driver who changes their name comes to be shown under the new one.
-    const weight = 1 / (1 + lastSeason - seasonOf(event.date));
     const name = index.nameOf(signature);
-    weights.set(name, (weights.get(name) ?? 0) + weight);
-    signatureIds.add(signature.id);
+    weights.set(name, weights.get(name)! + 1 / (1 + lastSeason - seasonOf(event.date)));
   }
   return {
     ...bestSpelling(weights),
     region: homeRegion(newestFirst, lastSeason),
-    signatureIds: [...signatureIds].sort((a, b) => a - b),
+    signatureIds: [...signatures].map(({ id }) => id).sort((a, b) => a - b),
   };
 }
 

@@ -36,7 +36,11 @@ function lotOf(result: Appearance, { bonds }: Context): string {
 /** The usual case, in which a long career need not be read to know that it cannot be divided. */
 function isOneLot(results: readonly Appearance[], { bonds }: Context): boolean {
   const { signature } = results[0]!;
-  return bonds.of.size === 0 && !isBare(signature) && results.every(result => result.signature === signature);
+  return (
+    bonds.of.size === 0 &&
+    !isBare(signature) &&
+    results.every(result => result.signature === signature)
+  );
 }
 
 /** One name is one person until something says otherwise. After that, evidence decides. */

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import type { Archive, ArchivedEvent, Entry, EventClass } from '../../archive/archive';
 import { appearancesOf, bestEntry, type Appearances } from './appearances';
 
+const ID_ENDINGS = 2048;
+
 /** From the first driver's side. */
 export const scorelineSchema = z
   .object({ ahead: z.int(), behind: z.int(), tied: z.int() })
@@ -46,10 +48,11 @@ export function scorelinesAgainst(
 ): Map<number, Scorelines> {
   const level = (): Scoreline => ({ ahead: 0, behind: 0, tied: 0 });
   const against = new Map(otherIds.map(id => [id, { overall: level(), inClass: level() }]));
+  const countingRowsIn = rowFinder(archive, otherIds);
   for (const [event, entries] of appearances) {
     const { position, overallPosition } = archive.columnsOf(event);
     const ours = entries.map(entry => entry.row);
-    for (const [id, theirs] of countingRowsOf(archive, event, against)) {
+    for (const [id, theirs] of countingRowsIn(event)) {
       const { overall, inClass } = against.get(id)!;
       const overallOrder = bestPlace(overallPosition, ours) - bestPlace(overallPosition, theirs);
       if (Number.isFinite(overallOrder)) score(overall, overallOrder);
@@ -64,18 +67,24 @@ export function scorelinesAgainst(
   return against;
 }
 
-function countingRowsOf(
+/** Finds the counting rows of these drivers in an event. */
+function rowFinder(
   archive: Archive,
-  event: ArchivedEvent,
-  drivers: ReadonlyMap<number, unknown>,
-): Map<number, number[]> {
-  const { driverIds } = event;
-  const counting = archive.countingRows(event);
-  const rows = [];
-  for (let row = 0; row < driverIds.length; row++) {
-    if (drivers.has(driverIds[row]!) && counting[row]) rows.push(row);
-  }
-  return groupBy(rows, row => driverIds[row]!);
+  ids: readonly number[],
+): (event: ArchivedEvent) => Map<number, number[]> {
+  // A career's events hold a hundred thousand rows. An ID's last bits rule nearly all of them out.
+  const endings = new Uint8Array(ID_ENDINGS);
+  for (const id of ids) endings[id % ID_ENDINGS] = 1;
+  return event => {
+    const { driverIds } = event;
+    const counting = archive.countingRows(event);
+    const rows = [];
+    for (let row = 0; row < driverIds.length; row++) {
+      const id = driverIds[row]!;
+      if (endings[id % ID_ENDINGS] && ids.includes(id) && counting[row]) rows.push(row);
+    }
+    return groupBy(rows, row => driverIds[row]!);
+  };
 }
 
 function holds({ start, end }: EventClass, row: number): boolean {
