@@ -1,5 +1,6 @@
 import type { EventLevel, EventStatus, ResultStatus } from '@autocross/rules/event';
 import type { Field } from '../ratings/elo';
+import type { Predictions } from '../ratings/predictions';
 
 export interface EventDetails {
   name: string;
@@ -116,6 +117,8 @@ export interface Archive {
   entriesOf(driverId: number): Entry[];
   /** The entries of a class that were rated, as the rating saw them. */
   ratedField(event: ArchivedEvent, eventClass: EventClass): RatedField;
+  /** How well the ratings held before the event foretold its finishes. */
+  predictionsAt(event: ArchivedEvent): Predictions;
   /** 1 for each row whose entry `counts`, for scans too wide to make entries. */
   countingRows(event: ArchivedEvent): Uint8Array;
   /** For the same scans: an entry's fields by row, with texts as numbers that `label` spells out. */

@@ -93,6 +93,7 @@ export function buildArchive(source: ArchiveSource): Archive {
       const index = indexOf(event);
       return fieldOf(events[index]!, eventClass, rated.events[index]!.before);
     },
+    predictionsAt: event => rated.events[indexOf(event)]!.predictions,
     countingRows: event => events[indexOf(event)]!.counting,
     columnsOf: event => events[indexOf(event)]!.lineup,
     label: id => labels[id]!,

@@ -3,6 +3,8 @@ import type { Steps } from './in-steps';
 
 /** Nearly every import adds or corrects one of the latest events, so only these are gone over. */
 export const UNSETTLED_EVENTS = 500;
+/** Settling copies the whole total, so it waits until this many more events are due. */
+const EVENTS_BETWEEN_COPIES = 20;
 
 export interface Totalling<Total> {
   /** A total with room for this archive's drivers: empty, or a copy of an earlier one. */
@@ -25,7 +27,8 @@ export function runningTotal<Total>({
     const from = kept?.events.every((event, index) => event === events[index]) ? kept : undefined;
     const total = start(archive, from?.total);
     for (let index = from?.events.length ?? 0; index < events.length; index++) {
-      if (index === events.length - UNSETTLED_EVENTS) {
+      const isDue = !from || index - from.events.length >= EVENTS_BETWEEN_COPIES;
+      if (isDue && index === events.length - UNSETTLED_EVENTS) {
         settled.set(events[0]!, { events: events.slice(0, index), total: start(archive, total) });
       }
       add(total, archive, events[index]!, index);

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { guestEndpoints } from '../http/endpoints';
+import { archiveEndpoints } from '../http/endpoints';
 import { ratingRecord } from '../ratings/backtest';
 
-export const getRatingRecord = guestEndpoints.build({
+export const getRatingRecord = archiveEndpoints.build({
   shortDescription: 'How well ratings foretold finishes',
   output: z.object({
     since: z.int().nullable().describe('The first season tested.'),
@@ -10,5 +10,5 @@ export const getRatingRecord = guestEndpoints.build({
     correct: z.int(),
     accuracy: z.number().nullable(),
   }),
-  handler: async ({ ctx: { services } }) => ratingRecord(await services.archive.current()),
+  handler: async ({ ctx: { archive } }) => ratingRecord(archive),
 });

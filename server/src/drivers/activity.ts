@@ -13,6 +13,8 @@ export interface Activity {
   firstEvent(driverId: number): ArchivedEvent | undefined;
   /** The driver's nth latest event, from 1 to 3. An event entered twice is one event. */
   latestEvent(driverId: number, nth: number): ArchivedEvent | undefined;
+  /** Where that event is among the archive's, or −1. */
+  latestIndex(driverId: number, nth: number): number;
   /** The car class most often driven in the latest ten entries; the later one on a tie. */
   usualClass(driverId: number): string | null;
   latestCar(driverId: number): string | null;
@@ -98,6 +100,7 @@ export const activityOf = inSteps(function* (archive: Archive): Steps<Activity> 
       tallyFrom(read(id, EVENTS), read(id, WINS), read(id, OPPOSED_WINS), read(id, TROPHIES)),
     firstEvent: id => eventIn(id, FIRST_EVENT),
     latestEvent: (id, nth) => eventIn(id, LATEST_EVENTS + nth - 1),
+    latestIndex: (id, nth) => read(id, LATEST_EVENTS + nth - 1) - 1,
     usualClass,
     latestCar: id => archive.label(read(id, CAR)) || null,
   };

@@ -85,8 +85,9 @@ function* rank(archive: Archive, today: string): Steps<Rankings> {
   const activity = activityOf(archive);
   // As text, so that 29 February has a day to count back to.
   const since = `${Number(today.slice(0, 4)) - RANKED_YEARS}${today.slice(4)}`;
+  const firstRecent = archive.events.findLastIndex(({ date }) => date < since) + 1;
   const isRecent = (id: number, nth: number): boolean =>
-    (activity.latestEvent(id, nth)?.date ?? '') >= since;
+    activity.latestIndex(id, nth) >= firstRecent;
 
   const eligible = archive.drivers.filter(driver => isRecent(driver.id, EVENTS_TO_RANK));
   yield;

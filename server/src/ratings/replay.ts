@@ -4,19 +4,27 @@ import type { EventClass, RatedField } from '../archive/archive';
 import { classMsOf, type LoadedEvent } from '../archive/loaded-event';
 import { pacer } from '../archive/pacer';
 import { rateField, START_RATING } from './elo';
+import { addPredictions, EARLIER_EVENTS_NEEDED, type Predictions } from './predictions';
 
 const FINISHED = RESULT_STATUSES.indexOf('finished');
 
-/** By row. A row that was not rated has NaN for its change. */
+/** The arrays are by row. A row that was not rated has NaN for its change. */
 export interface EventRatings {
   event: LoadedEvent;
   before: Float64Array;
   delta: Float64Array;
+  earlierEvents: Uint8Array;
+  predictions: Predictions;
 }
 
-export interface Replay {
-  /** By driver ID. */
+/** By driver ID. */
+interface Standings {
   ratings: Float64Array;
+  /** Counted only as far as a prediction needs. */
+  eventsEntered: Uint8Array;
+}
+
+export interface Replay extends Standings {
   /** In date order. */
   events: EventRatings[];
 }
@@ -48,14 +56,27 @@ export function fieldOf(
   return { rows, ratings, places: placesOf(times) };
 }
 
-/** Rates an event, and moves `ratings` on past it. */
-function rateEvent(event: LoadedEvent, ratings: Float64Array): EventRatings {
-  const { driverIds } = event;
-  const both = new Float64Array(driverIds.length * 2).fill(NaN);
-  const [before, delta] = [both.subarray(0, driverIds.length), both.subarray(driverIds.length)];
-  for (let row = 0; row < driverIds.length; row++) before[row] = ratings[driverIds[row]!]!;
+/** Rates an event, and moves the standings on past it. */
+function rateEvent(event: LoadedEvent, { ratings, eventsEntered }: Standings): EventRatings {
+  const { driverIds, counting } = event;
+  const size = driverIds.length;
+  // One allocation for all three, since each costs more than rating a class.
+  const buffer = new ArrayBuffer(size * 17);
+  const before = new Float64Array(buffer, 0, size);
+  const delta = new Float64Array(buffer, size * 8, size).fill(NaN);
+  const earlierEvents = new Uint8Array(buffer, size * 16);
+  for (let row = 0; row < size; row++) {
+    before[row] = ratings[driverIds[row]!]!;
+    earlierEvents[row] = eventsEntered[driverIds[row]!]!;
+  }
+  for (let row = 0; row < size; row++) {
+    if (counting[row] && earlierEvents[row]! < EARLIER_EVENTS_NEEDED)
+      eventsEntered[driverIds[row]!] = earlierEvents[row]! + 1;
+  }
+  const predictions = { pairs: 0, correct: 0 };
   for (const eventClass of event.classes) {
     const field = fieldOf(event, eventClass, before);
+    addPredictions(predictions, field, earlierEvents);
     const after = rateField(field);
     for (let index = 0; index < after.length; index++) {
       const row = field.rows[index]!;
@@ -63,11 +84,15 @@ function rateEvent(event: LoadedEvent, ratings: Float64Array): EventRatings {
       ratings[driverIds[row]!]! += delta[row];
     }
   }
-  return { event, before, delta };
+  return { event, before, delta, earlierEvents, predictions };
 }
 
-function undoEvent({ event: { driverIds }, before }: EventRatings, ratings: Float64Array): void {
-  for (let row = 0; row < driverIds.length; row++) ratings[driverIds[row]!] = before[row]!;
+function undoEvent({ event, before, earlierEvents }: EventRatings, standings: Standings): void {
+  const { driverIds } = event;
+  for (let row = 0; row < driverIds.length; row++) {
+    standings.ratings[driverIds[row]!] = before[row]!;
+    standings.eventsEntered[driverIds[row]!] = earlierEvents[row]!;
+  }
 }
 
 /** Rates history, oldest event first. An earlier replay is kept up to the first event that differs. */
@@ -77,18 +102,22 @@ export async function replay(
   earlier?: Replay,
 ): Promise<Replay> {
   const pace = pacer();
-  const ratings = new Float64Array(lastDriverId + 1).fill(START_RATING);
+  const standings = {
+    ratings: new Float64Array(lastDriverId + 1).fill(START_RATING),
+    eventsEntered: new Uint8Array(lastDriverId + 1),
+  };
+  standings.ratings.set(earlier?.ratings ?? []);
+  standings.eventsEntered.set(earlier?.eventsEntered ?? []);
   const rated = earlier?.events.slice() ?? [];
-  ratings.set(earlier?.ratings ?? []);
   const differs = rated.findIndex(({ event }, index) => event !== events[index]);
   while (differs >= 0 && rated.length > differs) {
-    undoEvent(rated.pop()!, ratings);
+    undoEvent(rated.pop()!, standings);
     if (rated.length % 100 === 0) await pace();
   }
   for (const event of events.slice(rated.length)) {
-    rated.push(rateEvent(event, ratings));
+    rated.push(rateEvent(event, standings));
     const pause = pace();
     if (pause) await pause;
   }
-  return { ratings, events: rated };
+  return { ...standings, events: rated };
 }
