@@ -3,6 +3,8 @@ import { foldedWords } from './fold';
 
 test.each([
   ["Jérôme O'Dell-Roy", 'jerome odell roy'],
+  ['Kit DELL 3rd', 'kit dell 3rd'],
+  ['Kit  Dell\n', 'kit dell'],
   ['KIT O’DELL', 'kit odell'],
   ['Kit O´Dell', 'kit odell'],
   ['Je\u0301ro\u0302me', 'jerome'],

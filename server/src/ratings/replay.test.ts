@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { archiveOf, idOf } from '../../test/archive';
 import { deleteEveryEvent, importEvent } from '../../test/results';
 import { sharedTestServer } from '../../test/server';
+import { ratingRecord } from './backtest';
 
 const ratingsIn = archive =>
   Object.fromEntries(archive.drivers.map(({ id, name }) => [name, archive.rating(id)]));
@@ -122,7 +123,9 @@ describe('the order of imports', () => {
           );
         }
         const fresh = await archiveOf(rounds.map(({ final }, number) => eventOf(number, final)));
-        expect(ratingsIn(await server.services.archive.current())).toEqual(ratingsIn(fresh));
+        const archive = await server.services.archive.current();
+        expect(ratingsIn(archive)).toEqual(ratingsIn(fresh));
+        expect(ratingRecord(archive)).toEqual(ratingRecord(fresh));
       },
     );
     await fc.assert(property, { seed: 2027, numRuns: 8 });
