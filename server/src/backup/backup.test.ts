@@ -1,5 +1,6 @@
 import { copyFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { builtCli, type Home, newHome, tempFolder } from '../../test/cli';
 import {
@@ -44,6 +45,9 @@ async function restored(file: string) {
 test('a restore gives back every row, and no ID is given out twice', async () => {
   const deleted = await signUp(server, 'gone@example.org');
   await ok(deleted.delete('/account'));
+  // Enough to fill several pages.
+  await server.services.db.execute(sql`
+    insert into magic_links select md5(n::text), 'late@example.org', now() from generate_series(1, 7000) n`);
   const file = await backUp();
   expect(statSync(file).mode & 0o777).toBe(0o600);
 

@@ -5,6 +5,9 @@ import { z } from 'zod';
 export const BACKUP_FORMAT = 'autocross-backup';
 export const BACKUP_VERSION = 1;
 
+/** For every stream that carries one. Lines are long, and splitting rescans a line at each chunk. */
+export const CHUNK_BYTES = 2 ** 20;
+
 export const headerSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.number(),

@@ -6,6 +6,7 @@ import {
   BACKUP_VERSION,
   type Batch,
   batchSchema,
+  CHUNK_BYTES,
   type Header,
   headerSchema,
   type Trailer,
@@ -29,7 +30,7 @@ interface BackupReader {
 
 async function* jsonLines(file: Readable): AsyncGenerator<unknown> {
   const lines = split({ maxLength: MOST_LINE_LENGTH, readableHighWaterMark: 1 });
-  pipeline(file, createGunzip(), lines, () => {});
+  pipeline(file, createGunzip({ chunkSize: CHUNK_BYTES }), lines, () => {});
   try {
     for await (const line of lines) yield JSON.parse(line as string);
   } catch (error) {

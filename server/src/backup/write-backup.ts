@@ -6,7 +6,7 @@ import { giveWay } from '../archive/pacer';
 import type { Database } from '../db/database';
 import { readMigrations } from '../db/migrations';
 import type { Services } from '../services';
-import { BACKUP_FORMAT, BACKUP_VERSION, type Header, type Trailer } from './format';
+import { BACKUP_FORMAT, BACKUP_VERSION, CHUNK_BYTES, type Header, type Trailer } from './format';
 import { type Snapshot, withSnapshot } from './snapshot';
 
 const BATCH_BYTES = 500_000;
@@ -44,7 +44,7 @@ async function* backupLines(db: Database, snapshot: Snapshot, now: Date): AsyncG
 
 /** The whole database as a backup file. Destroying the stream ends the work. */
 export function backupStream(services: Services): Readable {
-  const file = createGzip({ level: 3 });
+  const file = createGzip({ level: 3, chunkSize: CHUNK_BYTES });
   withSnapshot(services, async (db, snapshot) => {
     const stalled = setTimeout(
       () => file.destroy(new Error('The backup was not being read.')),

@@ -33,7 +33,8 @@ export const backupCommand = new Command('backup')
         ),
       );
       const { readBackup } = await import('../../backup/read-backup');
-      const { rowCount } = await readBackup(createReadStream(partial));
+      const { CHUNK_BYTES } = await import('../../backup/format');
+      const { rowCount } = await readBackup(createReadStream(partial, { highWaterMark: CHUNK_BYTES }));
       await rename(partial, file);
       print(`Backed up ${rowCount} rows to ${file}.`);
     } finally {

@@ -33,7 +33,9 @@ export const restoreCommand = new Command('restore')
   .option('--replace', 'discard what the database holds now')
   .addOption(dataOption())
   .action(async (path: string, options: Options) => {
+    const { CHUNK_BYTES } = await import('../../backup/format');
     const file = await open(path);
-    const rows = await restore(file.createReadStream(), options).finally(() => file.close());
+    const bytes = file.createReadStream({ highWaterMark: CHUNK_BYTES });
+    const rows = await restore(bytes, options).finally(() => file.close());
     print(`Restored ${rows} rows from ${path}.`);
   });
