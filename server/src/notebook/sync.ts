@@ -1,7 +1,7 @@
 import { byKind, type NotebookRecord, type NotebookRecords } from '@autocross/rules/notebook';
 import { and, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 import createHttpError from 'http-errors';
-import { insertBatches } from '../db/batches';
+import { bulkRows } from '../db/bulk';
 import type { Database } from '../db/database';
 import { notebookRecords } from '../db/schema/notebook-records';
 import { notebooks } from '../db/schema/notebooks';
@@ -94,21 +94,19 @@ async function store(
     deletedAt: record.deleted ? now : null,
     clampedVersions,
   }));
-  for (const batch of insertBatches(rows)) {
-    await tx
-      .insert(notebookRecords)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: [notebookRecords.userId, notebookRecords.id],
-        set: {
-          parentId: sql`excluded.parent_id`,
-          record: sql`excluded.record`,
-          revision: sql`excluded.revision`,
-          deletedAt: sql`excluded.deleted_at`,
-          clampedVersions: sql`excluded.clamped_versions`,
-        },
-      });
-  }
+  await tx
+    .insert(notebookRecords)
+    .select(bulkRows(notebookRecords, rows))
+    .onConflictDoUpdate({
+      target: [notebookRecords.userId, notebookRecords.id],
+      set: {
+        parentId: sql`excluded.parent_id`,
+        record: sql`excluded.record`,
+        revision: sql`excluded.revision`,
+        deletedAt: sql`excluded.deleted_at`,
+        clampedVersions: sql`excluded.clamped_versions`,
+      },
+    });
   const revision = first + rows.length - 1;
   await tx.update(notebooks).set({ revision }).where(eq(notebooks.userId, userId));
 }
