@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
-import createHttpError from 'http-errors';
 import { noteChangedPlayer } from '../contests/picks';
 import { magicLinks } from '../db/schema/magic-links';
 import { users } from '../db/schema/users';
 import { requireDriver } from '../drivers/require-driver';
 import { unfollow } from '../rivals/following';
 import type { Services } from '../services';
+import { noAccount } from './no-account';
 import type { User } from './sessions';
 
 type Changes = Partial<Pick<User, 'driverId' | 'pressureUnit' | 'tempUnit'>>;
@@ -13,7 +13,7 @@ type Changes = Partial<Pick<User, 'driverId' | 'pressureUnit' | 'tempUnit'>>;
 export async function updateUser({ db }: Services, user: User, changes: Changes): Promise<User> {
   if (Object.values(changes).every(value => value === undefined)) return user;
   const [updated] = await db.update(users).set(changes).where(eq(users.id, user.id)).returning();
-  if (!updated) throw createHttpError(404, 'account not found');
+  if (!updated) throw noAccount();
   return updated;
 }
 

@@ -8,6 +8,7 @@ import { sessions } from '../db/schema/sessions';
 import { users } from '../db/schema/users';
 import type { Services } from '../services';
 import { hashToken, newToken } from '../tokens';
+import { noAccount } from './no-account';
 import { type NewSession, startSession, type User } from './sessions';
 
 export async function sendMagicLink(services: Services, email: string): Promise<void> {
@@ -44,7 +45,7 @@ async function proveAddress(tx: Database, email: string, now: Date): Promise<Use
     .returning();
   if (firstProof) await tx.delete(sessions).where(eq(sessions.userId, firstProof.id));
   const [user] = await tx.select().from(users).where(eq(users.email, email));
-  if (!user) throw createHttpError(404, 'account not found');
+  if (!user) throw noAccount();
   return user;
 }
 

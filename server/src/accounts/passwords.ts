@@ -4,6 +4,7 @@ import createHttpError from 'http-errors';
 import { sessions } from '../db/schema/sessions';
 import { users } from '../db/schema/users';
 import type { Services } from '../services';
+import { noAccount } from './no-account';
 import { type NewSession, type SignedIn, startSession } from './sessions';
 
 export interface Credentials {
@@ -40,7 +41,7 @@ export async function logIn(
   { email, password }: Credentials,
 ): Promise<NewSession> {
   const [found] = await db.select().from(users).where(eq(users.email, email));
-  if (!found) throw createHttpError(404, 'account not found');
+  if (!found) throw noAccount();
   const { id, passwordHash } = found;
   if (!passwordHash) {
     throw createHttpError(403, 'This account has no password. Sign in with an e-mailed link.');

@@ -11,18 +11,12 @@ import {
   contestSummarySchema,
   requireContest,
 } from './contest';
+import { named, namedDriver, pickOf, pickSchema, type PickView } from './pick-view';
 import { picksOf } from './picks';
 import { type Pool, poolOf } from './pool';
 import { type Standing, standingsOf } from './standings';
 
 const STANDINGS_SHOWN = 50;
-const driver = { driverId: z.string(), name: z.string() };
-
-const pickSchema = z.object({
-  ...driver,
-  classCode: z.string(),
-  state: z.enum(['entered', 'first', 'moved', 'withdrew']).describe('`first` earns the point.'),
-});
 
 export const contestViewSchema = z
   .object({
@@ -32,9 +26,9 @@ export const contestViewSchema = z
         code: z.string(),
         name: z.string(),
         entrants: z
-          .array(z.object({ ...driver, car: z.string(), rating: z.number() }))
+          .array(z.object({ ...namedDriver, car: z.string(), rating: z.number() }))
           .describe('While open. Best rated first.'),
-        leaders: z.array(z.object({ ...driver, time: z.number().nullable() })),
+        leaders: z.array(z.object({ ...namedDriver, time: z.number().nullable() })),
       }),
     ),
     picks: z.array(pickSchema).describe("The user's own. Nobody else's are ever shown."),
@@ -49,38 +43,6 @@ export const contestViewSchema = z
   .meta({ id: 'Contest' });
 
 type ContestView = z.infer<typeof contestViewSchema>;
-
-function named({ archive }: Contest, id: number): { driverId: string; name: string } {
-  const found = archive.driver(id);
-  return { driverId: String(found?.id ?? id), name: found?.name ?? '' };
-}
-
-function pickOf(
-  contest: Contest,
-  classCode: string,
-  pickedId: number,
-  leaders: readonly Entry[] = [],
-): z.infer<typeof pickSchema> {
-  const { archive, event } = contest;
-  const id = archive.driver(pickedId)?.id ?? pickedId;
-  const entries: Entry[] = [];
-  for (
-    let row = event.driverIds.indexOf(id);
-    row >= 0;
-    row = event.driverIds.indexOf(id, row + 1)
-  ) {
-    entries.push(archive.entry(event, row));
-  }
-  const taking = entries.filter(({ status }) => status !== 'dns' || event.status !== 'final');
-  const stateOf = (): z.infer<typeof pickSchema>['state'] => {
-    if (leaders.some(({ driverId }) => driverId === id)) return 'first';
-    if (taking.some(entry => entry.class.code === classCode)) return 'entered';
-    if (taking.length) return 'moved';
-    // A live page may list only those who have run.
-    return event.status === 'live' ? 'entered' : 'withdrew';
-  };
-  return { ...named(contest, id), classCode, state: stateOf() };
-}
 
 async function beforeResults(
   services: Services,
@@ -117,7 +79,7 @@ async function beforeResults(
 }
 
 /** Thousands of players pick the same few drivers. */
-const knownPicks = perArchive(() => new Map<string, z.infer<typeof pickSchema>>());
+const knownPicks = perArchive(() => new Map<string, PickView>());
 
 function withResults(contest: Contest, pool: Pool, userId = 0): ContestView {
   const { archive, event } = contest;

@@ -48,11 +48,13 @@ const contestWithId = together<number, StoredContest>(
   ({ id }) => id,
 );
 
+export const noSuchContest = (): Error => createHttpError(404, 'There is no such contest.');
+
 export async function requireContest(services: Services, id: number): Promise<Contest> {
   const stored = await contestWithId(services.db, id);
   const contest =
     stored && contestOf(stored, await services.archive.current(), services.clock.now());
-  if (!contest) throw createHttpError(404, 'There is no such contest.');
+  if (!contest) throw noSuchContest();
   return contest;
 }
 

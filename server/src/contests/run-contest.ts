@@ -3,7 +3,7 @@ import createHttpError from 'http-errors';
 import { contests } from '../db/schema/contests';
 import { requireEvent } from '../events/event-summary';
 import type { Services } from '../services';
-import { type Contest, contestClasses, requireContest } from './contest';
+import { type Contest, contestClasses, noSuchContest, requireContest } from './contest';
 
 export async function openContest(
   services: Services,
@@ -37,5 +37,5 @@ export async function moveLock(services: Services, id: number, to?: Date): Promi
 
 export async function deleteContest({ db }: Services, id: number): Promise<void> {
   const deleted = await db.delete(contests).where(eq(contests.id, id)).returning();
-  if (!deleted.length) throw createHttpError(404, 'There is no such contest.');
+  if (!deleted.length) throw noSuchContest();
 }

@@ -1,5 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import createHttpError from 'http-errors';
+import { noAccount } from '../accounts/no-account';
 import type { User } from '../accounts/sessions';
 import type { Archive, Driver } from '../archive/archive';
 import type { Database } from '../db/database';
@@ -8,7 +9,7 @@ import { users } from '../db/schema/users';
 import { requireDriver } from '../drivers/require-driver';
 import type { Services } from '../services';
 
-export const MOST_RIVALS = 100;
+const MOST_RIVALS = 100;
 
 export function storedRivals(
   db: Database,
@@ -39,7 +40,7 @@ export async function follow(services: Services, userId: number, driverId: numbe
   await services.db.transaction(async tx => {
     // Holding the user's row makes racing follows take turns at the limit.
     const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
-    if (!user) throw createHttpError(404, 'account not found');
+    if (!user) throw noAccount();
     if (driver === archive.driver(user.driverId ?? 0))
       throw createHttpError(400, 'You cannot follow yourself.');
     const followed = await followedDrivers(tx, archive, user);

@@ -6,48 +6,12 @@ import type {
   PrintedResult,
   RulingView,
 } from '../../drivers/identity/operator-view';
+import { printDrivers, printPair, printResults, printRulings } from '../driver-tables';
 import { type DataOptions, dataOption } from '../options';
-import { print, printTable } from '../terminal';
+import { print } from '../terminal';
 import { withOperator } from '../with-operator';
 
 type ListOptions = DataOptions & { limit: string };
-
-const DRIVER_HEADINGS = [
-  'ID',
-  'Name',
-  'Results',
-  'Seasons',
-  'Region',
-  'Towns',
-  'Member',
-  'Latest car',
-];
-
-function driverRow(driver: Dossier): (string | number)[] {
-  return [
-    driver.id,
-    driver.hidden ? `${driver.printedNames[0] ?? driver.name} (hidden)` : driver.name,
-    driver.resultCount,
-    driver.seasons,
-    driver.region,
-    driver.towns.slice(-2).join('; '),
-    driver.memberNumbers.join(' '),
-    driver.latestCar,
-  ];
-}
-
-function printDrivers(drivers: readonly Dossier[]): void {
-  printTable([DRIVER_HEADINGS, ...drivers.map(driverRow)]);
-}
-
-function printPair({ drivers, resemblance, shared, against }: PairView): void {
-  const evidence = shared.length > 0 ? `same ${shared.join(', ')}` : 'nothing else in common';
-  const objection =
-    against === 'same day' ? 'events far apart on one day' : 'different member numbers';
-  print(`${resemblance}; ${evidence}${against ? `; but ${objection}` : ''}`);
-  printTable(drivers.map(driver => ['', ...driverRow(driver)]));
-  print();
-}
 
 function rule(options: DataOptions, request: object): Promise<void> {
   return withOperator(options, async operator => {
@@ -98,22 +62,7 @@ subcommand('results <id>', "list a driver's results as printed, with their IDs")
       );
       printDrivers([driver]);
       print();
-      printTable([
-        ['Result', 'Date', 'Event', 'Class', 'Car', 'Printed name', 'Town', 'Region', 'Member'],
-        ...driver.results.map(
-          ({ id, date, eventName, classCode, car, name, town, region, memberNumber }) => [
-            id,
-            date,
-            eventName,
-            classCode,
-            car,
-            name,
-            town,
-            region,
-            memberNumber,
-          ],
-        ),
-      ]);
+      printResults(driver.results);
     }),
 );
 
@@ -147,16 +96,7 @@ subcommand('rulings', 'list the rulings in force').action((options: DataOptions)
   withOperator(options, async operator => {
     const { items } = await operator.get<{ items: RulingView[] }>('/operator/rulings');
     if (items.length === 0) return print('No rulings.');
-    printTable([
-      ['Ruling', 'Made', 'Kind', 'Drivers', 'Names'],
-      ...items.map(({ id, createdAt, kind, driverIds, names }) => [
-        id,
-        createdAt.slice(0, 10),
-        kind,
-        driverIds.join(' '),
-        names.join('; '),
-      ]),
-    ]);
+    printRulings(items);
   }),
 );
 
