@@ -1,7 +1,7 @@
 import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -17,6 +17,12 @@ export function tempFolder(): string {
   const dir = mkdtempSync(join(tmpdir(), 'autocross-test-'));
   onTestFinished(() => rmSync(dir, { recursive: true, force: true }));
   return dir;
+}
+
+export function folderOf(files: Record<string, string | Buffer>): string {
+  const folder = tempFolder();
+  for (const [name, content] of Object.entries(files)) writeFileSync(join(folder, name), content);
+  return folder;
 }
 
 /** A data folder, and the environment that selects its database. Both last for one test. */
@@ -52,14 +58,18 @@ export function builtCli() {
   });
   afterAll(() => rmSync(outdir, { recursive: true, force: true }));
 
-  function start({ dataDir, env }: Home, ...args: string[]) {
-    const command = [join(outdir, 'autocross.js'), ...args, '--data', dataDir];
+  function start({ dataDir, env }: Partial<Home>, ...args: string[]) {
+    const command = [
+      join(outdir, 'autocross.js'),
+      ...args,
+      ...(dataDir ? ['--data', dataDir] : []),
+    ];
     const child = spawn(process.execPath, command, { env: { RATE_LIMITS: 'off', ...env } });
     onTestFinished(async () => void (await stop(child, 'SIGKILL')));
     return { child, stderr: text(child.stderr), stop: (by: NodeJS.Signals) => stop(child, by) };
   }
 
-  async function run(home: Home, ...args: string[]) {
+  async function run(home: Partial<Home>, ...args: string[]) {
     const { child, stderr } = start(home, ...args);
     const [stdout, [code]] = await Promise.all([text(child.stdout), once(child, 'exit')]);
     return { code: code as number, stdout, stderr: await stderr };

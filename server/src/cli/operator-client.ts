@@ -84,7 +84,10 @@ export class OperatorClient {
       throw new OperatorError(`The server at ${this.url} did not answer: ${error.message}`);
     })) as [IncomingMessage];
     if (reply.statusCode === 200) return reply;
-    const { message } = JSON.parse(await text(reply)) as { message: string };
+    // Node itself refuses some requests, such as one with a very long address, and sends no body.
+    const { message = `The server refused: ${reply.statusMessage}.` } = JSON.parse(
+      (await text(reply)) || '{}',
+    ) as { message?: string };
     throw new ServerRefusal(reply.statusCode ?? 500, message);
   }
 }

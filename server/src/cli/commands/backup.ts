@@ -31,10 +31,15 @@ export const backupCommand = new Command('backup')
           // It holds addresses and password hashes.
           createWriteStream(partial, { mode: 0o600, flush: true }),
         ),
-      );
+      ).catch((error: NodeJS.ErrnoException) => {
+        if (error.code !== 'ECONNRESET') throw error;
+        throw new OperatorError('The server broke the backup off. Its log says why.');
+      });
       const { readBackup } = await import('../../backup/read-backup');
       const { CHUNK_BYTES } = await import('../../backup/format');
-      const { rowCount } = await readBackup(createReadStream(partial, { highWaterMark: CHUNK_BYTES }));
+      const { rowCount } = await readBackup(
+        createReadStream(partial, { highWaterMark: CHUNK_BYTES }),
+      );
       await rename(partial, file);
       print(`Backed up ${rowCount} rows to ${file}.`);
     } finally {

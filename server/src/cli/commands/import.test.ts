@@ -1,16 +1,8 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { axrFile } from '../../../../e2e/support/events';
-import { builtCli, newHome, tempFolder } from '../../../test/cli';
+import { builtCli, folderOf, newHome } from '../../../test/cli';
 
 const cli = builtCli();
-
-function folderOf(files) {
-  const folder = tempFolder();
-  for (const [name, content] of Object.entries(files)) writeFileSync(join(folder, name), content);
-  return folder;
-}
 
 test('a folder import carries on past a bad file, and its events can be corrected', async () => {
   const home = await newHome();
@@ -46,4 +38,9 @@ test('a folder import carries on past a bad file, and its events can be correcte
   expect(stdout.trim().split('\n').slice(1)).toEqual([
     expect.stringMatching(/^1 +2026-04-12 +Practice +Hill Region .*final, unrated/),
   ]);
+
+  expect(await cli.run(home, 'events', 'list', 'x'.repeat(20_000))).toMatchObject({
+    code: 1,
+    stderr: 'The server refused: Request Header Fields Too Large.\n',
+  });
 });
