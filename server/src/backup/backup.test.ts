@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { copyFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
@@ -17,6 +18,7 @@ import {
 import { version } from '../../../package.json';
 import { caller } from '../../test/caller';
 import { sharedTestServer, startTestServer } from '../../test/server';
+import { backupStream } from './write-backup';
 
 const cli = builtCli();
 const server = sharedTestServer();
@@ -76,6 +78,14 @@ test('a backup is of one moment, while others write', async () => {
   expect(rows.notebook_records).toHaveLength(rows.notebooks!.length * 2);
   // The sample events have one class each.
   expect(rows.class_sheets).toHaveLength(rows.events!.length);
+});
+
+test('a backup that is given up keeps no import or later backup waiting', async () => {
+  const file = backupStream(server.services);
+  await once(file, 'readable');
+  file.destroy();
+  await ok(server.operator.post('/operator/publish'));
+  await ok(server.operator.get('/operator/backup'));
 });
 
 // With TEST_DATABASE_URL set, the second home is on PostgreSQL.

@@ -10,5 +10,5 @@ export const jobs: Job[] = [
   { name: 'purge sessions', everyMs: HOUR_MS, run: purgeSessions },
   { name: 'purge magic links', everyMs: HOUR_MS, run: purgeMagicLinks },
   { name: 'purge notebooks', everyMs: 6 * HOUR_MS, run: purgeNotebooks },
-  { name: 'discard an unfinished restore', everyMs: 6 * HOUR_MS, run: discardUnfinishedRestore },
+  { name: 'discard an unfinished restore', everyMs: HOUR_MS, run: discardUnfinishedRestore },
 ];

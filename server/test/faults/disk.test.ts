@@ -1,9 +1,10 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { openPglite } from '../../src/db/pglite';
 import { tempFolder } from '../cli';
-import { importSample, ok } from '../sample-data';
+import { everyRow, importSample, ok } from '../sample-data';
 import { startTestServer } from '../server';
 
 afterEach(() => vi.restoreAllMocks());
@@ -44,4 +45,22 @@ test('a full disk gives a clear error, and the server recovers once there is roo
   await ok(importSample(server, 2));
   expect((await ok(server.guest.get('/events'))).total).toBe(2);
   expect(process.exitCode).toBeFalsy();
+});
+
+// PostgreSQL survives a table that cannot grow. The trigger raises the error that it gives then.
+test('an import that runs out of room halfway leaves nothing, and can be repeated', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  const { db } = server.services;
+  await db.execute(sql`
+    create function no_room() returns trigger language plpgsql as 'begin raise disk_full; end'`);
+  await db.execute(sql`
+    create trigger no_room before insert on class_sheets execute function no_room()`);
+  const before = await everyRow(db);
+
+  vi.spyOn(console, 'error').mockImplementation(() => {});
+  expect((await importSample(server, 1)).status).toBe(507);
+  expect(await everyRow(db)).toEqual(before);
+  await db.execute(sql`drop trigger no_room on class_sheets`);
+  expect((await ok(importSample(server, 1))).outcome).toBe('added');
 });

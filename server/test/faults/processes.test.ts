@@ -1,19 +1,16 @@
-import { statSync, writeFileSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { caller } from '../caller';
-import { builtCli, newHome, tempFolder } from '../cli';
+import { builtCli, folderOf, newHome, tempFolder } from '../cli';
 import { POSTGRES_BIN, startPostgresCluster } from '../postgres-cluster';
 import { importSample, ok, sampleEvent, sampleNotebook, signUp, standings } from '../sample-data';
 
 const cli = builtCli();
 
-function folderOfRounds(...rounds: number[]) {
-  const dir = tempFolder();
-  for (const round of rounds) writeFileSync(join(dir, `round-${round}.json`), sampleEvent(round));
-  return dir;
-}
+const folderOfRounds = (...rounds: number[]) =>
+  folderOf(Object.fromEntries(rounds.map(round => [`round-${round}.json`, sampleEvent(round)])));
 
 test('imports at once all go in, with a server or without', async () => {
   const home = await newHome();
