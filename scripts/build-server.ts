@@ -10,6 +10,7 @@ const outdir = process.argv[2] ?? 'dist';
 rmSync(outdir, { recursive: true, force: true });
 
 await build({
+  absWorkingDir: process.cwd(),
   entryPoints: { autocross: 'server/src/cli/main.ts' },
   outdir,
   bundle: true,

@@ -1,5 +1,6 @@
 // Installs the package outside the checkout, as a user would, then imports a file and serves the
-// app. It installs the tarball globally, or with --git the last commit into a folder.
+// app. It installs the checkout's tarball globally. --git installs the last commit into a folder,
+// and --git --global packs that commit and installs it globally.
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -13,16 +14,18 @@ import { axrFile } from '../e2e/support/events';
 const root = join(import.meta.dirname, '..');
 const dir = mkdtempSync(join(tmpdir(), 'autocross-package-'));
 const fromGit = process.argv.includes('--git');
-const autocross = join(dir, fromGit ? 'node_modules/.bin/autocross' : 'bin/autocross');
+const isGlobal = !fromGit || process.argv.includes('--global');
+const autocross = join(dir, isGlobal ? 'bin/autocross' : 'node_modules/.bin/autocross');
 const env = { ...process.env, DATABASE_URL: '', WEB_DIR: '' };
 
-function run(program: string, args: string[], cwd = dir): void {
-  execFileSync(program, args, { cwd, env, stdio: 'inherit' });
+function run(program: string, args: string[]): void {
+  execFileSync(program, args, { cwd: dir, env, stdio: 'inherit' });
 }
 
 function source(): string[] {
-  if (fromGit) return [`git+${pathToFileURL(root)}`];
-  run('npm', ['pack', '--silent', '--pack-destination', dir], root);
+  const spec = fromGit ? `git+${pathToFileURL(root)}` : root;
+  if (!isGlobal) return [spec];
+  run('npm', ['pack', '--silent', spec]);
   return ['--global', '--prefix', dir, ...readdirSync(dir).map(tarball => join(dir, tarball))];
 }
 
