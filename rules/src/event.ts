@@ -7,7 +7,10 @@ export const EVENT_LEVELS = [
 ] as const;
 export type EventLevel = (typeof EVENT_LEVELS)[number];
 
-export const EVENT_STATUSES = ['scheduled', 'live', 'final'] as const;
+/** The statuses of an event that has begun. */
+export const TIMED_STATUSES = ['live', 'final'] as const;
+/** Earliest first. */
+export const EVENT_STATUSES = ['scheduled', ...TIMED_STATUSES] as const;
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 
 /** `dnf` is an entrant who started and has no time; `dns` never started, or has not yet. */

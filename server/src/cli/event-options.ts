@@ -1,4 +1,4 @@
-import { EVENT_LEVELS } from '@autocross/rules/event';
+import { EVENT_LEVELS, TIMED_STATUSES } from '@autocross/rules/event';
 import { type Command, Option } from 'commander';
 import type { GivenDetails } from '../import/given-details';
 
@@ -14,18 +14,15 @@ export function withEventOptions(command: Command): Command {
     .option('--region <region>', 'the club or region that ran it')
     .option('--location <place>', 'where it was held')
     .addOption(new Option('--level <level>', 'its level').choices(EVENT_LEVELS))
+    .addOption(
+      new Option('--status <status>', 'only a final event is rated').choices(TIMED_STATUSES),
+    )
     .option('--unrated', 'keep it out of ratings and careers, as for a test and tune')
     .addOption(new Option('--rated', 'count it').conflicts('unrated'));
 }
 
-export function givenBy({
-  name,
-  date,
-  region,
-  location,
-  level,
-  rated,
-  unrated,
-}: EventOptions): GivenDetails {
-  return { name, date, region, locationName: location, level, rated: unrated ? false : rated };
+export function givenBy(options: EventOptions): GivenDetails {
+  const { name, date, region, location: locationName, level, status } = options;
+  const rated = options.unrated ? false : options.rated;
+  return { name, date, region, locationName, level, status, rated };
 }

@@ -1,3 +1,4 @@
+import { EVENT_STATUSES } from '@autocross/rules/event';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
 import { eventSummary, eventSummarySchema, requireEvent } from '../events/event-summary';
@@ -14,6 +15,10 @@ export const postEventFile = operatorEndpoints.build({
     rated: z.stringbool().optional(),
     file: z.string().min(1).max(1000).describe("The file's name."),
     replace: idInput.optional().describe('The event that the file is for.'),
+    hold: z
+      .stringbool()
+      .optional()
+      .describe('Answer `held` to another version of a stored event, and store nothing.'),
     defer: z.stringbool().optional().describe('Leave rating to `POST /operator/publish`.'),
   }),
   output: z.object({
@@ -21,11 +26,12 @@ export const postEventFile = operatorEndpoints.build({
     eventId: z.string(),
     name: z.string(),
     date: z.string(),
+    status: z.enum(EVENT_STATUSES),
     results: z.int(),
     warnings: z.array(z.string()),
   }),
-  handler: async ({ input: { raw, file, replace, defer, ...given }, ctx: { services } }) => {
-    const report = await importFile(services, { fileName: file, bytes: raw, given, replace });
+  handler: async ({ input: { raw, file, replace, hold, defer, ...given }, ctx: { services } }) => {
+    const report = await importFile(services, { fileName: file, bytes: raw, given, replace, hold });
     if (!defer) await services.archive.publish();
     return { ...report, eventId: String(report.eventId) };
   },

@@ -1,6 +1,8 @@
-import { EVENT_LEVELS } from '@autocross/rules/event';
+import { EVENT_LEVELS, TIMED_STATUSES } from '@autocross/rules/event';
 import { z } from 'zod';
+import { hasTimes, type ParsedClass } from './parsed-event';
 import { printable } from './printable';
+import { FileRefusal } from './refusal';
 
 const line = z.string().max(200).overwrite(printable);
 
@@ -15,7 +17,19 @@ export const givenDetails = z
     locationName: line,
     level: z.enum(EVENT_LEVELS),
     rated: z.boolean(),
+    status: z.enum(TIMED_STATUSES),
   })
   .partial();
 
 export type GivenDetails = z.infer<typeof givenDetails>;
+
+/** What holds for the event's later files too. A status is true of one file only. */
+export function lastingDetails({ status, ...lasting }: GivenDetails): GivenDetails {
+  return lasting;
+}
+
+export function checkGivenStatus({ status }: GivenDetails, classes: readonly ParsedClass[]): void {
+  if (status && !classes.some(({ entries }) => entries.some(hasTimes))) {
+    throw new FileRefusal(`Nobody has a time yet, so the event cannot be marked ${status}.`);
+  }
+}

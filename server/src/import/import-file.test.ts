@@ -186,3 +186,42 @@ describe('importing a file', () => {
     });
   });
 });
+
+describe('a live page that the operator marks final', () => {
+  const page = (time = 51) => sheet('live', ['AS,Ann Lee,Miata,50', `AS,Bo Diaz,Miata,${time}`]);
+  const send = async (text, query = {}) => (await upload(server, 'live.csv', text, query)).body;
+  const edit = (id, status) => server.operator.patch(`/operator/events/${id}`, { status });
+  const deltas = async id => (await resultsOf(server, id)).map(result => result.ratingDelta);
+
+  it('is rated, and stays so when the page is imported again', async () => {
+    const { eventId } = await send(page());
+    expect(await deltas(eventId)).toEqual([null, null]);
+    expect(await send(page(), { status: 'final' })).toMatchObject({ outcome: 'replaced', eventId });
+    expect(await send(page())).toMatchObject({ outcome: 'unchanged', warnings: [] });
+    await send(page(), { region: 'Hill' });
+    expect(await events()).toMatchObject([{ status: 'final', region: 'Hill' }]);
+    expect(await deltas(eventId)).toEqual([12, -12]);
+  });
+
+  it('gives way to another live page only if that is marked final too', async () => {
+    const { eventId } = await send(page(), { status: 'final' });
+    expect(await send(page(49))).toMatchObject({ outcome: 'unchanged', eventId });
+    expect(await send(page(49), { status: 'final' })).toMatchObject({ outcome: 'replaced' });
+  });
+
+  it('can be marked later, and put back until its final file comes', async () => {
+    const { eventId } = await send(page());
+    expect((await edit(eventId, 'final')).body.status).toBe('final');
+    expect(await deltas(eventId)).toEqual([12, -12]);
+    await edit(eventId, 'live');
+    expect(await deltas(eventId)).toEqual([null, null]);
+    expect(await send(page().replace('live', 'final'))).toMatchObject({ status: 'final', eventId });
+  });
+
+  it('needs a time', async () => {
+    const list = sheet('scheduled', ['AS,Ann Lee,Miata']);
+    expect((await send(list, { status: 'final' })).message).toContain('Nobody has a time');
+    const { eventId } = await send(list);
+    expect((await edit(eventId, 'final')).body.message).toContain('Nobody has a time');
+  });
+});

@@ -1,4 +1,4 @@
-import { EVENT_STATUSES, seasonOf } from '@autocross/rules/event';
+import { EVENT_STATUSES, type EventStatus, seasonOf } from '@autocross/rules/event';
 import type { EventDetails } from '../archive/archive';
 import type { Ledger } from '../archive/ledger';
 import { giveWay } from '../archive/pacer';
@@ -7,12 +7,13 @@ import { indexLookup } from '../class-index/season-index';
 import type { Services } from '../services';
 import { eventDetails, soundsLikePractice } from './event-details';
 import { readEventRecord } from './event-record';
-import type { GivenDetails } from './given-details';
+import { baseName } from './file-name';
+import { checkGivenStatus, type GivenDetails, lastingDetails } from './given-details';
 import { fingerprintOf, sameWords } from './likeness';
 import type { ParsedEvent } from './parsed-event';
 import { printable } from './printable';
 import { readEvent } from './read-event';
-import { recogniseEvent } from './same-event';
+import { type Recognition, recogniseEvent } from './same-event';
 import { scoreEvent } from './score-event';
 
 export interface Upload {
@@ -21,15 +22,18 @@ export interface Upload {
   given?: GivenDetails;
   /** The event that this file is for, where the operator says so. */
   replace?: number;
+  /** Stores nothing where the file is another version of a stored event, and reports it `held`. */
+  hold?: boolean;
 }
 
-export const IMPORT_OUTCOMES = ['added', 'replaced', 'unchanged'] as const;
+export const IMPORT_OUTCOMES = ['added', 'replaced', 'unchanged', 'held'] as const;
 
 export interface ImportReport {
   outcome: (typeof IMPORT_OUTCOMES)[number];
   eventId: number;
   name: string;
   date: string;
+  status: EventStatus;
   results: number;
   warnings: string[];
 }
@@ -41,75 +45,78 @@ function sameDetails(a: EventDetails, b: EventDetails): boolean {
   );
 }
 
+const stageOf = ({ status }: EventDetails): number => EVENT_STATUSES.indexOf(status);
+
+function noticesOf(record: EventRecord, { namesake }: Recognition): string[] {
+  const practice = record.given.rated === undefined && soundsLikePractice(record.name);
+  return [
+    namesake && `Event ${namesake.id} has the same name and date but other results. Both are kept.`,
+    practice &&
+      'Its name says that it is practice, so it is not rated. Give --rated if it should be.',
+  ].filter(notice => typeof notice === 'string');
+}
+
 async function importParsed(
   ledger: Ledger,
   parsed: ParsedEvent,
-  upload: Upload,
+  { fileName, given: told = {}, replace, hold }: Upload,
 ): Promise<ImportReport> {
   const { classes } = parsed;
   const source = {
-    sourceFile: printable(upload.fileName.split(/[\\/]/).at(-1) ?? ''),
+    sourceFile: printable(baseName(fileName)),
     sourceFormat: parsed.format,
     sourceName: parsed.name,
     sourceDate: parsed.date,
     fingerprint: fingerprintOf(classes),
   };
-  const { same, namesake } =
-    upload.replace === undefined
+  const recognition: Recognition =
+    replace === undefined
       ? await recogniseEvent(ledger, {
-          ...eventDetails(parsed, source.sourceFile, upload.given ?? {}),
+          ...eventDetails(parsed, source.sourceFile, told),
           ...source,
           classes,
         })
-      : { same: { ...(await readEventRecord(ledger.db, upload.replace)), deleted: false } };
+      : { same: { ...(await readEventRecord(ledger.db, replace)), deleted: false } };
+  const { same } = recognition;
   const known = same?.deleted ? undefined : same;
-  const given = { ...known?.given, ...upload.given };
-  const details = eventDetails(parsed, source.sourceFile, given, known);
-  const report = (
-    outcome: ImportReport['outcome'],
-    { id, name, date }: EventRecord,
-    warnings: string[],
-  ): ImportReport => {
-    const results = classes.reduce((sum, { entries }) => sum + entries.length, 0);
-    return { outcome, eventId: id, name, date, results, warnings };
-  };
-
-  if (
-    known &&
-    upload.replace === undefined &&
-    EVENT_STATUSES.indexOf(known.status) > EVENT_STATUSES.indexOf(details.status)
-  ) {
-    return report('unchanged', known, [
-      `Event ${known.id} already has ${known.status} results, which stay.`,
-    ]);
-  }
+  const given = { ...known?.given, ...told };
   const record = {
-    ...details,
+    ...eventDetails(parsed, source.sourceFile, given, known),
     ...source,
-    given,
+    given: lastingDetails(given),
     id: same?.id ?? ledger.lastEventId + 1,
     edition: (same?.edition ?? 0) + 1,
   };
-  const told = Object.entries(upload.given ?? {}).every(
-    ([key, value]) => known?.[key as keyof GivenDetails] === value,
-  );
-  if (known?.fingerprint === source.fingerprint && sameDetails(known, details) && told) {
-    return report('unchanged', known, []);
+  const report = (
+    outcome: ImportReport['outcome'],
+    { id, name, date, status }: EventRecord,
+    warnings: string[] = [],
+  ): ImportReport => {
+    const results = classes.reduce((sum, { entries }) => sum + entries.length, 0);
+    return { outcome, eventId: id, name, date, status, results, warnings };
+  };
+
+  if (known) {
+    const sameResults = known.fingerprint === source.fingerprint;
+    // A live page that the operator marked final stays final.
+    if (sameResults && !told.status && known.status === 'final') record.status = 'final';
+    const asTold = Object.entries(told).every(
+      ([key, value]) => known[key as keyof GivenDetails] === value,
+    );
+    if (sameResults && asTold && sameDetails(known, record)) return report('unchanged', known);
+    if (hold && stageOf(record) <= stageOf(known)) return report('held', known);
+    if (replace === undefined && stageOf(record) < stageOf(known)) {
+      return report('unchanged', known, [
+        `Event ${known.id} already has ${known.status} results, which stay. ` +
+          `Give --replace ${known.id} to use this file all the same.`,
+      ]);
+    }
   }
 
   await giveWay();
-  const scored = scoreEvent(classes, await indexLookup(ledger.db, seasonOf(details.date)));
+  const scored = scoreEvent(classes, await indexLookup(ledger.db, seasonOf(record.date)));
   await storeEvent(ledger, record, scored.classes);
-  const warnings = [...parsed.warnings, ...scored.warnings];
-  if (namesake)
-    warnings.push(
-      `Event ${namesake.id} has the same name and date but other results. Both are kept.`,
-    );
-  if (given.rated === undefined && soundsLikePractice(details.name)) {
-    warnings.push(
-      'Its name says that it is practice, so it is not rated. Give --rated if it should be.',
-    );
-  }
+  const warnings = [...parsed.warnings, ...scored.warnings, ...noticesOf(record, recognition)];
   return report(known ? 'replaced' : 'added', record, warnings);
 }
 
@@ -119,6 +126,7 @@ export async function importFile(
   upload: Upload,
 ): Promise<ImportReport> {
   const parsed = await readEvent(upload.bytes);
+  checkGivenStatus(upload.given ?? {}, parsed.classes);
   // A championship's file takes a while to read, so waiting requests go before it is stored.
   await giveWay();
   return archive.write(ledger => importParsed(ledger, parsed, upload));

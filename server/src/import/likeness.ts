@@ -6,18 +6,21 @@ import type { ParsedClass, ParsedEntry } from './parsed-event';
 /** How much two files have in common. Shares are of the one that has less. */
 export interface Likeness {
   entrantShare: number;
+  /**
+   * Of times set by the same person, or of entries whose times all agree under any name. Lone times
+   * would not do: two large fields that are timed to the hundredth share a third of them by chance.
+   */
   timeShare: number;
   /** Times that the same person set in both. Chance gives hardly any. */
   sharedRuns: number;
-  /** How many times the file with fewer has. */
-  fewestTimes: number;
-  /** Entrants in each file, in the order given. */
+  /** How many each file has, in the order given. */
   entrants: [number, number];
+  times: [number, number];
   /** Cones and DNFs on the same run of the same person, which a second event does not repeat. */
   sharedPenalties: number;
   /** Those are at least half of each file's, or neither has any. */
   penaltiesAgree: boolean;
-  /** Every run that both have differs by one amount, as when a timer's offset is mended. */
+  /** The runs that both have, two or more, differ by one amount: a timer's offset was mended. */
   shifted: boolean;
 }
 
@@ -33,7 +36,8 @@ function timesOf({ runs, timeMs, paxMs }: ParsedEntry): number[] {
   return (runs.length ? runs.map(run => run.rawMs) : [timeMs ?? paxMs]).filter(ms => ms !== null);
 }
 
-type Marks = Record<'entrants' | 'times' | 'runs' | 'penalties', Set<string>> & {
+type Kind = 'entrants' | 'timeCards' | 'runs' | 'penalties';
+type Marks = Record<Kind, Set<string>> & {
   /** By entrant and run number. */
   timeOfRun: Map<string, number>;
 };
@@ -41,7 +45,7 @@ type Marks = Record<'entrants' | 'times' | 'runs' | 'penalties', Set<string>> & 
 function marksOf(classes: readonly ParsedClass[]): Marks {
   const marks: Marks = {
     entrants: new Set(),
-    times: new Set(),
+    timeCards: new Set(),
     runs: new Set(),
     penalties: new Set(),
     timeOfRun: new Map(),
@@ -50,38 +54,37 @@ function marksOf(classes: readonly ParsedClass[]): Marks {
     const entrant = foldedWords(entry.name).sort().join(' ');
     const times = timesOf(entry);
     marks.entrants.add(entrant);
-    times.forEach((ms, at) => {
-      marks.times.add(`${ms}`);
-      marks.timeOfRun.set(`${entrant} ${at}`, ms);
-    });
+    // Someone who stayed at home, or whose car broke, has the same blank runs in both sessions.
+    if (times.length === 0) continue;
+    marks.timeCards.add(times.join(' '));
+    times.forEach((ms, at) => marks.timeOfRun.set(`${entrant} ${at}`, ms));
     for (const ms of [...times, entry.timeMs]) if (ms) marks.runs.add(`${entrant} ${ms}`);
     entry.runs.forEach((run, at) => {
-      if (run.cones || !isTimed(run)) marks.penalties.add(`${entrant} ${at} ${run.cones}`);
+      const penalised = run.cones > 0 || (!isTimed(run) && run.status !== 'dns');
+      if (penalised) marks.penalties.add(`${entrant} ${at} ${run.cones}`);
     });
   }
   return marks;
 }
 
-function shared(a: Set<string>, b: Set<string>): number {
-  return [...a].filter(mark => b.has(mark)).length;
-}
-
 export function likenessOf(a: readonly ParsedClass[], b: readonly ParsedClass[]): Likeness {
   const [ours, theirs] = [marksOf(a), marksOf(b)];
-  const share = (kind: 'entrants' | 'times'): number =>
-    shared(ours[kind], theirs[kind]) / Math.max(1, Math.min(ours[kind].size, theirs[kind].size));
-  const sharedPenalties = shared(ours.penalties, theirs.penalties);
+  const shared = (kind: Kind): number =>
+    [...ours[kind]].filter(mark => theirs[kind].has(mark)).length;
+  const share = (kind: Kind): number =>
+    shared(kind) / Math.max(1, Math.min(ours[kind].size, theirs[kind].size));
+  const sharedPenalties = shared('penalties');
   const shifts = [...ours.timeOfRun].flatMap(([run, ms]) =>
     theirs.timeOfRun.has(run) ? ms - theirs.timeOfRun.get(run)! : [],
   );
   return {
     entrantShare: share('entrants'),
-    timeShare: share('times'),
-    sharedRuns: shared(ours.runs, theirs.runs),
-    fewestTimes: Math.min(ours.times.size, theirs.times.size),
+    timeShare: Math.max(share('runs'), share('timeCards')),
+    sharedRuns: shared('runs'),
     entrants: [ours.entrants.size, theirs.entrants.size],
+    times: [ours.timeOfRun.size, theirs.timeOfRun.size],
     sharedPenalties,
     penaltiesAgree: sharedPenalties * 2 >= Math.max(ours.penalties.size, theirs.penalties.size),
-    shifted: new Set(shifts).size === 1,
+    shifted: shifts.length > 1 && new Set(shifts).size === 1,
   };
 }

@@ -53,3 +53,7 @@ export interface ParsedEntry {
   index: number | null;
   runs: Run[];
 }
+
+export function hasTimes({ runs, timeMs, paxMs }: ParsedEntry): boolean {
+  return runs.length > 0 || timeMs !== null || paxMs !== null;
+}

@@ -7,7 +7,7 @@ import { indexLookup } from '../class-index/season-index';
 import type { Services } from '../services';
 import { soundsLikePractice, withGiven } from './event-details';
 import { readEventRecord } from './event-record';
-import type { GivenDetails } from './given-details';
+import { checkGivenStatus, type GivenDetails, lastingDetails } from './given-details';
 import { scoreEvent } from './score-event';
 
 /** Scores an event again from what its file printed, with the index of its season as it is now. */
@@ -17,7 +17,9 @@ export async function rescoreEvent(
   given: GivenDetails = {},
 ): Promise<void> {
   const stored = await readEventRecord(ledger.db, id);
-  const told = { ...stored.given, ...given };
+  const classes = await readSheets(ledger.db, stored);
+  checkGivenStatus(given, classes);
+  const told = { ...stored.given, ...lastingDetails(given) };
   const record = {
     ...stored,
     ...withGiven(stored, given),
@@ -26,11 +28,7 @@ export async function rescoreEvent(
     edition: stored.edition + 1,
   };
   const indexOf = await indexLookup(ledger.db, seasonOf(record.date));
-  await storeEvent(
-    ledger,
-    record,
-    scoreEvent(await readSheets(ledger.db, stored), indexOf).classes,
-  );
+  await storeEvent(ledger, record, scoreEvent(classes, indexOf).classes);
 }
 
 export async function correctEvent(

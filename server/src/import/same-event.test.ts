@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { deleteEveryEvent, resultsOf, upload } from '../../test/results';
 import { sharedTestServer } from '../../test/server';
+import { Chance } from '../demo/chance';
 
 const server = sharedTestServer();
 beforeEach(() => deleteEveryEvent(server));
@@ -28,6 +29,13 @@ function sheet({ title = TITLE, drivers = 10, pace = 0.137, shift = 0, coned = 0
   });
   return `${title}Class,Driver,Run 1,Run 2\n${rows.join('\n')}`;
 }
+/** Sixty drivers take six runs each within five seconds, so any two such files share many times. */
+function crowd(seed) {
+  const chance = new Chance(seed);
+  const runs = () => Array.from({ length: 6 }, () => chance.between(50, 55).toFixed(2));
+  const rows = Array.from({ length: 60 }, (_, at) => `AS,Driver ${at},${runs()}`);
+  return `${TITLE}Class,Driver,R1,R2,R3,R4,R5,R6\n${rows.join('\n')}`;
+}
 const list = (title, names = NAMES) =>
   `${title}Class,Driver\n${names.map(name => `AS,${name}`).join('\n')}`;
 const send = async (file, text, query = {}) => (await upload(server, file, text, query)).body;
@@ -42,7 +50,6 @@ describe('a corrected file replaces its event', () => {
       ['a.csv', sheet(tiny)],
       ['b.csv', sheet(tiny).replace('50.137', '49.000')],
     ],
-    ['every time', ['a.csv', sheet(tiny)], ['a.csv', sheet({ ...tiny, pace: 0.211 })]],
     ['every time by one amount, renamed', ['a.csv', sheet()], ['b.csv', sheet({ shift: 0.5 })]],
     [
       'every time but no cone, renamed',
@@ -50,9 +57,14 @@ describe('a corrected file replaces its event', () => {
       ['b.csv', sheet({ coned: 1, pace: 0.211 })],
     ],
     [
-      'every time, named by the operator',
-      ['a.csv', sheet(bare), TOLD],
-      ['b.csv', sheet({ ...bare, pace: 0.211 }), TOLD],
+      'every name',
+      ['a.csv', sheet()],
+      [
+        'a.csv',
+        sheet()
+          .replace(/AS,(\w+)/g, 'AS,$1 X.')
+          .replace('Ann X.', 'Ann'),
+      ],
     ],
     ['a driver added', ['a.csv', sheet(tiny)], ['b.csv', sheet({ drivers: 3 })]],
     ['a driver removed', ['a.csv', sheet(tiny)], ['b.csv', sheet({ drivers: 1 })]],
@@ -116,13 +128,40 @@ describe('another event never overwrites one', () => {
     expect((await server.guest.get('/events')).body.items).toHaveLength(2);
   });
 
+  const blank = text => `${text}\n${NAMES.map(name => `BS,${name} Jr.,DNS,DNS`).join('\n')}`;
+  const oneCone = text => text.replace(/(Ann Lee,[\d.]+)/, '$1+1');
+  const oneRun = time => `${TITLE}Class,Driver,Run 1\nAS,Ann Lee,${time}`;
+  const early = `${live}Class,Driver,Run 1\n${NAMES.map(name => `AS,${name},${name === 'Ann Lee' ? 61 : ''}`).join('\n')}`;
+  const afternoon = sheet({ pace: 0.211 });
   it.each([
-    ['other times and cones under the same title and file name', sheet(other)],
-    ['a small part of the event', sheet({ drivers: 4, coned: 1 })],
-  ])('and asks about %s', async (_case, text) => {
-    const { eventId } = await send('a.csv', sheet({ coned: 1 }));
+    ['other times and cones', sheet({ coned: 1 }), sheet(other)],
+    ['other times and no cones', sheet(), afternoon],
+    ['other times and one cone alike', oneCone(sheet()), oneCone(afternoon)],
+    ['other times and the same absentees', blank(sheet()), blank(afternoon)],
+    ['another lone run', oneRun(50), oneRun(51)],
+    ['a large field timed to the hundredth', crowd(1), crowd(2)],
+    ['a live page that has started again', sheet({ title: live }), early],
+  ])('and asks about %s under one title and file name', async (_case, first, second) => {
+    const { eventId } = await send('a.csv', first);
     const before = await resultsOf(server, eventId);
-    expect((await send('a.csv', text)).message).toContain(`--replace ${eventId}`);
-    expect(await resultsOf(server, eventId)).toEqual(before);
+    expect((await send('a.csv', second)).message).toMatch(
+      new RegExp(`second session.*--replace ${eventId}.*--name`),
+    );
+    expect(await send('a.csv', second, { name: 'Afternoon' })).toMatchObject({ outcome: 'added' });
+    expect(await send('a.csv', first)).toMatchObject({ outcome: 'unchanged', eventId });
+    const times = results => results.map(({ runs }) => runs);
+    expect(times(await resultsOf(server, eventId))).toEqual(times(before));
+  });
+
+  it('and asks about other times under a name that the operator gave twice', async () => {
+    const { eventId } = await send('am.csv', sheet(bare), TOLD);
+    const second = sheet({ ...bare, pace: 0.211 });
+    expect((await send('pm.csv', second, TOLD)).message).toContain(`--replace ${eventId}`);
+  });
+
+  it('and asks about a small part of the event', async () => {
+    const { eventId } = await send('a.csv', sheet());
+    expect((await send('a.csv', sheet({ drivers: 4 }))).message).toContain(`--replace ${eventId}`);
+    expect(await resultsOf(server, eventId)).toHaveLength(10);
   });
 });

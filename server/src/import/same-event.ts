@@ -11,6 +11,7 @@ import {
   type Arrival,
   type Candidate,
   isCopy,
+  isNamedByOperator,
   otherClub,
   sameDay,
   sameName,
@@ -84,13 +85,15 @@ export async function recogniseEvent(ledger: Ledger, arrival: Arrival): Promise<
       like.entrantShare >= 0.5 &&
       // A date that the operator gives sets it apart.
       [arrival.sourceDate, candidate.date].includes(arrival.date) &&
-      candidate.sourceFile === arrival.sourceFile,
+      (candidate.sourceFile === arrival.sourceFile ||
+        (like.penaltiesAgree && isNamedByOperator(arrival))),
   );
   if (doubtful) {
     const { id } = doubtful.candidate;
     throw new FileRefusal(
-      `Event ${id} has this name, date and file name, but other times and cones. ` +
-        `Give --replace ${id} to replace it, or another --name to keep both.`,
+      `Event ${id} has this name, date and drivers but other times, so this file may be a ` +
+        `correction or a second session. Give --replace ${id} to replace it, ` +
+        'or another --name to keep both.',
     );
   }
   return {

@@ -41,17 +41,27 @@ function otherRound(a: Arrival, b: Candidate): boolean {
   return otherTitle(a, b) && sameWords(a.name.replace(/\d/g, ''), b.name.replace(/\d/g, ''));
 }
 
-/** Tells a correction of every time from a second event that the same people ran under one title. */
+export function isNamedByOperator(arrival: Arrival): boolean {
+  return isTitled(arrival) && arrival.name !== arrival.sourceName;
+}
+
+/**
+ * Tells a correction of every time from a second event that the same people ran under one title.
+ * Only the runs can: timing software writes each session to the same file name.
+ */
 function isRetimed(arrival: Arrival, candidate: Candidate, like: Likeness): boolean {
-  if (like.entrantShare < 0.5 || !like.penaltiesAgree || arrival.date !== candidate.date)
-    return false;
-  const namedByOperator = isTitled(arrival) && arrival.name !== arrival.sourceName;
   return (
-    arrival.sourceFile === candidate.sourceFile ||
-    namedByOperator ||
-    like.shifted ||
-    like.sharedPenalties >= TELLING_RUNS
+    arrival.date === candidate.date &&
+    like.penaltiesAgree &&
+    (like.shifted || like.sharedPenalties >= TELLING_RUNS)
   );
+}
+
+/** Early in the day a live page has few times, or none. It never takes a fuller one's place. */
+function isEarly(arrival: Arrival, candidate: Candidate, { times }: Likeness): boolean {
+  const [arriving, stored] = times;
+  if (candidate.status === 'live') return stored < TELLING_RUNS;
+  return arrival.status === 'live' && arriving < TELLING_RUNS;
 }
 
 /** 0 for a different event. Otherwise, the higher the surer. */
@@ -72,9 +82,8 @@ export function sureness(arrival: Arrival, candidate: Candidate, like: Likeness)
       ? timeShare >= 0.25 && (sharedRuns > 0 || sameField)
       : mostTimes && sameField && (!otherTitle(arrival, candidate) || (live && sharedRuns > 2));
     if (corrected) return 3 + timeShare;
-    // Early in the day a live page has few times, or none.
-    const early = live && sameField && like.fewestTimes < TELLING_RUNS;
-    return named && (early || isRetimed(arrival, candidate, like)) ? 2 : 0;
+    const renewed = isEarly(arrival, candidate, like) || isRetimed(arrival, candidate, like);
+    return named && sameField && renewed ? 2 : 0;
   }
   const sameClub = !!arrival.region && sameWords(arrival.region, candidate.region);
   if (named && (sameClub || entrantShare >= 0.25)) return 2;

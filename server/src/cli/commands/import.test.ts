@@ -44,3 +44,26 @@ test('a folder import carries on past a bad file, and its events can be correcte
     stderr: 'The server refused: Request Header Fields Too Large.\n',
   });
 });
+
+test('the later of two versions in a folder stands, and importing it again changes nothing', async () => {
+  const home = await newHome();
+  await cli.serve(home);
+  const version = (time, status = 'final') =>
+    `Event,Opener\nDate,2026-04-12\nStatus,${status}\nClass,Driver,Run 1\nAS,Ann Lee,50.1\nAS,Bo Diaz,${time}`;
+  const folder = folderOf({
+    'a.csv': version(51),
+    'b.csv': version(52),
+    'c.csv': version('', 'live'),
+  });
+  const outcomes = async (path = folder) => (await cli.run(home, 'import', path)).stdout;
+
+  expect(await outcomes()).toContain('1 event added, 1 replaced, 1 unchanged');
+  expect(await outcomes()).toContain('0 events added, 0 replaced, 3 unchanged');
+  writeFileSync(join(folder, 'b-v2.csv'), version(53));
+  expect(await outcomes()).toContain('0 events added, 1 replaced, 3 unchanged');
+  expect(await outcomes(join(folder, 'b-v2.csv'))).toContain('0 replaced, 1 unchanged');
+  expect(await outcomes(join(folder, 'a.csv'))).toContain('1 replaced');
+
+  const edited = await cli.run(home, 'events', 'edit', '1', '--status', 'live');
+  expect(edited.stdout).toMatch(/Opener .* live/);
+});

@@ -1,4 +1,4 @@
-import type { ParsedEntry } from '../../parsed-event';
+import { hasTimes, type ParsedEntry } from '../../parsed-event';
 import { quoted } from '../../printable';
 import { type Row, labelOf, refusalAt } from '../table/table';
 import { type Columns, cellAt } from './columns';
@@ -14,10 +14,6 @@ export interface Listing {
 
 const SUMMARY = /^((grand|sub)?totals?|sum|average|mean|count)$/;
 const NOT_COMING = /^(cancel|wait|withdr)/i;
-
-export function hasTimes({ runs, timeMs, paxMs }: ParsedEntry): boolean {
-  return runs.length > 0 || timeMs !== null || paxMs !== null;
-}
 
 /** The entries under a header. A class may be a column, filled or merged downwards, or a heading. */
 export function readListings(rows: Row[], columns: Columns, warnings: string[]): Listing[] {

@@ -1,4 +1,4 @@
-import type { ParsedEvent } from '../../parsed-event';
+import { hasTimes, type ParsedEvent } from '../../parsed-event';
 import { quoted } from '../../printable';
 import { FileRefusal } from '../../refusal';
 import { settleGroups } from '../indexed-groups';
@@ -9,7 +9,7 @@ import { readWorkbook } from '../table/workbook';
 import { classesOf } from './classes';
 import { type Columns, findColumns, headerMerit } from './columns';
 import { readDetails } from './details';
-import { type Listing, hasTimes, readListings } from './listings';
+import { type Listing, readListings } from './listings';
 
 const NO_HEADER =
   'The file is not AXR or AXWare results, and has no header row with a Driver column and a Class ' +
