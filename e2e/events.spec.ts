@@ -31,7 +31,7 @@ test('acceptance 10: a row opens all its runs, and a DNF is marked and is not th
       1T|ES|42|Ann Ames|Mazda Miata|45.111+DNF|51.500|48.250+1|50.250
       2|ES|7|Bo Birch|Toyota MR2|52.000|||52.000`,
       'Lakeside - #1 - Season Opener - Sun 04-14-2024',
-    ).toString(),
+    ),
   );
   await page.goto('/events');
   await page.getByRole('searchbox').fill('opener');
@@ -125,7 +125,7 @@ test('two courses add up, and a group is placed on PAX time', async ({ page, sit
       2|nas|2|Ed East|Corvette|D1|49.000|83.300
       |||||D2|49.000|3.300`,
       'Lakeside - #2 - Double Header - Sun 05-12-2024',
-    ).toString(),
+    ),
   );
   await page.goto(`/events/${id}`);
   await expect(seen(page, 'PAX time')).toBeVisible();

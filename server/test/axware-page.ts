@@ -4,9 +4,9 @@
  */
 export function axwarePage(rows: string, title = 'Lakeside - #3 - Spring Points - Sun 04-14-2024') {
   const lines = rows.trim().split('\n');
-  return Buffer.from(`<html><body>
+  return `<html><body>
     <table>${[title, 'Final Results'].map(line => `<tr><th>${line}</th></tr>`).join('')}</table>
-    <table>${lines.map(line => rowHtml(line.trim())).join('\n')}</table></body></html>`);
+    <table>${lines.map(line => rowHtml(line.trim())).join('\n')}</table></body></html>`;
 }
 
 function rowHtml(line: string) {

@@ -19,6 +19,10 @@ export function checkEvent(event: ParsedEvent): ParsedEvent {
   const entryCount = filled.reduce((sum, { entries }) => sum + entries.length, 0);
   refuseOver(LIMITS.entries, entryCount, 'entries');
 
+  if (filled.every(({ entries }) => entries.every(({ name }) => !name))) {
+    throw new FileRefusal("No entry in the file has a driver's name.");
+  }
+
   const warnings = [...event.warnings];
   const codes = new Set<string>();
   const classes = filled.map(parsed => checkClass(parsed, codes, warnings));

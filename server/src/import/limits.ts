@@ -5,10 +5,19 @@ export const LIMITS = {
   fileBytes: 8 * 1024 * 1024,
   /** Of a workbook, which is a zip archive. */
   unpackedBytes: 32 * 1024 * 1024,
+  workbookParts: 1000,
+  /** Excel allows 255, which are longer once escaped. */
+  numberFormatLength: 1000,
   rows: 20_000,
   columns: 400,
   cells: 1_000_000,
   nesting: 100,
+  tagAttributes: 100,
+  /** These four are of a web page. */
+  tags: 250_000,
+  attributes: 500_000,
+  tagChildren: 50_000,
+  misplacedTags: 10_000,
   entries: 5000,
   classes: 500,
   classSize: 1000,
@@ -32,4 +41,13 @@ export function refuseLargeFile(byteCount: number): void {
   if (byteCount > LIMITS.fileBytes) {
     throw new FileRefusal(`The file is larger than ${LIMITS.fileBytes / 2 ** 20} MB.`);
   }
+}
+
+/** Past any text that is kept, so that a name over the limit is still seen to be. */
+const LONGEST_TEXT = LIMITS.textLength * 2;
+const ROOM_FOR_PADDING = 2000;
+
+/** A file's text, trimmed and cut short so that no later step is slow on it. */
+export function clipped(text: string): string {
+  return text.slice(0, ROOM_FOR_PADDING).trim().slice(0, LONGEST_TEXT);
 }

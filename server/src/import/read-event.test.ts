@@ -15,6 +15,7 @@ it.each<[string, string | Buffer, string]>([
   ['an old workbook', Buffer.from('d0cf11e0a1b11ae10000', 'hex'), 'Save it as .xlsx or CSV'],
   ['a zip', Buffer.from(zipSync({ 'a.csv': Buffer.from(HEADER) })), 'Unpack it'],
   ['an empty file', ' \n', 'The file is empty.'],
+  ['a sheet with no names', `${HEADER}AS,,50`, "No entry in the file has a driver's name."],
   ['a letter', 'Dear members,\nsee you on Sunday.', 'use the spreadsheet template'],
 ])('refuses %s, and says what to use', async (_, file, message) => {
   await expect(inspect(file)).rejects.toThrow(message);
@@ -37,6 +38,9 @@ describe('limits', () => {
     ['200 characters in a name', () => `${HEADER}AS,${'a'.repeat(201)},50`],
     ['20,000 rows', () => workbook({ Far: '<row r="999999999"><c><v>1</v></c></row>' })],
     ['400 columns', () => workbook({ Far: '<row r="1"><c r="XFD1"><v>1</v></c></row>' })],
+    ['100 attributes in one tag', () => workbook({ Wide: `<row${' a=">"'.repeat(101)}/>` })],
+    ['1,000 sheets', () => workbook({ Many: '<sheet/>'.repeat(1001) })],
+    ['a number format', () => workbook({ Odd: `<numFmt formatCode="${'['.repeat(1001)}"/>` })],
     ['bytes when unpacked', () => workbook({ Padded: ' '.repeat(LIMITS.unpackedBytes) })],
   ])('refuses a file past %s', async (message, file) => {
     await expect(inspect(file())).rejects.toThrow(message);
@@ -59,5 +63,16 @@ it('keeps markup as text, and lets no control character through', async () => {
     '<script>alert(1)</script>',
     '=cmd()',
     'Ann Lee',
+  ]);
+});
+
+it('reads numbers that were saved in exponent form', async () => {
+  const { results } = await inspect(
+    'Class;Number;Driver;Run 1;Run 1 cones;Index\nAS;1E2;Ann Lee;5,0500E+01;1.0e0;8.05E-01\n' +
+      'AS;2;Bo Diaz;5.320400000000000063e+01;0E+00;8.05e-1',
+  );
+  expect(results).toMatchObject([
+    { number: '1E2', time: 52.5, paxTime: 42.263 },
+    { time: 53.204, paxTime: 42.829 },
   ]);
 });

@@ -27,7 +27,7 @@ async function readAnyFormat(bytes: Buffer): Promise<ParsedEvent> {
   if (/<(html|body|table)\b/i.test(text)) {
     // The HTML parser takes longer to load than most other files take to read.
     const { readAxware } = await import('./readers/axware/read-axware');
-    return readAxware(bytes);
+    return readAxware(text);
   }
   return readSheetText(text);
 }

@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { LIMITS, refuseOver } from '../../limits';
-import { printable } from '../../printable';
+import { clipped, LIMITS } from '../../limits';
 import { FileRefusal } from '../../refusal';
+import { parseJson } from './parse-json';
+
+const line = z.string().overwrite(clipped);
 
 /** Looser than the published schema, whose `multipleOf: 0.001` rejects ordinary times. */
-const text = z.string().nullish();
+const text = line.nullish();
 const seconds = z.number().nonnegative().nullish();
 const runs = z.array(z.string()).max(LIMITS.runs).nullish();
 const notes = z.array(z.string()).nullish();
@@ -13,8 +15,8 @@ const date = z.iso.date().nullish();
 const driver = z.object({
   position: z.int().positive().nullish(),
   trophy: z.boolean().nullish(),
-  name: z.string(),
-  carNumber: z.union([z.string(), z.number()]).nullish(),
+  name: line,
+  carNumber: z.union([line, z.number()]).nullish(),
   car: text,
   location: text,
   rgn: text,
@@ -22,13 +24,13 @@ const driver = z.object({
   course2Runs: runs,
   course3Runs: runs,
   course4Runs: runs,
-  totalTime: z.union([z.number().nonnegative(), z.string()]).nullish(),
+  totalTime: z.union([z.number().nonnegative(), line]).nullish(),
   paxTime: seconds,
   bestTime: seconds,
 });
 
 const axrClass = z.object({
-  name: z.string(),
+  name: line,
   shortName: text,
   trophiesAwarded: z.int().nonnegative().nullish(),
   drivers: z.array(z.unknown()),
@@ -39,7 +41,7 @@ const document = z.object({
   provenance: z.object({ warnings: notes, failedSections: notes }).nullish(),
   organization: z.object({ name: text }).nullish(),
   event: z.object({
-    name: z.string(),
+    name: line,
     regionOrClub: text,
     location: text,
     dates: text,
@@ -75,39 +77,4 @@ function checked<T>(schema: z.ZodType<T>, value: unknown, at: PropertyKey[]): T 
   if (result.success) return result.data;
   const [{ path, message } = { path: [], message: '' }] = result.error.issues;
   throw new FileRefusal(`At ${z.core.toDotPath([...at, ...path])}: ${message}.`);
-}
-
-function parseJson(source: string): unknown {
-  refuseDeepOrWide(source);
-  try {
-    return JSON.parse(source);
-  } catch (error) {
-    throw new FileRefusal(`The file is not valid JSON: ${printable((error as Error).message)}.`);
-  }
-}
-
-/** Above the values of the largest event allowed, and far below what would fill the memory. */
-const MOST_VALUES = LIMITS.entries * 50;
-
-function refuseDeepOrWide(source: string): void {
-  /** For each list or object that is still open, the count of its parent's values. */
-  const outer: number[] = [];
-  let siblings = 0;
-  let values = 0;
-  let inString = false;
-  for (let at = 0; at < source.length; at++) {
-    const char = source[at];
-    if (char === '\\') at++;
-    else if (char === '"') inString = !inString;
-    else if (inString) continue;
-    else if (char === ']' || char === '}') siblings = outer.pop() ?? 0;
-    else if (char === '[' || char === '{') {
-      refuseOver(LIMITS.nesting, outer.push(siblings), 'levels of nesting');
-      refuseOver(MOST_VALUES, ++values, 'values');
-      siblings = 1;
-    } else if (char === ',') {
-      refuseOver(LIMITS.entries, ++siblings, 'values in one list');
-      refuseOver(MOST_VALUES, ++values, 'values');
-    }
-  }
 }

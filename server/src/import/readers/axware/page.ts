@@ -1,6 +1,5 @@
 import { type AnyNode, type Element, isComment, isTag, isText } from 'domhandler';
-import { LIMITS, refuseOver } from '../../limits';
-import { decode } from '../decode';
+import { clipped, LIMITS, refuseOver } from '../../limits';
 import { parseHtml } from './parse-html';
 
 export interface Cell {
@@ -32,8 +31,8 @@ const MAX_SPAN = 100;
 const UNPRINTED = new Set(['script', 'style', 'noscript', 'select', 'template']);
 const BREAKS_LINE = /^(br|p|div|h[1-6]|li|hr|center|caption|table|td|th|body)$/;
 
-export function readPage(bytes: Buffer): Page {
-  const $ = parseHtml(decode(bytes));
+export function readPage(html: string): Page {
+  const $ = parseHtml(html);
   const page: Page = { rows: [], title: '', notes: [], links: [] };
   const holdsTable = new Set<AnyNode | null>();
   for (const table of $('table')) {
@@ -45,21 +44,36 @@ export function readPage(bytes: Buffer): Page {
   let text = '';
   let anchor: string | null = null;
   let inCell = false;
+  let cellHasText = false;
+  let gridSize = 0;
+
+  function addRow(row: Row, width: number): void {
+    refuseOver(LIMITS.rows, page.rows.push(row), 'rows');
+    // Runs may be stacked in cells, so each line of a row costs as much as a row.
+    const depth = Math.max(0, ...row.cells.map(({ lines }) => lines.length));
+    refuseOver(LIMITS.cells, (gridSize += width * depth), 'cells');
+  }
 
   function endLooseText(): void {
     for (const line of linesOf(text).filter(Boolean)) {
-      page.rows.push({ cells: [{ lines: [line], text: line, span: 1 }], anchor: null });
+      addRow({ cells: [{ lines: [line], text: line, span: 1 }], anchor: null }, 1);
     }
     text = '';
   }
 
   function readCell(element: Element): Cell {
     inCell = true;
+    cellHasText = false;
     element.children.forEach(visit);
     const lines = linesOf(text);
     inCell = false;
     text = '';
-    return { lines, text: lines.filter(Boolean).join(' '), span: spanOf(element, 'colspan') };
+    refuseOver(LIMITS.rows, lines.length, 'rows');
+    return {
+      lines,
+      text: clipped(lines.filter(Boolean).join(' ')),
+      span: spanOf(element, 'colspan'),
+    };
   }
 
   /** By column, how many more rows a cell from above still covers. */
@@ -78,13 +92,15 @@ export function readPage(bytes: Buffer): Page {
       refuseOver(LIMITS.columns, column, 'columns');
     }
     covered = covered.map(rows => Math.max(rows - 1, 0));
-    page.rows.push({ cells, anchor });
+    addRow({ cells, anchor }, column);
     anchor = null;
   }
 
   function visit(node: AnyNode): void {
-    if (isText(node)) text += node.data.replace(/\s+/g, ' ');
-    else if (isComment(node)) page.notes.push(node.data.trim());
+    if (isText(node)) {
+      text += node.data.replace(/\s+/g, ' ');
+      cellHasText ||= /\S/.test(node.data);
+    } else if (isComment(node)) page.notes.push(node.data.trim());
     else if (isTag(node) && !UNPRINTED.has(node.name)) visitElement(node);
   }
 
@@ -100,7 +116,7 @@ export function readPage(bytes: Buffer): Page {
       anchor = attribs.name ?? attribs.id ?? anchor;
     }
     const breaks = BREAKS_LINE.test(name);
-    if (breaks && (name === 'br' || !inCell || text.trim())) text += '\n';
+    if (breaks && (name === 'br' || !inCell || cellHasText)) text += '\n';
     element.children.forEach(visit);
     if (breaks && !inCell) text += '\n';
   }
@@ -111,7 +127,7 @@ export function readPage(bytes: Buffer): Page {
 }
 
 function linesOf(text: string): string[] {
-  return text.split('\n').map(line => line.replace(/\s+/g, ' ').trim());
+  return text.split('\n').map(line => clipped(line.replace(/\s+/g, ' ')));
 }
 
 function spanOf(cell: Element, attribute: 'colspan' | 'rowspan'): number {

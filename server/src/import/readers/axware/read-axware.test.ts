@@ -9,6 +9,8 @@ import { FileRefusal } from '../../refusal';
 import { readAxware } from './read-axware';
 
 describe('refuses', () => {
+  const attributes = count => Array.from({ length: count }, (_, at) => `a${at}`).join(' ');
+
   it.each([
     [
       'a PAX ranking',
@@ -42,23 +44,33 @@ describe('refuses', () => {
   it.each([
     ['levels of nested tags', '<div>'.repeat(50_000)],
     ['rows', `<table>${'<tr>'.repeat(20_001)}`],
-    ['items between table cells', `<table>${'x<b></b>'.repeat(20_000)}`],
+    ['rows', `<p>${'a<br>'.repeat(20_001)}`],
+    ['rows', `<table><tr><td>${'<br>'.repeat(20_001)}`],
+    ['cells', `<table>${`<tr><td colspan=100>${'<br>'.repeat(100)}`.repeat(100)}`],
+    ['tags out of place', `<table>${'x<b></b>'.repeat(20_000)}`],
+    ['tags out of place', `<b><div>${'<br>'.repeat(10_001)}</b>`],
+    ['tags out of place', '<table><td><object></table>'.repeat(10_001)],
+    ['attributes in one tag', `<p title=">" ${attributes(50_000)}>`],
+    ['attributes in one tag', `</p ${attributes(101)}>`],
+    ['500,000 attributes', `<p><b ${attributes(100)}>${'<p>x'.repeat(5000)}`],
+    ['250,000 tags', `<p>${'<b><i><u><s><tt>'.repeat(3)}${'<p>x'.repeat(20_000)}`],
+    ['items in one tag', '<!>'.repeat(50_001)],
     ['columns', `<table><tr>${'<td colspan=99>'.repeat(5)}`],
   ])('a page with too many %s', (what, html) => {
-    expect(() => readAxware(Buffer.from(html))).toThrow(what);
+    expect(() => readAxware(html)).toThrow(what);
   });
 });
 
 it('names the entry whose run it doubts', async () => {
   const page = axwarePage('^Pos.|Class|#|Driver|Run 1|Total\n1|AS|5|Ann Ames|50.000+x|50.000');
-  expect((await readEvent(page)).warnings).toEqual([
+  expect((await readEvent(Buffer.from(page))).warnings).toEqual([
     'Car 5 AS, Ann Ames: "50.000+x" has stray text, and is read as clean.',
   ]);
 });
 
 it('reads a page with a stray control character', async () => {
   const page = axwarePage('^Pos.|Class|#|Driver|Run 1|Total\n1|AS|5|Ann Ames|50.000|50.000');
-  const event = await readEvent(Buffer.concat([Buffer.from('<p>Final Resul\x01ts</p>'), page]));
+  const event = await readEvent(Buffer.from(`<p>Final Resul\x01ts</p>${page}`));
   expect(event.classes[0]?.entries[0]?.timeMs).toBe(50000);
 });
 

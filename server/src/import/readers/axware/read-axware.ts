@@ -9,8 +9,8 @@ import { readTables } from './tables';
 import { readTitle } from './title';
 
 /** Reads AXWare's final or live results by class. */
-export function readAxware(bytes: Buffer): ParsedEvent {
-  const page = readPage(bytes);
+export function readAxware(html: string): ParsedEvent {
+  const page = readPage(html);
   const { titleLines, headers, stretches } = readTables(page.rows);
   refuseOtherPages([page.title, ...titleLines], headers);
 

@@ -1,3 +1,4 @@
+import { groupBy } from '@autocross/rules/group-by';
 import { type Columns, nameLeadingColumns, readHeader } from './columns';
 import { type ClassHeading, readHeading } from './heading';
 import { byColumn, type Cell, type Row } from './page';
@@ -73,16 +74,10 @@ const NO_COLUMNS: Columns = {
 
 /** Classes with the same header are judged together: one class alone may be a single odd row. */
 function withNamedColumns(stretches: Stretch[]): Stretch[] {
-  const layouts = new Map<string, Stretch[]>();
-  for (const stretch of stretches) {
-    const key = `${stretch.columns.unnamed} ${stretch.columns.labels[0]}`;
-    const alike = layouts.get(key) ?? [];
-    alike.push(stretch);
-    layouts.set(key, alike);
-  }
+  const layouts = groupBy(stretches, ({ columns }) => `${columns.unnamed} ${columns.labels[0]}`);
   for (const alike of layouts.values()) {
     const firstRows = alike.flatMap(({ rows }) => rows.filter(row => row[0]?.text));
-    const { columns } = alike[0] as Stretch;
+    const { columns } = alike[0];
     const { fields } = nameLeadingColumns(columns, firstRows);
     const leading = Object.entries(fields).filter(([, column]) => column < columns.unnamed);
     for (const stretch of alike) {

@@ -1,5 +1,5 @@
 import { foldedWords } from '@autocross/rules/fold';
-import { LIMITS, refuseOver } from '../../limits';
+import { clipped, LIMITS, refuseOver } from '../../limits';
 import { FileRefusal } from '../../refusal';
 
 /** A row that is not empty. Its cells are trimmed, and the last is filled. */
@@ -9,11 +9,21 @@ export interface Row {
   cells: string[];
 }
 
-/** Past any text that is kept, so that a name over the limit is still seen to be. */
-const LONGEST_CELL = LIMITS.textLength * 2;
+/** `5.1204E+01`. A car's number, such as 1E2, has neither the point nor the sign. */
+const EXPONENT_FORM = /^-?\d(?:[.,]\d+e[+-]?|e[+-])\d{1,3}$/i;
+
+/** 64.1 - 2 in a formula is stored as 62.099999999999994. */
+export function numberText(value: number): string {
+  return String(Number(value.toPrecision(12)));
+}
+
+function cellOf(printed: string): string {
+  const text = clipped(printed);
+  return EXPONENT_FORM.test(text) ? numberText(Number(text.replace(',', '.'))) : text;
+}
 
 export function toRow(line: number, printed: readonly string[]): Row | null {
-  const cells = printed.map(cell => cell.trim().slice(0, LONGEST_CELL));
+  const cells = printed.map(cellOf);
   cells.length = cells.findLastIndex(Boolean) + 1;
   refuseOver(LIMITS.columns, cells.length, `columns on line ${line}`);
   return cells.length > 0 ? { line, cells } : null;
