@@ -1,4 +1,5 @@
 import { INDEX_STRETCHES } from './class-index-table';
+import { groupBy } from './group-by';
 
 export interface ClassIndex {
   season: number;
@@ -7,15 +8,17 @@ export interface ClassIndex {
   index: number;
 }
 
-const tables = new Map<number, ClassIndex[]>();
-for (const [classCode, name, firstSeason, thousandths] of INDEX_STRETCHES) {
-  thousandths.forEach((value, offset) => {
-    const season = firstSeason + offset;
-    const rows = tables.get(season) ?? [];
-    rows.push({ season, classCode, name: name || classCode, index: value / 1000 });
-    tables.set(season, rows);
-  });
-}
+const tables = groupBy(
+  INDEX_STRETCHES.flatMap(([classCode, name, firstSeason, thousandths]) =>
+    thousandths.map((value, offset): ClassIndex => ({
+      season: firstSeason + offset,
+      classCode,
+      name: name || classCode,
+      index: value / 1000,
+    })),
+  ),
+  row => row.season,
+);
 
 /** Oldest first. */
 export const BUILT_IN_SEASONS: readonly number[] = [...tables.keys()].sort((a, b) => a - b);

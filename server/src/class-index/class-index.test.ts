@@ -32,6 +32,13 @@ describe('the class index', () => {
     expect((await table(2026)).items).toHaveLength(builtIn.length + 1);
   });
 
+  it('takes a row with no season for a row of the season given', async () => {
+    const twice = index =>
+      post(`season,class,index\n2024,KARTX,0.8\n,KARTX,${index}`, '?season=2024');
+    expect((await twice(0.8)).body).toMatchObject({ seasons: [2024], classes: 1 });
+    expect((await twice(0.9)).body.message).toBe('Line 3: class KARTX already has another index.');
+  });
+
   it('refuses a table with no season or a bad row, and keeps what it had', async () => {
     const before = await table(2025);
     expect((await post('class,index\nAS,0.8')).body.message).toContain('--season');

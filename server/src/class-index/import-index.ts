@@ -20,9 +20,11 @@ export async function importIndex(
   bytes: Buffer,
   givenSeason?: number,
 ): Promise<IndexReport> {
-  const rows = readClassIndex(bytes).map(row => {
-    const season = row.season ?? givenSeason;
-    if (!season) throw new FileRefusal('The file has no season column. Give one with --season.');
+  const rows = readClassIndex(bytes, givenSeason).map(({ season, ...row }) => {
+    if (!season)
+      throw new FileRefusal(
+        `The file has no season for class ${row.classCode}. Give one with --season.`,
+      );
     if (givenSeason && season !== givenSeason)
       throw new FileRefusal(`The file has rows for ${season}, not only ${givenSeason}.`);
     return { ...row, season };

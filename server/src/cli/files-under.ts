@@ -1,6 +1,9 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
 
+/** What macOS, Windows and an open Excel leave in a folder. */
+const HIDDEN = /^(\.|~\$|(thumbs\.db|desktop\.ini)$)/i;
+
 const collator = new Intl.Collator('en', { numeric: true });
 
 /** "opener" before "opener-v2" before "opener-v10", so that a correction goes in last. */
@@ -9,7 +12,7 @@ function byStem(a: string, b: string): number {
   return collator.compare(stem(a), stem(b)) || collator.compare(a, b);
 }
 
-/** Each path, or for a folder its files in order of name, without hidden ones such as .DS_Store. */
+/** Each path, or for a folder its files in order of name, without hidden ones. */
 export async function filesUnder(paths: readonly string[]): Promise<string[]> {
   const found: string[][] = [];
   for (const path of paths) {
@@ -23,7 +26,7 @@ export async function filesUnder(paths: readonly string[]): Promise<string[]> {
         file =>
           !relative(path, file)
             .split(sep)
-            .some(part => part.startsWith('.')),
+            .some(part => HIDDEN.test(part)),
       );
     found.push(files?.sort(byStem) ?? [path]);
   }

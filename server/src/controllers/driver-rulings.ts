@@ -66,7 +66,6 @@ export const getDossier = operatorEndpoints.build({
 
 export const getRulings = operatorEndpoints.build({
   shortDescription: 'The rulings in force, oldest first',
-  input: z.object({}),
   output: listOf(view.rulingSchema),
   handler: ({ ctx: { services } }) =>
     services.archive.withRoll(async roll => {
@@ -78,7 +77,6 @@ export const getRulings = operatorEndpoints.build({
 const driverId = idInput;
 
 export const postRuling = operatorEndpoints.build({
-  method: 'post',
   shortDescription: 'Merges, keeps apart, splits, renames or hides drivers',
   input: z.discriminatedUnion('kind', [
     z.object({ kind: z.enum(['merge', 'keep-apart']), driverId, otherId: idInput }),
@@ -92,7 +90,6 @@ export const postRuling = operatorEndpoints.build({
 });
 
 export const deleteRuling = operatorEndpoints.build({
-  method: 'delete',
   shortDescription: 'Undoes a ruling',
   input: z.object({ id: idInput }),
   output: outcome,

@@ -26,7 +26,6 @@ export const getNotebook = userEndpoints.build({
 });
 
 export const postNotebookSync = userEndpoints.build({
-  method: 'post',
   shortDescription: 'Merges changed events and runs, and returns the versions that stand',
   input: z.object({ events: batchOf(notebookEventSchema), runs: batchOf(runEntrySchema) }),
   output: records,

@@ -3,6 +3,7 @@ import { MIN_RAW_MS, formatTime, isConeCount, isRawTime } from '@autocross/rules
 import { LIMITS, refuseOver } from './limits';
 import type { ParsedClass, ParsedEntry, ParsedEvent } from './parsed-event';
 import { printable, quoted } from './printable';
+import { UNCLASSED } from './readers/class-codes';
 import { FileRefusal } from './refusal';
 
 type Warn = (problem: string) => void;
@@ -39,7 +40,7 @@ export function checkEvent(event: ParsedEvent): ParsedEvent {
 }
 
 function checkClass(parsed: ParsedClass, codes: Set<string>, warnings: string[]): ParsedClass {
-  const printed = printable(parsed.code.toUpperCase(), LIMITS.codeLength) || 'UNCLASSED';
+  const printed = printable(parsed.code.toUpperCase(), LIMITS.codeLength) || UNCLASSED;
   let code = printed;
   for (let copy = 2; codes.has(code); copy++) code = `${printed}-${copy}`;
   codes.add(code);

@@ -1,5 +1,6 @@
 import { isIndex } from '@autocross/rules/pax';
 import type { ParsedClass, ParsedEntry } from './parsed-event';
+import { bareCode } from './readers/class-codes';
 import type { IndexLookup } from './scored-event';
 
 /** The class whose index applies to an entry. A group's own code has none. */
@@ -20,8 +21,7 @@ export function eventIndexes(classes: readonly ParsedClass[], table: IndexLookup
       if (index !== null && !printed.has(parsed.code)) printed.set(parsed.code, index);
     }
   }
-  const lookUp: IndexLookup = code =>
-    printed.get(code) ?? table(code) ?? table(code.replace(/[-\s]/g, ''));
+  const lookUp: IndexLookup = code => printed.get(code) ?? table(code) ?? table(bareCode(code));
   return code => lookUp(code) ?? (/..L$/.test(code) ? lookUp(code.slice(0, -1)) : null);
 }
 

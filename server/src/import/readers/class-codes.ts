@@ -30,17 +30,25 @@ const CODES_BY_NAME = new Map([
   ['xtreme street s', 'XS'],
 ]);
 
+/** For entries that the timing crew never put in a class. */
+export const UNCLASSED = 'UNCLASSED';
+
+/** `cam-c` is CAMC. */
+export function bareCode(text: string): string {
+  return text.toUpperCase().replace(/[-\s]/g, '');
+}
+
 /** "CAM-C" is national as CAMC, and "ASL" as the ladies' class of AS. */
 export function isNationalClass(code: string): boolean {
-  const plain = code.toUpperCase().replace(/[-\s]/g, '');
+  const plain = bareCode(code);
   return NATIONAL_CODES.has(plain) || NATIONAL_CODES.has(plain.replace(/L$/, ''));
 }
 
 /** A printed code as it is stored: "cam-c" is CAMC. A club's own codes keep their hyphens. */
 export function plainClassCode(printed: string): string {
   const code = printable(printed.normalize('NFKC').toUpperCase(), LIMITS.codeLength);
-  const bare = code.replace(/\.$/, '');
-  return isNationalClass(bare) ? bare.replace(/[-\s]/g, '') : bare;
+  const own = code.replace(/\.$/, '');
+  return isNationalClass(own) ? bareCode(own) : own;
 }
 
 /**

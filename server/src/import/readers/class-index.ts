@@ -9,7 +9,7 @@ import { readCsv } from './table/csv';
 import { type Row, labelOf, refusalAt } from './table/table';
 
 export interface ClassIndexRow {
-  /** Null where the file does not say. */
+  /** Null where neither the file nor the operator says. */
   season: number | null;
   classCode: string;
   name: string;
@@ -21,7 +21,7 @@ type Columns = Record<keyof ClassIndexRow, number>;
 const SEASON = /^(19|20)\d\d(\.0)?$/;
 
 /** Reads a CSV table of class indexes, with or without a header. Throws `FileRefusal`. */
-export function readClassIndex(bytes: Buffer): ClassIndexRow[] {
+export function readClassIndex(bytes: Buffer, givenSeason: number | null = null): ClassIndexRow[] {
   refuseLargeFile(bytes.length);
   const rows = readCsv(decode(bytes), merit).filter(row => !isHeading(row));
   const header = rows.findIndex(row => columnsNamedIn(row));
@@ -30,6 +30,7 @@ export function readClassIndex(bytes: Buffer): ClassIndexRow[] {
   for (const row of rows.slice(header + 1)) {
     if (columnsNamedIn(row)) continue;
     const found = readRow(row, named ?? columnsByShape(row));
+    found.season ??= givenSeason;
     const key = `${found.season} ${found.classCode}`;
     if (found.index !== (read.get(key) ?? found).index) {
       throw refusalAt(row, `class ${found.classCode} already has another index.`);

@@ -1,14 +1,9 @@
-import { classCodeOf, isNationalClass } from '../class-codes';
-import { type Listing, normalCode } from './listings';
-
-/** For entries that the timing crew never put in a class. */
-const UNCLASSED = 'UNCLASSED';
+import { bareCode, classCodeOf, isNationalClass, UNCLASSED } from '../class-codes';
+import type { Listing } from './listings';
 
 /** Each listing's class code. `links` are the page's links to its classes. */
 export function classCodesOf(listings: Listing[], links: string[]): string[] {
-  const linked = [...new Set(links.map(normalCode))].filter(code =>
-    /^(?!TOP$)\w{1,10}$/.test(code),
-  );
+  const linked = [...new Set(links.map(bareCode))].filter(code => /^(?!TOP$)\w{1,10}$/.test(code));
   const linkSet = new Set(linked);
   const stated = listings.map(listing => statedCode(listing, linkSet));
   const claimed = new Set(stated);
@@ -31,9 +26,9 @@ function statedCode(listing: Listing, linked: Set<string>): string | null {
   const { heading, anchor } = listing;
   const codes = rowCodes(listing);
   const [only] = codes.length === 1 ? codes : [];
-  if (heading?.code) return normalCode(heading.code);
-  if (anchor && (linked.has(normalCode(anchor)) || (heading && /^\w+$/.test(anchor)))) {
-    return normalCode(anchor);
+  if (heading?.code) return bareCode(heading.code);
+  if (anchor && (linked.has(bareCode(anchor)) || (heading && /^\w+$/.test(anchor)))) {
+    return bareCode(anchor);
   }
   if (only && linked.has(only)) return only;
   if (heading?.name) return codeForName(heading.name);

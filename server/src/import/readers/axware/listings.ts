@@ -3,6 +3,7 @@ import type { Run } from '@autocross/rules/run';
 import { LIMITS, refuseOver } from '../../limits';
 import type { ParsedEntry } from '../../parsed-event';
 import { quoted } from '../../printable';
+import { bareCode } from '../class-codes';
 import { readRunCell, readTotalCell, type TotalCell } from './cells';
 import { type Columns, type Field, readPosition } from './columns';
 import type { ClassHeading } from './heading';
@@ -78,7 +79,7 @@ function readEntry(columns: Columns, rows: Cells[], warnings: string[]): Printed
   // Below the first row or line, the Total column holds the gap and the Driver column a sponsor.
   const text = (field: Field): string => rows[0]?.[columns.fields[field] ?? -1]?.lines[0] ?? '';
   const name = text('name') || `${text('firstName')} ${text('lastName')}`.trim();
-  const classCode = normalCode(text('classCode'));
+  const classCode = bareCode(text('classCode'));
   const total = readTotalCell(text('total'));
   const place = `Car ${[text('number'), classCode].join(' ').trim()}, ${name}`;
   return {
@@ -121,9 +122,4 @@ function readRuns(columns: Columns, rows: Cells[], warn: (doubt: string) => void
     }
   }
   return runs;
-}
-
-/** `cam-c` is CAMC. */
-export function normalCode(text: string): string {
-  return text.toUpperCase().replace(/[\s-]/g, '');
 }

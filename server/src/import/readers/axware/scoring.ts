@@ -1,5 +1,5 @@
 import { type RunPick, SCORINGS } from '@autocross/rules/counting-runs';
-import { penalisedMs, type Run } from '@autocross/rules/run';
+import { type Run, sumMs } from '@autocross/rules/run';
 import { oneCourse } from '../run-scoring';
 import type { PrintedEntry } from './listings';
 
@@ -33,7 +33,7 @@ const HIGHEST_FACTOR = 5;
 export function fitOf(scoring: Scoring, entry: PrintedEntry): Fit {
   const counting = scoring.pick(runsUnder(scoring, entry));
   if (counting.length === 0) return { timeMs: null, factor: null };
-  const timeMs = counting.reduce((sum, run) => sum + penalisedMs(run.rawMs, run.cones), 0);
+  const timeMs = sumMs(counting);
   const totalMs = entry.totalMs ?? 0;
   if (totalMs === timeMs) return { timeMs, factor: 1 };
   const factor = entry.index ?? Math.round((totalMs / timeMs) * 1000) / 1000;
