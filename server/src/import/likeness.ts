@@ -7,8 +7,8 @@ import type { ParsedClass, ParsedEntry } from './parsed-event';
 export interface Likeness {
   entrantShare: number;
   /**
-   * Of times set by the same person, or of entries whose times all agree under any name. Lone times
-   * would not do: two large fields that are timed to the hundredth share a third of them by chance.
+   * Of times set by the same person, or of entries whose times all agree under any name. One time to
+   * the hundredth says nothing without its name: two large fields share a third of those by chance.
    */
   timeShare: number;
   /** Times that the same person set in both. Chance gives hardly any. */
@@ -56,7 +56,8 @@ function marksOf(classes: readonly ParsedClass[]): Marks {
     marks.entrants.add(entrant);
     // Someone who stayed at home, or whose car broke, has the same blank runs in both sessions.
     if (times.length === 0) continue;
-    marks.timeCards.add(times.join(' '));
+    const telling = times.length > 1 || times.some(ms => ms % 10 !== 0);
+    if (telling) marks.timeCards.add(times.join(' '));
     times.forEach((ms, at) => marks.timeOfRun.set(`${entrant} ${at}`, ms));
     for (const ms of [...times, entry.timeMs]) if (ms) marks.runs.add(`${entrant} ${ms}`);
     entry.runs.forEach((run, at) => {

@@ -29,11 +29,11 @@ function sheet({ title = TITLE, drivers = 10, pace = 0.137, shift = 0, coned = 0
   });
   return `${title}Class,Driver,Run 1,Run 2\n${rows.join('\n')}`;
 }
-/** Sixty drivers take six runs each within five seconds, so any two such files share many times. */
-function crowd(seed) {
+/** 360 runs fall within five seconds, so any two such files share many times. */
+function crowd(seed, runsEach = 6) {
   const chance = new Chance(seed);
-  const runs = () => Array.from({ length: 6 }, () => chance.between(50, 55).toFixed(2));
-  const rows = Array.from({ length: 60 }, (_, at) => `AS,Driver ${at},${runs()}`);
+  const runs = () => Array.from({ length: runsEach }, () => chance.between(50, 55).toFixed(2));
+  const rows = Array.from({ length: 360 / runsEach }, (_, at) => `AS,Driver ${at},${runs()}`);
   return `${TITLE}Class,Driver,R1,R2,R3,R4,R5,R6\n${rows.join('\n')}`;
 }
 const list = (title, names = NAMES) =>
@@ -140,6 +140,7 @@ describe('another event never overwrites one', () => {
     ['other times and the same absentees', blank(sheet()), blank(afternoon)],
     ['another lone run', oneRun(50), oneRun(51)],
     ['a large field timed to the hundredth', crowd(1), crowd(2)],
+    ['the same with one run each', crowd(1, 1), crowd(2, 1)],
     ['a live page that has started again', sheet({ title: live }), early],
   ])('and asks about %s under one title and file name', async (_case, first, second) => {
     const { eventId } = await send('a.csv', first);
