@@ -9,15 +9,36 @@ import type { ClassPick, Contest, ContestSummary } from '~/lib/api/contests';
 import { statusOf } from '~/lib/api/error';
 import { queryClient } from '~/lib/query/query-client';
 
+const SHORTEST_WAIT_MS = 1000;
+const LONGEST_WAIT_MS = 60 * 60_000;
+
 const keyOf = (id: string): QueryKey =>
   api.queryOptions('get', '/contests/{id}', { params: { path: { id } } }).queryKey;
 
+/**
+ * When to ask again, so that a lock shows by itself. Only the server's clock decides it: a phone
+ * whose own is ahead keeps its picker, and asks at doubling intervals.
+ */
+function untilLock(contests: readonly ContestSummary[]): number | false {
+  const waits = contests
+    .filter(({ status }) => status === 'open')
+    .map(({ lockAt }) => Math.abs(Date.parse(lockAt) - Date.now()));
+  return waits.length > 0 && Math.max(SHORTEST_WAIT_MS, Math.min(...waits, LONGEST_WAIT_MS));
+}
+
 export function useContests(): UseQueryResult<{ items: ContestSummary[] }, unknown> {
-  return api.useQuery('get', '/contests');
+  return api.useQuery('get', '/contests', undefined, {
+    refetchInterval: ({ state }) => untilLock(state.data?.items ?? []),
+  });
 }
 
 export function useContest(id: string): UseQueryResult<Contest, unknown> {
-  return api.useQuery('get', '/contests/{id}', { params: { path: { id } } });
+  return api.useQuery(
+    'get',
+    '/contests/{id}',
+    { params: { path: { id } } },
+    { refetchInterval: ({ state }) => untilLock(state.data ? [state.data] : []) },
+  );
 }
 
 /** The last change that the user made in a class. */

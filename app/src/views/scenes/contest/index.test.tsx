@@ -50,6 +50,19 @@ test('a late pick is told of the lock, and the old one stays', async () => {
   expect(screen.getByText('Ann Lee')).toBeOnTheScreen();
 });
 
+test.each([
+  ['/contests/3', '1 of 1 picked', 'Picks locked'],
+  ['/contests', 'Open', 'Locked'],
+])('%s, left on screen, locks when the server does', async (path, before, after) => {
+  // By the phone's clock the time has come already, and the server says otherwise.
+  const contest = { ...open, lockAt: new Date().toISOString() };
+  serve({ 'GET /contests': () => ({ items: [contest] }), 'GET /contests/3': () => contest });
+  await renderApp(path, { user });
+  await screen.findByText(before);
+  contest.status = 'locked';
+  expect(await screen.findByText(after)).toBeOnTheScreen();
+});
+
 test('a live contest has leaders, the score and the standings', async () => {
   serve({
     'GET /contests/3': {
