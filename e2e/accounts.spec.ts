@@ -36,7 +36,10 @@ test('acceptance 11: deleting signs the user out, and their account is not found
   openAs,
 }) => {
   const account = await site.signUp({ claim: 'Blake Rivers' });
-  await openAs(account, '/');
+  await openAs(account, '/notebook/event');
+  await type(page, 'Title', 'Blake’s unsaved event');
+  page.on('dialog', warning => warning.accept());
+  await page.goto('/');
   await expect.poll(() => storedText(page)).toContain('Blake Rivers');
   await press(page, 'Account');
   await press(page, 'Delete account');

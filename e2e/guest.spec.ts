@@ -58,3 +58,15 @@ test('a guest tours everything with no wall, and the app contacts only its own s
   expect([...origins]).toEqual([site.url]);
   expect(refused).toEqual([]);
 });
+
+test('no tab’s name is cut short on the narrowest phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/');
+  const names = page.getByRole('tab').getByText(/^\w+$/);
+  await expect(names).toHaveCount(5);
+  await page.evaluate(() => document.fonts.load('12px Inter-Regular'));
+  const cut = await names.evaluateAll(all =>
+    all.filter(name => name.scrollWidth > name.clientWidth).map(name => name.textContent),
+  );
+  expect(cut).toEqual([]);
+});

@@ -1,14 +1,13 @@
 import type { Page } from '@playwright/test';
 import { importShortSeason } from './support/season';
 import type { Account, Site } from './support/site';
-import { press } from './support/steps';
+import { button, press } from './support/steps';
 import { expect, expectAccessible, seen, test } from './support/test';
 
 test.use({ siteName: 'rivals' });
 test.beforeAll(({ site }) => importShortSeason(site));
 
 const rows = (page: Page) => page.getByTestId('rival-row').filter({ visible: true });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function following(site: Site, names: string[], claim?: string) {
   const account = await site.signUp({ claim });

@@ -68,3 +68,18 @@ test('values past the limits are explained, and give no figure', async ({ page }
   await addClass(page, /^Class:/, 'Club', '850');
   await expect(seen(page, 'Enter an index from 0.700 to 1.000.')).toBeVisible();
 });
+
+test('classes added in two tabs are both kept', async ({ page, context }) => {
+  const other = await context.newPage();
+  for (const tab of [page, other]) {
+    await tab.goto('/tools');
+    await press(tab, 'All classes');
+  }
+  await addClass(page, /^Class:/, 'Club', '0.850');
+  await expect(other.getByTestId('equivalent-CLUB')).toBeVisible();
+  await addClass(other, /^Class:/, 'Fast', '0.900');
+
+  await page.reload();
+  await press(page, 'All classes');
+  await expect(page.getByTestId(/^equivalent-(CLUB|FAST)$/)).toHaveCount(2);
+});

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
 import { queryClient } from '~/lib/query/query-client';
+import { useDraftStore } from '~/store/drafts';
 import { endSession } from '~/store/session';
 import { resetStandIn } from './stand-in';
 
@@ -36,14 +37,22 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
-notifyManager.setNotifyFunction(notify => void act(notify));
+let errors: jest.SpyInstance;
 
-beforeEach(resetStandIn);
+beforeEach(() => {
+  // The whole app runs here, on its own timers, so not every update can be inside act(). Tests wait
+  // for what they expect instead.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  errors = jest.spyOn(console, 'error').mockClear();
+  resetStandIn();
+});
 
 afterEach(async () => {
   cleanup();
   endSession();
+  useDraftStore.setState({}, true);
   queryClient.clear();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
+  expect(errors).not.toHaveBeenCalled();
 });

@@ -96,6 +96,11 @@ export class Site {
     return (await this.call('GET', `/drivers?q=${encodeURIComponent(name)}`)).items[0].id;
   }
 
+  /** The account's notebook, as the server has it. */
+  notebookOf({ token }: Pick<Account, 'token'>) {
+    return this.call('GET', '/me/notebook', undefined, token);
+  }
+
   /** Makes a new account, which claims the named driver if there is one. */
   async signUp({ claim }: { claim?: string } = {}): Promise<Account> {
     const login = {

@@ -1,11 +1,19 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+export function button(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function field(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
 
 export function press(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return button(page, name).click();
 }
 
 export function type(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
+  return field(page, name).fill(text);
 }
 
 /** Fills in the form that is on screen and sends it. */
@@ -18,4 +26,26 @@ export async function submitCredentials(page: Page, login: { email: string; pass
 /** Everything that the app has stored in the browser, as one text. */
 export function storedText(page: Page) {
   return page.evaluate(() => JSON.stringify({ ...localStorage }));
+}
+
+export const FRONT_LEFT = 'Cold pressures (psi), Front left';
+
+export function runRow(page: Page, number = 1) {
+  return page.getByTestId(`run-${number}`);
+}
+
+/** From the Notebook tab, adds the event "Points 1" and opens its first run. */
+export async function startRun(page: Page) {
+  await press(page, 'Add event');
+  await type(page, 'Title', 'Points 1');
+  await press(page, 'Save event');
+  await press(page, 'Add run');
+}
+
+/** Saves that run too, with one tire at 32 psi. */
+export async function logRun(page: Page) {
+  await startRun(page);
+  await type(page, FRONT_LEFT, '32');
+  await press(page, 'Save run');
+  await expect(runRow(page)).toContainText('Cold 32 / – / – / – psi');
 }

@@ -7,7 +7,7 @@ import {
 import { client } from '~/lib/api/client';
 import { saveDataFile } from '~/lib/data-file';
 import { queryClient } from '~/lib/query/query-client';
-import { updateUser, type User, useUser } from '~/store/session';
+import { type Units, updateUser, type User, useUser } from '~/store/session';
 
 const queryKey = ['get', '/me'];
 
@@ -41,9 +41,7 @@ function useAccountChange<Change>(
   });
 }
 
-type Units = Partial<Pick<User, 'pressureUnit' | 'tempUnit'>>;
-
-export function useSetUnits(): UseMutationResult<User, Error, Units> {
+export function useSetUnits(): UseMutationResult<User, Error, Partial<Units>> {
   return useAccountChange(body => client.PATCH('/me', { body }));
 }
 

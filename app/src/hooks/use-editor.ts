@@ -3,9 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
 import type { Edit } from '~/lib/notebook/edits';
-import { ownerOf } from '~/lib/owner';
 import { editNotebook } from '~/store/notebook';
-import { useSessionStore, useUser } from '~/store/session';
+import { type DraftOptions, useDraft } from './use-draft';
 
 export interface Editor {
   /** Stores the edit and then leaves, by going back unless told how. */
@@ -13,30 +12,10 @@ export interface Editor {
   busy: boolean;
   /** The phone's storage refused the last edit. */
   failed: boolean;
+  /** The form holds changes from an earlier visit that was cut short. */
+  resumed: boolean;
   /** Set while the driver is being asked whether to leave without saving. */
   leaving: { discard: () => void; stay: () => void } | null;
-}
-
-/** What was being typed when a session expired, until its owner is back in that editor. */
-const interrupted = new Map<string, FieldValues>();
-
-function useInterruptedDraft<Form extends FieldValues, Parsed>(
-  { getValues, reset, formState: { isDirty } }: UseFormReturn<Form, unknown, Parsed>,
-  name: string,
-): void {
-  const user = useUser();
-  const [key] = useState(() => `${user && ownerOf(user)}/${name}`);
-  useEffect(() => {
-    const draft = interrupted.get(key);
-    if (draft) reset(draft as Form, { keepDefaultValues: true });
-    interrupted.delete(key);
-  }, [key, reset]);
-  useEffect(() => {
-    if (!isDirty) return;
-    return useSessionStore.subscribe(({ user }, before) => {
-      if (before.user && !user) interrupted.set(key, getValues());
-    });
-  }, [getValues, isDirty, key]);
 }
 
 function useWarningOnClose(unsaved: boolean): void {
@@ -48,10 +27,10 @@ function useWarningOnClose(unsaved: boolean): void {
   }, [unsaved]);
 }
 
-/** Saving, and not losing what is typed, for a notebook form. `name` says what is being edited. */
+/** Saving, and not losing what is typed, for a notebook form. */
 export function useEditor<Form extends FieldValues, Parsed>(
   form: UseFormReturn<Form, unknown, Parsed>,
-  name: string,
+  draftOptions: DraftOptions,
 ): Editor {
   const navigation = useNavigation();
   const [phase, setPhase] = useState<'editing' | 'storing' | 'failed'>('editing');
@@ -59,7 +38,7 @@ export function useEditor<Form extends FieldValues, Parsed>(
   const stored = useRef(false);
   const { isDirty } = form.formState;
 
-  useInterruptedDraft(form, name);
+  const draft = useDraft(form, draftOptions);
   useWarningOnClose(isDirty);
   usePreventRemove(isDirty, ({ data: { action } }) =>
     stored.current ? navigation.dispatch(action) : setHeld(action),
@@ -68,7 +47,14 @@ export function useEditor<Form extends FieldValues, Parsed>(
   return {
     busy: phase === 'storing',
     failed: phase === 'failed',
-    leaving: held && { discard: () => navigation.dispatch(held), stay: () => setHeld(null) },
+    resumed: draft.resumed && isDirty,
+    leaving: held && {
+      stay: () => setHeld(null),
+      discard() {
+        draft.drop();
+        navigation.dispatch(held);
+      },
+    },
     async finish(edit, leave = () => navigation.goBack()) {
       setPhase('storing');
       try {
@@ -79,6 +65,7 @@ export function useEditor<Form extends FieldValues, Parsed>(
       // A second tap on Save must not go back a second screen.
       if (stored.current) return;
       stored.current = true;
+      draft.drop();
       leave();
     },
   };

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { client } from '~/lib/api/client';
 import { removeDataFile } from '~/lib/data-file';
+import { forgetDrafts } from '~/store/drafts';
 import { forgetNotebook, leaveNotebook } from '~/store/notebook';
 import { forgetRecentDrivers } from '~/store/recent-drivers';
 import { endSession, type User, useSessionStore } from '~/store/session';
@@ -18,14 +19,16 @@ function useLeave(): () => void {
 }
 
 /** Works with no signal too: the server is told if it can be, and not waited for. */
-export function useSignOut(): () => Promise<void> {
+export function useSignOut(): UseMutationResult<void, Error, void> {
   const leave = useLeave();
-  return async () => {
-    const headers = { Authorization: `Bearer ${useSessionStore.getState().token}` };
-    await leaveNotebook();
-    leave();
-    client.POST('/auth/logout', { headers }).catch(() => {});
-  };
+  return useMutation({
+    async mutationFn() {
+      const headers = { Authorization: `Bearer ${useSessionStore.getState().token}` };
+      await leaveNotebook();
+      leave();
+      client.POST('/auth/logout', { headers }).catch(() => {});
+    },
+  });
 }
 
 export function useDeleteAccount(user: User): UseMutationResult<void, Error, void> {
@@ -34,6 +37,7 @@ export function useDeleteAccount(user: User): UseMutationResult<void, Error, voi
     async mutationFn() {
       await client.DELETE('/account');
       leave();
+      forgetDrafts(user);
       await forgetNotebook(user);
     },
   });

@@ -4,10 +4,11 @@ import { watchConnection } from '~/lib/query/connection';
 import { keepCacheStored, restoreCache } from '~/lib/query/stored-cache';
 import { keepNotebookSynced } from '~/store/notebook';
 // Modules load on first use, and these stores must have read the phone before then.
+import '~/store/drafts';
 import '~/store/link-request';
 import '~/store/recent-drivers';
 import '~/store/tools';
-import { followOtherTabs, useSessionStore } from '~/store/session';
+import { useSessionStore } from '~/store/session';
 
 /** True once the session and the cache are read, so that the first screen opens with its figures. */
 export function useStartup(): boolean {
@@ -22,7 +23,7 @@ export function useStartup(): boolean {
   useEffect(() => {
     if (!restored) return;
     keepAppForOffline();
-    const stops = [keepCacheStored(), watchConnection(), followOtherTabs(), keepNotebookSynced()];
+    const stops = [keepCacheStored(), watchConnection(), keepNotebookSynced()];
     return () => stops.forEach(stop => stop());
   }, [restored]);
 

@@ -1,7 +1,5 @@
 import { MAGIC_LINK_MINUTES } from '@autocross/rules/account';
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
-import { storedAs } from './storage';
+import { deviceStore } from './storage';
 
 export interface LinkRequest {
   askedAt: number;
@@ -10,9 +8,9 @@ export interface LinkRequest {
 }
 
 /** The magic link that this device asked for. It is stored because the link opens a new tab. */
-export const useLinkRequestStore = create<{ request: LinkRequest | null }>()(
-  persist(() => ({ request: null }), storedAs<{ request: LinkRequest | null }>('link-request', 1)),
-);
+export const useLinkRequestStore = deviceStore<{ request: LinkRequest | null }>('link-request', 1, {
+  request: null,
+});
 
 export function awaitedLink(): LinkRequest | null {
   const { request } = useLinkRequestStore.getState();

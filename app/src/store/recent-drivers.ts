@@ -1,13 +1,9 @@
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
 import type { DriverSummary } from '~/lib/api/drivers';
-import { storedAs } from './storage';
+import { deviceStore } from './storage';
 
 const MOST = 10;
 
-const useStore = create<{ drivers: DriverSummary[] }>()(
-  persist(() => ({ drivers: [] as DriverSummary[] }), storedAs('recent-drivers', 1)),
-);
+const useStore = deviceStore<{ drivers: DriverSummary[] }>('recent-drivers', 1, { drivers: [] });
 
 /** The profiles last opened on this phone, latest first. */
 export function useRecentDrivers(): DriverSummary[] {

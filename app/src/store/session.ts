@@ -1,11 +1,9 @@
-import { Platform } from 'react-native';
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
 import type { components } from '~/lib/api/schema';
 import { ownerOf } from '~/lib/owner';
-import { storedAs } from './storage';
+import { deviceStore } from './storage';
 
 export type User = components['schemas']['User'];
+export type Units = Pick<User, 'pressureUnit' | 'tempUnit'>;
 
 interface Session {
   token: string | null;
@@ -16,7 +14,7 @@ interface Session {
 
 const guest: Session = { token: null, user: null, expired: null };
 
-export const useSessionStore = create<Session>()(persist(() => guest, storedAs('session', 1)));
+export const useSessionStore = deviceStore('session', 1, guest);
 
 /** The signed-in user, or null for a guest. Right offline too. */
 export function useUser(): User | null {
@@ -42,15 +40,4 @@ export function expireSession(refusedToken: string): void {
   if (user && token === refusedToken) {
     useSessionStore.setState({ ...guest, expired: { email: user.email } });
   }
-}
-
-/** Signing in or out in one browser tab does the same in the others. Returns the stop. */
-export function followOtherTabs(): () => void {
-  if (Platform.OS !== 'web') return () => {};
-  const { getOptions, rehydrate } = useSessionStore.persist;
-  const follow = ({ key }: StorageEvent): void => {
-    if (key === getOptions().name) void rehydrate();
-  };
-  window.addEventListener('storage', follow);
-  return () => window.removeEventListener('storage', follow);
 }

@@ -1,10 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createJSONStorage, type PersistOptions } from 'zustand/middleware';
+import { Platform } from 'react-native';
+import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
 
-/** The `persist` options of a device store. A change of shape needs a new version and `migrate`. */
-export function storedAs<State, Stored = State>(
+type DeviceStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', State]]>>;
+
+/** A store that is kept on the device. A change of shape needs a new version and a migration. */
+export function deviceStore<State>(
   name: string,
   version: number,
-): PersistOptions<State, Stored> {
-  return { name: `autocross.${name}`, version, storage: createJSONStorage(() => AsyncStorage) };
+  initial: State,
+): DeviceStore<State> {
+  const key = `autocross.${name}`;
+  const storage = createJSONStorage<State>(() => AsyncStorage);
+  const store = create<State>()(persist(() => initial, { name: key, version, storage }));
+  // A save writes the whole store, so a browser tab that fell behind would undo another's work.
+  if (Platform.OS === 'web') {
+    window.addEventListener('storage', event => {
+      if (event.key === key) void store.persist.rehydrate();
+    });
+  }
+  return store;
 }

@@ -1,6 +1,4 @@
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
-import { storedAs } from './storage';
+import { deviceStore } from './storage';
 
 export interface OwnClass {
   classCode: string;
@@ -13,9 +11,7 @@ interface Tools {
   classId: string;
 }
 
-export const useToolsStore = create<Tools>()(
-  persist((): Tools => ({ ownClasses: [], classId: '' }), storedAs('tools', 1)),
-);
+export const useToolsStore = deviceStore<Tools>('tools', 1, { ownClasses: [], classId: '' });
 
 function without(classCode: string): OwnClass[] {
   return useToolsStore.getState().ownClasses.filter(held => held.classCode !== classCode);

@@ -3,27 +3,27 @@ import { stampAfter } from '@autocross/rules/notebook-merge';
 import { type Changes, type Entries, queued, runsOf } from './entries';
 
 /** A record from an editor. `updatedAt` is that of the version it was opened on, if any. */
-export type Draft<T> = Omit<T, 'updatedAt' | 'deleted'> & { updatedAt?: string };
+type Edited<T> = Omit<T, 'updatedAt' | 'deleted'> & { updatedAt?: string };
 
 /** What the driver did, as changes to the entries at the phone's time. */
 export type Edit = (entries: Entries, nowMs: number) => Changes;
 
 function stamped<T extends { id: string; updatedAt?: string }>(
-  draft: T,
+  edited: T,
   entries: Entries,
   nowMs: number,
 ): T & { updatedAt: string; deleted: false } {
-  const opened = draft.updatedAt ? { updatedAt: draft.updatedAt } : undefined;
-  const updatedAt = stampAfter([opened, entries.get(draft.id)?.record], nowMs);
-  return { ...draft, updatedAt, deleted: false };
+  const opened = edited.updatedAt ? { updatedAt: edited.updatedAt } : undefined;
+  const updatedAt = stampAfter([opened, entries.get(edited.id)?.record], nowMs);
+  return { ...edited, updatedAt, deleted: false };
 }
 
-export function saveEvent(event: Draft<NotebookEvent>): Edit {
+export function saveEvent(event: Edited<NotebookEvent>): Edit {
   return (entries, nowMs) => queued([stamped(event, entries, nowMs)]);
 }
 
 /** If another phone deleted the event while the editor was open, saving brings it back. */
-export function saveRun(run: Draft<RunEntry>, event: NotebookEvent): Edit {
+export function saveRun(run: Edited<RunEntry>, event: NotebookEvent): Edit {
   return (entries, nowMs) => {
     const isGone = entries.get(event.id)?.record.deleted ?? true;
     const restored = isGone ? [stamped(event, entries, nowMs)] : [];

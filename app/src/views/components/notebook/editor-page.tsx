@@ -43,6 +43,9 @@ export function EditorPage({ editor, saveLabel, onSave, deletion, children }: Pr
 
   return (
     <>
+      {editor.resumed && !editor.failed && (
+        <Banner icon="create-outline" message={t('notebook.editor.resumed')} />
+      )}
       {editor.failed && <Banner icon="warning" message={t('notebook.editor.notStored')} />}
       <Page>
         {children}

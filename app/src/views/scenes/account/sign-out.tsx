@@ -7,7 +7,7 @@ import { Dialog } from '~/views/components/dialog';
 
 export function SignOut(): ReactElement {
   const { t } = useTranslation();
-  const signOut = useSignOut();
+  const { mutate: signOut, isPending: busy } = useSignOut();
   const count = usePendingCount();
   const [asking, setAsking] = useState(false);
 
@@ -16,13 +16,14 @@ export function SignOut(): ReactElement {
       <Button
         variant="secondary"
         label={t('account.signOut')}
+        busy={busy}
         onPress={count > 0 ? () => setAsking(true) : signOut}
       />
       <Dialog
         visible={asking && count > 0}
         title={t('account.unsyncedTitle')}
         message={t('account.unsynced', { count })}
-        confirm={{ label: t('account.signOutAnyway'), onPress: signOut }}
+        confirm={{ label: t('account.signOutAnyway'), busy, onPress: signOut }}
         onCancel={() => setAsking(false)}
       />
     </>

@@ -15,6 +15,7 @@ import { usePageTitle } from '~/hooks/use-page-title';
 import { toIsoDate } from '~/lib/format';
 import { i18n } from '~/lib/i18n';
 import type { ScreenProps } from '~/lib/nav/routes';
+import { changedFields } from '~/lib/notebook/changed-fields';
 import { deleteRecord, saveEvent } from '~/lib/notebook/edits';
 import { checkedBy, textFault } from '~/lib/notebook/form-errors';
 import { CHECK_WHILE_TYPING } from '~/lib/typed-run';
@@ -55,14 +56,11 @@ function EventEditor({ stored }: { stored: NotebookEvent | undefined }): ReactEl
   );
   const form = useForm({ ...CHECK_WHILE_TYPING, defaultValues: opened, resolver });
   const { control, getValues, setValue } = form;
-  const editor = useEditor(form, stored?.id ?? 'new event');
+  const editor = useEditor(form, { name: stored?.id ?? 'new event' });
   usePageTitle(t(stored ? 'notebook.editEvent' : 'notebook.addEvent'));
 
   const save = form.handleSubmit(details => {
-    const changed = Object.entries(details).filter(
-      ([field, value]) => value !== opened[field as keyof EventDetails],
-    );
-    const event = { ...(stored ?? details), ...Object.fromEntries(changed), id };
+    const event = { ...(stored ?? details), ...changedFields(details, opened), id };
     const openRuns = StackActions.replace('NotebookEvent', { notebookEventId: id });
     return editor.finish(
       saveEvent(event),

@@ -4,9 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useScales } from '~/hooks/use-notebook';
 import type { Entry } from '~/lib/notebook/entries';
+import { scalesOf } from '~/lib/notebook/scales';
 import { space } from '~/lib/theme';
+import { useUser } from '~/store/session';
 import { PendingMark } from '~/views/components/notebook/sync-status';
 import { PositionBadge } from '~/views/components/position-badge';
 import { Row } from '~/views/components/row';
@@ -17,7 +18,7 @@ import { setupLines } from './setup-lines';
 export function RunRow(props: { entry: Entry<RunEntry>; isBest: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const scales = useScales();
+  const user = useUser();
   const run = props.entry.record;
   const { id, notebookEventId, runNumber } = run;
   return (
@@ -34,11 +35,12 @@ export function RunRow(props: { entry: Entry<RunEntry>; isBest: boolean }): Reac
       title={<RunTime run={run} isBest={props.isBest} />}
       subtitle={
         <>
-          {setupLines(run, scales).map(line => (
-            <Text key={line} size={14} color="quiet">
-              {line}
-            </Text>
-          ))}
+          {user &&
+            setupLines(run, scalesOf(user)).map(line => (
+              <Text key={line} size={14} color="quiet">
+                {line}
+              </Text>
+            ))}
           {!!run.notes && (
             <Text size={14} numberOfLines={2}>
               {run.notes}

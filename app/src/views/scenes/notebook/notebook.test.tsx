@@ -1,16 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { useDraftStore } from '~/store/drafts';
 import { forgetNotebook, leaveNotebook } from '~/store/notebook';
 import { aUser, renderApp } from '../../../../test/render';
 import { calls, refusal, serve } from '../../../../test/stand-in';
+import { press, type } from '../../../../test/steps';
 
-async function fire(label: string, event: string, ...data: string[]) {
-  const element = await screen.findByLabelText(label);
-  await act(async () => fireEvent(element, event, ...data));
-}
-
-const press = (name: string) => fire(name, 'press');
-const type = (label: string, text: string) => fire(label, 'changeText', text);
 const sentRuns = () => calls.flatMap(call => call.body?.runs ?? []);
 const storedKeys = async () =>
   (await AsyncStorage.getAllKeys()).filter(key => /notebook/.test(key));
@@ -75,6 +70,48 @@ test('a save that the phone cannot store says so, and keeps what was typed', asy
   store.mockImplementation(working);
   await saveAndSync();
   expect(sentRuns()).toMatchObject([{ notes: 'Loose on exit' }]);
+});
+
+/** Ends the app as the system would, leaving only what it stored, and starts it at the notebook. */
+async function relaunch(user = aUser()) {
+  const stored = (await AsyncStorage.getItem('autocross.drafts')) ?? '';
+  screen.unmount();
+  useDraftStore.setState({}, true);
+  await AsyncStorage.setItem('autocross.drafts', stored);
+  await useDraftStore.persist.rehydrate();
+  await renderApp('/notebook', { user });
+}
+
+async function reopenRun(user = aUser()) {
+  await relaunch(user);
+  await press(/Points 1/);
+  await press('Add run');
+}
+
+test('a half-typed run outlasts the app, in the units that it was typed in', async () => {
+  await startRun();
+  await type('Hot pressures (psi), Rear left', '34');
+  await type('Notes', 'Half written');
+  await reopenRun(aUser({ pressureUnit: 'bar' }));
+  expect(await screen.findByText(/where you left off/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Hot pressures (psi), Rear left')).toHaveDisplayValue('34');
+  await saveAndSync();
+  expect(sentRuns()).toMatchObject([{ pressuresHot: { rl: 34 }, notes: 'Half written' }]);
+
+  await press('Add run');
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('');
+  expect(useDraftStore.getState()).toEqual({});
+});
+
+test('a half-typed event is kept for its owner alone', async () => {
+  await renderApp('/notebook/event', { user: aUser() });
+  await type('Title', 'Points 2');
+  await relaunch(aUser({ id: '2' }));
+  await press('Add event');
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  await relaunch();
+  await press('Add event');
+  expect(await screen.findByDisplayValue('Points 2')).toBeOnTheScreen();
 });
 
 test('a refusal shows on its run, which is kept until the account is deleted', async () => {

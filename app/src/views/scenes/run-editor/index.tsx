@@ -9,12 +9,15 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEditor } from '~/hooks/use-editor';
-import { useEventLog, useLastSeen, useScales } from '~/hooks/use-notebook';
+import { useEventLog, useLastSeen } from '~/hooks/use-notebook';
 import { usePageTitle } from '~/hooks/use-page-title';
 import type { ScreenProps, StackRoutes } from '~/lib/nav/routes';
 import { deleteRecord, saveRun } from '~/lib/notebook/edits';
 import { type RunForm, runResolver, runToForm } from '~/lib/notebook/run-form';
+import { scalesOf } from '~/lib/notebook/scales';
 import { CHECK_WHILE_TYPING } from '~/lib/typed-run';
+import { draftOf } from '~/store/drafts';
+import { useUser } from '~/store/session';
 import { EditorPage } from '~/views/components/notebook/editor-page';
 import { MissingEntry, NotebookGate } from '~/views/components/notebook/notebook-gate';
 import { Text } from '~/views/components/text';
@@ -45,15 +48,20 @@ interface Props {
 
 function RunEditor({ event, stored, last }: Props): ReactElement {
   const { t } = useTranslation();
-  const currentScales = useScales();
+  const user = useUser()!;
   // Held from opening: were the units changed on another device, 32 psi must not become 32 bar.
-  const [{ id, scales, start, opened, follows }] = useState(() => {
+  const [{ id, draft, scales, start, opened, follows }] = useState(() => {
     const start = stored ?? nextRun(last);
+    const name = stored?.id ?? `new run ${event.id}`;
+    const { pressureUnit, tempUnit } = draftOf(user, name)?.units ?? user;
+    const units = { pressureUnit, tempUnit };
+    const scales = scalesOf(units);
     return {
       id: stored?.id ?? randomUUID(),
-      scales: currentScales,
+      draft: { name, units },
+      scales,
       start,
-      opened: runToForm(start, currentScales),
+      opened: runToForm(start, scales),
       follows: stored ? undefined : last?.runNumber,
     };
   });
@@ -64,10 +72,7 @@ function RunEditor({ event, stored, last }: Props): ReactElement {
   });
   const { control } = form;
   const { pressure, temperature } = scales;
-  const editor = useEditor(
-    form,
-    [stored?.id ?? event.id, pressure.symbol, temperature.symbol].join(),
-  );
+  const editor = useEditor(form, draft);
   usePageTitle(stored ? t('notebook.run', { number: stored.runNumber }) : t('notebook.addRun'));
 
   const save = form.handleSubmit(details =>

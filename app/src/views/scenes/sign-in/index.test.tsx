@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { aUser, renderApp } from '../../../../test/render';
 import { calls, refusal, serve } from '../../../../test/stand-in';
+import { press, type } from '../../../../test/steps';
 
 jest.mock('expo-clipboard', () => ({
   getStringAsync: async () => 'https://results.example/magic-link?token=abc',
@@ -14,16 +15,11 @@ jest.mock('expo-web-browser', () => ({
 
 const session = { token: 'new', user: aUser() };
 
-async function press(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 test('a refusal shows inline, and success leads on to Claim Profile', async () => {
   serve({ 'POST /auth/login': refusal(404, 'account not found'), 'GET /me': session.user });
   await renderApp('/sign-in');
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'pat@example.com');
-  fireEvent.changeText(screen.getByLabelText('Password'), 'slalom in second');
+  await type('E-mail', 'pat@example.com');
+  await type('Password', 'slalom in second');
   await press('Sign in');
   expect(await screen.findByText('account not found')).toBeOnTheScreen();
 
@@ -46,7 +42,7 @@ test('a copied link comes back from the browser, and is redeemed once', async ()
     'GET /me': session.user,
   });
   await renderApp('/sign-in');
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'pat@example.com');
+  await type('E-mail', 'pat@example.com');
   await press('E-mail me a sign-in link');
   await press('Open a copied link');
   expect(await screen.findByText('Find yourself in the results')).toBeOnTheScreen();

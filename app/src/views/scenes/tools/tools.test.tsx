@@ -1,14 +1,11 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { renderApp } from '../../../../test/render';
 import { NO_ANSWER, serve } from '../../../../test/stand-in';
-
-// The form checks its fields after a tick.
-const fire = (element: Parameters<typeof fireEvent>[0], event: string, ...data: string[]) =>
-  act(async () => fireEvent(element, event, ...data));
+import { fire, press, type } from '../../../../test/steps';
 
 async function enter(time: string, className: string) {
-  await fire(await screen.findByLabelText('Raw time (s)'), 'changeText', time);
-  await fire(screen.getByLabelText(/^Class:/), 'press');
+  await type('Raw time (s)', time);
+  await press(/^Class:/);
   await fire(await screen.findByText(className), 'press');
 }
 
@@ -16,7 +13,7 @@ test('the calculator works with no network, on the built-in index', async () => 
   serve({ '*': NO_ANSWER });
   await renderApp('/tools');
   await enter('50,5', 'A Modified');
-  await fire(screen.getByLabelText('Cones'), 'changeText', '1');
+  await type('Cones', '1');
   expect(await within(screen.getByTestId('pax-time')).findByText('52.500')).toBeVisible();
 });
 
@@ -29,8 +26,8 @@ test("the server's table replaces the built-in one, and the run carries to the h
   expect(await screen.findByText('40.653')).toBeVisible();
 
   await fire(screen.getByText('Head-to-Head'), 'press');
-  await fire(await screen.findByLabelText('Run B, Raw time (s)'), 'changeText', '50');
-  await fire(screen.getByLabelText(/^Run B, Class:/), 'press');
+  await type('Run B, Raw time (s)', '50');
+  await press(/^Run B, Class:/);
   await fire(await screen.findByText('Revised Street'), 'press');
   expect(await screen.findByText('Run B wins')).toBeVisible();
 });
