@@ -2,22 +2,27 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useDebounce } from 'use-debounce';
 import { api, client } from '~/lib/api/client';
 import type { EventSummary, EventWithClasses, Result } from '~/lib/api/events';
+import { queryClient } from '~/lib/query/query-client';
 
-export interface EventFilter {
-  q?: string;
-  year?: number;
-  region?: string;
+const TYPING_PAUSE_MS = 200;
+
+export interface EventSearch {
+  query: UseInfiniteQueryResult<EventSummary[], unknown>;
+  /** What the list answers, which follows the typing after a pause. */
+  filter: { q?: string; year?: number; region?: string };
+  loadMore: () => void;
 }
 
 /** Newest first, a page at a time. The last list stays in view while the next one loads. */
-export function useEvents(filter: EventFilter): UseInfiniteQueryResult<EventSummary[], unknown> {
-  return useInfiniteQuery({
+export function useEventSearch(typed: string, year?: number, region?: string): EventSearch {
+  const [q] = useDebounce(typed.trim() || undefined, TYPING_PAUSE_MS);
+  const filter = { q, year, region };
+  const query = useInfiniteQuery({
     queryKey: ['get', '/events', { paged: filter }],
     queryFn: async ({ pageParam: offset, signal }) => {
       const params = { query: { ...filter, offset } };
@@ -28,6 +33,10 @@ export function useEvents(filter: EventFilter): UseInfiniteQueryResult<EventSumm
     select: withoutRepeats,
     placeholderData: keepPreviousData,
   });
+  const loadMore = (): void => {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  };
+  return { query, filter, loadMore };
 }
 
 /** An import between two pages pushes the end of the first onto the second. */
@@ -44,12 +53,10 @@ export function useEvent(id: string): UseQueryResult<EventWithClasses, unknown> 
   return api.useQuery('get', '/events/{id}', { params: { path: { id } } });
 }
 
-export function usePrefetchEvent(): (id: string) => void {
-  const queryClient = useQueryClient();
-  return id =>
-    void queryClient.prefetchQuery(
-      api.queryOptions('get', '/events/{id}', { params: { path: { id } } }),
-    );
+export function prefetchEvent(id: string): void {
+  void queryClient.prefetchQuery(
+    api.queryOptions('get', '/events/{id}', { params: { path: { id } } }),
+  );
 }
 
 export function useClassResults(
@@ -63,13 +70,8 @@ export function useClassResults(
 const RESULT_PATHS: unknown[] = ['/events/{id}', '/events/{id}/results', '/results/{id}'];
 
 /** Fetches again the event, class and result in view. Other classes follow when they are opened. */
-export function useRefreshResults(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return useCallback(
-    () =>
-      queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => RESULT_PATHS.includes(queryKey[1]),
-      }),
-    [queryClient],
-  );
+export function refreshResults(): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => RESULT_PATHS.includes(queryKey[1]),
+  });
 }

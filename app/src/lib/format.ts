@@ -1,3 +1,4 @@
+import { formatTime, toMs } from '@autocross/rules/time';
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import { enUS } from 'date-fns/locale/en-US';
@@ -8,6 +9,11 @@ const counts = new Intl.NumberFormat('en-US');
 /** 1018 → "1,018" */
 export function formatCount(count: number): string {
   return counts.format(count);
+}
+
+/** A time as the API gives it: 48.25 → "48.250" */
+export function formatSeconds(seconds: number): string {
+  return formatTime(toMs(seconds));
 }
 
 /** 1665.22 → "1665" */

@@ -15,12 +15,6 @@ export function statusOf(error: unknown): number | undefined {
   return error instanceof ApiError ? error.status : undefined;
 }
 
-/** True for a 4xx: asking again will not help. */
-export function isRefusal(error: unknown): boolean {
-  const status = statusOf(error) ?? 0;
-  return status >= 400 && status < 500;
-}
-
 export function messageOf(error: unknown): string {
   return error instanceof ApiError ? error.message : i18n.t('common.failure.unknown');
 }

@@ -7,7 +7,6 @@ export type HistoryRow = Schemas['HistoryRow'];
 export type Season = Schemas['Season'];
 export type Stint = Schemas['Stint'];
 export type Opponent = Schemas['Opponent'];
-export type Scoreline = Schemas['Scoreline'];
 export type Comparison = Schemas['Comparison'];
 export type Meeting = Schemas['Meeting'];
 export type ResultDetail = Schemas['ResultDetail'];

@@ -8,9 +8,10 @@ import {
   type RunDetails,
   runDetailsSchema,
 } from '@autocross/rules/notebook';
-import { formatTime, parseTime, toMs, toSeconds } from '@autocross/rules/time';
+import { parseTime, toSeconds } from '@autocross/rules/time';
 import { formatMeasure, type Scale, type Scales } from '@autocross/rules/units';
 import type { Resolver } from 'react-hook-form';
+import { formatSeconds } from '~/lib/format';
 import { i18n } from '~/lib/i18n';
 import { coneLimits, rawTimeLimits } from '~/lib/typed-run';
 import { checkedBy, textFault } from './form-errors';
@@ -25,7 +26,7 @@ export function runToForm(run: RunDetails, { pressure, temperature }: Scales): R
     value === null ? '' : formatMeasure(value, scale);
   return {
     runNumber: String(run.runNumber),
-    rawTime: run.rawTime === null ? '' : formatTime(toMs(run.rawTime)),
+    rawTime: run.rawTime === null ? '' : formatSeconds(run.rawTime),
     cones: run.cones === 0 ? '' : String(run.cones),
     dnf: run.dnf,
     pressuresCold: eachCorner(corner => measure(run.pressuresCold[corner], pressure)),
@@ -53,7 +54,7 @@ function measureFrom(text: string, scale: Scale): number | null {
  * `stored` with what the driver changed since the form was `opened`. An untouched field keeps its
  * stored value: 32 psi shown as 2.21 bar is still 32, and another device's change to it stands.
  */
-export function formToRun(
+function formToRun(
   form: RunForm,
   opened: RunForm,
   stored: RunDetails,

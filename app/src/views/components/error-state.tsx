@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf, statusOf } from '~/lib/api/error';
@@ -14,22 +13,6 @@ export function ErrorState(props: { error: unknown; onRetry: () => void }): Reac
       title={t(status === 0 ? 'common.failure.offlineTitle' : 'common.failure.title')}
       message={unavailable ? t('common.failure.server') : messageOf(props.error)}
       action={{ label: t('common.retry'), onPress: props.onRetry }}
-    />
-  );
-}
-
-export function NotFoundState(props: { title?: string; message?: string }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <EmptyState
-      icon="help-circle-outline"
-      title={props.title ?? t('common.notFound.title')}
-      message={props.message ?? t('common.notFound.message')}
-      action={{
-        label: t('common.notFound.goHome'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
-      }}
     />
   );
 }

@@ -4,7 +4,8 @@ import { useOnline } from '~/hooks/use-online';
 import { statusOf } from '~/lib/api/error';
 import { formatMoment } from '~/lib/format';
 import { Banner } from './banner';
-import { ErrorState, NotFoundState } from './error-state';
+import { ErrorState } from './error-state';
+import { NotFoundState } from './not-found-state';
 import { ListSkeleton } from './skeleton';
 
 /** The part of a query's result, plain or infinite, that says what to show. */

@@ -14,7 +14,7 @@ interface Props extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function SearchField({ label, ...input }: Props): ReactElement {
+function SearchField({ label, ...input }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (

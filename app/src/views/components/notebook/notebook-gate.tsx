@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refreshNotebook, useNotebookStore } from '~/store/notebook';
 import { EmptyState } from '../empty-state';
-import { NotFoundState } from '../error-state';
+import { NotFoundState } from '../not-found-state';
 import { SignInGate } from '../sign-in-gate';
 import { ListSkeleton } from '../skeleton';
 

@@ -1,9 +1,8 @@
-import { formatTime, toMs } from '@autocross/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Result } from '~/lib/api/events';
 import type { ResultDetail } from '~/lib/api/profiles';
-import { formatCount, formatOrdinal, formatSigned } from '~/lib/format';
+import { formatCount, formatOrdinal, formatSeconds, formatSigned } from '~/lib/format';
 import { Card } from '../card';
 import { FactRow } from '../fact-row';
 
@@ -21,8 +20,8 @@ export function Times({ result, detail }: Props): ReactElement | null {
 
   return (
     <Card>
-      {time !== null && <FactRow label={t('result.time')} value={formatTime(toMs(time))} />}
-      {paxTime !== null && <FactRow label={t('result.pax')} value={formatTime(toMs(paxTime))} />}
+      {time !== null && <FactRow label={t('result.time')} value={formatSeconds(time)} />}
+      {paxTime !== null && <FactRow label={t('result.pax')} value={formatSeconds(paxTime)} />}
       {detail && overallPosition !== null && (
         <FactRow
           label={t('result.overall')}

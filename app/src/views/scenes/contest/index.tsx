@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useContest } from '~/hooks/use-contests';
 import { useLiveRefresh } from '~/hooks/use-live-refresh';
 import type { ScreenProps } from '~/lib/nav/routes';
-import { NotFoundState } from '~/views/components/error-state';
+import { NotFoundState } from '~/views/components/not-found-state';
 import { QueryState } from '~/views/components/query-state';
 import { RefreshBar } from '~/views/components/refresh-bar';
 import { Picking } from './picking';

@@ -1,8 +1,8 @@
-import { formatTime, toMs } from '@autocross/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Contest } from '~/lib/api/contests';
+import { formatSeconds } from '~/lib/format';
 import { Row } from '~/views/components/row';
 import { Text } from '~/views/components/text';
 import { classTitle, type ContestClass } from './classes';
@@ -44,7 +44,7 @@ export function LeaderRow({ contest, contestClass }: Props): ReactElement {
           )}
         </>
       }
-      value={time ? formatTime(toMs(time)) : undefined}
+      value={time ? formatSeconds(time) : undefined}
       subvalue={pick && <PickMark state={pick.state} />}
       onPress={contest.classes.includes(code) ? openResults : undefined}
     />

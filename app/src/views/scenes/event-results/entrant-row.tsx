@@ -1,10 +1,9 @@
-import { formatTime, toMs } from '@autocross/rules/time';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { EventSummary, Result } from '~/lib/api/events';
-import { joinFacts } from '~/lib/format';
+import { formatSeconds, joinFacts } from '~/lib/format';
 import { space } from '~/lib/theme';
 import { PositionBadge } from '~/views/components/position-badge';
 import { Row } from '~/views/components/row';
@@ -19,8 +18,6 @@ interface Props {
   relation: 'you' | 'rival' | undefined;
   onPress: () => void;
 }
-
-const seconds = (time: number): string => formatTime(toMs(time));
 
 /** The time that decides the class is at the right, and what went into it is under the car. */
 export function EntrantRow({
@@ -64,7 +61,7 @@ export function EntrantRow({
         </>
       }
       value={outcomeOf(t, result, indexed, eventStatus)}
-      subvalue={gap !== null && position !== 1 ? `+${seconds(gap)}` : undefined}
+      subvalue={gap !== null && position !== 1 ? `+${formatSeconds(gap)}` : undefined}
     />
   );
 }
@@ -77,9 +74,9 @@ function outcomeOf(
 ): string | undefined {
   if (status === 'finished') {
     const deciding = indexed ? paxTime : time;
-    return deciding === null ? '–' : seconds(deciding);
+    return deciding === null ? '–' : formatSeconds(deciding);
   }
-  if (eventStatus === 'final' || status === 'dsq') return t(`eventResults.status.${status}`);
+  if (eventStatus === 'final' || status === 'dsq') return t(`result.runStatus.${status}`);
   // Until the event ends, a driver with no time may still get one.
   return eventStatus === 'live' ? '–' : undefined;
 }
@@ -87,14 +84,14 @@ function outcomeOf(
 function workingsOf(t: TFunction, result: Result, indexed: boolean): string[] {
   const { bestRaw, cones, time, paxTime } = result;
   return [
-    bestRaw !== null && t('eventResults.raw', { time: seconds(bestRaw) }),
+    bestRaw !== null && t('eventResults.raw', { time: formatSeconds(bestRaw) }),
     // Some archives hold totals and no runs.
     bestRaw === null &&
       indexed &&
       time !== null &&
-      t('eventResults.total', { time: seconds(time) }),
-    !!cones && t('eventResults.cones', { count: cones }),
-    !indexed && paxTime !== null && t('eventResults.pax', { time: seconds(paxTime) }),
+      t('eventResults.total', { time: formatSeconds(time) }),
+    !!cones && t('common.cones', { count: cones }),
+    !indexed && paxTime !== null && t('eventResults.pax', { time: formatSeconds(paxTime) }),
   ].filter(text => text !== false);
 }
 

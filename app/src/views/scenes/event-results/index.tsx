@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClassResults, useEvent, useRefreshResults } from '~/hooks/use-events';
+import { refreshResults, useClassResults, useEvent } from '~/hooks/use-events';
 import { useLiveRefresh } from '~/hooks/use-live-refresh';
 import { usePageTitle } from '~/hooks/use-page-title';
 import { statusOf } from '~/lib/api/error';
 import type { ScreenProps } from '~/lib/nav/routes';
 import { EmptyState } from '~/views/components/empty-state';
+import { NotFoundState } from '~/views/components/not-found-state';
 import { QueryState } from '~/views/components/query-state';
 import { RefreshBar } from '~/views/components/refresh-bar';
 import { ListSkeleton } from '~/views/components/skeleton';
@@ -26,20 +27,15 @@ export function EventResultsScreen({
   const results = useClassResults(eventId, shown?.code);
   usePageTitle(event?.name);
 
-  const refresh = useRefreshResults();
-  const waitingSince = useLiveRefresh(refresh, event?.status === 'live');
+  const waitingSince = useLiveRefresh(refreshResults, event?.status === 'live');
 
   const skeleton = <ListSkeleton badge />;
   if (!event || !shown) {
     const notFound = (
-      <EmptyState
-        icon="flag-outline"
+      <NotFoundState
         title={t('eventResults.missing.title')}
         message={t('eventResults.missing.message')}
-        action={{
-          label: t('eventResults.missing.action'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Events' }),
-        }}
+        instead={{ tab: 'Events', label: t('eventResults.missing.action') }}
       />
     );
     return (
@@ -67,14 +63,14 @@ export function EventResultsScreen({
         shown={shown}
         onChange={code => navigation.setParams({ classCode: code })}
       />
-      <QueryState query={{ ...results, refetch: refresh }} skeleton={skeleton}>
+      <QueryState query={{ ...results, refetch: refreshResults }} skeleton={skeleton}>
         {({ items }) => (
           <ClassTable
             key={shown.code}
             eventClass={shown}
             eventStatus={event.status}
             results={items}
-            onRefresh={refresh}
+            onRefresh={refreshResults}
           />
         )}
       </QueryState>

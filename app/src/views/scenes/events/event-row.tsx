@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePrefetchEvent } from '~/hooks/use-events';
+import { prefetchEvent } from '~/hooks/use-events';
 import { useLargeText } from '~/hooks/use-theme';
 import type { EventSummary } from '~/lib/api/events';
 import { entrantsText, whenAndWhere } from '~/lib/event-text';
@@ -12,7 +12,6 @@ import { Text } from '~/views/components/text';
 export function EventRow({ event }: { event: EventSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const prefetch = usePrefetchEvent();
   // Beside the name the count takes two lines, to leave the name room on a narrow screen.
   const entrants = entrantsText(t, event.entrantCount);
   const isLarge = useLargeText();
@@ -26,7 +25,7 @@ export function EventRow({ event }: { event: EventSummary }): ReactElement {
           {isLarge ? entrants : entrants.replace(' ', '\n')}
         </Text>
       }
-      onPressIn={() => prefetch(event.id)}
+      onPressIn={() => prefetchEvent(event.id)}
       onPress={() => navigation.navigate('EventResults', { eventId: event.id })}
     />
   );

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
-import { useEventFilters, useEvents } from '~/hooks/use-events';
+import { useEventFilters, useEventSearch } from '~/hooks/use-events';
 import { ChipBar } from '~/views/components/chip';
 import { EmptyState } from '~/views/components/empty-state';
 import { PickerChip } from '~/views/components/picker-chip';
@@ -9,15 +8,12 @@ import { QueryState } from '~/views/components/query-state';
 import { HeaderSearch } from '~/views/components/search-field';
 import { EventList } from './event-list';
 
-const TYPING_PAUSE_MS = 200;
-
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [year, setYear] = useState<number>();
   const [region, setRegion] = useState<string>();
-  const [q] = useDebounce(typed.trim() || undefined, TYPING_PAUSE_MS);
-  const events = useEvents({ q, year, region });
+  const { query: events, filter, loadMore } = useEventSearch(typed, year, region);
   const filters = useEventFilters();
 
   function showAll(): void {
@@ -27,7 +23,7 @@ export function EventsScreen(): ReactElement {
   }
 
   const empty =
-    q || year || region ? (
+    filter.q || year || region ? (
       <EmptyState
         icon="search"
         title={t('events.noMatch.title')}
@@ -65,11 +61,11 @@ export function EventsScreen(): ReactElement {
         {items => (
           <EventList
             // A new search starts at the top.
-            key={JSON.stringify([q, year, region])}
+            key={JSON.stringify(filter)}
             events={items}
             empty={empty}
             loadingMore={events.isFetchingNextPage}
-            onEndReached={() => events.hasNextPage && !events.isFetching && events.fetchNextPage()}
+            onEndReached={loadMore}
             onRefresh={() => Promise.all([events.refetch(), filters.refetch()])}
           />
         )}

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
-import { useEvent, useEvents } from '~/hooks/use-events';
+import { useEvent, useEventSearch } from '~/hooks/use-events';
 import type { EventSummary } from '~/lib/api/events';
 import { whenAndWhere } from '~/lib/event-text';
 import { Button } from '~/views/components/button';
@@ -63,21 +62,20 @@ function LinkedEvent(props: { label: string; eventId: string; onPress: () => voi
 function EventChoices({ onChoose }: { onChoose: (event: EventSummary) => void }): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const [q] = useDebounce(typed.trim() || undefined, 200);
-  const events = useEvents({ q });
+  const { query, filter, loadMore } = useEventSearch(typed);
   return (
     <>
       <HeaderSearch label={t('events.search')} value={typed} onChangeText={setTyped} />
-      <QueryState query={events}>
+      <QueryState query={query}>
         {items => (
           <List
-            key={q}
+            key={filter.q}
             data={items}
             keyExtractor={event => event.id}
             renderItem={({ item }) => (
               <Row title={item.name} subtitle={whenAndWhere(item)} onPress={() => onChoose(item)} />
             )}
-            onEndReached={() => events.hasNextPage && !events.isFetching && events.fetchNextPage()}
+            onEndReached={loadMore}
             ListEmptyComponent={
               <EmptyState
                 icon="flag-outline"

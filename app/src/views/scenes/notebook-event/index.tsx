@@ -10,6 +10,7 @@ import { refreshNotebook } from '~/store/notebook';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '~/views/components/add-button';
 import { Button } from '~/views/components/button';
 import { EmptyState } from '~/views/components/empty-state';
+import { LinkRow } from '~/views/components/link-row';
 import { List } from '~/views/components/list';
 import { MissingEntry, NotebookGate } from '~/views/components/notebook/notebook-gate';
 import { PendingMark, SyncBanner } from '~/views/components/notebook/sync-status';
@@ -83,9 +84,8 @@ function EventHeading({ log: { event, runs } }: { log: EventLog }): ReactElement
         }
       />
       {!!eventId && (
-        <Row
-          chevron
-          title={<Text color="link">{t('notebook.results')}</Text>}
+        <LinkRow
+          label={t('notebook.results')}
           onPress={() => navigation.navigate('EventResults', { eventId })}
         />
       )}

@@ -1,9 +1,10 @@
 import { penalisedMsOf, type RunEntry } from '@autocross/rules/notebook';
-import { formatTime, toMs } from '@autocross/rules/time';
+import { formatTime } from '@autocross/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatSeconds } from '~/lib/format';
 import type { Entry } from '~/lib/notebook/entries';
 import { scalesOf } from '~/lib/notebook/scales';
 import { space } from '~/lib/theme';
@@ -57,8 +58,8 @@ export function RunRow(props: { entry: Entry<RunEntry>; isBest: boolean }): Reac
 function RunTime({ run, isBest }: { run: RunEntry; isBest: boolean }): ReactElement {
   const { t } = useTranslation();
   const timeMs = penalisedMsOf(run);
-  const raw = run.rawTime !== null && (run.dnf || run.cones > 0) && formatTime(toMs(run.rawTime));
-  const cones = run.cones > 0 && t('notebook.cones', { count: run.cones });
+  const raw = run.rawTime !== null && (run.dnf || run.cones > 0) && formatSeconds(run.rawTime);
+  const cones = run.cones > 0 && t('common.cones', { count: run.cones });
   const untimed = t(run.dnf ? 'notebook.dnf' : 'notebook.noTime');
   return (
     <View style={styles.line}>
