@@ -24,7 +24,8 @@ interface Props<Value> {
   value: Value | undefined;
   onChange: (value: Value) => void;
   onClose: () => void;
-  /** Stays in view under the options. */
+  /** Above and under the options. */
+  header?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -32,49 +33,61 @@ const SEARCH_ABOVE = 10;
 
 const fold = (text: string): string => foldedWords(text).join(' ');
 
-/** Chooses one option and closes. A long list gets a search field. */
+/** Chooses one option and closes. A short list stays by the thumb, and a long one is searched. */
 export function PickerSheet<Value>(props: Props<Value>): ReactElement {
+  const { visible, title, options, header, footer, onClose } = props;
+  const isLong = options.length > SEARCH_ABOVE;
   return (
-    <Sheet tall visible={props.visible} title={props.title} onClose={props.onClose}>
-      <Options {...props} />
-      {props.footer}
+    <Sheet flush tall={isLong} visible={visible} title={title} onClose={onClose}>
+      {isLong ? (
+        <SearchedOptions {...props} />
+      ) : (
+        <>
+          {header}
+          {options.map(option => (
+            <OptionRow key={String(option.value)} {...props} option={option} />
+          ))}
+        </>
+      )}
+      {footer}
     </Sheet>
   );
 }
 
-function Options<Value>({ options, value, onChange, onClose }: Props<Value>): ReactElement {
+function SearchedOptions<Value>(props: Props<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   return (
     <>
-      {options.length > SEARCH_ABOVE && (
-        <HeaderSearch label={t('common.search')} value={query} onChangeText={setQuery} />
-      )}
+      <HeaderSearch label={t('common.search')} value={query} onChangeText={setQuery} />
+      {props.header}
       <List
         key={query}
-        data={matching(options, query)}
-        extraData={value}
+        data={matching(props.options, query)}
         keyExtractor={option => String(option.value)}
         ListEmptyComponent={<EmptyState icon="search" title={t('common.noMatch', { query })} />}
-        renderItem={({ item }) => (
-          <Row
-            title={item.label}
-            subtitle={item.detail}
-            value={item.figure}
-            tinted={item.value === value}
-            right={
-              item.value === value && (
-                <Icon name="checkmark" color="accent" label={t('common.selected')} />
-              )
-            }
-            onPress={() => {
-              onChange(item.value);
-              onClose();
-            }}
-          />
-        )}
+        renderItem={({ item }) => <OptionRow {...props} option={item} />}
       />
     </>
+  );
+}
+
+function OptionRow<Value>(props: Props<Value> & { option: PickerOption<Value> }): ReactElement {
+  const { option, value, onChange, onClose } = props;
+  const { t } = useTranslation();
+  const isChosen = option.value === value;
+  return (
+    <Row
+      title={option.label}
+      subtitle={option.detail}
+      value={option.figure}
+      tinted={isChosen}
+      right={isChosen && <Icon name="checkmark" color="accent" label={t('common.selected')} />}
+      onPress={() => {
+        onChange(option.value);
+        onClose();
+      }}
+    />
   );
 }
 

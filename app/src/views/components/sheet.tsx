@@ -14,10 +14,12 @@ interface Props {
   onClose: () => void;
   /** Takes the full height and leaves padding and scrolling to its content, such as a `List`. */
   tall?: boolean;
+  /** For rows, which run edge to edge. */
+  flush?: boolean;
   children: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, tall, children }: Props): ReactElement {
+export function Sheet({ visible, title, onClose, tall, flush, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -38,7 +40,7 @@ export function Sheet({ visible, title, onClose, tall, children }: Props): React
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={!flush && styles.content}
           >
             {children}
           </ScrollView>

@@ -33,6 +33,6 @@ export function Heading({ contest, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   heading: { padding: space.lg, paddingBottom: space.xs, gap: space.md },
   event: { gap: space.xs },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  place: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  place: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePicking } from '~/hooks/use-contests';
 import { useOnline } from '~/hooks/use-online';
 import type { Contest } from '~/lib/api/contests';
+import { entrantsText } from '~/lib/event-text';
 import { formatMoment, formatRating } from '~/lib/format';
 import { useUser } from '~/store/session';
 import { Banner } from '~/views/components/banner';
@@ -36,12 +37,13 @@ export function Picking({ contest, onRefresh }: Props): ReactElement {
   });
   const picked = classes.filter(({ pick }) => pick).length;
   const choosing = classes.find(({ code }) => code === picker.code);
+  const entrants = choosing?.entrants ?? [];
 
   const signIn = (): void => navigation.navigate('SignIn', { reason: 'picks' });
   const choose = (code: string): void => (user ? setPicker({ code, visible: true }) : signIn());
 
   function pick(driverId: string): void {
-    const name = choosing?.entrants.find(entrant => entrant.driverId === driverId)?.name ?? '';
+    const name = entrants.find(entrant => entrant.driverId === driverId)?.name ?? '';
     save({ classCode: picker.code, driverId, name, state: 'entered' });
   }
 
@@ -89,7 +91,10 @@ export function Picking({ contest, onRefresh }: Props): ReactElement {
       <PickerSheet
         visible={open && picker.visible}
         title={t('contests.pickerTitle', { code: picker.code })}
-        options={(choosing?.entrants ?? []).map(({ driverId, name, car, rating }) => ({
+        header={
+          <SectionHeader title={entrantsText(t, entrants.length)} detail={t('profile.rating')} />
+        }
+        options={entrants.map(({ driverId, name, car, rating }) => ({
           value: driverId,
           label: name,
           detail: car,

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '~/hooks/use-theme';
 import type { EventSummary, Result } from '~/lib/api/events';
 import { formatSeconds, joinFacts } from '~/lib/format';
 import { space } from '~/lib/theme';
@@ -28,6 +29,7 @@ export function EntrantRow({
   onPress,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const isLarge = useLargeText();
   const { position, carClass, classCode, car, gap, trophy } = result;
   const workings = workingsOf(t, result, indexed);
   const carLine = joinFacts([carClass !== classCode && carClass, car]);
@@ -47,7 +49,7 @@ export function EntrantRow({
       subtitle={
         <>
           {!!carLine && (
-            <Text size={14} color="quiet" numberOfLines={1}>
+            <Text size={14} color="quiet" numberOfLines={isLarge ? undefined : 1}>
               {carLine}
             </Text>
           )}

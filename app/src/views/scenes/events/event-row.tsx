@@ -12,7 +12,7 @@ import { Text } from '~/views/components/text';
 export function EventRow({ event }: { event: EventSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Beside the name the count takes two lines, to leave the name room on a narrow screen.
+  // Alone beside the name, the count takes two lines, to leave the name room on a narrow screen.
   const entrants = entrantsText(t, event.entrantCount);
   const isLarge = useLargeText();
   return (
@@ -22,7 +22,7 @@ export function EventRow({ event }: { event: EventSummary }): ReactElement {
       value={<EventStatus status={event.status} />}
       subvalue={
         <Text size={12} color="quiet" align="right">
-          {isLarge ? entrants : entrants.replace(' ', '\n')}
+          {isLarge || event.status !== 'final' ? entrants : entrants.replace(' ', '\n')}
         </Text>
       }
       onPressIn={() => prefetchEvent(event.id)}

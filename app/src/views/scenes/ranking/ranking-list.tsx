@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { prefetchDriver, useOpenDriver } from '~/hooks/use-driver-profile';
 import type { Ranking } from '~/hooks/use-ranking';
 import { useRivalIds } from '~/hooks/use-rivals';
+import { useLargeText } from '~/hooks/use-theme';
 import { useUser } from '~/store/session';
 import { EmptyState } from '~/views/components/empty-state';
 import { ErrorState } from '~/views/components/error-state';
@@ -12,7 +13,7 @@ import { SavedCopyBanner } from '~/views/components/query-state';
 import { ListSkeleton } from '~/views/components/skeleton';
 import { RankingRow } from './ranking-row';
 
-/** A list that opens at a driver shows this many of those just ahead. */
+/** A list that opens at a driver shows this many of those just ahead, if they fit. */
 const ROWS_ABOVE = 3;
 
 interface Props {
@@ -30,7 +31,8 @@ export function RankingList({ ranking, driverId, header, onShowAll }: Props): Re
   const myId = useUser()?.driverId;
   const rivalIds = useRivalIds();
   const drivers = ranking.data?.drivers ?? [];
-  const opensAt = drivers.findIndex(({ id }) => id === driverId) - ROWS_ABOVE;
+  const rowsAbove = useLargeText() ? 0 : ROWS_ABOVE;
+  const opensAt = drivers.findIndex(({ id }) => id === driverId) - rowsAbove;
 
   // A list tells of its edge only once. Asking during another request just waits for that one.
   async function extend(fetchPage: typeof ranking.fetchNextPage): Promise<void> {
