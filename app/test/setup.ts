@@ -50,7 +50,7 @@ beforeEach(() => {
 afterEach(async () => {
   cleanup();
   endSession();
-  useDraftStore.setState({}, true);
+  useDraftStore.setState({ byOwner: {} });
   queryClient.clear();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();

@@ -1,11 +1,12 @@
 // What a release stored on a phone must open in every later one. Never edit a fixture: add one.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import drafts from './fixtures/stored-drafts-1.json';
 import stored from './fixtures/stored-state-0.1.0.json';
 import { calls, NO_ANSWER, serve } from './stand-in';
 
-test('the state that 0.1.0 stored opens whole, with no signal', async () => {
-  await AsyncStorage.multiSet(Object.entries(stored));
+test('the state that 0.1.0 stored, and a draft beside it, open whole, with no signal', async () => {
+  await AsyncStorage.multiSet(Object.entries({ ...stored, ...drafts }));
   serve({ '*': NO_ANSWER, 'GET /server': NO_ANSWER });
   // Stores read the phone as they load, so the app is loaded only now.
   const { renderApp } = jest.requireActual<typeof import('./render')>('./render');
@@ -38,4 +39,8 @@ test('the state that 0.1.0 stored opens whole, with no signal', async () => {
   );
   const sync = calls.find(call => call.route === 'POST /me/notebook/sync');
   expect(sync).toMatchObject({ token: 'fictional-token', body: { runs: [{ rawTime: 50.987 }] } });
+
+  fireEvent.press(screen.getByLabelText('Add run'));
+  expect(await screen.findByDisplayValue('Half written')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Hot pressures (bar), Front left')).toHaveDisplayValue('2.4');
 });

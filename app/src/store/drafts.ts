@@ -10,23 +10,29 @@ export interface Draft {
   units?: Units;
 }
 
-/** By owner, and then by what was being edited. */
-export const useDraftStore = deviceStore<Record<string, Record<string, Draft>>>('drafts', 1, {});
+/** One user's, by what was being edited. */
+type Drafts = Record<string, Draft>;
+
+export const useDraftStore = deviceStore<{ byOwner: Record<string, Drafts> }>('drafts', 1, {
+  byOwner: {},
+});
+
+const draftsOf = (user: User): Drafts => useDraftStore.getState().byOwner[ownerOf(user)] ?? {};
 
 export function draftOf(user: User, name: string): Draft | undefined {
-  return useDraftStore.getState()[ownerOf(user)]?.[name];
+  return draftsOf(user)[name];
 }
 
 /** A full disk is not reported here: the editor still holds the text, and saving it will say so. */
-function replaceDrafts(user: User, drafts: Record<string, Draft>): void {
-  const all = { ...useDraftStore.getState(), [ownerOf(user)]: drafts };
-  if (Object.keys(drafts).length === 0) delete all[ownerOf(user)];
-  Promise.resolve(useDraftStore.setState(all, true)).catch(() => {});
+function replaceDrafts(user: User, drafts: Drafts): void {
+  const byOwner = { ...useDraftStore.getState().byOwner, [ownerOf(user)]: drafts };
+  if (Object.keys(drafts).length === 0) delete byOwner[ownerOf(user)];
+  Promise.resolve(useDraftStore.setState({ byOwner })).catch(() => {});
 }
 
 /** Null drops the draft. */
 export function keepDraft(user: User, name: string, draft: Draft | null): void {
-  const { [name]: held, ...others } = useDraftStore.getState()[ownerOf(user)] ?? {};
+  const { [name]: held, ...others } = draftsOf(user);
   if (draft) replaceDrafts(user, { ...others, [name]: draft });
   else if (held) replaceDrafts(user, others);
 }

@@ -76,7 +76,7 @@ test('a save that the phone cannot store says so, and keeps what was typed', asy
 async function relaunch(user = aUser()) {
   const stored = (await AsyncStorage.getItem('autocross.drafts')) ?? '';
   screen.unmount();
-  useDraftStore.setState({}, true);
+  useDraftStore.setState({ byOwner: {} });
   await AsyncStorage.setItem('autocross.drafts', stored);
   await useDraftStore.persist.rehydrate();
   await renderApp('/notebook', { user });
@@ -100,7 +100,7 @@ test('a half-typed run outlasts the app, in the units that it was typed in', asy
 
   await press('Add run');
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('');
-  expect(useDraftStore.getState()).toEqual({});
+  expect(useDraftStore.getState().byOwner).toEqual({});
 });
 
 test('a half-typed event is kept for its owner alone', async () => {
