@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
 import { queryClient } from '~/lib/query/query-client';
-import { useDraftStore } from '~/store/drafts';
 import { endSession } from '~/store/session';
 import { resetStandIn } from './stand-in';
 
@@ -50,6 +49,8 @@ beforeEach(() => {
 afterEach(async () => {
   cleanup();
   endSession();
+  // A store reads the phone as it loads, which must not be before a test has filled the phone.
+  const { useDraftStore } = jest.requireActual<typeof import('~/store/drafts')>('~/store/drafts');
   useDraftStore.setState({ byOwner: {} });
   queryClient.clear();
   onlineManager.setOnline(true);

@@ -4,6 +4,7 @@ import {
   useMutationState,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { parseISO } from 'date-fns/parseISO';
 import { api, client } from '~/lib/api/client';
 import type { ClassPick, Contest, ContestSummary } from '~/lib/api/contests';
 import { statusOf } from '~/lib/api/error';
@@ -22,7 +23,7 @@ const keyOf = (id: string): QueryKey =>
 function untilLock(contests: readonly ContestSummary[]): number | false {
   const waits = contests
     .filter(({ status }) => status === 'open')
-    .map(({ lockAt }) => Math.abs(Date.parse(lockAt) - Date.now()));
+    .map(({ lockAt }) => Math.abs(parseISO(lockAt).getTime() - Date.now()));
   return waits.length > 0 && Math.max(SHORTEST_WAIT_MS, Math.min(...waits, LONGEST_WAIT_MS));
 }
 
