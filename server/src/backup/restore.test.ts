@@ -119,7 +119,7 @@ test('a restore whose caller goes away changes nothing, and leaves nothing', asy
   const restoring = operator.upload('/operator/restore', file, { replace: true });
   await expect.poll(() => staged(), { timeout: 30_000 }).toBe(true);
   file.destroy(new Error('Interrupted'));
-  await expect(restoring).rejects.toThrow(/Interrupted/);
+  await expect(restoring).rejects.toThrow(/^Interrupted$/);
   await ok(server.guest.get('/health'));
   release();
 

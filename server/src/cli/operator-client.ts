@@ -81,6 +81,7 @@ export class OperatorClient {
     else call.end(isFile ? body : JSON.stringify(body));
 
     const [reply] = (await once(call, 'response').catch((error: Error) => {
+      if (body instanceof Readable && error === body.errored) throw error;
       throw new OperatorError(`The server at ${this.url} did not answer: ${error.message}`);
     })) as [IncomingMessage];
     if (reply.statusCode === 200) return reply;
