@@ -130,3 +130,14 @@ test('the ranking opens at a driver and pages back to the top', async ({ page, s
   await expect(ranked(page, items[0].name)).toBeInViewport();
   await scrollTo(page, ranked(page, 'Avery Reed'), -1500);
 });
+
+test('markup in a name stays text in a search and a profile', async ({ page, site }) => {
+  const name = 'Ann <img src=x>Lee';
+  const classes = { AS: [[name, 50]] as Entry[] };
+  await site.importEvent({ name: '<script>=cmd()</script>', date: daysAgo(900), classes });
+  await page.goto('/drivers');
+  await searchBox(page).fill('ann lee');
+  await found(page).filter({ hasText: name }).click();
+  await expect(seen(page, '<script>=cmd()</script>')).toBeVisible();
+  await expect(page.locator('img[src="x"]')).toHaveCount(0);
+});
