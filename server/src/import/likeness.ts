@@ -37,12 +37,13 @@ function timesOf({ runs, timeMs, paxMs }: ParsedEntry): number[] {
 }
 
 type Kind = 'entrants' | 'timeCards' | 'runs' | 'penalties';
-type Marks = Record<Kind, Set<string>> & {
+/** What a file is compared by. */
+export type Marks = Record<Kind, Set<string>> & {
   /** By entrant and run number. */
   timeOfRun: Map<string, number>;
 };
 
-function marksOf(classes: readonly ParsedClass[]): Marks {
+export function marksOf(classes: readonly ParsedClass[]): Marks {
   const marks: Marks = {
     entrants: new Set(),
     timeCards: new Set(),
@@ -68,8 +69,7 @@ function marksOf(classes: readonly ParsedClass[]): Marks {
   return marks;
 }
 
-export function likenessOf(a: readonly ParsedClass[], b: readonly ParsedClass[]): Likeness {
-  const [ours, theirs] = [marksOf(a), marksOf(b)];
+export function likenessOf(ours: Marks, theirs: Marks): Likeness {
   const shared = (kind: Kind): number =>
     [...ours[kind]].filter(mark => theirs[kind].has(mark)).length;
   const share = (kind: Kind): number =>

@@ -3,9 +3,10 @@ import { addDays, formatISO, parseISO } from 'date-fns';
 import { and, between, eq, lte, or } from 'drizzle-orm';
 import { readSheets } from '../archive/class-sheets';
 import type { Ledger } from '../archive/ledger';
+import { giveWay } from '../archive/pacer';
 import { events } from '../db/schema/events';
 import { eventRecord } from './event-record';
-import { type Likeness, likenessOf } from './likeness';
+import { type Likeness, likenessOf, type Marks, marksOf } from './likeness';
 import { FileRefusal } from './refusal';
 import {
   type Arrival,
@@ -67,8 +68,14 @@ export async function recogniseEvent(ledger: Ledger, arrival: Arrival): Promise<
   if (copy) return { same: copy };
 
   const matches = [];
+  let arriving: Marks | undefined;
   for (const candidate of stored.filter(other => mayShareEntrants(ledger, arrival, other))) {
-    const like = likenessOf(arrival.classes, await readSheets(ledger.db, candidate));
+    arriving ??= marksOf(arrival.classes);
+    // Waiting requests go between the steps, since each is long for a championship.
+    await giveWay();
+    const sheets = await readSheets(ledger.db, candidate);
+    await giveWay();
+    const like = likenessOf(arriving, marksOf(sheets));
     matches.push({ candidate, like, sureness: sureness(arrival, candidate, like) });
   }
   const [best] = matches.sort((a, b) => b.sureness - a.sureness);

@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { axrFile } from '../../../../e2e/support/events';
 import { builtCli, folderOf, newHome } from '../../../test/cli';
