@@ -1,5 +1,7 @@
 import { seasonOf } from '@autocross/rules/event';
+import { LRUCache } from 'lru-cache';
 import type { Archive, ArchivedEvent, Entry } from '../archive/archive';
+import { perArchive } from '../archive/per-archive';
 import { activityOf } from './activity';
 import type { Tally } from './tally';
 
@@ -14,7 +16,18 @@ export interface Career extends Tally {
   ratingChange: number | null;
 }
 
-export function careerOf(archive: Archive, driverId: number): Career {
+const MOST_KEPT = 20_000;
+
+/** Searches and rankings show the same few thousand drivers again and again. */
+const careersIn = perArchive(
+  archive => new LRUCache<number, Career>({ max: MOST_KEPT, memoMethod: id => sumUp(archive, id) }),
+);
+
+export function careerOf(archive: Archive, driverId: number): Readonly<Career> {
+  return careersIn(archive).memo(driverId);
+}
+
+function sumUp(archive: Archive, driverId: number): Career {
   const activity = activityOf(archive);
   const { events, classWins, unopposedWins, trophies, winRate } = activity.tally(driverId);
   // Someone seen only at a school or on an entry list still has to be told from a namesake.

@@ -18,9 +18,9 @@ const refusal = z.object({ message: z.string() }).meta({ id: 'Refusal' });
 const plainResults = new ResultHandler({
   positive: output => output,
   negative: refusal,
-  handler: ({ error, output, request, response }) => {
+  handler: async ({ error, output, request, response }) => {
     if (error) return refuse(error, request, response);
-    const reply = encodeJson(request, output);
+    const reply = await encodeJson(request, output);
     keepReply(response, reply);
     sendJson(response, reply);
   },

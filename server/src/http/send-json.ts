@@ -1,14 +1,15 @@
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, brotliCompressSync, constants, gzip, gzipSync } from 'node:zlib';
 import type { Request, Response } from 'express';
 
-/** Replies between these sizes are compressed here, and `compression` decides on the rest. */
 const LEAST_BYTES = 1024;
-const MOST_BYTES = 512 * 1024;
+/** Up to this size, a trip to the thread pool costs more than compressing does. */
+const MOST_BYTES_IN_PLACE = 48 * 1024;
 
+const QUICK = { level: 3, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } };
 const COMPRESSORS = {
-  br: (body: Buffer): Buffer =>
-    brotliCompressSync(body, { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } }),
-  gzip: (body: Buffer): Buffer => gzipSync(body, { level: 3 }),
+  br: { inPlace: brotliCompressSync, inPool: promisify(brotliCompress) },
+  gzip: { inPlace: gzipSync, inPool: promisify(gzip) },
 };
 
 type Encoding = keyof typeof COMPRESSORS;
@@ -22,15 +23,13 @@ export function acceptedEncoding(request: Request): Encoding | undefined {
   return (['br', 'gzip'] as const).find(name => request.acceptsEncodings(name));
 }
 
-/**
- * Compresses in one quick call. For a reply of ordinary size, the stream that `compression` sets up
- * and its trips to the thread pool cost more than working the reply out.
- */
-export function encodeJson(request: Request, reply: unknown): EncodedJson {
+/** Compresses in one call: the stream that `compression` sets up costs more than most replies. */
+export async function encodeJson(request: Request, reply: unknown): Promise<EncodedJson> {
   const body = Buffer.from(JSON.stringify(reply));
-  const encoding =
-    body.length >= LEAST_BYTES && body.length <= MOST_BYTES && acceptedEncoding(request);
-  return encoding ? { body: COMPRESSORS[encoding](body), encoding } : { body };
+  const encoding = body.length >= LEAST_BYTES && acceptedEncoding(request);
+  if (!encoding) return { body };
+  const compress = COMPRESSORS[encoding][body.length > MOST_BYTES_IN_PLACE ? 'inPool' : 'inPlace'];
+  return { body: await compress(body, QUICK), encoding };
 }
 
 export function sendJson(response: Response, { body, encoding }: EncodedJson): void {
