@@ -8,8 +8,12 @@ import { type Candidate, Shortlist } from './shortlist';
 import { detailCostsOf, type Term, termOf } from './term';
 
 const NO_DETAIL = -1;
-/** Unfinished slips are very many and seldom needed, so a first search goes without them. */
+/**
+ * A search looks among the cheaper matches first, and goes on only if those do not settle the list.
+ * One word is usually settled without slips, and any query without the very many unfinished ones.
+ */
 const BUDGETS = [COST.unfinishedSlip - 1, NO_MATCH];
+const ONE_WORD_BUDGETS = [COST.slip - 1, ...BUDGETS];
 
 /** Why a driver was found. */
 export interface Match {
@@ -77,7 +81,7 @@ export function findDrivers(
     if (withDetails && !detailCosts.some(Boolean)) return;
     attemptOn(roster, { terms: words.map(word => term(word, most)), cost, detailCosts }, shortlist);
   };
-  for (const budget of BUDGETS) {
+  for (const budget of typed.length === 1 ? ONE_WORD_BUDGETS : BUDGETS) {
     // Names alone go first: once they fill the list, the dearer attempts end before they start.
     for (const reading of readings) tryReading(reading, false, budget);
     for (const reading of readings) tryReading(reading, true, budget);
@@ -101,9 +105,13 @@ function attemptOn(roster: Roster, attempt: Attempt, shortlist: Shortlist<Found>
   const { bearers, vocabulary } = roster;
   const fitter = new Fitter(attempt.terms, vocabulary.names);
   const withDetails = attempt.detailCosts.some(Boolean);
+  // Few names fit several words, so that is asked before who bears them.
+  const isFullName = !withDetails && attempt.terms.length > 1;
 
   /** `least` is the cost of the one word that led to the name, which rules most drivers out. */
   function tryName(name: number, least: number): void {
+    const most = shortlist.ceiling - attempt.cost;
+    if (isFullName && fitter.fit(name, most) > most) return;
     for (let at = bearers.first(name); at !== END; at = bearers.after(at)) {
       const driver = bearers.valueAt(at) >> 1;
       const isOther = (bearers.valueAt(at) & 1) === 1;

@@ -1,5 +1,5 @@
 import type { ResultStatus } from '@autocross/rules/event';
-import type { Entry } from '../archive/archive';
+import type { ArchivedEvent, Entry } from '../archive/archive';
 
 export interface Tally {
   /** An event counts once, and gives at most one win, however often the driver entered it. */
@@ -30,15 +30,23 @@ export function tallyFrom(events: number, wins: number, opposed: number, trophie
   return { events, classWins: wins, unopposedWins: wins - opposed, trophies, winRate };
 }
 
-/** Counts any set of one driver's entries, such as a season or a class. */
+function eventsAmong(entries: readonly Entry[], matters: (entry: Entry) => boolean): number {
+  let events = 0;
+  let last: ArchivedEvent | undefined;
+  for (const entry of entries) {
+    if (entry.event === last || !matters(entry)) continue;
+    events++;
+    last = entry.event;
+  }
+  return events;
+}
+
+/** Counts any of one driver's entries, such as a season's or a class's, given in order of event. */
 export function tallyOf(entries: readonly Entry[]): Tally {
-  const counting = entries.filter(entry => entry.counts);
-  const wins = counting.filter(isClassWin);
-  const eventsAmong = (some: Entry[]): number => new Set(some.map(entry => entry.event)).size;
   return tallyFrom(
-    eventsAmong(counting),
-    eventsAmong(wins),
-    eventsAmong(wins.filter(entry => !isUnopposedWin(entry))),
-    counting.filter(entry => entry.trophy).length,
+    eventsAmong(entries, entry => entry.counts),
+    eventsAmong(entries, isClassWin),
+    eventsAmong(entries, entry => isClassWin(entry) && !isUnopposedWin(entry)),
+    entries.filter(entry => entry.counts && entry.trophy).length,
   );
 }

@@ -1,16 +1,26 @@
-import type { Archive, ArchivedEvent, Entry } from '../../archive/archive';
-import { groupBy } from '@autocross/rules/group-by';
+import type { Archive, Entry } from '../../archive/archive';
 
-/** A driver's counting entries by event, oldest first. */
-export type Appearances = Map<ArchivedEvent, Entry[]>;
+/** A driver's entries at one event. */
+export type Appearance = [Entry, ...Entry[]];
 
-export function appearancesOf(archive: Archive, driverId: number): Appearances {
-  return appearancesIn(archive.entriesOf(driverId));
+/** Entries come in order of event, so an event's are next to each other. */
+export function byEvent(entries: readonly Entry[]): Appearance[] {
+  const appearances: Appearance[] = [];
+  for (const entry of entries) {
+    const last = appearances.at(-1);
+    if (last?.[0].event === entry.event) last.push(entry);
+    else appearances.push([entry]);
+  }
+  return appearances;
 }
 
-export function appearancesIn(entries: readonly Entry[]): Appearances {
-  const counting = entries.filter(entry => entry.counts);
-  return groupBy(counting, entry => entry.event);
+/** Those that count, oldest first. */
+export function appearancesIn(entries: readonly Entry[]): Appearance[] {
+  return byEvent(entries.filter(entry => entry.counts));
+}
+
+export function appearancesOf(archive: Archive, driverId: number): Appearance[] {
+  return appearancesIn(archive.entriesOf(driverId));
 }
 
 /** The entry with the best overall PAX position, and failing that the best class position. */

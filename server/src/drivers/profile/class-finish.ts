@@ -1,7 +1,6 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
-import { groupBy } from '@autocross/rules/group-by';
 import type { Archive, Entry } from '../../archive/archive';
-import { byPlace } from './appearances';
+import { type Appearance, byPlace } from './appearances';
 
 const FINISHED = RESULT_STATUSES.indexOf('finished');
 
@@ -21,14 +20,15 @@ export interface ConeCost {
 }
 
 /** One for each class of each event in which the driver's entries count. */
-export function classFinishes(archive: Archive, entries: readonly Entry[]): ClassFinish[] {
-  const counting = entries.filter(entry => entry.counts);
-  return [...groupBy(counting, entry => entry.class).values()].map(inClass =>
-    classFinish(
-      archive,
-      inClass.reduce((best, entry) => (entry.row < best.row ? entry : best)),
-    ),
-  );
+export function classFinishes(archive: Archive, appearances: readonly Appearance[]): ClassFinish[] {
+  const finishes = [];
+  for (const entries of appearances) {
+    for (const entry of entries) {
+      const isBest = !entries.some(other => other.class === entry.class && other.row < entry.row);
+      if (isBest) finishes.push(classFinish(archive, entry));
+    }
+  }
+  return finishes;
 }
 
 /** Reads columns, since a career's classes hold many times more rows than the career. */
@@ -36,15 +36,15 @@ function classFinish(archive: Archive, entry: Entry): ClassFinish {
   const { event } = entry;
   const started = archive.countingRows(event);
   const { status, position } = archive.columnsOf(event);
-  const seen = new Set<number>().add(entry.driverId);
+  const seen = [entry.driverId];
   const rowsAhead = [];
   let opponentsFaced = 0;
   let opponentsBeaten = 0;
   for (let row = entry.class.start; row < entry.class.end; row++) {
     const driverId = event.driverIds[row]!;
-    if (!started[row] || seen.has(driverId)) continue;
+    if (!started[row] || seen.includes(driverId)) continue;
     // Entrants with no name all have the ID 0, and are different people.
-    if (driverId !== 0) seen.add(driverId);
+    if (driverId !== 0) seen.push(driverId);
     opponentsFaced++;
     const order = byPlace(entry.position, (status[row] === FINISHED && position[row]) || null);
     if (order > 0) rowsAhead.push(row);

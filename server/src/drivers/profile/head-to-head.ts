@@ -1,7 +1,7 @@
 import { groupBy } from '@autocross/rules/group-by';
 import { z } from 'zod';
 import type { Archive, ArchivedEvent, Entry, EventClass } from '../../archive/archive';
-import { appearancesOf, bestEntry, type Appearances } from './appearances';
+import { appearancesOf, bestEntry, type Appearance } from './appearances';
 
 const ID_ENDINGS = 2048;
 
@@ -32,8 +32,12 @@ export interface HeadToHead extends Scorelines {
 }
 
 export function headToHead(archive: Archive, firstId: number, secondId: number): HeadToHead {
-  const [firsts, seconds] = [appearancesOf(archive, firstId), appearancesOf(archive, secondId)];
-  const meetings = [...firsts].flatMap(([event, ours]) => {
+  const firsts = appearancesOf(archive, firstId);
+  const seconds = new Map(
+    appearancesOf(archive, secondId).map(theirs => [theirs[0].event, theirs]),
+  );
+  const meetings = firsts.flatMap(ours => {
+    const { event } = ours[0];
     const theirs = seconds.get(event);
     return theirs ? { event, first: bestEntry(ours), second: bestEntry(theirs) } : [];
   });
@@ -43,13 +47,14 @@ export function headToHead(archive: Archive, firstId: number, secondId: number):
 /** Holds one driver against many in one pass over that driver's events, reading no other career. */
 export function scorelinesAgainst(
   archive: Archive,
-  appearances: Appearances,
+  appearances: readonly Appearance[],
   otherIds: readonly number[],
 ): Map<number, Scorelines> {
   const level = (): Scoreline => ({ ahead: 0, behind: 0, tied: 0 });
   const against = new Map(otherIds.map(id => [id, { overall: level(), inClass: level() }]));
   const countingRowsIn = rowFinder(archive, otherIds);
-  for (const [event, entries] of appearances) {
+  for (const entries of appearances) {
+    const { event } = entries[0];
     const { position, overallPosition } = archive.columnsOf(event);
     const ours = entries.map(entry => entry.row);
     for (const [id, theirs] of countingRowsIn(event)) {

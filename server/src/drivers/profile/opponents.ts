@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Archive, Driver } from '../../archive/archive';
 import { driverSummary, driverSummarySchema } from '../summary';
-import type { Appearances } from './appearances';
+import type { Appearance } from './appearances';
 import { scorelinesAgainst, scorelineSchema } from './head-to-head';
 
 const MOST_OPPONENTS = 10;
@@ -21,12 +21,12 @@ type Opponent = z.infer<typeof opponentSchema>;
 export function frequentOpponents(
   archive: Archive,
   driverId: number,
-  appearances: Appearances,
+  appearances: readonly Appearance[],
   today: string,
 ): Opponent[] {
   const met = classMeetingsOf(archive, appearances);
   const drivers: Driver[] = [];
-  for (const { id } of [...met.values()].sort((a, b) => b.events - a.events)) {
+  for (const { id } of mostMetFirst(met.values())) {
     if (drivers.length === MOST_OPPONENTS) break;
     const driver = archive.driver(id);
     if (driver && !driver.hidden && id !== driverId) drivers.push(driver);
@@ -49,10 +49,18 @@ interface Met {
   countedEventId: number;
 }
 
+/** Orders only as many as are read: a long career has met thousands of drivers. */
+function* mostMetFirst(met: Iterable<Met>): Generator<Met> {
+  const byEvents: (Met[] | undefined)[] = [];
+  for (const other of met) (byEvents[other.events] ??= []).push(other);
+  for (const equals of byEvents.reverse()) yield* equals ?? [];
+}
+
 /** Everyone named in the driver's classes, the most recently met first. */
-function classMeetingsOf(archive: Archive, appearances: Appearances): Map<number, Met> {
+function classMeetingsOf(archive: Archive, appearances: readonly Appearance[]): Map<number, Met> {
   const met = new Map<number, Met>();
-  for (const [event, entries] of [...appearances].reverse()) {
+  for (const entries of appearances.toReversed()) {
+    const { event } = entries[0];
     const counting = archive.countingRows(event);
     for (const { start, end } of entries.map(entry => entry.class)) {
       for (let row = start; row < end; row++) {

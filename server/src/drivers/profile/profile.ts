@@ -44,7 +44,8 @@ export type Profile = z.infer<typeof profileSchema>;
 export function profileOf(archive: Archive, driver: Driver, today: string): Profile {
   const started = archive.entriesOf(driver.id).filter(entry => entry.status !== 'dns');
   const entries = withCarsSpeltAlike(started);
-  const finishes = classFinishes(archive, entries);
+  const appearances = appearancesIn(entries);
+  const finishes = classFinishes(archive, appearances);
   const results = historyOf(entries, finishes);
   const ratings = ratingHistory(entries);
   return {
@@ -59,6 +60,6 @@ export function profileOf(archive: Archive, driver: Driver, today: string): Prof
     classes: stintsOf(entries, entry => entry.carClass),
     cars: stintsOf(entries, entry => entry.car),
     coneRecord: coneRecord(entries, results),
-    opponents: frequentOpponents(archive, driver.id, appearancesIn(entries), today),
+    opponents: frequentOpponents(archive, driver.id, appearances, today),
   };
 }

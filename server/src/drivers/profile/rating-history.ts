@@ -1,8 +1,8 @@
-import { groupBy } from '@autocross/rules/group-by';
 import { z } from 'zod';
 import type { Entry } from '../../archive/archive';
 import { resultId } from '../../events/result-id';
 import { published } from '../../ratings/published';
+import { byEvent } from './appearances';
 
 export const ratingPointSchema = z
   .object({
@@ -25,8 +25,9 @@ export function ratingChangeOver(entries: readonly Entry[]): number | null {
 /** One point for each event in which the driver was rated, oldest first. */
 export function ratingHistory(entries: readonly Entry[]): RatingPoint[] {
   const rated = entries.filter(entry => entry.ratingDelta !== null);
-  return [...groupBy(rated, entry => entry.event)].map(([event, atEvent]) => {
+  return byEvent(rated).map(atEvent => {
     const [first] = atEvent;
+    const { event } = first;
     const change = ratingChangeOver(atEvent) ?? 0;
     return {
       date: event.date,

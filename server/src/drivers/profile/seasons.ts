@@ -35,7 +35,7 @@ export function seasonsOf(
   return [...bySeason].reverse().map(([season, inSeason]) => {
     const { events, classWins, trophies } = tallyOf(inSeason);
     const change = ratingChangeOver(inSeason);
-    const best = [...appearancesIn(inSeason).values()].map(bestEntry);
+    const best = appearancesIn(inSeason).map(bestEntry);
     return {
       season,
       events,

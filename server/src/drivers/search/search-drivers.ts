@@ -32,14 +32,9 @@ export function searchDrivers(
   const rankings = rankingsOn(archive, today);
   const activity = activityOf(archive);
   const unranked = rankings.national.length + 1;
-  const lastDriven = (id: number): string => activity.latestEvent(id, 1)?.date ?? '';
-
-  function compareDrivers(a: number, b: number): number {
-    const byRank = (rankings.rankOf(a) ?? unranked) - (rankings.rankOf(b) ?? unranked);
-    if (byRank !== 0) return byRank;
-    const [first, second] = [lastDriven(a), lastDriven(b)];
-    return first > second ? -1 : Number(first < second);
-  }
+  const standing = (id: number): number =>
+    rankings.rankOf(id) ?? unranked + archive.events.length - activity.latestIndex(id, 1);
+  const compareDrivers = (a: number, b: number): number => standing(a) - standing(b);
 
   const options = { limit, compareDrivers };
   const { found, more } = findDrivers(rosterOf(archive), query, options);
