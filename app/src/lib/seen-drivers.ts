@@ -1,4 +1,5 @@
 import { findDrivers } from '@autocross/rules/search/find-drivers';
+import { NameGrid } from '@autocross/rules/search/name-grid';
 import { Roster } from '@autocross/rules/search/roster';
 import type { QueryClient } from '@tanstack/react-query';
 import type { DriverSummary, FoundDriver } from './api/drivers';
@@ -12,6 +13,11 @@ export interface SeenDrivers {
   search(query: string): { items: FoundDriver[]; more: boolean };
 }
 
+function byStanding(a: DriverSummary, b: DriverSummary): number {
+  const last = Number.MAX_SAFE_INTEGER;
+  return (a.rank ?? last) - (b.rank ?? last) || (b.lastSeason ?? 0) - (a.lastSeason ?? 0);
+}
+
 /** The drivers in any reply that this phone has kept, searched as the server searches. */
 export function seenDrivers(cache: QueryClient, recent: readonly DriverSummary[]): SeenDrivers {
   const byId = new Map(recent.map(driver => [driver.id, driver]));
@@ -19,7 +25,7 @@ export function seenDrivers(cache: QueryClient, recent: readonly DriverSummary[]
   replies.sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt);
   for (const { state } of replies) eachDriver(state.data, DEPTH, seen => byId.set(seen.id, seen));
 
-  const drivers = [...byId.values()];
+  const drivers = [...byId.values()].sort(byStanding);
   const roster = new Roster();
   drivers.forEach(({ name, region, usualClass, latestCar }, index) => {
     roster.addDriver(index, name);
@@ -27,18 +33,12 @@ export function seenDrivers(cache: QueryClient, recent: readonly DriverSummary[]
       if (detail) roster.addDetail(index, detail);
     }
   });
-
-  function compareDrivers(first: number, second: number): number {
-    const [a, b] = [drivers[first]!, drivers[second]!];
-    const last = Number.MAX_SAFE_INTEGER;
-    return (a.rank ?? last) - (b.rank ?? last) || (b.lastSeason ?? 0) - (a.lastSeason ?? 0);
-  }
+  const grid = new NameGrid(roster, index => index);
 
   return {
     count: drivers.length,
     search(query) {
-      const options = { limit: MOST_RESULTS, compareDrivers };
-      const { found, more } = findDrivers(roster, query, options);
+      const { found, more } = findDrivers(grid, query, MOST_RESULTS);
       return { items: found.map(({ driver, match }) => ({ ...drivers[driver]!, match })), more };
     },
   };

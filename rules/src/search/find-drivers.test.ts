@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { findDrivers } from './find-drivers';
+import { NameGrid } from './name-grid';
 import { Roster, Vocabulary } from './roster';
 
 interface Person {
@@ -17,11 +18,9 @@ function searchAmong(people: (Person | string)[], limit = 50, vocabulary = new V
     roster.addDriver(driver, name, spellings);
     for (const detail of details) roster.addDetail(driver, detail);
   });
+  const grid = new NameGrid(roster, driver => driver);
   return (query: string) => {
-    const { found, more } = findDrivers(roster, query, {
-      limit,
-      compareDrivers: (a, b) => a - b,
-    });
+    const { found, more } = findDrivers(grid, query, limit);
     return { found, more, names: found.map(({ driver }) => listed[driver]!.name) };
   };
 }
@@ -192,4 +191,19 @@ it('finds nobody by a name that only an earlier roster had', () => {
   expect(after('reed').names).toEqual([]);
   expect(before('voss').names).toEqual([]);
   expect(before('reed').names).toEqual(['Sam Reed']);
+});
+
+it('gives the head of the whole list, however short a list is asked for and whatever came before', () => {
+  const letters = (minLength: number) =>
+    fc.string({ unit: fc.constantFrom(...'abcd'), minLength, maxLength: 6 });
+  const words = fc.sample(letters(3), { seed: 2027, numRuns: 1200 });
+  const people = words.slice(600).map((surname, at) => `${words[at]} ${surname}`);
+  const vocabulary = new Vocabulary();
+  const short = searchAmong(people, 5, vocabulary);
+  const property = fc.property(fc.array(letters(1), { minLength: 1, maxLength: 2 }), typed => {
+    const query = typed.join(' ');
+    const whole = searchAmong(people, people.length, vocabulary)(query).names;
+    expect(short(query)).toMatchObject({ names: whole.slice(0, 5), more: whole.length > 5 });
+  });
+  fc.assert(property, { seed: 2027, numRuns: 200 });
 });

@@ -2,10 +2,11 @@ import { otherFormsOf } from '../nicknames';
 import { COST, NO_MATCH } from './costs';
 import { AS_DETAIL, Fitter } from './fit';
 import { END } from './lists';
+import type { NameGrid } from './name-grid';
 import { queryWords, type Reading, readingsOf } from './query';
 import type { Roster } from './roster';
 import { type Candidate, Shortlist } from './shortlist';
-import { detailCostsOf, type Term, termOf } from './term';
+import { detailCostsOf, type Term } from './term';
 
 const NO_DETAIL = -1;
 /**
@@ -23,12 +24,6 @@ export interface Match {
   details: string[];
   /** Folded beginnings of words, to be marked wherever the row shows them. */
   marks: string[];
-}
-
-export interface FindOptions {
-  limit: number;
-  /** Orders drivers who match equally well. */
-  compareDrivers: (a: number, b: number) => number;
 }
 
 /** One reading of the query, tried against the roster. */
@@ -52,26 +47,23 @@ export interface Findings {
 }
 
 /** The drivers that a query may mean, best match first. */
-export function findDrivers(
-  roster: Roster,
-  query: string,
-  { limit, compareDrivers }: FindOptions,
-): Findings {
+export function findDrivers(grid: NameGrid, query: string, limit: number): Findings {
+  const { roster } = grid;
   const typed = queryWords(query);
   if (typed.length === 0) return { found: [], more: false };
   const { names, details } = roster.vocabulary;
   const terms = new Map<string, Term>();
   const term = (word: string, most: number): Term => {
     const known = terms.get(word);
-    if (!known || known.most < most) terms.set(word, termOf(word, names, typed.length === 1, most));
+    if (!known || known.most < most) terms.set(word, grid.terms.of(word, typed.length === 1, most));
     return terms.get(word)!;
   };
   const readings = readingsOf(typed, {
     isWord: letters => names.find(letters) >= 0 || otherFormsOf(letters).length > 0,
-    canEnd: letters => names.hasCompletion(letters) || term(letters, NO_MATCH).reach > 0,
+    canEnd: letters => names.hasCompletion(letters) || term(letters, NO_MATCH).words.length > 0,
   });
 
-  const shortlist = new Shortlist<Found>(limit + 1, compareDrivers);
+  const shortlist = new Shortlist<Found>(limit + 1);
   const tryReading = ({ words, cost }: Reading, withDetails: boolean, budget: number): void => {
     const most = Math.min(shortlist.ceiling, budget) - cost;
     if (most < 0 || (withDetails && (words.length === 1 || words.length > typed.length))) return;
@@ -79,7 +71,7 @@ export function findDrivers(
       withDetails ? detailCostsOf(word, details, most) : null,
     );
     if (withDetails && !detailCosts.some(Boolean)) return;
-    attemptOn(roster, { terms: words.map(word => term(word, most)), cost, detailCosts }, shortlist);
+    attemptOn(grid, { terms: words.map(word => term(word, most)), cost, detailCosts }, shortlist);
   };
   for (const budget of typed.length === 1 ? ONE_WORD_BUDGETS : BUDGETS) {
     // Names alone go first: once they fill the list, the dearer attempts end before they start.
@@ -95,40 +87,41 @@ export function findDrivers(
 }
 
 /** The terms whose names cover every possible match: the rarest that must be in a name, or all. */
-function leadingTerms({ terms, detailCosts }: Attempt): Term[] {
+function leadingTerms(grid: NameGrid, { terms, detailCosts }: Attempt): Term[] {
   const nameOnly = terms.filter((_, index) => !detailCosts[index]);
-  if (nameOnly.length === 0) return terms;
-  return [nameOnly.reduce((rarest, term) => (term.reach < rarest.reach ? term : rarest))];
+  if (nameOnly.length === 0 || terms.length === 1) return terms;
+  const reaches = nameOnly.map(({ words }) =>
+    words.reduce((sum, word) => sum + grid.firstSlot(word + 1) - grid.firstSlot(word), 0),
+  );
+  return [nameOnly[reaches.indexOf(Math.min(...reaches))]!];
 }
 
-function attemptOn(roster: Roster, attempt: Attempt, shortlist: Shortlist<Found>): void {
-  const { bearers, vocabulary } = roster;
-  const fitter = new Fitter(attempt.terms, vocabulary.names);
+function attemptOn(grid: NameGrid, attempt: Attempt, shortlist: Shortlist<Found>): void {
+  const { names } = grid.roster.vocabulary;
+  const fitter = new Fitter(attempt.terms, names);
   const withDetails = attempt.detailCosts.some(Boolean);
-  // Few names fit several words, so that is asked before who bears them.
-  const isFullName = !withDetails && attempt.terms.length > 1;
 
-  /** `least` is the cost of the one word that led to the name, which rules most drivers out. */
-  function tryName(name: number, least: number): void {
-    const most = shortlist.ceiling - attempt.cost;
-    if (isFullName && fitter.fit(name, most) > most) return;
-    for (let at = bearers.first(name); at !== END; at = bearers.after(at)) {
-      const driver = bearers.valueAt(at) >> 1;
-      const isOther = (bearers.valueAt(at) & 1) === 1;
-      const fixed = attempt.cost + (isOther ? COST.otherSpelling : 0);
-      if (!shortlist.admits(driver, fixed + least)) continue;
-      if (withDetails && !priceDetails(roster, driver, attempt, fitter)) continue;
-      const cost = fixed + fitter.fit(name, shortlist.ceiling - fixed);
-      if (!shortlist.admits(driver, cost)) continue;
-      const spelling = isOther ? vocabulary.names.texts[name]! : null;
-      shortlist.add({ driver, cost, attempt, spelling, places: fitter.places.slice() });
-    }
+  function trySlot(slot: number): void {
+    const driver = grid.driverAt(slot);
+    if (withDetails && !priceDetails(grid.roster, driver, attempt, fitter)) return;
+    const isOther = grid.isOtherSpellingAt(slot);
+    const fixed = attempt.cost + (isOther ? COST.otherSpelling : 0);
+    const cost = fixed + fitter.fit(grid.nameAt(slot), shortlist.ceiling - fixed);
+    const seat = grid.seatAt(slot);
+    if (!shortlist.admits(seat, cost)) return;
+    const spelling = isOther ? names.texts[grid.nameAt(slot)]! : null;
+    shortlist.add({ driver, seat, cost, attempt, spelling, places: fitter.places.slice() });
   }
 
-  for (const { words, costs } of leadingTerms(attempt)) {
+  for (const { words, costs } of leadingTerms(grid, attempt)) {
     for (const word of words) {
-      if (attempt.cost + costs[word]! > shortlist.ceiling) continue;
-      for (const name of vocabulary.names.textsWith[word]!) tryName(name, costs[word]!);
+      // No match through this word can cost less, so once one driver is out, so are the rest.
+      const least = attempt.cost + costs[word]!;
+      const end = grid.firstSlot(word + 1);
+      for (let slot = grid.firstSlot(word); slot < end; slot++) {
+        if (!shortlist.admits(grid.seatAt(slot), least)) break;
+        trySlot(slot);
+      }
     }
   }
 }

@@ -12,8 +12,10 @@ export class Vocabulary {
 /** Who can be found, and by what. Drivers are small whole numbers of the caller's choosing. */
 export class Roster {
   readonly vocabulary: Vocabulary;
-  /** By name: each driver who bears it, doubled, plus 1 where it is only another spelling. */
-  readonly bearers = new Lists();
+  /** Every name that a driver bears, in the order added. */
+  readonly names: number[] = [];
+  /** Beside each, its driver, doubled, plus 1 where it is only another spelling. */
+  readonly bearers: number[] = [];
   /** By driver. */
   readonly details: Lists;
 
@@ -26,8 +28,12 @@ export class Roster {
   addDriver(driver: number, name: string, otherSpellings: readonly string[] = []): void {
     const { names, lastNames } = this.vocabulary;
     lastNames[driver] = names.add(name, lastNames[driver]);
-    this.bearers.add(lastNames[driver], driver * 2);
-    for (const spelling of otherSpellings) this.bearers.add(names.add(spelling), driver * 2 + 1);
+    this.names.push(lastNames[driver]);
+    this.bearers.push(driver * 2);
+    for (const spelling of otherSpellings) {
+      this.names.push(names.add(spelling));
+      this.bearers.push(driver * 2 + 1);
+    }
   }
 
   /** A class, a region or a car. */

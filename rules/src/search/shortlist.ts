@@ -3,6 +3,12 @@ import { NO_MATCH, TOLERANCE } from './costs';
 export interface Candidate {
   driver: number;
   cost: number;
+  /** The lower comes first at equal cost. */
+  seat: number;
+}
+
+function precedes(seat: number, cost: number, other: Candidate): boolean {
+  return (cost - other.cost || seat - other.seat) < 0;
 }
 
 /** The best few candidates so far, in order, one for each driver. */
@@ -11,17 +17,15 @@ export class Shortlist<T extends Candidate> {
   ceiling = NO_MATCH - 1;
   private readonly held: T[] = [];
   private readonly size: number;
-  private readonly compareDrivers: (a: number, b: number) => number;
 
-  constructor(size: number, compareDrivers: (a: number, b: number) => number) {
+  constructor(size: number) {
     this.size = size;
-    this.compareDrivers = compareDrivers;
   }
 
   /** Cheap enough to ask of every match before making a candidate of it. */
-  admits(driver: number, cost: number): boolean {
+  admits(seat: number, cost: number): boolean {
     if (cost > this.ceiling) return false;
-    return this.held.length < this.size || this.precedes(driver, cost, this.held[this.size - 1]!);
+    return this.held.length < this.size || precedes(seat, cost, this.held[this.size - 1]!);
   }
 
   add(candidate: T): void {
@@ -33,7 +37,7 @@ export class Shortlist<T extends Candidate> {
     let [low, high] = [0, held.length];
     while (low < high) {
       const middle = (low + high) >>> 1;
-      if (this.precedes(candidate.driver, candidate.cost, held[middle]!)) high = middle;
+      if (precedes(candidate.seat, candidate.cost, held[middle]!)) high = middle;
       else low = middle + 1;
     }
     held.splice(low, 0, candidate);
@@ -43,11 +47,5 @@ export class Shortlist<T extends Candidate> {
 
   best(): T[] {
     return this.held.filter(candidate => candidate.cost <= this.ceiling);
-  }
-
-  private precedes(driver: number, cost: number, other: T): boolean {
-    return (
-      (cost - other.cost || this.compareDrivers(driver, other.driver) || driver - other.driver) < 0
-    );
   }
 }

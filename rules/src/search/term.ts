@@ -5,27 +5,25 @@ import type { WordIndex } from './word-index';
 /** Shorter words are one slip away from too many others. */
 const SLIP_ALONE_FROM = 3;
 const UNFINISHED_SLIP_FROM = 4;
+const BROAD_FROM = 100;
+const MOST_KEPT = 400;
 
 /** One typed word, with what it costs to take it for each word of a name. */
 export interface Term {
   typed: string;
   /** By word. */
   costs: Uint8Array;
-  /** The words that it can be taken for, and how many names hold them. */
+  /** The words that it can be taken for. */
   words: number[];
-  reach: number;
   /** Words that cost more than this were not looked for. */
   most: number;
 }
 
-export function termOf(typed: string, names: WordIndex, alone: boolean, most: number): Term {
+function termOf(typed: string, names: WordIndex, alone: boolean, most: number): Term {
   const costs = new Uint8Array(names.words.length).fill(NO_MATCH);
-  const term: Term = { typed, costs, words: [], reach: 0, most };
+  const term: Term = { typed, costs, words: [], most };
   const offer = (word: number, cost: number): void => {
-    if (costs[word] === NO_MATCH) {
-      term.words.push(word);
-      term.reach += names.uses[word]!;
-    }
+    if (costs[word] === NO_MATCH) term.words.push(word);
     if (cost < costs[word]!) costs[word] = cost;
   };
   const offerWord = (spelled: string, cost: number): void => {
@@ -44,6 +42,28 @@ export function termOf(typed: string, names: WordIndex, alone: boolean, most: nu
     });
   }
   return term;
+}
+
+/** Makes terms, and keeps the broad ones: they are slow to make, and the same few are typed all day. */
+export class Terms {
+  private readonly kept = new Map<string, Term>();
+  private readonly names: WordIndex;
+
+  constructor(names: WordIndex) {
+    this.names = names;
+  }
+
+  /** It has every word that costs `most` or less, of those known when it was first asked for. */
+  of(typed: string, alone: boolean, most: number): Term {
+    const key = alone ? typed : ` ${typed}`;
+    const known = this.kept.get(key);
+    const term = known && known.most >= most ? known : termOf(typed, this.names, alone, most);
+    if (term.words.length < BROAD_FROM) return term;
+    this.kept.delete(key);
+    this.kept.set(key, term);
+    if (this.kept.size > MOST_KEPT) this.kept.delete(this.kept.keys().next().value!);
+    return term;
+  }
 }
 
 /** What it costs to take a typed word for each class, region or car; null if it fits none. */

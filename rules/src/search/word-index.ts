@@ -17,9 +17,8 @@ export class WordIndex {
   readonly words: string[] = [];
   /** For each word, the texts that hold it. */
   readonly textsWith: number[][] = [];
-  /** For each word, its length and how many texts hold it, which saves visiting either. */
+  /** For each word, its length, which saves fetching the word. */
   readonly lengths: number[] = [];
-  readonly uses: number[] = [];
   /** A text's words are `wordsInOrder` from `starts[text]` up to `starts[text + 1]`. */
   readonly wordsInOrder: number[] = [];
   readonly starts = [0];
@@ -42,7 +41,7 @@ export class WordIndex {
     for (const spelled of foldedWords(text).slice(0, MOST_WORDS)) {
       const word = this.wordNumbers.get(spelled) ?? this.addWord(spelled);
       this.wordsInOrder.push(word);
-      this.uses[word] = this.textsWith[word]!.push(number);
+      this.textsWith[word]!.push(number);
     }
     this.starts.push(this.wordsInOrder.length);
     return number;

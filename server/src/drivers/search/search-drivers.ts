@@ -1,7 +1,9 @@
 import { findDrivers } from '@autocross/rules/search/find-drivers';
+import { NameGrid } from '@autocross/rules/search/name-grid';
 import { z } from 'zod';
 import type { Archive } from '../../archive/archive';
-import { prepareRankings, rankingsOn } from '../../ratings/rankings';
+import { giveWay } from '../../archive/pacer';
+import { prepareRankings, type Rankings, rankingsOn } from '../../ratings/rankings';
 import { activityOf } from '../activity';
 import { driverSummary, driverSummarySchema } from '../summary';
 import { rosterOf } from './roster';
@@ -22,22 +24,27 @@ export interface Search {
   more: boolean;
 }
 
-/** Better matches first, then rank, then the latest to have driven. */
+const grids = new WeakMap<Rankings, NameGrid>();
+
+/** Drivers stand by rank, and the unranked by who drove last. Ranks change with the day. */
+function gridOn(archive: Archive, today: string): NameGrid {
+  const rankings = rankingsOn(archive, today);
+  const activity = activityOf(archive);
+  const last = rankings.national.length + archive.events.length;
+  const standingOf = (id: number): number =>
+    rankings.rankOf(id) ?? last - activity.latestIndex(id, 1);
+  if (!grids.has(rankings)) grids.set(rankings, new NameGrid(rosterOf(archive), standingOf));
+  return grids.get(rankings)!;
+}
+
+/** Better matches first, then by standing. */
 export function searchDrivers(
   archive: Archive,
   query: string,
   limit: number,
   today: string,
 ): Search {
-  const rankings = rankingsOn(archive, today);
-  const activity = activityOf(archive);
-  const unranked = rankings.national.length + 1;
-  const standing = (id: number): number =>
-    rankings.rankOf(id) ?? unranked + archive.events.length - activity.latestIndex(id, 1);
-  const compareDrivers = (a: number, b: number): number => standing(a) - standing(b);
-
-  const options = { limit, compareDrivers };
-  const { found, more } = findDrivers(rosterOf(archive), query, options);
+  const { found, more } = findDrivers(gridOn(archive, today), query, limit);
   return {
     items: found.map(({ driver, match }) =>
       Object.assign(driverSummary(archive, archive.driver(driver)!, today), { match }),
@@ -50,4 +57,6 @@ export function searchDrivers(
 export async function prepareDrivers(archive: Archive, today: string): Promise<void> {
   await prepareRankings(archive, today);
   await rosterOf.prepare(archive);
+  await giveWay();
+  gridOn(archive, today);
 }
