@@ -118,6 +118,7 @@ export const theWin: ResultDetail = {
   ...win,
   driverId: '7',
   driverName: 'Ann Lee',
+  driver: summary,
   number: '4',
   runs: [],
   bestRaw: null,

@@ -116,6 +116,13 @@ describe("a class's results", () => {
     });
   });
 
+  it("give the driver's summary, as the profile has it", async () => {
+    const [{ id, driverId }] = await resultsOf(server, cupId, 'AS');
+    const { driver } = (await server.guest.get(`/results/${id}`)).body;
+    expect(driver.id).toBe(driverId);
+    expect((await server.guest.get(`/drivers/${driverId}`)).body).toMatchObject(driver);
+  });
+
   it.each(['/events/999', '/events/x/results', '/results/1-999', '/results/x'])(
     'answer 404 at %s',
     async path => {

@@ -1,6 +1,8 @@
 import createHttpError from 'http-errors';
 import { z } from 'zod';
 import { readSheets } from '../archive/class-sheets';
+import { todayOn } from '../clock';
+import { driverSummary, driverSummarySchema } from '../drivers/summary';
 import { explainChange, ratingChangeSchema } from '../ratings/explain-change';
 import type { Services } from '../services';
 import { gapBetween, resultOf, resultSchema, withSheets } from './class-results';
@@ -10,6 +12,7 @@ import { entryWithId } from './result-id';
 export const resultDetailSchema = resultSchema
   .extend({
     event: eventSummarySchema,
+    driver: z.union([driverSummarySchema, z.null()]),
     className: z.string(),
     indexed: z.boolean(),
     counted: z.boolean(),
@@ -31,10 +34,12 @@ export function resultDetail(
     const { event, class: eventClass } = entry;
     const [sheet] = await readSheets(services.db, event, eventClass);
     if (!sheet) return null;
+    const driver = archive.driver(entry.driverId);
     const lastTrophy = archive.entriesIn(event, eventClass).findLast(({ trophy }) => trophy);
     return {
       ...resultOf(archive, entry, sheet.entries[entry.row - eventClass.start]!),
       event: eventSummary(event),
+      driver: driver ? driverSummary(archive, driver, todayOn(services.clock)) : null,
       className: eventClass.name,
       indexed: eventClass.indexed,
       counted: eventClass.counted,
