@@ -45,9 +45,7 @@ export function DriverRow({ driver, onPress, onPressIn, right }: Props): ReactEl
       left={<RankBadge rank={driver.rank} />}
       title={
         <View style={styles.title}>
-          <Text style={styles.name}>
-            <Marked text={driver.name} marks={marks} />
-          </Text>
+          <Marked text={driver.name} marks={marks} style={styles.name} />
           {driver.rank === null ? (
             <Text size={12} color="quiet">
               {t('common.unranked')}
@@ -63,7 +61,7 @@ export function DriverRow({ driver, onPress, onPressIn, right }: Props): ReactEl
           <Line text={drives} marks={narrowedBy} />
           <Line lead={t('drivers.hasDriven')} text={earlier.join(', ')} marks={narrowedBy} />
           <View style={styles.career}>
-            <Line text={driver.region && `${driver.region} ·`} marks={narrowedBy} size={12} />
+            <Line text={driver.region} marks={narrowedBy} size={12} />
             <Line text={career} marks={[]} size={12} />
           </View>
         </>
@@ -80,14 +78,7 @@ function holds(text: string, mark: string): boolean {
 }
 
 function Line(props: { lead?: string; text: string; marks: string[]; size?: 12 | 14 }): ReactNode {
-  const { lead, text, marks, size = 14 } = props;
-  if (text === '') return null;
-  return (
-    <Text size={size} color="quiet">
-      {lead}
-      <Marked text={text} marks={marks} size={size} />
-    </Text>
-  );
+  return props.text !== '' && <Marked size={14} color="quiet" {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -99,5 +90,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   name: { flexShrink: 1 },
-  career: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  career: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
 });

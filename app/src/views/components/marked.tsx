@@ -1,29 +1,31 @@
 import { markLetters } from '@autocross/rules/search/marks';
 import type { ReactElement } from 'react';
-import type { TextSize } from '~/lib/theme';
-import { Text } from './text';
+import { Text, type TextProps } from './text';
 
-interface Props {
+interface Props extends Omit<TextProps, 'children'> {
   text: string;
   /** A search match's `marks`. */
   marks: readonly string[];
-  /** The size of the `Text` that this sits in. */
-  size?: TextSize;
+  /** Goes before the text, and is never marked. */
+  lead?: string;
 }
 
 /** Text in which the letters that matched a search stand out, by weight as well as colour. */
-export function Marked({ text, marks, size }: Props): ReactElement {
+export function Marked({ text, marks, lead, ...look }: Props): ReactElement {
   return (
-    <>
-      {markLetters(text, marks).map((stretch, index) =>
-        stretch.marked ? (
-          <Text key={index} testID="marked" size={size} bold color="accent">
-            {stretch.text}
-          </Text>
-        ) : (
-          stretch.text
+    <Text {...look}>
+      {[
+        lead,
+        ...markLetters(text, marks).map((stretch, index) =>
+          stretch.marked ? (
+            <Text key={index} testID="marked" size={look.size} bold color="accent">
+              {stretch.text}
+            </Text>
+          ) : (
+            stretch.text
+          ),
         ),
-      )}
-    </>
+      ]}
+    </Text>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '~/hooks/use-theme';
 import { PositionBadge } from './position-badge';
 
 /** A rank at the left of a row, in a column wide enough that names line up down to rank 9,999. */
@@ -8,12 +9,13 @@ export function RankBadge({ rank }: { rank: number | null }): ReactElement {
   const { t } = useTranslation();
   const spokenLabel = rank === null ? t('common.unranked') : t('drivers.rank', { rank });
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, !useLargeText() && styles.tucked]}>
       <PositionBadge position={rank} spokenLabel={spokenLabel} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { minWidth: 44, marginHorizontal: -4, alignItems: 'center' },
+  column: { minWidth: 44, alignItems: 'center' },
+  tucked: { marginHorizontal: -4 },
 });

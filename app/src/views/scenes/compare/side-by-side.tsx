@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useComparison } from '~/hooks/use-driver-profile';
 import { usePageTitle } from '~/hooks/use-page-title';
 import { messageOf, statusOf } from '~/lib/api/error';
 import type { Comparison } from '~/lib/api/profiles';
-import { space } from '~/lib/theme';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { DriverNotFound } from '~/views/components/driver-not-found';
@@ -17,6 +15,7 @@ import { RatingChart } from '~/views/components/rating-chart';
 import { ResultSheet } from '~/views/components/result-sheet';
 import { SectionHeader } from '~/views/components/section-header';
 import { ShareButton } from '~/views/components/share-button';
+import { Cards } from '../driver-profile/cards';
 import { Figures } from './figures';
 import { MeetingRow } from './meeting-row';
 import { Scoreboard } from './scoreboard';
@@ -86,13 +85,13 @@ function Loaded(props: {
         ListHeaderComponent={
           <>
             <Scoreboard comparison={comparison} />
-            <View style={styles.cards}>
+            <Cards>
               <Figures comparison={comparison} />
               <Card title={t('profile.ratingHistory')} padded>
                 <RatingChart lines={lines} onOpen={openResult} />
               </Card>
               <Button variant="secondary" label={t('compare.change')} onPress={onChange} />
-            </View>
+            </Cards>
             {meetings.length > 0 && (
               <SectionHeader
                 title={t('compare.shared', { count: meetings.length })}
@@ -106,5 +105,3 @@ function Loaded(props: {
     </>
   );
 }
-
-const styles = StyleSheet.create({ cards: { padding: space.md, gap: space.md } });

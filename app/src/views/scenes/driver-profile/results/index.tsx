@@ -54,7 +54,10 @@ function SeasonHeader(season: Season): ReactElement {
       title={String(season.season)}
       detail={joinFacts([
         tallyLine(t, season),
-        ratingChange !== null && t('profile.seasonChange', { change: formatSigned(ratingChange) }),
+        ratingChange !== null &&
+          t(Math.abs(ratingChange) < 0.5 ? 'profile.seasonLevel' : 'profile.seasonChange', {
+            change: formatSigned(ratingChange),
+          }),
       ])}
     />
   );
