@@ -33,3 +33,5 @@ const scriptBytes = readdirSync(dist, { recursive: true, encoding: 'utf8' })
   .filter(file => file.endsWith('.js'))
   .reduce((bytes, file) => bytes + gzipSync(readFileSync(join(dist, file))).length, 0);
 console.log(`JavaScript: ${Math.round(scriptBytes / 1000)} KB gzipped, of ${SCRIPT_BUDGET / 1000}`);
+if (scriptBytes > SCRIPT_BUDGET)
+  throw new Error('The web app has more JavaScript than its budget.');
