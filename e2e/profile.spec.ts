@@ -79,6 +79,38 @@ test('the chart names the event under the mouse, and follows the arrow keys', as
   await expect(readout).toContainText('Points Event 2');
 });
 
+test.describe('by touch', () => {
+  test.use({ hasTouch: true, viewport: { width: 390, height: 780 } });
+
+  test('a drag across the chart names events, and a drag up it scrolls', async ({ page }) => {
+    await page.goto(`/drivers/${avery}`);
+    const chart = page.getByRole('slider', { name: /over 3 events/ });
+    const readout = page.getByTestId('chart-readout');
+    await expect(readout).toContainText('Points Event 3');
+    const { x, y, width } = (await chart.boundingBox())!;
+    const finger = await page.context().newCDPSession(page);
+    const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...at: number[][]) =>
+      finger.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: at.map(([across = 0, down = 0]) => ({ x: x + across, y: y + down })),
+      });
+
+    await touch('touchStart', [45, 60]);
+    await expect(readout).toContainText('Points Event 1');
+    for (let across = 65; across < width; across += 20) await touch('touchMove', [across, 64]);
+    await expect(readout).toContainText('Points Event 3');
+    for (let across = width; across > 40; across -= 20) await touch('touchMove', [across, 60]);
+    await touch('touchEnd');
+    await expect(readout).toContainText('Points Event 1');
+    expect((await chart.boundingBox())?.y).toBe(y);
+
+    await touch('touchStart', [150, 100]);
+    for (let down = 80; down >= -100; down -= 20) await touch('touchMove', [150, down]);
+    await touch('touchEnd');
+    await expect.poll(async () => (await chart.boundingBox())?.y).toBeLessThan(y - 100);
+  });
+});
+
 test('a searched driver is compared with', async ({ page }) => {
   await page.goto(`/drivers/${avery}`);
   await press(page, 'Compare');
@@ -94,6 +126,20 @@ test('the header paints from the tapped row while the server is silent', async (
   await page.goto('/drivers?q=avery');
   await page.getByTestId('driver-row').click();
   await expect(page.getByTestId('profile-header')).toContainText(/Avery Stone.*67%/);
+});
+
+test('the header paints from a result too, and one step back leaves it', async ({ page, site }) => {
+  const { results } = await site.call('GET', `/drivers/${avery}`);
+  await page.route(`**/api/drivers/${avery}`, () => {});
+  await page.goto(`/events/${results[0].eventId}?classCode=AS`);
+  await press(page, /Avery Stone/);
+  await expect(page.getByTestId('rating-change')).toBeVisible();
+  await press(page, 'Driver profile');
+  await expect(page).toHaveURL(`/drivers/${avery}`);
+  await expect(page.getByTestId('profile-header')).toContainText(/Avery Stone.*67%/);
+  await page.goBack();
+  await expect(page.getByTestId('profile-header')).toBeHidden();
+  await expect(seen(page, 'Blake Rivers')).toBeVisible();
 });
 
 test('sharing copies a link, and a user with no claim can claim', async ({

@@ -1,10 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
+import { Platform } from 'react-native';
+import { afterPaint } from '~/lib/after-paint';
 import { api } from '~/lib/api/client';
 import type { DriverSummary } from '~/lib/api/drivers';
 import type { Comparison, Profile } from '~/lib/api/profiles';
 import { queryClient } from '~/lib/query/query-client';
+import { useOpeningProfile } from '~/store/opening-profile';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the generated types give it
 const profileQuery = (id: string) =>
@@ -20,9 +23,9 @@ export function useDriverProfile(id: string | null | undefined): UseQueryResult<
   );
 }
 
-/** For a row's `onPressIn`: the request leaves before the finger lifts. */
+/** For a row's `onPressIn`. A quick tap reports that as it ends, so the request waits for a frame. */
 export function prefetchDriver({ id }: { id: string }): void {
-  void queryClient.prefetchQuery(profileQuery(id));
+  afterPaint(() => void queryClient.prefetchQuery(profileQuery(id)));
 }
 
 /** Files a profile that came through a merged driver's old ID under its own. */
@@ -40,7 +43,10 @@ export function useOpenDriver(): (driver: DriverSummary | { id: string }) => voi
       // The second tap of a double tap arrives while the screen is being covered.
       if (!navigation.isFocused()) return;
       tapped = 'winRate' in driver ? driver : undefined;
-      navigation.dispatch(StackActions.push('DriverProfile', { driverId: driver.id }));
+      const push = (): void =>
+        navigation.dispatch(StackActions.push('DriverProfile', { driverId: driver.id }));
+      if (tapped && Platform.OS === 'web') useOpeningProfile.setState({ driver: tapped, push });
+      else push();
     },
     [navigation],
   );

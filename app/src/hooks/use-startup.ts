@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { afterPaint } from '~/lib/after-paint';
 import { keepAppForOffline } from '~/lib/open-offline';
 import { watchConnection } from '~/lib/query/connection';
 import { keepCacheStored, restoreCache } from '~/lib/query/stored-cache';
@@ -22,8 +23,14 @@ export function useStartup(): boolean {
 
   useEffect(() => {
     if (!restored) return;
-    keepAppForOffline();
-    const stops = [keepCacheStored(), watchConnection(), keepNotebookSynced()];
+    const stops = [keepCacheStored(), watchConnection()];
+    stops.push(
+      // These are slow to start, and the first screen shows without them.
+      afterPaint(() => {
+        keepAppForOffline();
+        stops.push(keepNotebookSynced());
+      }),
+    );
     return () => stops.forEach(stop => stop());
   }, [restored]);
 

@@ -65,7 +65,7 @@ export function Summary({ result, detail, onLeave }: Props): ReactElement {
           label={t('result.openProfile')}
           onPress={() => {
             onLeave();
-            openDriver({ id: driverId });
+            openDriver(detail?.driver ?? { id: driverId });
           }}
         />
       )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLargeText, useTheme } from '~/hooks/use-theme';
@@ -9,7 +9,6 @@ import { space } from '~/lib/theme';
 import { Card } from '~/views/components/card';
 import { Bone } from '~/views/components/skeleton';
 import { Text } from '~/views/components/text';
-import { Actions } from './actions';
 import { Headlines } from './headlines';
 import type { Section, SectionProps } from './sections';
 
@@ -20,11 +19,12 @@ const LONG_NAME = 22;
 interface Props extends Pick<SectionProps, 'showResults'> {
   /** Unknown while a profile that was opened from a link loads. */
   driver: DriverSummary | undefined;
-  ranks: Profile['ranks'] | undefined;
+  ranks?: Profile['ranks'];
+  actions?: ReactNode;
   show: (section: Section) => void;
 }
 
-export function Header({ driver, ...rest }: Props): ReactElement {
+export function Header({ driver, actions, ...rest }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLarge = useLargeText();
@@ -50,7 +50,7 @@ export function Header({ driver, ...rest }: Props): ReactElement {
         {driver ? (
           <>
             <Headlines driver={driver} {...rest} />
-            <Actions driver={driver} />
+            {actions}
           </>
         ) : (
           <Card padded>

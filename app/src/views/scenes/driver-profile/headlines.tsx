@@ -15,7 +15,7 @@ import type { Section, SectionProps } from './sections';
 
 interface Props extends Pick<SectionProps, 'showResults'> {
   driver: DriverSummary;
-  ranks: Profile['ranks'] | undefined;
+  ranks?: Profile['ranks'];
   show: (section: Section) => void;
 }
 

@@ -11,6 +11,7 @@ import { SavedCopyBanner } from '~/views/components/query-state';
 import { ResultSheet } from '~/views/components/result-sheet';
 import { ShareButton } from '~/views/components/share-button';
 import { ListSkeleton } from '~/views/components/skeleton';
+import { Actions } from './actions';
 import { Header } from './header';
 import { itemsOf } from './items';
 import { ProfileList } from './profile-list';
@@ -65,13 +66,21 @@ export function DriverProfileScreen({
 
   if (isGone) return <DriverNotFound />;
   const header = (
-    <Header driver={driver} ranks={profile?.ranks} show={show} showResults={showResults} />
+    <Header
+      driver={driver}
+      ranks={profile?.ranks}
+      actions={driver && <Actions driver={driver} />}
+      show={show}
+      showResults={showResults}
+    />
   );
+  const tabs = <SectionTabs value={section} onChange={show} />;
   if (!isPainted) {
     return (
       <>
         <SavedCopyBanner query={query} />
         {header}
+        {tabs}
       </>
     );
   }
@@ -88,7 +97,7 @@ export function DriverProfileScreen({
       <ProfileList
         name={driver?.name}
         header={header}
-        tabs={<SectionTabs value={section} onChange={show} />}
+        tabs={tabs}
         items={items}
         page={`${section} ${JSON.stringify(filter)}`}
         onRefresh={query.refetch}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useDriverProfile } from '~/hooks/use-driver-profile';
+import { usePainted } from '~/hooks/use-painted';
 import { queryClient } from '~/lib/query/query-client';
 import { Card } from '~/views/components/card';
 import { Page } from '~/views/components/page';
@@ -14,6 +15,8 @@ import { UnclaimedHome } from './unclaimed-home';
 
 export function DriverHome({ driverId }: { driverId: string }): ReactElement {
   const profile = useDriverProfile(driverId);
+  // The rank goes on screen first, and the other cards a frame later.
+  const isPainted = usePainted();
   const skeleton = (
     <Page>
       <Card>
@@ -30,10 +33,14 @@ export function DriverHome({ driverId }: { driverId: string }): ReactElement {
       {driver => (
         <Page onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
           <RankCard driver={driver} />
-          <CareerCard driver={driver} />
-          <RivalsCard />
-          <ContestsCard />
-          <LatestCard driver={driver} />
+          {isPainted && (
+            <>
+              <CareerCard driver={driver} />
+              <RivalsCard />
+              <ContestsCard />
+              <LatestCard driver={driver} />
+            </>
+          )}
         </Page>
       )}
     </QueryState>
