@@ -7,7 +7,7 @@ import { type Replay, replay } from '../ratings/replay';
 import type { Archive } from './archive';
 import { buildArchive } from './build-archive';
 import { Ledger } from './ledger';
-import { giveWay } from './pacer';
+import { giveWay } from '../pacer';
 import { identifyChanged, markPublished, readUnpublished } from './publication';
 import { readRoll } from './read-roll';
 import { readRevision, recordChange } from './revisions';

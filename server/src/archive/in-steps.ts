@@ -1,5 +1,5 @@
 import type { Archive } from './archive';
-import { pacer } from './pacer';
+import { pacer } from '../pacer';
 import { perArchive } from './per-archive';
 
 /** Long work that yields wherever it can be put aside. */

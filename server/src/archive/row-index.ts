@@ -1,5 +1,5 @@
 import type { LoadedEvent } from './loaded-event';
-import { pacer } from './pacer';
+import { pacer } from '../pacer';
 
 export interface RowIndex {
   has(id: number): boolean;

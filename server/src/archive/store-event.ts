@@ -10,7 +10,7 @@ import { type Ledger, NO_SIGNATURE } from './ledger';
 import { lineUpResults } from './line-up-results';
 import { type Lineup, packDriverIds, packLineup } from './lineup';
 import type { LoadedEvent } from './loaded-event';
-import { giveWay } from './pacer';
+import { giveWay } from '../pacer';
 import { recordChange } from './revisions';
 
 export type EventRow = typeof events.$inferSelect;

@@ -6,7 +6,7 @@ import { events } from '../db/schema/events';
 import type { Identification } from '../drivers/identity/roll';
 import type { Ledger } from './ledger';
 import { packDriverIds } from './lineup';
-import { pacer } from './pacer';
+import { pacer } from '../pacer';
 import { nextRevision } from './revisions';
 
 /** The embedded database answers nobody during a transaction, so each one stays this small. */

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
-import { giveWay } from '../archive/pacer';
+import { giveWay } from '../pacer';
 import type { Database } from '../db/database';
 import { readMigrations } from '../db/migrations';
 import type { Services } from '../services';

@@ -1,6 +1,6 @@
 import { seasonOf } from '@autocross/rules/event';
 import { inArray } from 'drizzle-orm';
-import { pacer } from '../archive/pacer';
+import { pacer } from '../pacer';
 import { bulkRows } from '../db/bulk';
 import { classIndexes } from '../db/schema/class-indexes';
 import { readClassIndex } from '../import/readers/class-index';

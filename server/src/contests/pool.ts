@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { pacer } from '../archive/pacer';
+import { pacer } from '../pacer';
 import type { Database } from '../db/database';
 import { picks } from '../db/schema/picks';
 import { users } from '../db/schema/users';

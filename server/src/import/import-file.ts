@@ -1,7 +1,7 @@
 import { EVENT_STATUSES, type EventStatus, seasonOf } from '@autocross/rules/event';
 import type { EventDetails } from '../archive/archive';
 import type { Ledger } from '../archive/ledger';
-import { giveWay } from '../archive/pacer';
+import { giveWay } from '../pacer';
 import { type EventRecord, storeEvent } from '../archive/store-event';
 import { indexLookup } from '../class-index/season-index';
 import type { Services } from '../services';

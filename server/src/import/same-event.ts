@@ -3,7 +3,7 @@ import { addDays, formatISO, parseISO } from 'date-fns';
 import { and, between, eq, lte, or } from 'drizzle-orm';
 import { readSheets } from '../archive/class-sheets';
 import type { Ledger } from '../archive/ledger';
-import { giveWay } from '../archive/pacer';
+import { giveWay } from '../pacer';
 import { events } from '../db/schema/events';
 import { eventRecord } from './event-record';
 import { type Likeness, likenessOf, type Marks, marksOf } from './likeness';

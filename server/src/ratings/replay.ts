@@ -2,7 +2,7 @@ import { RESULT_STATUSES } from '@autocross/rules/event';
 import { placesOf } from '@autocross/rules/places';
 import type { EventClass, RatedField } from '../archive/archive';
 import { classMsOf, type LoadedEvent } from '../archive/loaded-event';
-import { pacer } from '../archive/pacer';
+import { pacer } from '../pacer';
 import { rateField, START_RATING } from './elo';
 import { addPredictions, EARLIER_EVENTS_NEEDED, type Predictions } from './predictions';
 

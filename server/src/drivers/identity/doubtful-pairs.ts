@@ -1,4 +1,4 @@
-import { pacer } from '../../archive/pacer';
+import { pacer } from '../../pacer';
 import { Career, type Context } from './career';
 import { CLUE_KINDS, SUPPORT, type ClueKind } from './clues';
 import { addTo } from './collections';

@@ -1,4 +1,4 @@
-import { pacer } from '../../archive/pacer';
+import { pacer } from '../../pacer';
 import type { Spelling } from './name-index';
 import type { DriverRecord, Roll } from './roll';
 

@@ -1,4 +1,4 @@
-import { pacer } from '../../archive/pacer';
+import { pacer } from '../../pacer';
 import { Circles } from './circle';
 import { describeDriver, describeFormerDriver } from './describe-driver';
 import { groupResults } from './group-results';

@@ -1,4 +1,4 @@
-import { pacer } from '../../archive/pacer';
+import { pacer } from '../../pacer';
 import { otherFormsOf } from '@autocross/rules/nicknames';
 import { isCloseEnoughToJoin, likenessOf, type Likeness } from './likeness';
 import { parseName, type Name } from './name';

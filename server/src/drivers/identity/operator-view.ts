@@ -1,7 +1,7 @@
 import { seasonOf } from '@autocross/rules/event';
 import { foldedWords } from '@autocross/rules/fold';
 import { z } from 'zod';
-import { pacer } from '../../archive/pacer';
+import { pacer } from '../../pacer';
 import { resultId } from '../../events/result-id';
 import type { DoubtfulPair } from './doubtful-pairs';
 import { holdersOf } from './holders';

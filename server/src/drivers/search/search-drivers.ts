@@ -2,7 +2,7 @@ import { findDrivers } from '@autocross/rules/search/find-drivers';
 import { NameGrid } from '@autocross/rules/search/name-grid';
 import { z } from 'zod';
 import type { Archive } from '../../archive/archive';
-import { giveWay } from '../../archive/pacer';
+import { giveWay } from '../../pacer';
 import { prepareRankings, type Rankings, rankingsOn } from '../../ratings/rankings';
 import { activityOf } from '../activity';
 import { driverSummary, driverSummarySchema } from '../summary';
