@@ -18,7 +18,11 @@ export async function restoreUpload(
     // An open file outlives its name, and then goes however the process ends.
     await rm(path);
     await writeFile(copy, upload.iterator({ destroyOnReturn: false }));
-    return await restoreBackup(services, copy.createReadStream({ start: 0, highWaterMark: CHUNK_BYTES }), options);
+    return await restoreBackup(
+      services,
+      copy.createReadStream({ start: 0, highWaterMark: CHUNK_BYTES }),
+      options,
+    );
   } finally {
     await copy.close();
   }
