@@ -142,6 +142,27 @@ test('the header paints from a result too, and one step back leaves it', async (
   await expect(seen(page, 'Blake Rivers')).toBeVisible();
 });
 
+test('a touch that is no tap opens nothing, and a double tap opens one profile', async ({
+  page,
+}) => {
+  await page.goto('/drivers?q=avery');
+  const row = page.getByTestId('driver-row');
+  const preview = page.getByTestId('profile-preview');
+  await row.hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 700);
+  await page.mouse.up();
+  await expect(preview).toHaveCSS('opacity', '0');
+  await expect(preview).not.toContainText('Avery');
+  await expect(page).toHaveURL('/drivers?q=avery');
+
+  await row.dblclick({ position: { x: 200, y: 4 } });
+  await expect(page.getByTestId('profile-header')).toContainText('Avery Stone');
+  await expect(preview).toHaveCSS('opacity', '0');
+  await page.goBack();
+  await expect(row).toBeVisible();
+});
+
 test('sharing copies a link, and a user with no claim can claim', async ({
   page,
   site,

@@ -53,7 +53,8 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
 
 /** Text on the screen in view. Covered screens keep theirs in the page, hidden. */
 export function seen(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
+  const shown = page.locator(':not([inert] *)').filter({ visible: true });
+  return page.getByText(text).and(shown).first();
 }
 
 export function openTab(page: Page, name: string) {

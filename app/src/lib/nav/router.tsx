@@ -7,7 +7,6 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { useAccountRefresh } from '~/hooks/use-account';
 import { useTheme } from '~/hooks/use-theme';
 import { ProfilePreview } from '~/views/scenes/driver-profile/preview';
@@ -67,7 +66,7 @@ export function Router(): ReactElement {
           />
         ))}
       </Stack.Navigator>
-      {Platform.OS === 'web' && <ProfilePreview />}
+      <ProfilePreview />
     </NavigationContainer>
   );
 }

@@ -8,16 +8,14 @@ import { space } from '~/lib/theme';
 import { useUser } from '~/store/session';
 import { Marked } from './marked';
 import { RankBadge } from './rank-badge';
-import { Row } from './row';
+import { type PressHandlers, Row } from './row';
 import { Text } from './text';
 
 type Match = FoundDriver['match'];
 
-interface Props {
+interface Props extends PressHandlers {
   /** With a `match`, the row shows why a search found it. */
   driver: DriverSummary & { match?: Match };
-  onPress?: () => void;
-  onPressIn?: () => void;
   /** In place of the rating. */
   right?: ReactNode;
 }
@@ -25,7 +23,7 @@ interface Props {
 const NO_MATCH: Match = { spelling: null, details: [], marks: [] };
 
 /** A driver, with enough of the career to tell namesakes apart. */
-export function DriverRow({ driver, onPress, onPressIn, right }: Props): ReactElement {
+export function DriverRow({ driver, right, ...press }: Props): ReactElement {
   const { t } = useTranslation();
   const isMe = useUser()?.driverId === driver.id;
   const { spelling, details, marks } = driver.match ?? NO_MATCH;
@@ -67,8 +65,7 @@ export function DriverRow({ driver, onPress, onPressIn, right }: Props): ReactEl
         </>
       }
       right={right}
-      onPress={onPress}
-      onPressIn={onPressIn}
+      {...press}
     />
   );
 }

@@ -2,7 +2,7 @@ import { queryWords } from '@autocross/rules/search/query';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { type Matches, useDriverSearch } from '~/hooks/use-driver-search';
 import type { FoundDriver } from '~/lib/api/drivers';
 import { formatCount } from '~/lib/format';
@@ -11,13 +11,13 @@ import { DriverRow } from './driver-row';
 import { EmptyState } from './empty-state';
 import { List } from './list';
 import { QueryState } from './query-state';
+import type { PressHandlers } from './row';
 import { SectionHeader } from './section-header';
 import { ListSkeleton } from './skeleton';
 
 interface RowHandlers {
   /** Leave it out where `renderRight` gives a button: one control cannot hold another. */
-  onPress?: (driver: FoundDriver) => void;
-  onPressIn?: (driver: FoundDriver) => void;
+  pressOf?: (driver: FoundDriver) => PressHandlers;
   renderRight?: (driver: FoundDriver) => ReactNode;
 }
 
@@ -67,7 +67,7 @@ function Search({ words, ...handlers }: RowHandlers & { words: string }): ReactE
 }
 
 function Found(props: RowHandlers & { matches: Matches; advice: string }): ReactElement {
-  const { matches, advice, onPress, onPressIn, renderRight } = props;
+  const { matches, advice, pressOf, renderRight } = props;
   const { words, items, more } = matches;
   const { t } = useTranslation();
   const list = useRef<FlashListRef<FoundDriver>>(null);
@@ -82,11 +82,6 @@ function Found(props: RowHandlers & { matches: Matches; advice: string }): React
         <EmptyState icon="search" title={title} message={advice} />
       </View>
     );
-  }
-
-  function choose(driver: FoundDriver): void {
-    Keyboard.dismiss();
-    onPress?.(driver);
   }
 
   return (
@@ -104,12 +99,7 @@ function Found(props: RowHandlers & { matches: Matches; advice: string }): React
         </View>
       }
       renderItem={({ item }) => (
-        <DriverRow
-          driver={item}
-          right={renderRight?.(item)}
-          onPress={onPress && (() => choose(item))}
-          onPressIn={() => onPressIn?.(item)}
-        />
+        <DriverRow driver={item} right={renderRight?.(item)} {...pressOf?.(item)} />
       )}
     />
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenDriver } from '~/hooks/use-driver-profile';
+import { useDriverLink } from '~/hooks/use-driver-link';
 import type { Rival } from '~/hooks/use-rivals';
 import { formatRating, formatScoreline, joinFacts } from '~/lib/format';
 import { useUser } from '~/store/session';
@@ -20,7 +20,7 @@ interface Props {
 export function RivalRow({ rival, inert }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openDriver = useOpenDriver();
+  const linkTo = useDriverLink();
   const driverId = useUser()?.driverId;
   const { ratingGap: gap, record } = rival;
   const recordText =
@@ -29,11 +29,9 @@ export function RivalRow({ rival, inert }: Props): ReactElement {
       ? t('rivals.record', { record: formatScoreline(record) })
       : t('rivals.neverMet'));
 
-  function open(): void {
-    if (inert) return;
-    if (driverId) navigation.navigate('Compare', { driverId, otherId: rival.id });
-    else openDriver(rival);
-  }
+  const link = driverId
+    ? { onPress: () => navigation.navigate('Compare', { driverId, otherId: rival.id }) }
+    : linkTo(rival);
 
   return (
     <Row
@@ -52,7 +50,8 @@ export function RivalRow({ rival, inert }: Props): ReactElement {
           </Text>
         )
       }
-      onPress={open}
+      {...link}
+      onPress={() => inert || link.onPress()}
     />
   );
 }

@@ -5,7 +5,14 @@ import { space, TARGET } from '~/lib/theme';
 import { Icon } from './icon';
 import { Text, type TextProps } from './text';
 
-export interface RowProps {
+export interface PressHandlers {
+  onPress?: () => void;
+  onPressIn?: () => void;
+  /** Sooner than `onPressIn`, and also when the touch turns out to be a scroll. */
+  onPointerDown?: () => void;
+}
+
+export interface RowProps extends PressHandlers {
   title: ReactNode;
   subtitle?: ReactNode;
   /** A badge or an icon. */
@@ -18,8 +25,6 @@ export interface RowProps {
   chevron?: boolean;
   /** For the user and their rivals. */
   tinted?: boolean;
-  onPress?: () => void;
-  onPressIn?: () => void;
   /** Read in place of the row's text. */
   spokenLabel?: string;
   testID?: string;
@@ -74,6 +79,7 @@ export function Row(props: RowProps): ReactElement {
       testID={testID}
       onPress={() => onPress()}
       onPressIn={props.onPressIn}
+      onPointerDown={props.onPointerDown}
       style={({ pressed }) => [styles.row, look, pressed && { backgroundColor: colors.pressed }]}
     >
       {content}

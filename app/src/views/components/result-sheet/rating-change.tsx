@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenDriver } from '~/hooks/use-driver-profile';
+import { useDriverLink } from '~/hooks/use-driver-link';
 import type { ResultDetail } from '~/lib/api/profiles';
 import { formatOrdinal, formatRating } from '~/lib/format';
 import { Card } from '../card';
@@ -19,7 +19,7 @@ interface Props {
 export function RatingChange({ detail, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openDriver = useOpenDriver();
+  const linkTo = useDriverLink();
   const { rating } = detail;
 
   if (!rating || rating.opponents.length === 0) {
@@ -31,10 +31,6 @@ export function RatingChange({ detail, onLeave }: Props): ReactElement {
       </Card>
     );
   }
-  const leaveFor = (open: () => void) => () => {
-    onLeave();
-    open();
-  };
   return (
     <Card title={t('result.rating.title')} testID="rating-change">
       <Row
@@ -58,7 +54,7 @@ export function RatingChange({ detail, onLeave }: Props): ReactElement {
           title={t(`result.rating.${outcome}`, { name: name || t('result.noName') })}
           subtitle={t('result.rating.rated', { rating: formatRating(theirs) })}
           value={<Change value={points} decimals={1} />}
-          onPress={name ? leaveFor(() => openDriver({ id: driverId })) : undefined}
+          {...(name !== '' && linkTo({ id: driverId }, onLeave))}
         />
       ))}
       {rating.others.count > 0 && (
@@ -69,7 +65,10 @@ export function RatingChange({ detail, onLeave }: Props): ReactElement {
       )}
       <LinkRow
         label={t('titles.HowRatingsWork')}
-        onPress={leaveFor(() => navigation.navigate('HowRatingsWork'))}
+        onPress={() => {
+          onLeave();
+          navigation.navigate('HowRatingsWork');
+        }}
       />
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenDriver } from '~/hooks/use-driver-profile';
+import { useDriverLink } from '~/hooks/use-driver-link';
 import type { Result } from '~/lib/api/events';
 import type { ResultDetail } from '~/lib/api/profiles';
 import { formatDate, formatOrdinal, joinFacts } from '~/lib/format';
@@ -23,7 +23,7 @@ export function Summary({ result, detail, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const screen = useRoute().name;
-  const openDriver = useOpenDriver();
+  const linkTo = useDriverLink();
   const { driverId, eventId, classCode, carClass, position } = result;
 
   const place =
@@ -63,10 +63,7 @@ export function Summary({ result, detail, onLeave }: Props): ReactElement {
       {driverId !== null && screen !== 'DriverProfile' && (
         <LinkRow
           label={t('result.openProfile')}
-          onPress={() => {
-            onLeave();
-            openDriver(detail?.driver ?? { id: driverId });
-          }}
+          {...linkTo(detail?.driver ?? { id: driverId }, onLeave)}
         />
       )}
     </Card>

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { useBottomInset } from '~/hooks/use-bottom-inset';
 import { useDriverProfile } from '~/hooks/use-driver-profile';
 import { usePageTitle } from '~/hooks/use-page-title';
@@ -31,8 +31,11 @@ export function ChooseOther({ driverId, onChoose }: Props): ReactElement {
   if (isGone) return <DriverNotFound />;
 
   const ownId = profile?.id ?? driverId;
-  const choose = ({ id }: DriverSummary): void =>
-    id === ownId ? setChoseSelf(true) : onChoose(id);
+  function choose({ id }: DriverSummary): void {
+    Keyboard.dismiss();
+    if (id === ownId) setChoseSelf(true);
+    else onChoose(id);
+  }
   const opponents = profile?.opponents.map(opponent => opponent.driver) ?? [];
   return (
     <>
@@ -40,7 +43,7 @@ export function ChooseOther({ driverId, onChoose }: Props): ReactElement {
       {choseSelf && <Banner icon="information-circle-outline" message={t('compare.sameDriver')} />}
       <DriverSearchList
         query={query}
-        onPress={choose}
+        pressOf={driver => ({ onPress: () => choose(driver) })}
         idle={<Suggestions ownId={ownId} opponents={opponents} onChoose={choose} />}
       />
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useOpenDriver } from '~/hooks/use-driver-profile';
+import { useDriverLink } from '~/hooks/use-driver-link';
 import { useLargeText, useTheme } from '~/hooks/use-theme';
 import type { Comparison } from '~/lib/api/profiles';
 import { joinFacts } from '~/lib/format';
@@ -12,7 +12,7 @@ import { Text } from '~/views/components/text';
 export function Scoreboard({ comparison }: { comparison: Comparison }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const openDriver = useOpenDriver();
+  const linkTo = useDriverLink();
   const isLarge = useLargeText();
   const { first, second, overall, meetings } = comparison;
   const isScored = overall.ahead + overall.behind + overall.tied > 0;
@@ -28,7 +28,7 @@ export function Scoreboard({ comparison }: { comparison: Comparison }): ReactEle
           <Pressable
             key={driver.id}
             role="button"
-            onPress={() => openDriver(driver)}
+            {...linkTo(driver)}
             style={({ pressed }) => [
               styles.side,
               !isLarge && styles.half,

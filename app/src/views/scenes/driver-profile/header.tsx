@@ -22,16 +22,17 @@ interface Props extends Pick<SectionProps, 'showResults'> {
   ranks?: Profile['ranks'];
   actions?: ReactNode;
   show: (section: Section) => void;
+  testID?: string;
 }
 
-export function Header({ driver, actions, ...rest }: Props): ReactElement {
+export function Header({ driver, actions, testID, ...rest }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLarge = useLargeText();
   const name = driver?.name ?? t('titles.DriverProfile');
 
   return (
-    <View testID={driver && 'profile-header'}>
+    <View testID={testID}>
       <View style={[styles.band, { backgroundColor: colors.brand }]}>
         <Text heading size={isLarge || name.length > LONG_NAME ? 20 : 28} color="onBrand">
           {name}

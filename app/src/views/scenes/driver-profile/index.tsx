@@ -1,6 +1,7 @@
 import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { keepProfile, useDriverProfile, useTappedDriver } from '~/hooks/use-driver-profile';
+import { useTappedDriver } from '~/hooks/use-driver-link';
+import { keepProfile, useDriverProfile } from '~/hooks/use-driver-profile';
 import { usePainted } from '~/hooks/use-painted';
 import { statusOf } from '~/lib/api/error';
 import type { ScreenProps } from '~/lib/nav/routes';
@@ -67,6 +68,7 @@ export function DriverProfileScreen({
   if (isGone) return <DriverNotFound />;
   const header = (
     <Header
+      testID={driver && 'profile-header'}
       driver={driver}
       ranks={profile?.ranks}
       actions={driver && <Actions driver={driver} />}

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type RankingFilter, useRanking } from '~/hooks/use-ranking';
-import type { DriverSummary } from '~/lib/api/drivers';
 import { useUser } from '~/store/session';
 import { Chip } from '~/views/components/chip';
 import { RankingFilters } from '../ranking/ranking-filters';
@@ -12,11 +11,11 @@ import { RecentDrivers } from './recent-drivers';
 interface Props {
   filter: RankingFilter;
   onFilter: (filter: RankingFilter) => void;
-  onOpen: (driver: DriverSummary) => void;
+  onLeave: () => void;
 }
 
 /** What the tab shows before anything is typed. */
-export function Browse({ filter, onFilter, onOpen }: Props): ReactElement {
+export function Browse({ filter, onFilter, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const driverId = useUser()?.driverId;
@@ -28,7 +27,7 @@ export function Browse({ filter, onFilter, onOpen }: Props): ReactElement {
       onShowAll={filter.region || filter.classCode ? () => onFilter({}) : undefined}
       header={
         <>
-          <RecentDrivers onPress={onOpen} />
+          <RecentDrivers onLeave={onLeave} />
           <RankingFilters filter={filter} onChange={onFilter} total={ranking.data?.total}>
             {!!driverId && (
               <Chip

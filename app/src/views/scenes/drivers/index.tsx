@@ -1,10 +1,10 @@
 import { MAX_QUERY_LENGTH } from '@autocross/rules/search/query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
-import { prefetchDriver, useOpenDriver } from '~/hooks/use-driver-profile';
+import { useDriverLink } from '~/hooks/use-driver-link';
 import type { RankingFilter } from '~/hooks/use-ranking';
-import type { DriverSummary } from '~/lib/api/drivers';
 import type { TabProps } from '~/lib/nav/routes';
 import { DriverSearchList } from '~/views/components/driver-search-list';
 import { HeaderSearch } from '~/views/components/search-field';
@@ -17,7 +17,7 @@ const HALF_A_CHARACTER = /\p{Surrogate}/gu;
 
 export function DriversScreen({ route, navigation }: TabProps<'Drivers'>): ReactElement {
   const { t } = useTranslation();
-  const openDriver = useOpenDriver();
+  const linkTo = useDriverLink();
   const [filter, setFilter] = useState<RankingFilter>({});
 
   // The address holds the query, and the draft holds it only until the typing pauses.
@@ -33,9 +33,9 @@ export function DriversScreen({ route, navigation }: TabProps<'Drivers'>): React
     putInAddress(text);
   }
 
-  function open(driver: DriverSummary): void {
+  function leave(): void {
+    Keyboard.dismiss();
     putInAddress.flush();
-    openDriver(driver);
   }
 
   return (
@@ -43,9 +43,8 @@ export function DriversScreen({ route, navigation }: TabProps<'Drivers'>): React
       <HeaderSearch label={t('drivers.searchLabel')} value={query} onChangeText={type} />
       <DriverSearchList
         query={query}
-        onPress={open}
-        onPressIn={prefetchDriver}
-        idle={<Browse filter={filter} onFilter={setFilter} onOpen={open} />}
+        pressOf={driver => linkTo(driver, leave)}
+        idle={<Browse filter={filter} onFilter={setFilter} onLeave={leave} />}
       />
     </>
   );

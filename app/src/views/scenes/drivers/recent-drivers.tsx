@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useDriverLink } from '~/hooks/use-driver-link';
 import { useTheme } from '~/hooks/use-theme';
-import type { DriverSummary } from '~/lib/api/drivers';
 import { joinFacts } from '~/lib/format';
 import { RADIUS, space, TARGET } from '~/lib/theme';
 import { forgetRecentDrivers, useRecentDrivers } from '~/store/recent-drivers';
@@ -11,12 +11,11 @@ import { ChipBar } from '~/views/components/chip';
 import { Text } from '~/views/components/text';
 
 /** One line of cards, so that the ranking still starts on the first screen. */
-export function RecentDrivers(props: {
-  onPress: (driver: DriverSummary) => void;
-}): ReactElement | null {
+export function RecentDrivers({ onLeave }: { onLeave: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const drivers = useRecentDrivers();
+  const linkTo = useDriverLink();
   if (drivers.length === 0) return null;
 
   return (
@@ -37,7 +36,7 @@ export function RecentDrivers(props: {
           <Pressable
             key={driver.id}
             role="button"
-            onPress={() => props.onPress(driver)}
+            {...linkTo(driver, onLeave)}
             style={({ pressed }) => [
               styles.card,
               { backgroundColor: colors[pressed ? 'pressed' : 'surface'] },

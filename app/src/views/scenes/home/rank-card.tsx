@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useOpenDriver } from '~/hooks/use-driver-profile';
+import { useDriverLink } from '~/hooks/use-driver-link';
 import { useTheme } from '~/hooks/use-theme';
 import type { Profile } from '~/lib/api/profiles';
 import { formatCount, formatRating, joinFacts } from '~/lib/format';
@@ -15,7 +15,7 @@ import { Text } from '~/views/components/text';
 export function RankCard({ driver }: { driver: Profile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openDriver = useOpenDriver();
+  const linkTo = useDriverLink();
   const { id, name, region, usualClass, rank, rankedCount, rating, ratingChange, ranks } = driver;
 
   return (
@@ -28,7 +28,7 @@ export function RankCard({ driver }: { driver: Profile }): ReactElement {
           </Text>
         }
         subtitle={joinFacts([region, usualClass])}
-        onPress={() => openDriver(driver)}
+        {...linkTo(driver)}
       />
       <View style={styles.figures}>
         <Figure

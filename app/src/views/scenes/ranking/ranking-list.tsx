@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { prefetchDriver, useOpenDriver } from '~/hooks/use-driver-profile';
+import { useDriverLink } from '~/hooks/use-driver-link';
 import type { Ranking } from '~/hooks/use-ranking';
 import { useRivalIds } from '~/hooks/use-rivals';
 import { useLargeText } from '~/hooks/use-theme';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function RankingList({ ranking, driverId, header, onShowAll }: Props): ReactElement {
-  const openDriver = useOpenDriver();
+  const linkTo = useDriverLink();
   const myId = useUser()?.driverId;
   const rivalIds = useRivalIds();
   const drivers = ranking.data?.drivers ?? [];
@@ -66,8 +66,7 @@ export function RankingList({ ranking, driverId, header, onShowAll }: Props): Re
           <RankingRow
             driver={item}
             tinted={driverId ? item.id === driverId : item.id === myId || rivalIds.has(item.id)}
-            onPress={() => openDriver(item)}
-            onPressIn={() => prefetchDriver(item)}
+            {...linkTo(item)}
           />
         )}
       />

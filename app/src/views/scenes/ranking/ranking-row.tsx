@@ -4,17 +4,15 @@ import type { RankedDriver } from '~/lib/api/drivers';
 import { formatRating, joinFacts } from '~/lib/format';
 import { Change } from '~/views/components/change';
 import { RankBadge } from '~/views/components/rank-badge';
-import { Row } from '~/views/components/row';
+import { type PressHandlers, Row } from '~/views/components/row';
 import { Text } from '~/views/components/text';
 
-interface Props {
+interface Props extends PressHandlers {
   driver: RankedDriver;
   tinted: boolean;
-  onPress: () => void;
-  onPressIn: () => void;
 }
 
-export function RankingRow({ driver, tinted, onPress, onPressIn }: Props): ReactElement {
+export function RankingRow({ driver, tinted, ...press }: Props): ReactElement {
   const largeText = useLargeText();
   return (
     <Row
@@ -29,8 +27,7 @@ export function RankingRow({ driver, tinted, onPress, onPressIn }: Props): React
       }
       value={formatRating(driver.rating)}
       subvalue={driver.ratingChange === null ? undefined : <Change value={driver.ratingChange} />}
-      onPress={onPress}
-      onPressIn={onPressIn}
+      {...press}
     />
   );
 }
