@@ -11,7 +11,10 @@ rmSync(outdir, { recursive: true, force: true });
 
 await build({
   absWorkingDir: process.cwd(),
-  entryPoints: { autocross: 'server/src/cli/main.ts' },
+  entryPoints: {
+    autocross: 'server/src/cli/main.ts',
+    'pglite-thread': 'server/src/db/pglite-thread.ts',
+  },
   outdir,
   bundle: true,
   // Each command loads only its own chunks.

@@ -4,13 +4,10 @@ import { type Clock, systemClock } from './clock';
 import { databaseName, type FolderLock, operatorToken } from './data-folder';
 import type { Connection } from './db/database';
 import { openDatabase } from './db/open-database';
-import { createApp } from './http/app';
 import { httpServer } from './http/http-server';
-import { jobs } from './jobs/jobs';
 import { scheduleJobs } from './jobs/schedule';
 import { createLog, type Log } from './log';
 import type { Services } from './services';
-import { ServicesKeeper } from './services-keeper';
 import type { Settings } from './settings';
 
 export interface ServerOptions {
@@ -53,7 +50,13 @@ export async function startServer(
 
   try {
     const token = operatorToken(settings.dataDir);
-    const connection = options.connection ?? (await openDatabase(settings, log));
+    // Most of the code is loaded while the database starts.
+    const [connection, { ServicesKeeper }, { createApp }, { jobs }] = await Promise.all([
+      options.connection ?? openDatabase(settings, log),
+      import('./services-keeper'),
+      import('./http/app'),
+      import('./jobs/jobs'),
+    ]);
     cleanUps.push(() => connection.close());
     const keeper = await ServicesKeeper.open(connection, { clock, log, settings });
     cleanUps.push(() => keeper.close());

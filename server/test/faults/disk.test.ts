@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
-import { openPglite } from '../../src/db/pglite';
+import { openPglite } from '../../src/db/open-pglite';
 import { tempFolder } from '../cli';
 import { everyRow, importSample, ok } from '../sample-data';
 import { startTestServer } from '../server';
