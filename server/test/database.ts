@@ -5,6 +5,7 @@ import pg from 'pg';
 import type { Connection } from '../src/db/database';
 import { emptyDatabaseFile } from '../src/db/empty-database';
 import { connectPglite } from '../src/db/pglite';
+import { clientBeside } from '../src/db/pglite-calls';
 import { openPostgres } from '../src/db/postgres';
 import { createLog } from '../src/log';
 
@@ -31,7 +32,7 @@ export async function createPostgresDatabase(
 export async function openTestDatabase(postgresUrl = POSTGRES_URL): Promise<Connection> {
   if (!postgresUrl) {
     const loadDataDir = new File([await readFile(await emptyDatabaseFile())], 'empty.tgz');
-    return connectPglite(await PGlite.create({ loadDataDir }));
+    return connectPglite(clientBeside(await PGlite.create({ loadDataDir })));
   }
   const { url, drop } = await createPostgresDatabase(postgresUrl);
   const connection = await openPostgres(url, createLog('silent'));

@@ -1,12 +1,13 @@
-import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
-import { tempFolder } from '../../test/cli';
+import { openTestDatabase } from '../../test/database';
 import { faultOf } from './faults';
-import { openPglite } from './open-pglite';
+
+const openEmbedded = () => openTestDatabase('');
 
 test('queries, errors and transactions cross to the database and back', async () => {
-  const { db, close } = await openPglite(join(tempFolder(), 'db'));
+  const { db, close } = await openEmbedded();
   onTestFinished(close);
   await db.execute(sql`create table runs (cones int, day date default '2026-05-01')`);
   const log = (on, cones) => on.execute(sql`insert into runs values (${cones})`);
@@ -33,4 +34,29 @@ test('queries, errors and transactions cross to the database and back', async ()
     { cones: 3, day: '2026-05-01' },
     { cones: 4, day: '2026-05-01' },
   ]);
+});
+
+test('closing waits for an open transaction', async () => {
+  const { db, close } = await openEmbedded();
+  let closed;
+  const { rows } = await db.transaction(async tx => {
+    closed = close();
+    await setTimeout(20);
+    return tx.execute(sql`select 1 as cones`);
+  });
+  expect(rows).toEqual([{ cones: 1 }]);
+  await closed;
+});
+
+test('the connection that follows a restore waits for its commit', async () => {
+  const { db, cutOff, successor, close } = await openEmbedded();
+  onTestFinished(close);
+  let read;
+  await db.transaction(async tx => {
+    await cutOff(tx);
+    read = (await successor()).db.execute(sql`select * from runs`).then(({ rows }) => rows);
+    await setTimeout(20);
+    await tx.execute(sql`create table runs as select 1 as cones`);
+  });
+  expect(await read).toEqual([{ cones: 1 }]);
 });
