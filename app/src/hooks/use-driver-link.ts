@@ -19,25 +19,26 @@ export function useDriverLink(): (
   leave?: () => void,
 ) => Link {
   const navigation = useNavigation();
+  const isFree = (): boolean => navigation.isFocused() && !useOpeningProfile.getState().push;
   return (driver, leave) => {
     const summary = 'winRate' in driver ? driver : undefined;
     const previewed = Platform.OS === 'web' && summary;
     function push(): void {
+      // The second tap of a double tap arrives while the screen is being covered.
+      if (!navigation.isFocused()) return;
       leave?.();
       tapped = summary;
       navigation.dispatch(StackActions.push('DriverProfile', { driverId: driver.id }));
     }
     return {
       onPointerDown() {
-        if (previewed) useOpeningProfile.setState({ driver: previewed });
+        if (previewed && isFree()) useOpeningProfile.setState({ driver: previewed });
       },
       // A quick tap reports this as it ends, so the request waits for a frame.
       onPressIn: () => void afterPaint(() => prefetchProfile(driver.id)),
       onPress() {
-        // The second tap of a double tap arrives while the screen is being covered.
-        if (!navigation.isFocused()) return;
-        if (previewed) useOpeningProfile.setState({ driver: previewed, push });
-        else push();
+        if (!previewed) push();
+        else if (isFree()) useOpeningProfile.setState({ driver: previewed, push });
       },
     };
   };

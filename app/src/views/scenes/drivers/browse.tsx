@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type RankingFilter, useRanking } from '~/hooks/use-ranking';
+import type { DriverSummary } from '~/lib/api/drivers';
 import { useUser } from '~/store/session';
 import { Chip } from '~/views/components/chip';
+import type { PressHandlers } from '~/views/components/row';
 import { RankingFilters } from '../ranking/ranking-filters';
 import { RankingList } from '../ranking/ranking-list';
 import { RecentDrivers } from './recent-drivers';
@@ -11,11 +13,11 @@ import { RecentDrivers } from './recent-drivers';
 interface Props {
   filter: RankingFilter;
   onFilter: (filter: RankingFilter) => void;
-  onLeave: () => void;
+  pressOf: (driver: DriverSummary) => PressHandlers;
 }
 
 /** What the tab shows before anything is typed. */
-export function Browse({ filter, onFilter, onLeave }: Props): ReactElement {
+export function Browse({ filter, onFilter, pressOf }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const driverId = useUser()?.driverId;
@@ -27,7 +29,7 @@ export function Browse({ filter, onFilter, onLeave }: Props): ReactElement {
       onShowAll={filter.region || filter.classCode ? () => onFilter({}) : undefined}
       header={
         <>
-          <RecentDrivers onLeave={onLeave} />
+          <RecentDrivers pressOf={pressOf} />
           <RankingFilters filter={filter} onChange={onFilter} total={ranking.data?.total}>
             {!!driverId && (
               <Chip

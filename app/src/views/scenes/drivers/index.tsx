@@ -5,8 +5,10 @@ import { Keyboard } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { useDriverLink } from '~/hooks/use-driver-link';
 import type { RankingFilter } from '~/hooks/use-ranking';
+import type { DriverSummary } from '~/lib/api/drivers';
 import type { TabProps } from '~/lib/nav/routes';
 import { DriverSearchList } from '~/views/components/driver-search-list';
+import type { PressHandlers } from '~/views/components/row';
 import { HeaderSearch } from '~/views/components/search-field';
 import { Browse } from './browse';
 
@@ -33,9 +35,16 @@ export function DriversScreen({ route, navigation }: TabProps<'Drivers'>): React
     putInAddress(text);
   }
 
-  function leave(): void {
-    Keyboard.dismiss();
-    putInAddress.flush();
+  function pressOf(driver: DriverSummary): PressHandlers {
+    const link = linkTo(driver, () => Keyboard.dismiss());
+    return {
+      ...link,
+      onPress() {
+        // Not in the same frame as the next screen, or the history would miss it.
+        putInAddress.flush();
+        link.onPress();
+      },
+    };
   }
 
   return (
@@ -43,8 +52,8 @@ export function DriversScreen({ route, navigation }: TabProps<'Drivers'>): React
       <HeaderSearch label={t('drivers.searchLabel')} value={query} onChangeText={type} />
       <DriverSearchList
         query={query}
-        pressOf={driver => linkTo(driver, leave)}
-        idle={<Browse filter={filter} onFilter={setFilter} onLeave={leave} />}
+        pressOf={pressOf}
+        idle={<Browse filter={filter} onFilter={setFilter} pressOf={pressOf} />}
       />
     </>
   );

@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useDriverLink } from '~/hooks/use-driver-link';
 import { useTheme } from '~/hooks/use-theme';
+import type { DriverSummary } from '~/lib/api/drivers';
 import { joinFacts } from '~/lib/format';
 import { RADIUS, space, TARGET } from '~/lib/theme';
 import { forgetRecentDrivers, useRecentDrivers } from '~/store/recent-drivers';
 import { Button } from '~/views/components/button';
 import { ChipBar } from '~/views/components/chip';
+import type { PressHandlers } from '~/views/components/row';
 import { Text } from '~/views/components/text';
 
 /** One line of cards, so that the ranking still starts on the first screen. */
-export function RecentDrivers({ onLeave }: { onLeave: () => void }): ReactElement | null {
+export function RecentDrivers(props: {
+  pressOf: (driver: DriverSummary) => PressHandlers;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const drivers = useRecentDrivers();
-  const linkTo = useDriverLink();
   if (drivers.length === 0) return null;
 
   return (
@@ -36,7 +38,7 @@ export function RecentDrivers({ onLeave }: { onLeave: () => void }): ReactElemen
           <Pressable
             key={driver.id}
             role="button"
-            {...linkTo(driver, onLeave)}
+            {...props.pressOf(driver)}
             style={({ pressed }) => [
               styles.card,
               { backgroundColor: colors[pressed ? 'pressed' : 'surface'] },
