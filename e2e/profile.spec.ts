@@ -159,6 +159,7 @@ test('a touch that is no tap opens nothing, and a double tap opens one profile',
   await row.dblclick({ position: { x: 200, y: 4 } });
   await expect(page.getByTestId('profile-header')).toContainText('Avery Stone');
   await expect(preview).toHaveCSS('opacity', '0');
+  expect(await preview.textContent()).not.toContain('Avery');
   await page.goBack();
   await expect(row).toBeVisible();
 });

@@ -40,7 +40,7 @@ export function ProfilePreview(): ReactElement {
   useEffect(() => {
     if (push) {
       return afterPaint(() => {
-        useOpeningProfile.setState({ push: null });
+        useOpeningProfile.setState({ driver: null, push: null });
         push();
       });
     }
