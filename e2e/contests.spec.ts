@@ -104,10 +104,13 @@ test('a contest runs from entry list through live page to final results', async 
   await expectAccessible(page);
 
   // Nothing is asked while another screen covers it.
+  const rivals = page.waitForResponse('**/api/me/rivals');
   await row(page, 'AS').click();
   await expect(page).toHaveURL(/\/events\//);
   await expect(row(page, 'AS')).toBeHidden();
   await expect(seen(page, 'Bo Diaz')).toBeVisible();
+  // A request in flight would time out as the clock jumps, and reconnecting refreshes everything.
+  await (await rivals).finished();
   const polls: string[] = [];
   page.on('request', request => request.url().endsWith(`/api${path}`) && polls.push(request.url()));
   await page.clock.fastForward(90_000);
