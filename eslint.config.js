@@ -1,17 +1,44 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
+/** The server's folders from the lowest floor up. Each may import only those named before it. */
+const serverFloors = [
+  ['sport'],
+  ['db'],
+  ['store'],
+  ['identity', 'ratings', 'pace'],
+  ['archive'],
+  ['drivers', 'events', 'backtest', 'rulings', 'accounts', 'operators', 'rivals', 'contests'],
+  ['notebook', 'corrections', 'import', 'class-index', 'reports', 'users', 'backup'],
+  ['demo', 'jobs'],
+  ['http', 'controllers', 'pages', 'site'],
+  ['cli'],
+].flat();
+
+for (const entry of readdirSync(`${import.meta.dirname}/server/src`, { withFileTypes: true })) {
+  if (entry.isDirectory() && !serverFloors.includes(entry.name))
+    throw new Error(`Give server/src/${entry.name} its floor in eslint.config.js.`);
+}
+
+const floorZones = serverFloors.slice(0, -1).map((folder, floor) => ({
+  target: `server/src/${folder}/**/!(*.test).ts`,
+  from: serverFloors.slice(floor + 1).map(above => `server/src/${above}`),
+  message: 'A server folder imports only from the floors below it.',
+}));
+
 /** Data goes one way. Each zone names what a folder must not import, and why. */
 const zones = [
+  ...floorZones,
   { target: 'rules', from: ['server', 'app'], message: 'The rules import nothing of ours.' },
   { target: 'app', from: 'server', message: 'The app knows the server by its generated types.' },
   { target: 'server', from: 'app', message: 'The server knows nothing of the app.' },
   {
     target: 'server/src/import/readers',
-    from: ['server/src/db', 'server/src/archive'],
+    from: ['server/src/db', 'server/src/store', 'server/src/archive'],
     message: 'A reader knows its format and nothing of the database.',
   },
   {

@@ -2,7 +2,7 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import openapiTs, { astToString, type OpenAPI3 } from 'openapi-typescript';
-import { openApiDocument } from '../server/src/http/openapi';
+import { openApiDocument } from '../server/src/site/openapi';
 
 const file = join(import.meta.dirname, '../app/src/lib/api/schema.d.ts');
 

@@ -1,4 +1,4 @@
-import type { Preparation } from './archive/archive-keeper';
+import type { Preparation } from './archive/archive-builder';
 import { type Clock, todayOn } from './clock';
 import { prepareDrivers } from './drivers/search/search-drivers';
 import { prepareEventSearch } from './events/find-events';

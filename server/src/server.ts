@@ -4,7 +4,7 @@ import { type Clock, systemClock } from './clock';
 import { databaseName, type FolderLock, operatorToken } from './data-folder';
 import type { Connection } from './db/database';
 import { openDatabase } from './db/open-database';
-import { httpServer } from './http/http-server';
+import { httpServer } from './site/http-server';
 import { scheduleJobs } from './jobs/schedule';
 import { createLog, type Log } from './log';
 import type { Services } from './services';
@@ -54,7 +54,7 @@ export async function startServer(
     const [connection, { ServicesKeeper }, { createApp }, { jobs }] = await Promise.all([
       options.connection ?? openDatabase(settings, log),
       import('./services-keeper'),
-      import('./http/app'),
+      import('./site/app'),
       import('./jobs/jobs'),
     ]);
     cleanUps.push(() => connection.close());

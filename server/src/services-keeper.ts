@@ -1,7 +1,16 @@
+import { Publisher } from './archive/publisher';
 import type { Connection } from './db/database';
-import { createServices, type Services } from './services';
+import { createMailer } from './mailer';
+import { preparations } from './preparations';
+import type { Services } from './services';
 
 type Lasting = Pick<Services, 'clock' | 'log' | 'settings'>;
+
+async function createServices(parts: Omit<Services, 'mailer' | 'publisher'>): Promise<Services> {
+  const publisher = new Publisher(parts, parts.log, preparations(parts.clock));
+  await publisher.open();
+  return { ...parts, publisher, mailer: await createMailer(parts.settings) };
+}
 
 /** Makes a server's services afresh after a restore, which outdates all that they hold in memory. */
 export class ServicesKeeper {
@@ -25,13 +34,13 @@ export class ServicesKeeper {
 
   async close(): Promise<void> {
     await this.checking?.catch(() => {});
-    await this.latest.archive.close();
+    await this.latest.publisher.close();
   }
 
   private async check(): Promise<Services> {
     this.connection = (await this.connection.successor()) ?? this.connection;
     if (this.latest.db !== this.connection.db) {
-      await this.latest.archive.close();
+      await this.latest.publisher.close();
       this.latest = await createServices({ ...this.connection, ...this.lasting });
     }
     return this.latest;

@@ -1,7 +1,7 @@
 import { buildArchive } from '../src/archive/build-archive';
-import { lineUpResults } from '../src/archive/line-up-results';
-import { byDate, loadEvent } from '../src/archive/loaded-event';
-import { RowIndexer } from '../src/archive/row-index';
+import { lineUpResults } from '../src/store/line-up-results';
+import { byDate, loadEvent } from '../src/store/loaded-event';
+import { RowIndexer } from '../src/store/row-index';
 import { replay } from '../src/ratings/replay';
 import { scoreEvent } from '../src/import/score-event';
 

@@ -28,7 +28,7 @@ export async function resultsOf(server: TestServer, eventId: string, classCode =
 }
 
 export async function deleteEveryEvent(server: TestServer) {
-  for (const { id } of (await server.services.archive.current()).events) {
+  for (const { id } of (await server.services.publisher.archive()).events) {
     await server.operator.delete(`/operator/events/${id}`);
   }
 }

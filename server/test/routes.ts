@@ -1,4 +1,4 @@
-import { openApiDocument } from '../src/http/openapi';
+import { openApiDocument } from '../src/site/openapi';
 
 /* eslint-disable @typescript-eslint/no-explicit-any -- JSON Schema, walked freely */
 export type Schema = Record<string, any>;

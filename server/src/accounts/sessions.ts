@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { eq, inArray, lte } from 'drizzle-orm';
 import { sessions } from '../db/schema/sessions';
 import { users } from '../db/schema/users';
-import { together } from '../db/together';
+import { batchedLookup } from '../db/batched-lookup';
 import type { Services } from '../services';
 import { hashToken, newToken } from '../tokens';
 
@@ -37,7 +37,7 @@ export async function startSession(
   return { token, user, session };
 }
 
-const sessionWithHash = together<string, SignedIn>(
+const sessionWithHash = batchedLookup<string, SignedIn>(
   (db, hashes) =>
     db
       .select({ user: users, session: sessions })

@@ -21,7 +21,7 @@ export async function userReply(
   services: Services,
   { user, session }: SignedIn,
 ): Promise<z.input<typeof userSchema>> {
-  const driver = user.driverId && (await services.archive.current()).driver(user.driverId);
+  const driver = user.driverId && (await services.publisher.archive()).driver(user.driverId);
   return {
     id: String(user.id),
     email: user.email,

@@ -1,46 +1,7 @@
-import type { EventLevel, EventStatus, ResultStatus } from '@autocross/rules/event';
-import type { Field } from '../ratings/elo';
-import type { Predictions } from '../ratings/predictions';
-
-export interface EventDetails {
-  name: string;
-  /** ISO dates. `endDate` equals `date` for a one-day event. */
-  date: string;
-  endDate: string;
-  /** Empty where unknown, like `region`. */
-  locationName: string;
-  region: string;
-  level: EventLevel;
-  rated: boolean;
-  status: EventStatus;
-}
-
-/** A class's entries are the rows from `start` up to `end`, in finishing order. */
-export interface EventClass {
-  code: string;
-  name: string;
-  counted: boolean;
-  indexed: boolean;
-  start: number;
-  end: number;
-  /** Entrants who started. */
-  fieldSize: number;
-}
-
-export interface ArchivedEvent extends EventDetails {
-  id: number;
-  sourceFile: string;
-  sourceFormat: string;
-  /** Changes whenever this event's results do. */
-  edition: number;
-  classes: readonly EventClass[];
-  /** Entrants who started, or who are listed while the event is not final. */
-  entrantCount: number;
-  /** Entries that have an overall PAX position. */
-  overallFieldSize: number;
-  /** The driver in each row, and 0 where the file gave no name. */
-  driverIds: Int32Array;
-}
+import type { ResultStatus } from '@autocross/rules/event';
+import type { Predictions, RatedField } from '../ratings/predictions';
+import type { Driver } from '../sport/driver';
+import type { ArchivedEvent, EventClass } from '../sport/event';
 
 /** One row of an event. Entries are made on demand, so compare `event` and `row`, not objects. */
 export interface Entry {
@@ -76,23 +37,6 @@ export interface RunTally {
   cones: number;
   /** What `timeMs` would have been had cones cost nothing. */
   coneFreeMs: number | null;
-}
-
-export interface RatedField extends Field {
-  rows: readonly number[];
-}
-
-export interface Driver {
-  id: number;
-  /** The best spelling seen, or a neutral label for a hidden driver. */
-  name: string;
-  /** Empty where unknown. */
-  region: string;
-  /** The other spellings that the driver has raced under; none for a hidden driver. */
-  spellings: readonly string[];
-  hidden: boolean;
-  /** Set once this ID only redirects. */
-  mergedInto: number | null;
 }
 
 /**

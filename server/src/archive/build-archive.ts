@@ -1,11 +1,13 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
 import { START_RATING } from '../ratings/elo';
 import { fieldOf, type Replay } from '../ratings/replay';
-import type { Archive, ArchivedEvent, Driver, Entry, EventClass, RunTally } from './archive';
-import { UNKNOWN_SAVING } from './line-up-results';
-import type { Lineup } from './lineup';
-import { classMsOf, classOfRow, type LoadedEvent } from './loaded-event';
-import type { RowIndex } from './row-index';
+import type { Archive, Entry, RunTally } from './archive';
+import type { ArchivedEvent, EventClass } from '../sport/event';
+import type { Driver } from '../sport/driver';
+import { UNKNOWN_SAVING } from '../store/line-up-results';
+import type { Lineup } from '../store/lineup';
+import { classMsOf, classOfRow, type LoadedEvent } from '../store/loaded-event';
+import type { RowIndex } from '../store/row-index';
 
 export interface ArchiveSource {
   revision: number;

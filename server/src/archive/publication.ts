@@ -5,10 +5,10 @@ import { archiveRevision } from '../db/schema/archive-revision';
 import { classSheets } from '../db/schema/class-sheets';
 import { events } from '../db/schema/events';
 import { unpublishedChanges } from '../db/schema/unpublished-changes';
-import { identifyDrivers } from '../drivers/identity/identify-drivers';
-import type { Ledger } from './ledger';
-import { readRoll } from './read-roll';
-import { storeIdentification } from './store-identification';
+import { identifyDrivers } from '../identity/identify-drivers';
+import type { ResultStore } from '../store/result-store';
+import { readEvidence } from '../identity/read-evidence';
+import { storeIdentification } from '../identity/store-identification';
 
 const CHANGES_PER_PAGE = 500;
 
@@ -40,17 +40,17 @@ export async function readUnpublished(db: Database): Promise<Unpublished> {
 
 /** Safe to do again after a crash: it works from the results, not from how far it had come. */
 export async function identifyChanged(
-  ledger: Ledger,
+  store: ResultStore,
   { signatureIds, outdatedEventIds }: Unpublished,
 ): Promise<void> {
   if (!signatureIds.size) return;
-  const roll = { ...(await readRoll(ledger)), onlyGrew: !outdatedEventIds.size };
-  await storeIdentification(ledger, await identifyDrivers(ledger.db, roll, signatureIds));
-  await ledger.catchUp();
+  const evidence = { ...(await readEvidence(store)), onlyGrew: !outdatedEventIds.size };
+  await storeIdentification(store, await identifyDrivers(store.db, evidence, signatureIds));
+  await store.catchUp();
 }
 
 export async function markPublished(
-  { db, revision }: Ledger,
+  { db, revision }: ResultStore,
   { outdatedEventIds }: Unpublished,
 ): Promise<void> {
   await db.transaction(async tx => {

@@ -1,4 +1,5 @@
-import type { Archive, ArchivedEvent } from './archive';
+import type { Archive } from './archive';
+import type { ArchivedEvent } from '../sport/event';
 import type { Steps } from './in-steps';
 
 /** Nearly every import adds or corrects one of the latest events, so only these are gone over. */

@@ -64,11 +64,11 @@ test('readers see all of the old or all of the new, and imports go on afterwards
 });
 
 test('a request that began before a restore cannot touch the restored tables', async () => {
-  const { db, archive } = server.services;
+  const { db, publisher } = server.services;
   await ok(restore(backup));
   const refused = expect.objectContaining({ code: 'RESTORED' });
   await expect(db.delete(users)).rejects.toMatchObject({ cause: refused });
-  await expect(archive.write(ledger => ledger.db.delete(users))).rejects.toThrow();
+  await expect(publisher.write(store => store.db.delete(users))).rejects.toThrow();
   expect((await rowsNow()).users).toHaveLength(1);
 });
 

@@ -4,7 +4,7 @@ import { pacer } from '../pacer';
 import { bulkRows } from '../db/bulk';
 import { classIndexes } from '../db/schema/class-indexes';
 import { readClassIndex } from '../import/readers/class-index';
-import { FileRefusal } from '../import/refusal';
+import { FileRefusal } from '../sport/refusal';
 import { rescoreEvent } from '../import/revise-event';
 import type { Services } from '../services';
 
@@ -16,7 +16,7 @@ export interface IndexReport {
 
 /** Replaces the operator's rows for each season in the file, and scores its events again. */
 export async function importIndex(
-  { archive }: Services,
+  { publisher }: Services,
   bytes: Buffer,
   givenSeason?: number,
 ): Promise<IndexReport> {
@@ -31,7 +31,7 @@ export async function importIndex(
   });
   const seasons = [...new Set(rows.map(({ season }) => season))].sort((a, b) => a - b);
 
-  const eventIds = await archive.write(async ({ db, events }) => {
+  const eventIds = await publisher.write(async ({ db, events }) => {
     await db.transaction(async tx => {
       await tx.delete(classIndexes).where(inArray(classIndexes.season, seasons));
       await tx.insert(classIndexes).select(bulkRows(classIndexes, rows));
@@ -42,9 +42,9 @@ export async function importIndex(
   });
   const pace = pacer();
   for (const id of eventIds) {
-    await archive.write(async ledger => ledger.events.has(id) && rescoreEvent(ledger, id));
+    await publisher.write(async store => store.events.has(id) && rescoreEvent(store, id));
     await pace();
   }
-  await archive.publish();
+  await publisher.publish();
   return { seasons, classes: rows.length, eventsRescored: eventIds.length };
 }

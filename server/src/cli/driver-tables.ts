@@ -1,9 +1,4 @@
-import type {
-  Dossier,
-  PairView,
-  PrintedResult,
-  RulingView,
-} from '../drivers/identity/operator-view';
+import type { Dossier, PairView, PrintedResult, RulingView } from '../rulings/operator-view';
 import { print, printTable } from './terminal';
 
 const DRIVER_HEADINGS = [

@@ -1,6 +1,6 @@
 import { EVENT_LEVELS, TIMED_STATUSES } from '@autocross/rules/event';
 import { type Command, Option } from 'commander';
-import type { GivenDetails } from '../import/given-details';
+import type { GivenDetails } from '../sport/given-details';
 
 export interface EventOptions extends Omit<GivenDetails, 'locationName'> {
   location?: string;

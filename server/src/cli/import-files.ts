@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
-import type { GivenDetails } from '../import/given-details';
+import type { GivenDetails } from '../sport/given-details';
 import type { ImportReport } from '../import/import-file';
-import { FileRefusal } from '../import/refusal';
+import { FileRefusal } from '../sport/refusal';
 import { ImportLog } from './import-log';
 import { type OperatorClient, ServerRefusal } from './operator-client';
 import { readResultFile } from './read-result-file';

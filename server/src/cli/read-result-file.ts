@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
-import { refuseLargeFile } from '../import/limits';
-import { FileRefusal } from '../import/refusal';
+import { refuseLargeFile } from '../sport/limits';
+import { FileRefusal } from '../sport/refusal';
 
 /** A file that is missing, locked or too large is refused like any other bad file. */
 export async function readResultFile(path: string): Promise<Buffer> {

@@ -1,9 +1,10 @@
 import { inArray } from 'drizzle-orm';
 import createHttpError from 'http-errors';
 import { z } from 'zod';
-import type { Archive, ArchivedEvent, EventClass } from '../archive/archive';
+import type { Archive } from '../archive/archive';
+import type { ArchivedEvent, EventClass } from '../sport/event';
 import { contests } from '../db/schema/contests';
-import { together } from '../db/together';
+import { batchedLookup } from '../db/batched-lookup';
 import { eventSummary, eventSummarySchema } from '../events/event-summary';
 import type { Services } from '../services';
 
@@ -43,7 +44,7 @@ function contestOf(stored: StoredContest, archive: Archive, now: Date): Contest 
   };
 }
 
-const contestWithId = together<number, StoredContest>(
+const contestWithId = batchedLookup<number, StoredContest>(
   (db, ids) => db.select().from(contests).where(inArray(contests.id, ids)),
   ({ id }) => id,
 );
@@ -53,7 +54,7 @@ export const noSuchContest = (): Error => createHttpError(404, 'There is no such
 export async function requireContest(services: Services, id: number): Promise<Contest> {
   const stored = await contestWithId(services.db, id);
   const contest =
-    stored && contestOf(stored, await services.archive.current(), services.clock.now());
+    stored && contestOf(stored, await services.publisher.archive(), services.clock.now());
   if (!contest) throw noSuchContest();
   return contest;
 }
@@ -61,7 +62,7 @@ export async function requireContest(services: Services, id: number): Promise<Co
 /** Those still to finish come first, soonest first. The finished follow, latest first. */
 export async function listContests(services: Services): Promise<Contest[]> {
   const stored = await services.db.select().from(contests).orderBy(contests.lockAt, contests.id);
-  const archive = await services.archive.current();
+  const archive = await services.publisher.archive();
   const all = stored.flatMap(each => contestOf(each, archive, services.clock.now()) ?? []);
   return [
     ...all.filter(({ status }) => status !== 'final'),

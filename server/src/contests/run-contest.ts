@@ -10,7 +10,7 @@ export async function openContest(
   eventId: number,
   lockAt: Date,
 ): Promise<Contest> {
-  const event = requireEvent(await services.archive.current(), eventId);
+  const event = requireEvent(await services.publisher.archive(), eventId);
   if (event.status !== 'scheduled' || !contestClasses(event).length) {
     throw createHttpError(
       409,

@@ -1,5 +1,6 @@
 import { placesOf } from '@autocross/rules/places';
-import type { Entry, EventClass } from '../archive/archive';
+import type { Entry } from '../archive/archive';
+import type { EventClass } from '../sport/event';
 import { perArchive } from '../archive/per-archive';
 import { type Contest, contestClasses } from './contest';
 import type { Pool } from './pool';

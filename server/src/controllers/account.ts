@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { claimDriver, deleteAccount, updateUser } from '../accounts/account';
-import { personalData } from '../accounts/personal-data';
+import { claimDriver, deleteAccount, updateUser } from '../users/account';
+import { personalData } from '../users/personal-data';
 import { userReply, userSchema } from '../accounts/user-reply';
 import { userEndpoints } from '../http/endpoints';
 import { idInput } from '../http/schemas';

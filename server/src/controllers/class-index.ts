@@ -1,7 +1,7 @@
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
 import { importIndex } from '../class-index/import-index';
-import { calculatorIndex } from '../class-index/season-index';
+import { calculatorIndex } from '../store/season-index';
 import { guestEndpoints, operatorEndpoints } from '../http/endpoints';
 import { listOf } from '../http/schemas';
 

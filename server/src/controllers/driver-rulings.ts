@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { doubtfulPairs } from '../drivers/identity/doubtful-pairs';
-import { makeRuling, undoRuling, type Outcome } from '../drivers/identity/make-ruling';
-import * as view from '../drivers/identity/operator-view';
-import { requireRecord } from '../drivers/identity/records';
-import { readRulings } from '../drivers/identity/stored-rulings';
+import { doubtfulPairs } from '../identity/doubtful-pairs';
+import { makeRuling, undoRuling, type Outcome } from '../rulings/make-ruling';
+import * as view from '../rulings/operator-view';
+import { requireRecord } from '../identity/records';
+import { readRulings } from '../identity/stored-rulings';
 import { operatorEndpoints } from '../http/endpoints';
 import { idInput, listOf } from '../http/schemas';
 import type { Services } from '../services';
@@ -24,10 +24,10 @@ const name = z
 const outcome = z.object({ ruling: view.rulingSchema, drivers: z.array(view.dossierSchema) });
 export type RulingReply = z.infer<typeof outcome>;
 
-function reply({ archive }: Services, { ruling, drivers }: Outcome): Promise<RulingReply> {
-  return archive.withRoll(async roll => ({
-    ruling: await view.rulingView(roll, ruling),
-    drivers: drivers.map(driver => view.dossierOf(roll, driver)),
+function reply({ publisher }: Services, { ruling, drivers }: Outcome): Promise<RulingReply> {
+  return publisher.withEvidence(async evidence => ({
+    ruling: await view.rulingView(evidence, ruling),
+    drivers: drivers.map(driver => view.dossierOf(evidence, driver)),
   }));
 }
 
@@ -36,8 +36,8 @@ export const getDossiers = operatorEndpoints.build({
   input: z.object({ q: z.string().max(200), limit }),
   output: listOf(view.dossierSchema),
   handler: ({ input, ctx }) =>
-    ctx.services.archive.withRoll(async roll => ({
-      items: await view.findDrivers(roll, input.q, input.limit),
+    ctx.services.publisher.withEvidence(async evidence => ({
+      items: await view.findDrivers(evidence, input.q, input.limit),
     })),
 });
 
@@ -46,9 +46,9 @@ export const getDoubtfulPairs = operatorEndpoints.build({
   input: z.object({ limit }),
   output: listOf(view.pairSchema).extend({ total: z.number() }),
   handler: ({ input, ctx: { services } }) =>
-    services.archive.withRoll(async roll => {
-      const pairs = await doubtfulPairs(roll, await readRulings(services.db));
-      const items = pairs.slice(0, input.limit).map(pair => view.pairView(roll, pair));
+    services.publisher.withEvidence(async evidence => {
+      const pairs = await doubtfulPairs(evidence, await readRulings(services.db));
+      const items = pairs.slice(0, input.limit).map(pair => view.pairView(evidence, pair));
       return { items, total: pairs.length };
     }),
 });
@@ -58,9 +58,12 @@ export const getDossier = operatorEndpoints.build({
   input: z.object({ id: idInput }),
   output: view.dossierSchema.extend({ results: z.array(view.printedResultSchema) }),
   handler: ({ input, ctx }) =>
-    ctx.services.archive.withRoll(roll => {
-      const driver = requireRecord(roll, input.id);
-      return { ...view.dossierOf(roll, driver), results: view.printedResults(roll, driver) };
+    ctx.services.publisher.withEvidence(evidence => {
+      const driver = requireRecord(evidence, input.id);
+      return {
+        ...view.dossierOf(evidence, driver),
+        results: view.printedResults(evidence, driver),
+      };
     }),
 });
 
@@ -68,9 +71,9 @@ export const getRulings = operatorEndpoints.build({
   shortDescription: 'The rulings in force, oldest first',
   output: listOf(view.rulingSchema),
   handler: ({ ctx: { services } }) =>
-    services.archive.withRoll(async roll => {
+    services.publisher.withEvidence(async evidence => {
       const rulings = await readRulings(services.db);
-      return { items: await Promise.all(rulings.map(ruling => view.rulingView(roll, ruling))) };
+      return { items: await Promise.all(rulings.map(ruling => view.rulingView(evidence, ruling))) };
     }),
 });
 

@@ -21,7 +21,7 @@ export const listEvents = guestEndpoints.build({
   }),
   output: listOf(eventSummarySchema).extend({ total: z.int(), nextOffset: z.int().nullable() }),
   handler: async ({ input: { offset, limit, ...query }, ctx: { services } }) => {
-    const events = findEvents(await services.archive.current(), query);
+    const events = findEvents(await services.publisher.archive(), query);
     const end = offset + limit;
     return {
       items: events.slice(offset, end).map(eventSummary),
@@ -34,7 +34,7 @@ export const listEvents = guestEndpoints.build({
 export const getEventFilters = guestEndpoints.build({
   shortDescription: 'The years and regions that have events',
   output: z.object({ years: z.array(z.int()), regions: z.array(z.string()) }),
-  handler: async ({ ctx: { services } }) => eventFilters(await services.archive.current()),
+  handler: async ({ ctx: { services } }) => eventFilters(await services.publisher.archive()),
 });
 
 export const getEvent = guestEndpoints.build({
@@ -42,5 +42,5 @@ export const getEvent = guestEndpoints.build({
   input: z.object({ id: idInput }),
   output: eventWithClassesSchema,
   handler: async ({ input, ctx: { services } }) =>
-    eventWithClasses(requireEvent(await services.archive.current(), input.id)),
+    eventWithClasses(requireEvent(await services.publisher.archive(), input.id)),
 });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { eventSummary, eventSummarySchema, requireEvent } from '../events/event-summary';
 import { operatorEndpoints } from '../http/endpoints';
 import { idInput } from '../http/schemas';
-import { givenDetails } from '../import/given-details';
+import { givenDetails } from '../sport/given-details';
 import { IMPORT_OUTCOMES, importFile } from '../import/import-file';
 import { correctEvent, deleteEvent } from '../import/revise-event';
 
@@ -32,7 +32,7 @@ export const postEventFile = operatorEndpoints.build({
   }),
   handler: async ({ input: { raw, file, replace, hold, defer, ...given }, ctx: { services } }) => {
     const report = await importFile(services, { fileName: file, bytes: raw, given, replace, hold });
-    if (!defer) await services.archive.publish();
+    if (!defer) await services.publisher.publish();
     return { ...report, eventId: String(report.eventId) };
   },
 });
@@ -41,7 +41,7 @@ export const postPublish = operatorEndpoints.build({
   shortDescription: 'Rates and shows deferred imports',
   output: z.object({ events: z.int(), drivers: z.int() }),
   handler: async ({ ctx: { services } }) => {
-    const { events, drivers } = await services.archive.publish();
+    const { events, drivers } = await services.publisher.publish();
     return { events: events.length, drivers: drivers.length };
   },
 });

@@ -6,7 +6,7 @@ import {
   rankingChoicesSchema,
   rankingPage,
   rankingPageSchema,
-} from '../ratings/ranking-page';
+} from '../drivers/rankings/ranking-page';
 
 const filter = z.object({
   region: z.string().optional().describe('Only drivers with this home region.'),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { archiveEndpoints } from '../http/endpoints';
-import { ratingRecord } from '../ratings/backtest';
+import { ratingRecord } from '../backtest/backtest';
 
 export const getRatingRecord = archiveEndpoints.build({
   shortDescription: 'How well ratings foretold finishes',

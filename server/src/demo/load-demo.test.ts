@@ -1,7 +1,7 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { importEvent } from '../../test/results';
 import { startTestServer } from '../../test/server';
-import { rankingsOn } from '../ratings/rankings';
+import { rankingsOn } from '../drivers/rankings/rankings';
 import { loadDemo } from './load-demo';
 
 const size = { drivers: 60, results: 300, events: 12, seasons: 2 };
@@ -12,7 +12,7 @@ it('moves its events on when started years later, and keeps the drivers ranked',
   const loadOn = async (today: string) => {
     clock.set(`${today}T12:00:00`);
     await loadDemo(services, size);
-    const archive = await services.archive.current();
+    const archive = await services.publisher.archive();
     const rankings = rankingsOn(archive, today);
     return {
       revision: archive.revision,

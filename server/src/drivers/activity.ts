@@ -1,5 +1,6 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
-import type { Archive, ArchivedEvent } from '../archive/archive';
+import type { Archive } from '../archive/archive';
+import type { ArchivedEvent } from '../sport/event';
 import { inSteps, type Steps } from '../archive/in-steps';
 import { runningTotal, tableOfDrivers } from '../archive/running-total';
 import { type Tally, tallyFrom, winsClass } from './tally';

@@ -1,6 +1,7 @@
 import { seasonOf } from '@autocross/rules/event';
 import { LRUCache } from 'lru-cache';
-import type { Archive, ArchivedEvent, Entry } from '../archive/archive';
+import type { Archive, Entry } from '../archive/archive';
+import type { ArchivedEvent } from '../sport/event';
 import { perArchive } from '../archive/per-archive';
 import { activityOf } from './activity';
 import type { Tally } from './tally';

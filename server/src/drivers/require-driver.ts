@@ -1,5 +1,6 @@
 import createHttpError from 'http-errors';
-import type { Archive, Driver } from '../archive/archive';
+import type { Archive } from '../archive/archive';
+import type { Driver } from '../sport/driver';
 
 /** Follows merges. */
 export function requireDriver(archive: Archive, id: number): Driver {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import type { Archive, Driver } from '../archive/archive';
+import type { Archive } from '../archive/archive';
+import type { Driver } from '../sport/driver';
 import { published } from '../ratings/published';
-import { rankingsOn } from '../ratings/rankings';
+import { rankingsOn } from './rankings/rankings';
 import { careerOf } from './career';
 
 /** One shape for every row that names a driver, so that a profile can paint from any of them. */

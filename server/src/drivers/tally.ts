@@ -1,5 +1,6 @@
 import type { ResultStatus } from '@autocross/rules/event';
-import type { ArchivedEvent, Entry } from '../archive/archive';
+import type { Entry } from '../archive/archive';
+import type { ArchivedEvent } from '../sport/event';
 
 export interface Tally {
   /** An event counts once, and gives at most one win, however often the driver entered it. */

@@ -5,12 +5,12 @@ import { toSeconds } from '@autocross/rules/time';
 import createHttpError from 'http-errors';
 import { z } from 'zod';
 import type { Archive, Entry } from '../archive/archive';
-import { readSheets } from '../archive/class-sheets';
-import type { ParsedEntry } from '../import/parsed-event';
+import { readSheets } from '../store/class-sheets';
+import type { ParsedEntry } from '../sport/parsed-event';
 import { published } from '../ratings/published';
 import type { Services } from '../services';
 import { requireEvent } from './event-summary';
-import { resultId } from './result-id';
+import { resultId } from '../archive/result-id';
 
 const seconds = z.number().nullable();
 
@@ -96,8 +96,8 @@ export async function withSheets<T>(
   read: (archive: Archive) => Promise<T | null>,
 ): Promise<T> {
   const found =
-    (await read(await services.archive.current())) ??
-    (await read(await services.archive.current()));
+    (await read(await services.publisher.archive())) ??
+    (await read(await services.publisher.archive()));
   if (found === null) throw createHttpError(503, 'These results are being updated. Try again.');
   return found;
 }

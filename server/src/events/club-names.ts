@@ -1,4 +1,4 @@
-import type { ArchivedEvent } from '../archive/archive';
+import type { ArchivedEvent } from '../sport/event';
 import { perArchive } from '../archive/per-archive';
 
 const wordsOf = (name: string): string[] => name.match(/\p{L}+/gu) ?? [];

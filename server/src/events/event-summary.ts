@@ -1,7 +1,8 @@
 import { EVENT_LEVELS, EVENT_STATUSES } from '@autocross/rules/event';
 import createHttpError from 'http-errors';
 import { z } from 'zod';
-import type { Archive, ArchivedEvent } from '../archive/archive';
+import type { Archive } from '../archive/archive';
+import type { ArchivedEvent } from '../sport/event';
 
 export const eventSummarySchema = z
   .object({

@@ -1,6 +1,7 @@
 import { seasonOf } from '@autocross/rules/event';
 import { foldedWords } from '@autocross/rules/fold';
-import type { Archive, ArchivedEvent } from '../archive/archive';
+import type { Archive } from '../archive/archive';
+import type { ArchivedEvent } from '../sport/event';
 import { inSteps, type Steps } from '../archive/in-steps';
 import { perArchive } from '../archive/per-archive';
 import { fullClubNames } from './club-names';

@@ -1,13 +1,13 @@
 import createHttpError from 'http-errors';
 import { z } from 'zod';
-import { readSheets } from '../archive/class-sheets';
+import { readSheets } from '../store/class-sheets';
 import { todayOn } from '../clock';
 import { driverSummary, driverSummarySchema } from '../drivers/summary';
-import { explainChange, ratingChangeSchema } from '../ratings/explain-change';
+import { explainChange, ratingChangeSchema } from './explain-change';
 import type { Services } from '../services';
 import { gapBetween, resultOf, resultSchema, withSheets } from './class-results';
 import { eventSummary, eventSummarySchema } from './event-summary';
-import { entryWithId } from './result-id';
+import { entryWithId } from '../archive/result-id';
 
 export const resultDetailSchema = resultSchema
   .extend({

@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 import { sharedTestServer } from '../../test/server';
 import { loadDemo } from '../demo/load-demo';
-import { routing } from './routing';
+import { routing } from '../site/routing';
 
 const server = sharedTestServer();
 
 test('replies from the archive have the documented fields and no others', async () => {
   await loadDemo(server.services, { drivers: 60, results: 400, events: 16, seasons: 2 });
-  const { drivers } = await server.services.archive.current();
+  const { drivers } = await server.services.publisher.archive();
   const read = async (route: string, path = route) => {
     const { status, body } = await server.guest.get(path);
     expect(status).toBe(200);

@@ -30,9 +30,9 @@ interface Keeping {
 
 /** Asks the database for the latest revision only once in a request. */
 export async function readingOf(request: Request): Promise<Reading> {
-  const { archive, clock } = servicesOf(request);
+  const { publisher, clock } = servicesOf(request);
   const keeping: Keeping = request.res!.locals;
-  return (keeping.reading ??= { archive: await archive.current(), today: todayOn(clock) });
+  return (keeping.reading ??= { archive: await publisher.archive(), today: todayOn(clock) });
 }
 
 /** Answers a repeated read with the bytes sent before. Only for routes of `archiveEndpoints`. */

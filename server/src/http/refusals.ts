@@ -3,7 +3,7 @@ import { InputValidationError } from 'express-zod-api';
 import createHttpError, { type HttpError, isHttpError } from 'http-errors';
 import { z } from 'zod';
 import { type Fault, faultOf } from '../db/faults';
-import { FileRefusal } from '../import/refusal';
+import { FileRefusal } from '../sport/refusal';
 import { servicesOf } from './access';
 
 const FAULTS: Record<Fault, [status: number, message: string]> = {

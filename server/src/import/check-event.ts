@@ -1,10 +1,10 @@
 import type { Run } from '@autocross/rules/run';
 import { MIN_RAW_MS, formatTime, isConeCount, isRawTime } from '@autocross/rules/time';
-import { LIMITS, refuseOver } from './limits';
-import type { ParsedClass, ParsedEntry, ParsedEvent } from './parsed-event';
-import { printable, quoted } from './printable';
+import { LIMITS, refuseOver } from '../sport/limits';
+import type { ParsedClass, ParsedEntry, ParsedEvent } from '../sport/parsed-event';
+import { printable, quoted } from '../sport/printable';
 import { UNCLASSED } from './readers/class-codes';
-import { FileRefusal } from './refusal';
+import { FileRefusal } from '../sport/refusal';
 
 type Warn = (problem: string) => void;
 

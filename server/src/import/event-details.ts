@@ -1,9 +1,9 @@
 import { seasonOf } from '@autocross/rules/event';
-import type { EventDetails } from '../archive/archive';
+import type { EventDetails } from '../sport/event';
 import { dateInFileName, nameInFileName } from './file-name';
-import type { GivenDetails } from './given-details';
-import type { ParsedEvent } from './parsed-event';
-import { FileRefusal } from './refusal';
+import type { GivenDetails } from '../sport/given-details';
+import type { ParsedEvent } from '../sport/parsed-event';
+import { FileRefusal } from '../sport/refusal';
 
 const PRACTICE =
   /\btest\W*(and|n)?\W*tune\b|\bT[n&]T\b|\b(driving|drivers?'?s?|novice|autocross|solo|evo(lution)?) school\b/i;

@@ -1,7 +1,7 @@
 import { isIndex } from '@autocross/rules/pax';
-import type { ParsedClass, ParsedEntry } from './parsed-event';
+import type { ParsedClass, ParsedEntry } from '../sport/parsed-event';
 import { bareCode } from './readers/class-codes';
-import type { IndexLookup } from './scored-event';
+import type { IndexLookup } from '../sport/scored-event';
 
 /** The class whose index applies to an entry. A group's own code has none. */
 export function indexedClassOf(entry: ParsedEntry, parsed: ParsedClass): string | null {

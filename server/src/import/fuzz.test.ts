@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { TEMPLATE, sample } from '../../test/inspect';
 import { workbook } from '../../test/workbook';
-import { LIMITS } from './limits';
+import { LIMITS } from '../sport/limits';
 import { readEvent } from './read-event';
 import { readClassIndex } from './readers/class-index';
-import { FileRefusal } from './refusal';
+import { FileRefusal } from '../sport/refusal';
 import { scoreEvent } from './score-event';
 
 const AXWARE = `<html><table><tr><th>Final Results, Example Club - #1 - Opener - Sun 05-17-2026</th></tr></table>

@@ -42,14 +42,14 @@ describe('importing a file', () => {
 
   it('changes nothing the second time, even with the title in other capitals', async () => {
     const { eventId } = await importEvent(server, opener);
-    const { revision } = await server.services.archive.current();
+    const { revision } = await server.services.publisher.archive();
     for (const name of [opener.name, 'SPRING OPENER']) {
       expect(await importEvent(server, { ...opener, name })).toMatchObject({
         outcome: 'unchanged',
         eventId,
       });
     }
-    expect((await server.services.archive.current()).revision).toBe(revision);
+    expect((await server.services.publisher.archive()).revision).toBe(revision);
   });
 
   it('moves a driver to another class when the file is corrected', async () => {

@@ -1,17 +1,17 @@
 import { EVENT_STATUSES, type EventStatus, seasonOf } from '@autocross/rules/event';
-import type { EventDetails } from '../archive/archive';
-import type { Ledger } from '../archive/ledger';
+import type { EventDetails } from '../sport/event';
+import type { ResultStore } from '../store/result-store';
 import { giveWay } from '../pacer';
-import { type EventRecord, storeEvent } from '../archive/store-event';
-import { indexLookup } from '../class-index/season-index';
+import { type EventRecord, storeEvent } from '../store/store-event';
+import { indexLookup } from '../store/season-index';
 import type { Services } from '../services';
 import { eventDetails, soundsLikePractice } from './event-details';
-import { readEventRecord } from './event-record';
+import { readEventRecord } from '../store/event-record';
 import { baseName } from './file-name';
-import { checkGivenStatus, type GivenDetails, lastingDetails } from './given-details';
+import { checkGivenStatus, type GivenDetails, lastingDetails } from '../sport/given-details';
 import { fingerprintOf, sameWords } from './likeness';
-import type { ParsedEvent } from './parsed-event';
-import { printable } from './printable';
+import type { ParsedEvent } from '../sport/parsed-event';
+import { printable } from '../sport/printable';
 import { readEvent } from './read-event';
 import { type Recognition, recogniseEvent } from './same-event';
 import { scoreEvent } from './score-event';
@@ -57,7 +57,7 @@ function noticesOf(record: EventRecord, { namesake }: Recognition): string[] {
 }
 
 async function importParsed(
-  ledger: Ledger,
+  store: ResultStore,
   parsed: ParsedEvent,
   { fileName, given: told = {}, replace, hold }: Upload,
 ): Promise<ImportReport> {
@@ -71,12 +71,12 @@ async function importParsed(
   };
   const recognition: Recognition =
     replace === undefined
-      ? await recogniseEvent(ledger, {
+      ? await recogniseEvent(store, {
           ...eventDetails(parsed, source.sourceFile, told),
           ...source,
           classes,
         })
-      : { same: { ...(await readEventRecord(ledger.db, replace)), deleted: false } };
+      : { same: { ...(await readEventRecord(store.db, replace)), deleted: false } };
   const { same } = recognition;
   const known = same?.deleted ? undefined : same;
   const given = { ...known?.given, ...told };
@@ -84,7 +84,7 @@ async function importParsed(
     ...eventDetails(parsed, source.sourceFile, given, known),
     ...source,
     given: lastingDetails(given),
-    id: same?.id ?? ledger.lastEventId + 1,
+    id: same?.id ?? store.lastEventId + 1,
     edition: (same?.edition ?? 0) + 1,
   };
   const report = (
@@ -114,20 +114,20 @@ async function importParsed(
   }
 
   await giveWay();
-  const scored = scoreEvent(classes, await indexLookup(ledger.db, seasonOf(record.date)));
-  await storeEvent(ledger, record, scored.classes);
+  const scored = scoreEvent(classes, await indexLookup(store.db, seasonOf(record.date)));
+  await storeEvent(store, record, scored.classes);
   const warnings = [...parsed.warnings, ...scored.warnings, ...noticesOf(record, recognition)];
   return report(known ? 'replaced' : 'added', record, warnings);
 }
 
-/** Stores one file's event, which readers see after `archive.publish()`. Throws `FileRefusal`. */
+/** Stores one file's event, which readers see after `publisher.publish()`. Throws `FileRefusal`. */
 export async function importFile(
-  { archive }: Pick<Services, 'archive'>,
+  { publisher }: Pick<Services, 'publisher'>,
   upload: Upload,
 ): Promise<ImportReport> {
   const parsed = await readEvent(upload.bytes);
   checkGivenStatus(upload.given ?? {}, parsed.classes);
   // A championship's file takes a while to read, so waiting requests go before it is stored.
   await giveWay();
-  return archive.write(ledger => importParsed(ledger, parsed, upload));
+  return publisher.write(store => importParsed(store, parsed, upload));
 }

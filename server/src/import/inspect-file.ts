@@ -3,7 +3,7 @@ import { type ResultStatus, seasonOf } from '@autocross/rules/event';
 import { isTimed } from '@autocross/rules/run';
 import { toSeconds } from '@autocross/rules/time';
 import { dateOfFile } from './event-details';
-import type { ParsedEvent } from './parsed-event';
+import type { ParsedEvent } from '../sport/parsed-event';
 import { readEvent } from './read-event';
 import { scoreEvent } from './score-event';
 

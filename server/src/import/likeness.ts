@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { foldedWords } from '@autocross/rules/fold';
 import { isTimed } from '@autocross/rules/run';
-import type { ParsedClass, ParsedEntry } from './parsed-event';
+import type { ParsedClass, ParsedEntry } from '../sport/parsed-event';
 
 /** How much two files have in common. Shares are of the one that has less. */
 export interface Likeness {

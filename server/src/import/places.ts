@@ -1,8 +1,8 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
 import { placesOf } from '@autocross/rules/places';
 import { formatTime } from '@autocross/rules/time';
-import type { ParsedClass } from './parsed-event';
-import type { ScoredClass, ScoredResult } from './scored-event';
+import type { ParsedClass } from '../sport/parsed-event';
+import type { ScoredClass, ScoredResult } from '../sport/scored-event';
 
 /** A PAX time under this share of the median is a misprint, or one course of two. */
 const LEAST_SHARE_OF_MEDIAN = 0.6;

@@ -2,7 +2,7 @@ import { zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { inspect } from '../../test/inspect';
 import { workbook } from '../../test/workbook';
-import { LIMITS } from './limits';
+import { LIMITS } from '../sport/limits';
 
 const PNG = '89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000a49444154';
 const HEADER = 'Class,Driver,Total\n';

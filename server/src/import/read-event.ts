@@ -1,11 +1,11 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { checkEvent } from './check-event';
-import { refuseLargeFile } from './limits';
-import type { ParsedEvent } from './parsed-event';
+import { refuseLargeFile } from '../sport/limits';
+import type { ParsedEvent } from '../sport/parsed-event';
 import { readAxr } from './readers/axr/read-axr';
 import { decode } from './readers/decode';
 import { readSheetText, readSheetWorkbook } from './readers/sheet/read-sheet';
-import { FileRefusal } from './refusal';
+import { FileRefusal } from '../sport/refusal';
 
 const INSTEAD =
   'Import what the timing software wrote (AXWare HTML, AXR JSON, or AXti.me or Pronto CSV), ' +

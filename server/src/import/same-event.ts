@@ -1,13 +1,13 @@
 import { totalMs } from '@autocross/rules/run';
 import { addDays, formatISO, parseISO } from 'date-fns';
 import { and, between, eq, lte, or } from 'drizzle-orm';
-import { readSheets } from '../archive/class-sheets';
-import type { Ledger } from '../archive/ledger';
+import { readSheets } from '../store/class-sheets';
+import type { ResultStore } from '../store/result-store';
 import { giveWay } from '../pacer';
 import { events } from '../db/schema/events';
-import { eventRecord } from './event-record';
+import { eventRecord } from '../store/event-record';
 import { type Likeness, likenessOf, type Marks, marksOf } from './likeness';
-import { FileRefusal } from './refusal';
+import { FileRefusal } from '../sport/refusal';
 import {
   type Arrival,
   type Candidate,
@@ -42,7 +42,7 @@ function refusePart(arrival: Arrival, { id, status }: Candidate, like: Likeness)
   }
 }
 
-async function candidatesFor({ db }: Ledger, arrival: Arrival): Promise<Candidate[]> {
+async function candidatesFor({ db }: ResultStore, arrival: Arrival): Promise<Candidate[]> {
   const latestEnd = formatISO(addDays(parseISO(arrival.endDate), LONGEST_DAYS), {
     representation: 'date',
   });
@@ -61,19 +61,19 @@ async function candidatesFor({ db }: Ledger, arrival: Arrival): Promise<Candidat
 }
 
 /** Finds the event that a file is another copy, a correction or a later stage of. */
-export async function recogniseEvent(ledger: Ledger, arrival: Arrival): Promise<Recognition> {
-  const candidates = await candidatesFor(ledger, arrival);
+export async function recogniseEvent(store: ResultStore, arrival: Arrival): Promise<Recognition> {
+  const candidates = await candidatesFor(store, arrival);
   const stored = candidates.filter(({ deleted }) => !deleted);
   const copy = stored.find(candidate => isCopy(arrival, candidate));
   if (copy) return { same: copy };
 
   const matches = [];
   let arriving: Marks | undefined;
-  for (const candidate of stored.filter(other => mayShareEntrants(ledger, arrival, other))) {
+  for (const candidate of stored.filter(other => mayShareEntrants(store, arrival, other))) {
     arriving ??= marksOf(arrival.classes);
     // Waiting requests go between the steps, since each is long for a championship.
     await giveWay();
-    const sheets = await readSheets(ledger.db, candidate);
+    const sheets = await readSheets(store.db, candidate);
     await giveWay();
     const like = likenessOf(arriving, marksOf(sheets));
     matches.push({ candidate, like, sureness: sureness(arrival, candidate, like) });
@@ -110,11 +110,11 @@ export async function recogniseEvent(ledger: Ledger, arrival: Arrival): Promise<
 }
 
 /** A quick look in memory, which spares reading the sheets of every event on a busy Sunday. */
-function mayShareEntrants(ledger: Ledger, arrival: Arrival, candidate: Candidate): boolean {
+function mayShareEntrants(store: ResultStore, arrival: Arrival, candidate: Candidate): boolean {
   if (sameDay(arrival, candidate) && sameName(arrival, candidate)) return true;
   if (arrival.status !== 'final' || candidate.status !== 'final')
     return sameDay(arrival, candidate);
-  const times = new Set(ledger.events.get(candidate.id)?.lineup.timeMs);
+  const times = new Set(store.events.get(candidate.id)?.lineup.timeMs);
   const entries = arrival.classes.flatMap(({ entries }) => entries);
   const alike = entries.filter(({ timeMs, runs }) =>
     times.has(timeMs ?? totalMs(runs) ?? 0),

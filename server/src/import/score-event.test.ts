@@ -1,7 +1,7 @@
 import type { Run } from '@autocross/rules/run';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import type { ParsedClass, ParsedEntry } from './parsed-event';
+import type { ParsedClass, ParsedEntry } from '../sport/parsed-event';
 import { parseRun } from './readers/run-text';
 import { scoreEvent } from './score-event';
 

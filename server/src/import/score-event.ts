@@ -4,9 +4,9 @@ import { paxMs } from '@autocross/rules/pax';
 import { bestRuns, isTimed, totalMs } from '@autocross/rules/run';
 import { formatTime } from '@autocross/rules/time';
 import { eventIndexes, indexedClassOf } from './event-indexes';
-import type { ParsedClass, ParsedEntry } from './parsed-event';
+import type { ParsedClass, ParsedEntry } from '../sport/parsed-event';
 import { placeClass, placeOverall } from './places';
-import type { IndexLookup, ScoredClass, ScoredEvent, ScoredResult } from './scored-event';
+import type { IndexLookup, ScoredClass, ScoredEvent, ScoredResult } from '../sport/scored-event';
 
 /** What the file printed is official. This works out only what it left out. */
 export function scoreEvent(classes: readonly ParsedClass[], indexOf: IndexLookup): ScoredEvent {

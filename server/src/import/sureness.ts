@@ -1,8 +1,8 @@
-import type { EventDetails } from '../archive/archive';
-import type { EventRecord } from '../archive/store-event';
+import type { EventDetails } from '../sport/event';
+import type { EventRecord } from '../store/store-event';
 import { nameInFileName } from './file-name';
 import { type Likeness, sameWords } from './likeness';
-import type { ParsedClass } from './parsed-event';
+import type { ParsedClass } from '../sport/parsed-event';
 
 /** This many of the same people with the same times, to the thousandth, is no accident. */
 const TELLING_RUNS = 8;

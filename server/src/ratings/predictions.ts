@@ -1,4 +1,8 @@
-import type { RatedField } from '../archive/archive';
+import type { Field } from './elo';
+
+export interface RatedField extends Field {
+  rows: readonly number[];
+}
 
 /** A rating says too little to be tested until it rests on this many events. */
 export const EARLIER_EVENTS_NEEDED = 3;

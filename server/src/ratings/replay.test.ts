@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { archiveOf, idOf } from '../../test/archive';
 import { deleteEveryEvent, importEvent } from '../../test/results';
 import { sharedTestServer } from '../../test/server';
-import { ratingRecord } from './backtest';
+import { ratingRecord } from '../backtest/backtest';
 
 const ratingsIn = archive =>
   Object.fromEntries(archive.drivers.map(({ id, name }) => [name, archive.rating(id)]));
@@ -123,7 +123,7 @@ describe('the order of imports', () => {
           );
         }
         const fresh = await archiveOf(rounds.map(({ final }, number) => eventOf(number, final)));
-        const archive = await server.services.archive.current();
+        const archive = await server.services.publisher.archive();
         expect(ratingsIn(archive)).toEqual(ratingsIn(fresh));
         expect(ratingRecord(archive)).toEqual(ratingRecord(fresh));
       },

@@ -1,10 +1,15 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
 import { placesOf } from '@autocross/rules/places';
-import type { EventClass, RatedField } from '../archive/archive';
-import { classMsOf, type LoadedEvent } from '../archive/loaded-event';
+import type { EventClass } from '../sport/event';
+import { classMsOf, type LoadedEvent } from '../store/loaded-event';
 import { pacer } from '../pacer';
 import { rateField, START_RATING } from './elo';
-import { addPredictions, EARLIER_EVENTS_NEEDED, type Predictions } from './predictions';
+import {
+  addPredictions,
+  EARLIER_EVENTS_NEEDED,
+  type Predictions,
+  type RatedField,
+} from './predictions';
 
 const FINISHED = RESULT_STATUSES.indexOf('finished');
 

@@ -2,7 +2,8 @@ import { and, eq, inArray } from 'drizzle-orm';
 import createHttpError from 'http-errors';
 import { noAccount } from '../accounts/no-account';
 import type { User } from '../accounts/sessions';
-import type { Archive, Driver } from '../archive/archive';
+import type { Archive } from '../archive/archive';
+import type { Driver } from '../sport/driver';
 import type { Database } from '../db/database';
 import { rivals } from '../db/schema/rivals';
 import { users } from '../db/schema/users';
@@ -35,7 +36,7 @@ export async function followedDrivers(
 }
 
 export async function follow(services: Services, userId: number, driverId: number): Promise<void> {
-  const archive = await services.archive.current();
+  const archive = await services.publisher.archive();
   const driver = requireDriver(archive, driverId);
   await services.db.transaction(async tx => {
     // Holding the user's row makes racing follows take turns at the limit.
@@ -62,7 +63,7 @@ export async function unfollow(
   userId: number,
   driverId: number,
 ): Promise<void> {
-  const archive = await services.archive.current();
+  const archive = await services.publisher.archive();
   const ids = (await storedRivals(services.db, userId))
     .map(rival => rival.driverId)
     .filter(id => archive.driver(id) === archive.driver(driverId));

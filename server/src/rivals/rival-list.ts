@@ -28,7 +28,7 @@ export async function rivalList(
   services: Services,
   user: User,
 ): Promise<z.infer<typeof rivalSchema>[]> {
-  const archive = await services.archive.current();
+  const archive = await services.publisher.archive();
   const own = archive.driver(user.driverId ?? 0);
   const rivals = await followedDrivers(services.db, archive, user);
   const rivalIds = rivals.map(rival => rival.id);

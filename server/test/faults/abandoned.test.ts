@@ -11,7 +11,7 @@ test('an import that was cut short is published, though the first try fails', as
   await ok(server.operator.post('/operator/events?file=1.json&defer=true', sampleEvent(1)));
 
   vi.spyOn(console, 'error').mockImplementation(() => {});
-  vi.spyOn(server.services.archive, 'publish').mockRejectedValueOnce(new Error('No database'));
+  vi.spyOn(server.services.publisher, 'publish').mockRejectedValueOnce(new Error('No database'));
   await vi.advanceTimersByTimeAsync(15_000);
   expect(await events()).toBe(0);
   await vi.advanceTimersByTimeAsync(15_000);

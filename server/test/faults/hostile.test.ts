@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { axrFile } from '../../../e2e/support/events';
 import { Mailbox } from '../../../e2e/support/mailbox';
-import { LIMITS } from '../../src/import/limits';
+import { LIMITS } from '../../src/sport/limits';
 import { builtCli, folderOf } from '../cli';
 import { ok } from '../sample-data';
 import { sharedTestServer } from '../server';

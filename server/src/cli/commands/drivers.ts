@@ -1,11 +1,6 @@
 import { Command } from 'commander';
 import type { RulingReply } from '../../controllers/driver-rulings';
-import type {
-  Dossier,
-  PairView,
-  PrintedResult,
-  RulingView,
-} from '../../drivers/identity/operator-view';
+import type { Dossier, PairView, PrintedResult, RulingView } from '../../rulings/operator-view';
 import { printDrivers, printPair, printResults, printRulings } from '../driver-tables';
 import { type DataOptions, dataOption } from '../options';
 import { print } from '../terminal';

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import type { Inspection } from '../../import/inspect-file';
-import { FileRefusal } from '../../import/refusal';
+import { FileRefusal } from '../../sport/refusal';
 import { readResultFile } from '../read-result-file';
 import { print, printError, printTable } from '../terminal';
 

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import type { RatingRecord } from '../../ratings/backtest';
+import type { RatingRecord } from '../../backtest/backtest';
 import { type DataOptions, dataOption } from '../options';
 import { print } from '../terminal';
 import { withOperator } from '../with-operator';

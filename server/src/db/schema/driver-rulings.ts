@@ -1,5 +1,5 @@
 import { integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
-import type { Decision } from '../../drivers/identity/ruling';
+import type { Decision } from '../../sport/decision';
 import { instant } from '../columns';
 
 /** What the operator has decided about who is who. Undoing a ruling deletes it. */

@@ -1,6 +1,6 @@
 import type { EventLevel, EventStatus } from '@autocross/rules/event';
 import { boolean, date, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
-import type { GivenDetails } from '../../import/given-details';
+import type { GivenDetails } from '../../sport/given-details';
 
 /** A deleted event keeps its row, so that other processes notice and its ID can be given back. */
 export const events = pgTable(

@@ -1,8 +1,9 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
 import { toSeconds } from '@autocross/rules/time';
 import { z } from 'zod';
-import type { Archive, Driver, Entry } from '../../archive/archive';
-import { resultId } from '../../events/result-id';
+import type { Archive, Entry } from '../../archive/archive';
+import type { Driver } from '../../sport/driver';
+import { resultId } from '../../archive/result-id';
 import { driverSummary, driverSummarySchema } from '../summary';
 import { headToHead, scorelineSchema } from './head-to-head';
 import { peakOf, ratingHistory, ratingPointSchema } from './rating-history';

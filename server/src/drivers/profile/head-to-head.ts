@@ -1,6 +1,7 @@
 import { groupBy } from '@autocross/rules/group-by';
 import { z } from 'zod';
-import type { Archive, ArchivedEvent, Entry, EventClass } from '../../archive/archive';
+import type { Archive, Entry } from '../../archive/archive';
+import type { ArchivedEvent, EventClass } from '../../sport/event';
 import { appearancesOf, bestEntry, type Appearance } from './appearances';
 
 const ID_ENDINGS = 2048;

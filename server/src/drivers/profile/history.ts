@@ -2,7 +2,7 @@ import { EVENT_LEVELS, RESULT_STATUSES } from '@autocross/rules/event';
 import { toSeconds } from '@autocross/rules/time';
 import { z } from 'zod';
 import type { Entry } from '../../archive/archive';
-import { resultId } from '../../events/result-id';
+import { resultId } from '../../archive/result-id';
 import { published } from '../../ratings/published';
 import { isClassWin } from '../career';
 import type { ClassFinish } from './class-finish';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import type { Archive, Driver } from '../../archive/archive';
+import type { Archive } from '../../archive/archive';
+import type { Driver } from '../../sport/driver';
 import { driverSummary, driverSummarySchema } from '../summary';
 import type { Appearance } from './appearances';
 import { scorelinesAgainst, scorelineSchema } from './head-to-head';

@@ -1,4 +1,5 @@
-import type { Archive, ArchivedEvent, Entry } from '../../archive/archive';
+import type { Archive, Entry } from '../../archive/archive';
+import type { ArchivedEvent } from '../../sport/event';
 
 /** The share of the rest of the event's field behind on PAX time: 1 for first, 0 for last. */
 export function paxPercentile({ overallPosition, event }: Entry): number | null {

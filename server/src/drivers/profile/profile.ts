@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import type { Archive, Driver } from '../../archive/archive';
-import { rankingsOn } from '../../ratings/rankings';
+import type { Archive } from '../../archive/archive';
+import type { Driver } from '../../sport/driver';
+import { rankingsOn } from '../rankings/rankings';
 import { driverSummary, driverSummarySchema } from '../summary';
 import { appearancesIn } from './appearances';
 import { classFinishes } from './class-finish';

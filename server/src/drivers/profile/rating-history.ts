@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Entry } from '../../archive/archive';
-import { resultId } from '../../events/result-id';
+import { resultId } from '../../archive/result-id';
 import { published } from '../../ratings/published';
 import { byEvent } from './appearances';
 

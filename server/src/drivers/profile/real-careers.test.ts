@@ -37,7 +37,7 @@ describe.skipIf(!existsSync(FOLDER))('careers in the real national results', () 
     await server.operator.post('/operator/publish');
 
     // A count by name holds only for a driver with one spelling that nobody shares.
-    const { drivers } = await server.services.archive.current();
+    const { drivers } = await server.services.publisher.archive();
     const spellings = driver => [...new Set([driver.name, ...driver.spellings].map(plain))];
     const holders = groupBy(drivers.flatMap(spellings), name => name);
     const byName = groupBy(files.flatMap(entriesIn), entry => entry.name);

@@ -3,7 +3,7 @@ import { NameGrid } from '@autocross/rules/search/name-grid';
 import { z } from 'zod';
 import type { Archive } from '../../archive/archive';
 import { giveWay } from '../../pacer';
-import { prepareRankings, type Rankings, rankingsOn } from '../../ratings/rankings';
+import { prepareRankings, type Rankings, rankingsOn } from '../rankings/rankings';
 import { activityOf } from '../activity';
 import { driverSummary, driverSummarySchema } from '../summary';
 import { rosterOf } from './roster';

@@ -1,8 +1,8 @@
 import { parseDecimal } from '@autocross/rules/decimal';
 import { MAX_INDEX, MIN_INDEX, isIndex } from '@autocross/rules/pax';
-import { refuseLargeFile } from '../limits';
-import { printable, quoted } from '../printable';
-import { FileRefusal } from '../refusal';
+import { refuseLargeFile } from '../../sport/limits';
+import { printable, quoted } from '../../sport/printable';
+import { FileRefusal } from '../../sport/refusal';
 import { isNationalClass, plainClassCode } from './class-codes';
 import { decode } from './decode';
 import { readCsv } from './table/csv';

@@ -1,5 +1,5 @@
 import { totalMs } from '@autocross/rules/run';
-import type { ParsedClass, ParsedEntry } from '../parsed-event';
+import type { ParsedClass, ParsedEntry } from '../../sport/parsed-event';
 
 const GROUP_NAME = /\b(bump|index(ed)?|pax|pro|novice|road tire)\b|^ladies( class)?$/i;
 

@@ -1,5 +1,5 @@
 import { CONE_MS, type Run, totalMs } from '@autocross/rules/run';
-import type { ParsedEntry } from '../parsed-event';
+import type { ParsedEntry } from '../../sport/parsed-event';
 
 type Reading = (run: Run) => Run;
 

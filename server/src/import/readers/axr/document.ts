@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { clipped, LIMITS } from '../../limits';
-import { FileRefusal } from '../../refusal';
+import { clipped, LIMITS } from '../../../sport/limits';
+import { FileRefusal } from '../../../sport/refusal';
 import { parseJson } from './parse-json';
 
 const line = z.string().overwrite(clipped);

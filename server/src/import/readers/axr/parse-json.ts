@@ -1,6 +1,6 @@
-import { LIMITS, refuseOver } from '../../limits';
-import { printable } from '../../printable';
-import { FileRefusal } from '../../refusal';
+import { LIMITS, refuseOver } from '../../../sport/limits';
+import { printable } from '../../../sport/printable';
+import { FileRefusal } from '../../../sport/refusal';
 
 export function parseJson(source: string): unknown {
   refuseDeepOrWide(source);

@@ -1,8 +1,8 @@
 import { parseDecimal } from '@autocross/rules/decimal';
 import type { Run } from '@autocross/rules/run';
-import { LIMITS, refuseOver } from '../../limits';
-import type { ParsedEntry } from '../../parsed-event';
-import { quoted } from '../../printable';
+import { LIMITS, refuseOver } from '../../../sport/limits';
+import type { ParsedEntry } from '../../../sport/parsed-event';
+import { quoted } from '../../../sport/printable';
 import { bareCode } from '../class-codes';
 import { readRunCell, readTotalCell, type TotalCell } from './cells';
 import { type Columns, type Field, readPosition } from './columns';

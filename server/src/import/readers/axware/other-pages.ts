@@ -1,4 +1,4 @@
-import { FileRefusal } from '../../refusal';
+import { FileRefusal } from '../../../sport/refusal';
 import type { Columns } from './columns';
 
 const PAGE_TO_USE =

@@ -1,5 +1,5 @@
 import { type AnyNode, type Element, isComment, isTag, isText } from 'domhandler';
-import { clipped, LIMITS, refuseOver } from '../../limits';
+import { clipped, LIMITS, refuseOver } from '../../../sport/limits';
 import { parseHtml } from './parse-html';
 
 export interface Cell {

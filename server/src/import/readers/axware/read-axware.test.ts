@@ -5,7 +5,7 @@ import { toSeconds } from '@autocross/rules/time';
 import { describe, expect, it } from 'vitest';
 import { axwarePage } from '../../../../test/axware-page';
 import { readEvent } from '../../read-event';
-import { FileRefusal } from '../../refusal';
+import { FileRefusal } from '../../../sport/refusal';
 import { readAxware } from './read-axware';
 
 describe('refuses', () => {

@@ -1,4 +1,4 @@
-import type { ParsedClass, ParsedEvent } from '../../parsed-event';
+import type { ParsedClass, ParsedEvent } from '../../../sport/parsed-event';
 import { isCountedClass } from '../class-codes';
 import { carClassesOf, classCodesOf } from './class-codes';
 import { type Listing, readListings } from './listings';

@@ -1,6 +1,6 @@
 import type { ResultStatus } from '@autocross/rules/event';
 import type { Run } from '@autocross/rules/run';
-import type { ParsedEntry } from '../../parsed-event';
+import type { ParsedEntry } from '../../../sport/parsed-event';
 import type { PrintedEntry } from './listings';
 import { bestScoring, type Fit, fitOf, LOWEST_FACTOR, runsUnder, type Scoring } from './scoring';
 

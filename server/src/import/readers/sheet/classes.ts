@@ -1,8 +1,8 @@
 import { MAX_INDEX } from '@autocross/rules/pax';
 import { totalMs } from '@autocross/rules/run';
-import { LIMITS } from '../../limits';
-import type { ParsedClass, ParsedEntry } from '../../parsed-event';
-import { printable } from '../../printable';
+import { LIMITS } from '../../../sport/limits';
+import type { ParsedClass, ParsedEntry } from '../../../sport/parsed-event';
+import { printable } from '../../../sport/printable';
 import { classCodeOf, isCountedClass, isNationalClass, plainClassCode } from '../class-codes';
 import type { Listing } from './listings';
 

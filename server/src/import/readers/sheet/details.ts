@@ -1,6 +1,6 @@
 import { EVENT_LEVELS, EVENT_STATUSES, type EventStatus } from '@autocross/rules/event';
-import type { ParsedEvent } from '../../parsed-event';
-import { quoted } from '../../printable';
+import type { ParsedEvent } from '../../../sport/parsed-event';
+import { quoted } from '../../../sport/printable';
 import { datesIn } from '../dates';
 import { type Row, labelOf, refusalAt } from '../table/table';
 import { type Columns, cellAt } from './columns';

@@ -1,7 +1,7 @@
 import { parseDecimal } from '@autocross/rules/decimal';
 import { parseTime } from '@autocross/rules/time';
-import type { ParsedEntry } from '../../parsed-event';
-import { quoted } from '../../printable';
+import type { ParsedEntry } from '../../../sport/parsed-event';
+import { quoted } from '../../../sport/printable';
 import { resultStatusOf, runStatusOf } from '../run-text';
 import { type Row, refusalAt } from '../table/table';
 import { type Columns, type Field, cellAt } from './columns';

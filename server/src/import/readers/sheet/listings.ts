@@ -1,5 +1,5 @@
-import { hasTimes, type ParsedEntry } from '../../parsed-event';
-import { quoted } from '../../printable';
+import { hasTimes, type ParsedEntry } from '../../../sport/parsed-event';
+import { quoted } from '../../../sport/printable';
 import { type Row, labelOf, refusalAt } from '../table/table';
 import { type Columns, cellAt } from './columns';
 import { readEntry } from './entry';

@@ -1,6 +1,6 @@
-import { hasTimes, type ParsedEvent } from '../../parsed-event';
-import { quoted } from '../../printable';
-import { FileRefusal } from '../../refusal';
+import { hasTimes, type ParsedEvent } from '../../../sport/parsed-event';
+import { quoted } from '../../../sport/printable';
+import { FileRefusal } from '../../../sport/refusal';
 import { settleGroups } from '../indexed-groups';
 import { settleRunScoring } from '../run-scoring';
 import { readCsv } from '../table/csv';

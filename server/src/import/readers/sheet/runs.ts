@@ -1,5 +1,5 @@
 import type { Run } from '@autocross/rules/run';
-import { quoted } from '../../printable';
+import { quoted } from '../../../sport/printable';
 import { parseRun } from '../run-text';
 import { type Row, refusalAt } from '../table/table';
 import { type Columns, type RunColumns, cellAt } from './columns';

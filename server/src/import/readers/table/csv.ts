@@ -1,6 +1,6 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { LIMITS, refuseOver } from '../../limits';
-import { FileRefusal } from '../../refusal';
+import { LIMITS, refuseOver } from '../../../sport/limits';
+import { FileRefusal } from '../../../sport/refusal';
 import { type Row, toRow } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];

@@ -1,6 +1,6 @@
 import { foldedWords } from '@autocross/rules/fold';
-import { clipped, LIMITS, refuseOver } from '../../limits';
-import { FileRefusal } from '../../refusal';
+import { clipped, LIMITS, refuseOver } from '../../../sport/limits';
+import { FileRefusal } from '../../../sport/refusal';
 
 /** A row that is not empty. Its cells are trimmed, and the last is filled. */
 export interface Row {

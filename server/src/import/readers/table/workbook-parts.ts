@@ -1,5 +1,5 @@
 import { Unzip, UnzipInflate } from 'fflate';
-import { LIMITS, refuseOver } from '../../limits';
+import { LIMITS, refuseOver } from '../../../sport/limits';
 
 /** Small enough that one chunk cannot inflate far past the limit. */
 const CHUNK_BYTES = 4096;

@@ -1,7 +1,7 @@
 import { zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
-import { LIMITS, refuseOver } from '../../limits';
-import { FileRefusal } from '../../refusal';
+import { LIMITS, refuseOver } from '../../../sport/limits';
+import { FileRefusal } from '../../../sport/refusal';
 import { numberText, type Row, toRow } from './table';
 import { measuredParts } from './workbook-parts';
 

@@ -1,0 +1,35 @@
+import { giveWay } from '../pacer';
+import { type Replay, replay } from '../ratings/replay';
+import type { ResultStore } from '../store/result-store';
+import type { Archive } from './archive';
+import { buildArchive } from './build-archive';
+
+/** Derives what readers will want from a new archive, before any of them can see it. */
+export type Preparation = (archive: Archive) => Promise<unknown> | unknown;
+
+/** Makes each archive from the stored results, reusing what it worked out for the last. */
+export class ArchiveBuilder {
+  private rated?: Replay;
+
+  constructor(private readonly preparations: readonly Preparation[]) {}
+
+  async build(store: ResultStore): Promise<Archive> {
+    const { revision, drivers } = store;
+    const events = store.inDateOrder();
+    const driverRows = await store.driverRows.index(events, drivers.length);
+    const rated = (this.rated = await replay(events, drivers.length, this.rated));
+    const archive = buildArchive({
+      revision,
+      events,
+      drivers,
+      labels: store.labels.values,
+      driverRows,
+      rated,
+    });
+    for (const prepare of this.preparations) {
+      await giveWay();
+      await prepare(archive);
+    }
+    return archive;
+  }
+}

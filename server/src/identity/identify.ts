@@ -1,0 +1,99 @@
+import { pacer } from '../pacer';
+import { NameGroups } from './name-groups';
+import { describeDriver, describeFormerDriver } from './describe-driver';
+import { groupResults } from './group-results';
+import { holdersOf } from './holders';
+import { keepIds } from './keep-ids';
+import { nameIndexOf } from './name-index';
+import type { Identification, Evidence } from './evidence';
+import type { DriverRecord } from '../sport/driver';
+import { effectsOf, type Ruling } from './ruling';
+
+export const HIDDEN_NAME = 'Name withheld';
+
+function withheld(driver: DriverRecord): DriverRecord {
+  return { ...driver, name: HIDDEN_NAME, spellings: [], hidden: true };
+}
+
+function renamed(driver: DriverRecord, name: string): DriverRecord {
+  const spellings = [driver.name, ...driver.spellings].filter(spelling => spelling !== name);
+  return { ...driver, name, spellings };
+}
+
+function contentOf(driver: DriverRecord | undefined): string {
+  if (!driver) return '';
+  const { name, region, spellings, hidden, mergedInto, signatureIds } = driver;
+  return JSON.stringify([name, region, spellings, hidden, mergedInto, signatureIds]);
+}
+
+/** Renames and hidings follow a driver's ID through any merges. */
+function applyNameRulings(
+  decided: Map<number, DriverRecord>,
+  evidence: Evidence,
+  rulings: readonly Ruling[],
+): void {
+  for (const { driverIds, decision } of rulings) {
+    if (decision.kind !== 'rename' && decision.kind !== 'hide') continue;
+    let id = driverIds[0] ?? 0;
+    for (let next; (next = (decided.get(id) ?? evidence.drivers[id])?.mergedInto);) id = next;
+    const driver = decided.get(id);
+    if (!driver || driver.hidden) continue;
+    decided.set(id, decision.kind === 'hide' ? withheld(driver) : renamed(driver, decision.name));
+  }
+}
+
+/**
+ * Works out afresh everyone whom the touched signatures could affect. Who is who depends only on
+ * the results and the rulings (oldest first), and the IDs on what the evidence had before.
+ */
+export async function identify(
+  evidence: Evidence,
+  rulings: readonly Ruling[],
+  touched: ReadonlySet<number>,
+): Promise<Identification> {
+  const index = await nameIndexOf(evidence.signatures);
+  const pace = pacer();
+  const nameGroups = new NameGroups(
+    evidence,
+    index,
+    await holdersOf(evidence.drivers),
+    rulings,
+    touched,
+  );
+  const decided = new Map<number, DriverRecord>();
+  const assignments: Identification['assignments'] = [];
+  let lastId = evidence.lastDriverId;
+
+  for await (const nameGroup of nameGroups.all(pace)) {
+    const ruled = nameGroup.rulings.size > 0 ? [...nameGroup.results.values()].flat() : [];
+    const effects = effectsOf([...nameGroup.rulings], ruled, index);
+    const people = await groupResults(nameGroup, { index, effects }, pace);
+    const { recordOf, heirOf } = keepIds(people, nameGroup, index);
+    const ids = new Map(people.map(person => [person, recordOf.get(person)?.id ?? ++lastId]));
+
+    for (const [{ results }, id] of ids) {
+      const driver = { id, ...describeDriver(results, index), hidden: false, mergedInto: null };
+      const isHidden = ruled.length > 0 && results.some(result => effects.of.get(result)?.hidden);
+      decided.set(id, isHidden ? withheld(driver) : driver);
+      for (const { event, row, driverId } of results) {
+        if (driverId !== id) assignments.push({ eventId: event.id, row, driverId: id });
+      }
+      await pace();
+    }
+    for (const record of nameGroup.drivers) {
+      if (decided.has(record.id)) continue;
+      const heir = heirOf.get(record);
+      const mergedInto = (heir && ids.get(heir)) ?? record.mergedInto;
+      const description = describeFormerDriver(record, index);
+      decided.set(record.id, { id: record.id, ...description, hidden: false, mergedInto });
+    }
+  }
+
+  applyNameRulings(decided, evidence, rulings);
+  const drivers: DriverRecord[] = [];
+  for (const driver of decided.values()) {
+    if (contentOf(driver) !== contentOf(evidence.drivers[driver.id])) drivers.push(driver);
+    await pace();
+  }
+  return { drivers, assignments };
+}

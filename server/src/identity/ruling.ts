@@ -1,0 +1,121 @@
+import { foldedWords } from '@autocross/rules/fold';
+import { groupBy } from '@autocross/rules/group-by';
+import type { Decision, Mark } from '../sport/decision';
+import { addTo } from './collections';
+import type { NameIndex, Spelling } from './name-index';
+import type { NamedResult } from './evidence';
+
+export interface Ruling {
+  id: number;
+  /** The drivers that the operator named. */
+  driverIds: number[];
+  decision: Decision;
+}
+
+export function markOf({ event, signature, classCode, car, row }: NamedResult): Mark {
+  const { id: eventId, date, name: eventName } = event;
+  return { eventId, date, eventName, signatureId: signature.id, classCode, car, row };
+}
+
+export function resultsNamedIn(decision: Decision): Mark[] {
+  if (decision.kind === 'rename') return [];
+  return decision.kind === 'split' ? [...decision.results, ...decision.others] : decision.results;
+}
+
+function resemblance(mark: Mark, result: NamedResult, index: NameIndex): number {
+  const title = (name: string): string => foldedWords(name).join('');
+  const sameEvent =
+    mark.eventId === result.event.id || title(mark.eventName) === title(result.event.name);
+  const sameName = index.spellingOf(mark.signatureId) === index.spellingOf(result.signature.id);
+  const sameClass = mark.classCode === result.classCode;
+  const sameCar = mark.car === result.car;
+  if (!sameEvent || !(sameName || (sameClass && sameCar))) return 0;
+  const sameSignature = mark.signatureId === result.signature.id;
+  return (
+    16 * +sameName + 8 * +sameSignature + 4 * +sameCar + 2 * +sameClass + +(mark.row === result.row)
+  );
+}
+
+/** Pairs each mark with the result that is most like it, and no result with two marks. */
+export function findMarked(
+  marks: readonly Mark[],
+  results: readonly NamedResult[],
+  index: NameIndex,
+): Map<Mark, NamedResult> {
+  const byEvent = groupBy(results, result => result.event.id);
+  const byDate = groupBy(results, result => result.event.date);
+  const byResemblance = new Map<number, [Mark, NamedResult][]>();
+  for (const mark of marks) {
+    for (const result of byEvent.get(mark.eventId) ?? byDate.get(mark.date) ?? []) {
+      const score = resemblance(mark, result, index);
+      if (score > 0) addTo(byResemblance, score, [mark, result]);
+    }
+  }
+  const found = new Map<Mark, NamedResult>();
+  const taken = new Set<NamedResult>();
+  for (const [, pairs] of [...byResemblance].sort(([a], [b]) => b - a)) {
+    for (const [mark, result] of pairs) {
+      if (found.has(mark) || taken.has(result)) continue;
+      found.set(mark, result);
+      taken.add(result);
+    }
+  }
+  return found;
+}
+
+/** What the rulings say of one result. */
+export interface RulingEffect {
+  /** The latest merge or side of a split. Results that share one are one person's, whatever else. */
+  boundBy: number;
+  /** A split's ID for the results that left, and its negative for those that stayed. */
+  sides: number[];
+  hidden: boolean;
+}
+
+export interface RulingEffects {
+  of: Map<NamedResult, RulingEffect>;
+  /** For each merge, the signatures that it declared to be one person's. */
+  merged: Set<number>[];
+}
+
+export function effectsOf(
+  rulings: readonly Ruling[],
+  results: readonly NamedResult[],
+  index: NameIndex,
+): RulingEffects {
+  const effects: RulingEffects = { of: new Map(), merged: [] };
+  for (const { id, decision } of [...rulings].sort((a, b) => a.id - b.id)) {
+    const marks = resultsNamedIn(decision);
+    const stayed = new Set(decision.kind === 'split' ? decision.others : []);
+    if (decision.kind === 'merge')
+      effects.merged.push(new Set(marks.map(mark => mark.signatureId)));
+    for (const [mark, result] of findMarked(marks, results, index)) {
+      const effect = effects.of.get(result) ?? { boundBy: 0, sides: [], hidden: false };
+      effects.of.set(result, effect);
+      if (decision.kind === 'hide') effect.hidden = true;
+      else effect.boundBy = stayed.has(mark) ? -id : id;
+      if (decision.kind === 'split') effect.sides.push(effect.boundBy);
+    }
+  }
+  // What a split keeps from one result, it keeps from all that are bound to it.
+  for (const [boundBy, bound] of groupBy(effects.of.values(), effect => effect.boundBy)) {
+    const sides = [...new Set(bound.flatMap(effect => effect.sides))];
+    if (boundBy !== 0) for (const effect of bound) effect.sides = sides;
+  }
+  return effects;
+}
+
+/** The rulings that speak of each name's results. */
+export function rulingsBySpelling(
+  rulings: readonly Ruling[],
+  index: NameIndex,
+): Map<Spelling | undefined, Ruling[]> {
+  const found = new Map<Spelling | undefined, Ruling[]>();
+  for (const ruling of rulings) {
+    const spellings = resultsNamedIn(ruling.decision).map(mark =>
+      index.spellingOf(mark.signatureId),
+    );
+    for (const spelling of new Set(spellings)) addTo(found, spelling, ruling);
+  }
+  return found;
+}

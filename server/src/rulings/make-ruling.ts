@@ -1,0 +1,127 @@
+import { eq } from 'drizzle-orm';
+import createHttpError from 'http-errors';
+import { driverRulings } from '../db/schema/driver-rulings';
+import { resultId } from '../archive/result-id';
+import type { Services } from '../services';
+import { currentRecord, requireRecord, resultsOfDriver } from '../identity/records';
+import type { NamedResult, Evidence } from '../identity/evidence';
+import type { DriverRecord } from '../sport/driver';
+import { findMarked, markOf, resultsNamedIn, type Ruling } from '../identity/ruling';
+import type { Decision, Mark } from '../sport/decision';
+import { nameIndexOf } from '../identity/name-index';
+import type { StoredRuling } from '../identity/stored-rulings';
+
+export type Request =
+  | { kind: 'merge' | 'keep-apart'; driverId: number; otherId: number }
+  | { kind: 'split'; driverId: number; resultIds: string[] }
+  | { kind: 'rename'; driverId: number; name: string }
+  | { kind: 'hide'; driverId: number };
+
+export interface Outcome {
+  ruling: StoredRuling;
+  /** Everyone whom the ruling concerns, as they now are. */
+  drivers: DriverRecord[];
+}
+
+type Needs = Pick<Services, 'publisher' | 'clock'>;
+type Draft = Omit<Ruling, 'id'>;
+
+function requireResults(evidence: Evidence, driver: DriverRecord): NamedResult[] {
+  const results = resultsOfDriver(evidence, driver);
+  if (results.length === 0) throw createHttpError(409, `Driver ${driver.id} has no results.`);
+  return results;
+}
+
+function draftForTwo(
+  evidence: Evidence,
+  kind: 'merge' | 'keep-apart',
+  one: DriverRecord,
+  other: DriverRecord,
+): Draft {
+  if (one === other) throw createHttpError(409, `Both IDs lead to driver ${one.id}.`);
+  const marks = (driver: DriverRecord): Mark[] => requireResults(evidence, driver).map(markOf);
+  const decision: Decision =
+    kind === 'merge'
+      ? { kind, results: [...marks(one), ...marks(other)] }
+      : { kind: 'split', results: marks(other), others: marks(one) };
+  return { driverIds: [one.id, other.id], decision };
+}
+
+function draftSplit(evidence: Evidence, driver: DriverRecord, resultIds: string[]): Draft {
+  const staying = new Map(
+    requireResults(evidence, driver).map(result => [resultId(result), result]),
+  );
+  const leaving = [...new Set(resultIds)].map(id => {
+    const result = staying.get(id);
+    if (!result) throw createHttpError(404, `Driver ${driver.id} has no result ${id}.`);
+    staying.delete(id);
+    return result;
+  });
+  if (staying.size === 0) {
+    throw createHttpError(
+      409,
+      `Those are all of driver ${driver.id}'s results. Leave at least one.`,
+    );
+  }
+  const [results, others] = [leaving.map(markOf), [...staying.values()].map(markOf)];
+  return { driverIds: [driver.id], decision: { kind: 'split', results, others } };
+}
+
+function draft(evidence: Evidence, request: Request): Draft {
+  const driver = requireRecord(evidence, request.driverId);
+  switch (request.kind) {
+    case 'merge':
+    case 'keep-apart':
+      return draftForTwo(evidence, request.kind, driver, requireRecord(evidence, request.otherId));
+    case 'split':
+      return draftSplit(evidence, driver, request.resultIds);
+    case 'rename':
+      if (driver.hidden)
+        throw createHttpError(409, `Driver ${driver.id} is hidden. Undo that first.`);
+      return { driverIds: [driver.id], decision: { kind: 'rename', name: request.name } };
+    case 'hide': {
+      if (driver.hidden) throw createHttpError(409, `Driver ${driver.id} is hidden already.`);
+      const results = resultsOfDriver(evidence, driver).map(markOf);
+      return { driverIds: [driver.id], decision: { kind: 'hide', results } };
+    }
+  }
+}
+
+function signaturesUnder(evidence: Evidence, { driverIds, decision }: Draft): Set<number> {
+  return new Set([
+    ...driverIds.flatMap(id => currentRecord(evidence, id)?.signatureIds ?? []),
+    ...resultsNamedIn(decision).map(mark => mark.signatureId),
+  ]);
+}
+
+async function outcomeOf(evidence: Evidence, ruling: StoredRuling): Promise<Outcome> {
+  const results = [...signaturesUnder(evidence, ruling)].flatMap(id => evidence.resultsWith(id));
+  const marked = findMarked(
+    resultsNamedIn(ruling.decision),
+    results,
+    await nameIndexOf(evidence.signatures),
+  );
+  const ids = [...ruling.driverIds, ...[...marked.values()].map(result => result.driverId)];
+  return { ruling, drivers: [...new Set(ids.flatMap(id => currentRecord(evidence, id) ?? []))] };
+}
+
+export async function makeRuling({ publisher, clock }: Needs, request: Request): Promise<Outcome> {
+  let ruling!: StoredRuling;
+  await publisher.amend(async (tx, evidence) => {
+    const row = { ...draft(evidence, request), createdAt: clock.now() };
+    [ruling] = (await tx.insert(driverRulings).values(row).returning()) as [StoredRuling];
+    return signaturesUnder(evidence, row);
+  });
+  return publisher.withEvidence(evidence => outcomeOf(evidence, ruling));
+}
+
+export async function undoRuling({ publisher }: Needs, id: number): Promise<Outcome> {
+  let ruling!: StoredRuling;
+  await publisher.amend(async (tx, evidence) => {
+    const [deleted] = await tx.delete(driverRulings).where(eq(driverRulings.id, id)).returning();
+    if (!deleted) throw createHttpError(404, 'There is no ruling with that ID.');
+    ruling = deleted;
+    return signaturesUnder(evidence, deleted);
+  });
+  return publisher.withEvidence(evidence => outcomeOf(evidence, ruling));
+}

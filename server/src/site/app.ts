@@ -1,0 +1,65 @@
+import compression from 'compression';
+import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
+import { attachRouting } from 'express-zod-api';
+import helmet from 'helmet';
+import createHttpError from 'http-errors';
+import type { ServicesKeeper } from '../services-keeper';
+import { hashToken } from '../tokens';
+import { type AppLocals, currentServices } from '../http/access';
+import { readBody } from '../http/bodies';
+import { keptReplies } from '../http/kept-replies';
+import { type OpenApiDocument, openApiDocument } from './openapi';
+import { accountLimits, requestLimit } from '../http/rate-limits';
+import { refuse } from '../http/refusals';
+import { routing } from './routing';
+import { webApp } from './web-app';
+
+const notFound: RequestHandler = (_request, _response, next) =>
+  next(createHttpError(404, 'There is nothing at this address.'));
+
+/** Requests wait here while a restored database is loaded, except those that need no database. */
+const awaitServices: RequestHandler = async (request, _response, next) => {
+  if (request.path !== '/health' && request.path !== '/server') await currentServices(request);
+  next();
+};
+
+// Express knows an error handler by its four parameters.
+const onError: ErrorRequestHandler = (error, request, response, _next) =>
+  refuse(error, request, response);
+
+export function createApp(keeper: ServicesKeeper, operatorToken: string): Express {
+  const { settings } = keeper.latest;
+  const app = express();
+  const locals: AppLocals = { keeper, operatorTokenHash: hashToken(operatorToken) };
+  Object.assign(app.locals, locals);
+  app.set('trust proxy', settings.trustProxy);
+
+  app.use(
+    helmet({
+      contentSecurityPolicy: {
+        // The app loads nothing from other hosts, and also runs over plain HTTP at a site.
+        directives: {
+          fontSrc: ["'self'", 'data:'],
+          styleSrc: ["'self'", "'unsafe-inline'"],
+          upgradeInsecureRequests: null,
+        },
+      },
+      strictTransportSecurity: { includeSubDomains: false },
+    }),
+    compression(),
+  );
+
+  const api = express.Router();
+  api.use(settings.rateLimits ? [requestLimit(), readBody, accountLimits()] : readBody);
+  api.use(awaitServices);
+  let document: OpenApiDocument | undefined;
+  api.get('/openapi.json', (_request, response) => response.json((document ??= openApiDocument())));
+  api.get(['/drivers{/*rest}', '/rankings{/*rest}'], keptReplies);
+  attachRouting(
+    { app: api, cors: false, startupLogo: false, accessLogger: null, logger: { level: 'warn' } },
+    routing,
+  );
+  app.use('/api', api, notFound);
+  app.use(webApp(settings.webDir), notFound, onError);
+  return app;
+}

@@ -1,0 +1,19 @@
+/** A result as a ruling remembers it. Rows move when a file is corrected, so it is described. */
+export interface Mark {
+  eventId: number;
+  /** Finds an event that was deleted and imported again. */
+  date: string;
+  eventName: string;
+  signatureId: number;
+  classCode: string;
+  car: string;
+  /** Tells apart entries that are alike in everything else. */
+  row: number;
+}
+
+/** What the operator decided. Later rulings override earlier ones. */
+export type Decision =
+  | { kind: 'merge'; results: Mark[] }
+  | { kind: 'split'; results: Mark[]; others: Mark[] }
+  | { kind: 'hide'; results: Mark[] }
+  | { kind: 'rename'; name: string };

@@ -1,0 +1,19 @@
+import { and, eq, getTableColumns, not } from 'drizzle-orm';
+import createHttpError from 'http-errors';
+import type { EventRecord } from './store-event';
+import type { Database } from '../db/database';
+import { events } from '../db/schema/events';
+
+const { lineup, driverIds, deleted, revision, ...recordColumns } = getTableColumns(events);
+
+/** An event's columns without its results. */
+export const eventRecord = recordColumns;
+
+export async function readEventRecord(db: Database, id: number): Promise<EventRecord> {
+  const [record] = await db
+    .select(eventRecord)
+    .from(events)
+    .where(and(eq(events.id, id), not(events.deleted)));
+  if (!record) throw createHttpError(404, 'There is no such event.');
+  return record;
+}

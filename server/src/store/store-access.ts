@@ -1,0 +1,16 @@
+import type { Connection } from '../db/database';
+import { giveWay } from '../pacer';
+import { ResultStore } from './result-store';
+
+export type StoreAccess = <T>(work: (store: ResultStore) => Promise<T>) => Promise<T>;
+
+/** Lets one piece of work at a time, across processes, have the store brought up to date. */
+export function storeAccess(lock: Connection['locks']['archive']): StoreAccess {
+  const store = new ResultStore(lock.db);
+  return work =>
+    lock.hold(async () => {
+      await giveWay();
+      await store.catchUp();
+      return work(store);
+    });
+}
