@@ -7,7 +7,7 @@ const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
 /** The server's folders from the lowest floor up. Each may import only those named before it. */
 const serverFloors = [
-  ['sport'],
+  ['sport', 'scoring'],
   ['db'],
   ['store'],
   ['identity', 'ratings', 'pace'],

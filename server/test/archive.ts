@@ -3,7 +3,7 @@ import { lineUpResults } from '../src/store/line-up-results';
 import { byDate, loadEvent } from '../src/store/loaded-event';
 import { RowIndexer } from '../src/store/row-index';
 import { replay } from '../src/ratings/replay';
-import { scoreEvent } from '../src/import/score-event';
+import { scoreEvent } from '../src/scoring/score-event';
 
 /** `['Ann', 50.1]`, `['Ann', null]` for a DNF, or with more ParsedEntry fields in third place. */
 export function entryOf([name, seconds, more = {}]) {

@@ -6,7 +6,7 @@ import { LIMITS } from '../sport/limits';
 import { readEvent } from './read-event';
 import { readClassIndex } from './readers/class-index';
 import { FileRefusal } from '../sport/refusal';
-import { scoreEvent } from './score-event';
+import { scoreEvent } from '../scoring/score-event';
 
 const AXWARE = `<html><table><tr><th>Final Results, Example Club - #1 - Opener - Sun 05-17-2026</th></tr></table>
 <table><tr><th>Pos.</th><th>Class</th><th>#</th><th>Driver</th><th>Car Model</th><th>Run 1..</th><th>Run 2..</th><th>Total</th></tr>

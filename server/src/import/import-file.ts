@@ -14,7 +14,7 @@ import type { ParsedEvent } from '../sport/parsed-event';
 import { printable } from '../sport/printable';
 import { readEvent } from './read-event';
 import { type Recognition, recogniseEvent } from './same-event';
-import { scoreEvent } from './score-event';
+import { scoreEvent } from '../scoring/score-event';
 
 export interface Upload {
   fileName: string;

@@ -5,7 +5,7 @@ import { toSeconds } from '@autocross/rules/time';
 import { dateOfFile } from './event-details';
 import type { ParsedEvent } from '../sport/parsed-event';
 import { readEvent } from './read-event';
-import { scoreEvent } from './score-event';
+import { scoreEvent } from '../scoring/score-event';
 
 /** Times are seconds. */
 export interface InspectedResult {

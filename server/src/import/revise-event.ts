@@ -8,7 +8,7 @@ import type { Services } from '../services';
 import { soundsLikePractice, withGiven } from './event-details';
 import { readEventRecord } from '../store/event-record';
 import { checkGivenStatus, type GivenDetails, lastingDetails } from '../sport/given-details';
-import { scoreEvent } from './score-event';
+import { scoreEvent } from '../scoring/score-event';
 
 /** Scores an event again from what its file printed, with the index of its season as it is now. */
 export async function rescoreEvent(

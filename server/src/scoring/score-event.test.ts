@@ -2,7 +2,7 @@ import type { Run } from '@autocross/rules/run';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { ParsedClass, ParsedEntry } from '../sport/parsed-event';
-import { parseRun } from './readers/run-text';
+import { parseRun } from '../import/readers/run-text';
 import { scoreEvent } from './score-event';
 
 const INDEXES: Record<string, number> = { AS: 0.85, SS: 0.9, ES: 0.805 };
