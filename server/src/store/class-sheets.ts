@@ -39,3 +39,11 @@ export async function readSheets(
     .orderBy(asc(classSheets.firstRow));
   return rows.map(({ sheet }) => unpackSheet(sheet));
 }
+
+/** An event's classes as its file printed them, without the operator's edits. */
+export function readPrinted(
+  db: Database,
+  event: Pick<ArchivedEvent, 'id' | 'edition'>,
+): Promise<ParsedClass[]> {
+  return readSheets(db, event);
+}

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { bulkRows } from '../db/bulk';
+import type { Database } from '../db/database';
 import { classSheets } from '../db/schema/class-sheets';
 import { events } from '../db/schema/events';
 import { labels } from '../db/schema/labels';
@@ -31,6 +32,7 @@ export async function storeEvent(
   store: ResultStore,
   record: EventRecord,
   scored: readonly ScoredClass[],
+  alsoWrite?: (tx: Database) => Promise<unknown>,
 ): Promise<void> {
   const classes = scored.filter(({ results }) => results.length);
   const newLabels = store.labels.draft();
@@ -79,6 +81,7 @@ export async function storeEvent(
     if (record.edition === 1) await tx.insert(events).values(row);
     else await tx.update(events).set(row).where(eq(events.id, record.id));
     await tx.insert(classSheets).select(bulkRows(classSheets, sheets));
+    await alsoWrite?.(tx);
   });
 }
 
