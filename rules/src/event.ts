@@ -2,6 +2,7 @@
 export const EVENT_LEVELS = [
   'local',
   'regional',
+  'prosolo',
   'national-tour',
   'national-championship',
 ] as const;
