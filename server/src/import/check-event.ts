@@ -1,9 +1,9 @@
 import type { Run } from '@autocross/rules/run';
 import { MIN_RAW_MS, formatTime, isConeCount, isRawTime } from '@autocross/rules/time';
 import { LIMITS, refuseOver } from '../sport/limits';
-import type { ParsedClass, ParsedEntry, ParsedEvent } from '../sport/parsed-event';
+import type { ParsedClass, ParsedEntry, ParsedEvent, ParsedRun } from '../sport/parsed-event';
 import { printable, quoted } from '../sport/printable';
-import { UNCLASSED } from './readers/class-codes';
+import { UNCLASSED } from '../sport/class-codes';
 import { FileRefusal } from '../sport/refusal';
 
 type Warn = (problem: string) => void;
@@ -85,7 +85,7 @@ function checkTotal(ms: number | null, leastMs: number, warn: Warn): number | nu
   return null;
 }
 
-function checkRun(run: Run, warn: Warn): Run {
+function checkRun({ oddMark, ...run }: ParsedRun, warn: Warn): Run {
   const { rawMs, cones } = run;
   const timeFits = rawMs === null || isRawTime(rawMs);
   if (timeFits && isConeCount(cones)) return run;

@@ -4,6 +4,7 @@ import { isTimed } from '@autocross/rules/run';
 import { toSeconds } from '@autocross/rules/time';
 import { dateOfFile } from './event-details';
 import type { ParsedEvent } from '../sport/parsed-event';
+import type { Answers } from '../sport/question';
 import { readEvent } from './read-event';
 import { scoreEvent } from '../scoring/score-event';
 
@@ -30,9 +31,13 @@ export interface Inspection {
 }
 
 /** What a file would give, scored with the built-in index and no database. Throws `FileRefusal`. */
-export async function inspectFile(fileName: string, bytes: Buffer): Promise<Inspection> {
-  const parsed = await readEvent(bytes);
-  const { classes, warnings, ...event } = parsed;
+export async function inspectFile(
+  fileName: string,
+  bytes: Buffer,
+  answers: Answers = {},
+): Promise<Inspection> {
+  const parsed = await readEvent(bytes, answers);
+  const { classes, warnings, findings, ...event } = parsed;
   const date = dateOfFile(parsed, fileName);
   const table = date === null ? [] : builtInIndex(seasonOf(date));
   const indexes = new Map(table.map(({ classCode, index }) => [classCode, index]));

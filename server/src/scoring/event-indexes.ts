@@ -1,6 +1,6 @@
 import { isIndex } from '@autocross/rules/pax';
 import type { ParsedClass, ParsedEntry } from '../sport/parsed-event';
-import { bareCode } from '../import/readers/class-codes';
+import { bareCode } from '../sport/class-codes';
 import type { IndexLookup } from '../sport/scored-event';
 
 /** The class whose index applies to an entry. A group's own code has none. */

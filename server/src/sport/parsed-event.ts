@@ -55,7 +55,12 @@ export interface ParsedEntry {
   timeMs: number | null;
   paxMs: number | null;
   index: number | null;
-  runs: Run[];
+  runs: ParsedRun[];
+}
+
+export interface ParsedRun extends Run {
+  /** Text in the run's cell that has no known meaning. The checks settle it, and take it off. */
+  oddMark?: string;
 }
 
 export function hasTimes({ runs, timeMs, paxMs }: ParsedEntry): boolean {

@@ -11,6 +11,10 @@ export const questionSchema = z
     choices: z.array(z.object({ answer: z.string(), label: z.string() })),
     typed: z.enum(['date', 'text']).optional().describe('Set where an answer can be typed.'),
     guess: z.string().optional().describe('The likeliest answer.'),
+    headerKey: z
+      .string()
+      .optional()
+      .describe('Set where the answer holds for every file with the same header.'),
   })
   .meta({ id: 'Question' });
 

@@ -3,7 +3,7 @@ import { MAX_INDEX, MIN_INDEX, isIndex } from '@autocross/rules/pax';
 import { refuseLargeFile } from '../../sport/limits';
 import { printable, quoted } from '../../sport/printable';
 import { FileRefusal } from '../../sport/refusal';
-import { isNationalClass, plainClassCode } from './class-codes';
+import { isNationalClass, plainClassCode } from '../../sport/class-codes';
 import { decode } from './decode';
 import { readCsv } from './table/csv';
 import { type Row, labelOf, refusalAt } from './table/table';

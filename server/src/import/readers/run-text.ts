@@ -1,6 +1,7 @@
 import type { ResultStatus } from '@autocross/rules/event';
 import type { Run, RunStatus } from '@autocross/rules/run';
 import { parseTime } from '@autocross/rules/time';
+import type { ParsedRun } from '../../sport/parsed-event';
 
 const STATUS_WORDS: readonly (readonly [RegExp, RunStatus])[] = [
   // RL is a red light at a ProSolo start.
@@ -22,13 +23,83 @@ export function resultStatusOf(word: string, runs: readonly Run[]): ResultStatus
   return runs.length > 0 && runs.every(run => run.status === 'dns') ? 'dns' : 'dnf';
 }
 
-const RUN = /^([\d:.,]*) ?[+(]? ?([a-z][a-z -]*)?\+?(\d{1,3})?(?: ?cones?)?\)?$/i;
+const LONGEST_CELL = 50;
+const BLANK = /^([-–—.+ ]*|#?n\/?a|null|none|nan)$/i;
+/** Timing software prints these where there is no time. */
+const PLACEHOLDER = /^(0+([.,]0*)?|9{3,}([.,](9+|0+))?)$/;
+const TIME_AND_MARKS = /^(\d[\d:]*(?:[.,]\d*)?)?(?: ?s(?:ec)?\b)?(.*)$/is;
+const CONES = /^(\d{1,3})(?:[.,]0+)?(?: ?(?:c|cones?))?(?:\/(\d+))?$/i;
+const CLEAN = /^(ok|clean|\*)$/i;
 
-/** `64.123`, `64.123(1)`, `64.123+1`, `64.123 DNF`, `RERUN 1` or `DNS`. Null from anything else. */
+/** Whether a cell holds nothing, or only a mark for nothing. */
+export function isBlank(text: string): boolean {
+  return BLANK.test(text);
+}
+
+/**
+ * A run from `64.123`, `64.123(1)`, `64.123+1`, `64.123 DNF`, `RERUN 1`, `DNS` or `64.123+0/1`,
+ * which missed a gate. `penalties` are the cells that a table keeps apart from the time. Null
+ * where no run was made. Text that means nothing here is kept as `oddMark`, for the checks.
+ */
+export function readRun(text: string, course: number, ...penalties: string[]): ParsedRun | null {
+  // A spreadsheet writes 1:02.345 as 0:01:02.345, and some programs bracket the best run.
+  const cell = text
+    .slice(0, LONGEST_CELL)
+    .trim()
+    .replace(/^\[(.*)\]$/, '$1')
+    .replace(/^0?0:(?=\d\d:)/, '');
+  const [, time = '', rest = ''] = TIME_AND_MARKS.exec(cell) ?? [];
+  const hasTime = time !== '' && !PLACEHOLDER.test(time);
+  const run: ParsedRun = {
+    course,
+    rawMs: hasTime ? parseTime(time) : null,
+    cones: 0,
+    status: 'timed',
+  };
+  if (hasTime && run.rawMs === null) run.oddMark = cell;
+
+  for (const mark of [rest, ...penalties].flatMap(marksIn)) {
+    const [, cones, gates] = CONES.exec(mark) ?? [];
+    const status = Number(gates) > 0 ? 'dnf' : runStatusOf(mark);
+    if (status) run.status = status;
+    if (cones) run.cones = Math.max(run.cones, Number(cones));
+    else if (!status && !CLEAN.test(mark)) run.oddMark ??= mark;
+  }
+  return run.rawMs !== null || run.status !== 'timed' || run.oddMark ? run : null;
+}
+
+function marksIn(text: string): string[] {
+  if (isBlank(text)) return [];
+  return text
+    .slice(0, LONGEST_CELL)
+    .split(/[+()]|(?<=[a-z]{2}) ?(?=\d+$)|(?<=\d) (?=[a-z]{2})(?!cone)/i)
+    .map(mark => mark.trim())
+    .filter(Boolean);
+}
+
+/** As `readRun`, but null from anything that is not plainly a run. */
 export function parseRun(text: string, course: number): Run | null {
-  const [, time = '', word = '', cones = '0'] = (text.length < 40 && RUN.exec(text.trim())) || [];
-  const rawMs = parseTime(time);
-  const status = word ? runStatusOf(word.trim()) : 'timed';
-  if (status === null || (rawMs === null && (time !== '' || status === 'timed'))) return null;
-  return { course, rawMs, cones: Number(cones), status };
+  const run = readRun(text, course);
+  return run?.oddMark ? null : run;
+}
+
+export interface TotalCell {
+  totalMs: number | null;
+  /** Where the cell holds the indexed total as well as the raw one. */
+  paxMs: number | null;
+  /** The word that stands in place of a time. */
+  mark: RunStatus | null;
+}
+
+/** `50.188`, `dns`, or a total with its PAX time or its gap in the same cell. */
+export function readTotalCell(text: string): TotalCell {
+  const words = text.slice(0, LONGEST_CELL).split(/[\s/()]+/);
+  const mark = words.map(runStatusOf).find(Boolean) ?? null;
+  const [first = null, second = 0] = words
+    .filter(word => !mark && /[.,]/.test(word) && !PLACEHOLDER.test(word))
+    .flatMap(word => parseTime(word) ?? []);
+  const [lower, higher] = [Math.min(first ?? 0, second), Math.max(first ?? 0, second)];
+  // A second number far from the first is the gap to the driver ahead.
+  if (lower < higher && lower > higher * 0.7) return { totalMs: higher, paxMs: lower, mark };
+  return { totalMs: first, paxMs: null, mark };
 }

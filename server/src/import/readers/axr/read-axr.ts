@@ -5,7 +5,7 @@ import { parseTime, toMs } from '@autocross/rules/time';
 import type { ParsedClass, ParsedEntry, ParsedEvent } from '../../../sport/parsed-event';
 import { quoted } from '../../../sport/printable';
 import { FileRefusal } from '../../../sport/refusal';
-import { classCodeOf, isCountedClass, plainClassCode } from '../class-codes';
+import { classCodeOf, isCountedClass, plainClassCode } from '../../../sport/class-codes';
 import { datesIn } from '../dates';
 import { settleGroups } from '../indexed-groups';
 import { oneCourse, settleRunScoring } from '../run-scoring';

@@ -1,4 +1,4 @@
-import { bareCode, classCodeOf, isNationalClass, UNCLASSED } from '../class-codes';
+import { bareCode, classCodeOf, isNationalClass, UNCLASSED } from '../../../sport/class-codes';
 import type { Listing } from './listings';
 
 /** Each listing's class code. `links` are the page's links to its classes. */

@@ -3,7 +3,7 @@ import type { Run } from '@autocross/rules/run';
 import { LIMITS, refuseOver } from '../../../sport/limits';
 import type { ParsedEntry } from '../../../sport/parsed-event';
 import { quoted } from '../../../sport/printable';
-import { bareCode } from '../class-codes';
+import { bareCode } from '../../../sport/class-codes';
 import { readRunCell, readTotalCell, type TotalCell } from './cells';
 import { type Columns, type Field, readPosition } from './columns';
 import type { ClassHeading } from './heading';

@@ -1,5 +1,5 @@
 import type { ParsedClass, ParsedEvent } from '../../../sport/parsed-event';
-import { isCountedClass } from '../class-codes';
+import { isCountedClass } from '../../../sport/class-codes';
 import { carClassesOf, classCodesOf } from './class-codes';
 import { type Listing, readListings } from './listings';
 import { noResultsRefusal, refuseOtherPages } from './other-pages';

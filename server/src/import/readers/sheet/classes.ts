@@ -3,7 +3,12 @@ import { totalMs } from '@autocross/rules/run';
 import { LIMITS } from '../../../sport/limits';
 import type { ParsedClass, ParsedEntry } from '../../../sport/parsed-event';
 import { printable } from '../../../sport/printable';
-import { classCodeOf, isCountedClass, isNationalClass, plainClassCode } from '../class-codes';
+import {
+  classCodeOf,
+  isCountedClass,
+  isNationalClass,
+  plainClassCode,
+} from '../../../sport/class-codes';
 import type { Listing } from './listings';
 
 /** The one class whose index is 1. */

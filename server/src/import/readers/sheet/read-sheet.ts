@@ -1,5 +1,6 @@
 import { hasTimes, type ParsedEvent } from '../../../sport/parsed-event';
 import { quoted } from '../../../sport/printable';
+import type { Answers } from '../../../sport/question';
 import { FileRefusal } from '../../../sport/refusal';
 import { settleGroups } from '../indexed-groups';
 import { settleRunScoring } from '../run-scoring';
@@ -30,6 +31,18 @@ export async function readSheetWorkbook(bytes: Buffer): Promise<ParsedEvent> {
     event.warnings.push(`Only the first sheet of entries is read. ${quoted(name)} is left out.`);
   }
   return event;
+}
+
+export interface TableOptions {
+  /** As people call it. A plain sheet's is told from its header. */
+  format?: string;
+  answers?: Answers;
+}
+
+/** Reads any table: titles, a header that may be repeated, class headings and entries. */
+export function readTable(rows: Row[], { format }: TableOptions = {}): ParsedEvent {
+  const event = readSheet(rows);
+  return { ...event, format: format ?? event.format };
 }
 
 function readSheet(rows: Row[]): ParsedEvent {

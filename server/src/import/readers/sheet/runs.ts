@@ -38,7 +38,7 @@ function readRun(row: Row, { course, time, penalties }: RunColumns): Run | null 
     : parseRun(printed, course);
   if (!run) throw refusalAt(row, `${quoted(printed)} is not a run. Write 50.123, 50.123+1 or DNF.`);
   for (const mark of marks) {
-    const penalty = parseRun(`0+${mark}`, course);
+    const penalty = parseRun(`1+${mark}`, course);
     if (!penalty) {
       throw refusalAt(row, `${quoted(mark)} is not a penalty. Write a count of cones, or DNF.`);
     }

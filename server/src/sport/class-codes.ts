@@ -1,7 +1,7 @@
 import { BUILT_IN_SEASONS, builtInIndex } from '@autocross/rules/class-index';
 import { foldedWords } from '@autocross/rules/fold';
-import { LIMITS } from '../../sport/limits';
-import { printable } from '../../sport/printable';
+import { LIMITS } from './limits';
+import { printable } from './printable';
 
 const NATIONAL = BUILT_IN_SEASONS.flatMap(season => builtInIndex(season));
 const NATIONAL_CODES = new Set(NATIONAL.map(({ classCode }) => classCode));

@@ -1,0 +1,3 @@
+import type { PdfReader } from './reader';
+
+export const PDF_READERS: readonly PdfReader[] = [];
