@@ -21,9 +21,9 @@ export async function readAnyFormat(bytes: Buffer, answers: Answers): Promise<Pa
   if (/^\s*[{[]/.test(text) || !/<(html|body|table|pre)\b/i.test(text)) {
     return claimed(TEXT_READERS, text, answers) ?? readSheetText(text);
   }
-  const { parseHtml } = await import('./axware/parse-html');
+  const { readPage } = await import('./page');
   const { PAGE_READERS } = await import('./page-readers');
-  return claimed(PAGE_READERS, parseHtml(text), answers) ?? readSheetText(text);
+  return claimed(PAGE_READERS, readPage(text), answers) ?? readSheetText(text);
 }
 
 function claimed<Source>(

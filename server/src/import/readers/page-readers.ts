@@ -3,5 +3,5 @@ import type { PageReader } from './reader';
 
 /** The first to claim a page reads it. What none claims is tried as a plain table. */
 export const PAGE_READERS: readonly PageReader[] = [
-  { claims: () => true, read: $ => readAxware($.html()) },
+  { claims: () => true, read: page => readAxware(page.$.html()) },
 ];

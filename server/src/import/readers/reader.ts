@@ -1,6 +1,6 @@
-import type { CheerioAPI } from 'cheerio';
 import type { ParsedEvent } from '../../sport/parsed-event';
 import type { Answers } from '../../sport/question';
+import type { Page } from './page';
 
 /** One format. `Source` is a file's text, its loaded page or its bytes. */
 export interface Reader<Source> {
@@ -11,5 +11,5 @@ export interface Reader<Source> {
 }
 
 export type TextReader = Reader<string>;
-export type PageReader = Reader<CheerioAPI>;
+export type PageReader = Reader<Page>;
 export type PdfReader = Reader<Buffer>;

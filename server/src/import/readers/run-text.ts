@@ -46,7 +46,7 @@ export function readRun(text: string, course: number, ...penalties: string[]): P
   const cell = text
     .slice(0, LONGEST_CELL)
     .trim()
-    .replace(/^\[(.*)\]$/, '$1')
+    .replace(/^[[(](\d+[.,:].*)[\])]$/, '$1')
     .replace(/^0?0:(?=\d\d:)/, '');
   const [, time = '', rest = ''] = TIME_AND_MARKS.exec(cell) ?? [];
   const hasTime = time !== '' && !PLACEHOLDER.test(time);
@@ -93,10 +93,11 @@ export interface TotalCell {
 
 /** `50.188`, `dns`, or a total with its PAX time or its gap in the same cell. */
 export function readTotalCell(text: string): TotalCell {
-  const words = text.slice(0, LONGEST_CELL).split(/[\s/()]+/);
+  const cell = text.slice(0, LONGEST_CELL).trim();
+  const words = runStatusOf(cell) ? [cell] : cell.split(/[\s/()]+/);
   const mark = words.map(runStatusOf).find(Boolean) ?? null;
   const [first = null, second = 0] = words
-    .filter(word => !mark && /[.,]/.test(word) && !PLACEHOLDER.test(word))
+    .filter(word => !mark && (words.length === 1 || /[.,]/.test(word)) && !PLACEHOLDER.test(word))
     .flatMap(word => parseTime(word) ?? []);
   const [lower, higher] = [Math.min(first ?? 0, second), Math.max(first ?? 0, second)];
   // A second number far from the first is the gap to the driver ahead.

@@ -1,5 +1,5 @@
 import { type ClassHeading, readHeading } from './heading';
-import type { Cell, Row } from './page';
+import type { Cell, Row } from '../page';
 
 const FIELD_LABELS = {
   position: /^(class )?(pos|position|place|pl)$/,

@@ -1,4 +1,4 @@
-import type { Row } from './page';
+import type { Row } from '../page';
 
 export interface ClassHeading {
   /** Early pages give the name only. */

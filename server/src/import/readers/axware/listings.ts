@@ -7,7 +7,7 @@ import { bareCode } from '../../../sport/class-codes';
 import { readRunCell, readTotalCell, type TotalCell } from './cells';
 import { type Columns, type Field, readPosition } from './columns';
 import type { ClassHeading } from './heading';
-import type { Cell } from './page';
+import type { Cell } from '../page';
 import type { Stretch } from './tables';
 
 type Details = Pick<ParsedEntry, 'name' | 'town' | 'memberNumber' | 'region' | 'car' | 'number'>;

@@ -3,7 +3,7 @@ import { isCountedClass } from '../../../sport/class-codes';
 import { carClassesOf, classCodesOf } from './class-codes';
 import { type Listing, readListings } from './listings';
 import { noResultsRefusal, refuseOtherPages } from './other-pages';
-import { readPage } from './page';
+import { readPage } from '../page';
 import { habitsOf, type PageHabits, resultsOf } from './results';
 import { readTables } from './tables';
 import { readTitle } from './title';

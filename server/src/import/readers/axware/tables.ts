@@ -1,7 +1,7 @@
 import { groupBy } from '@autocross/rules/group-by';
 import { type Columns, nameLeadingColumns, readHeader } from './columns';
 import { type ClassHeading, readHeading } from './heading';
-import { byColumn, type Cell, type Row } from './page';
+import { byColumn, type Cell, type Row } from '../page';
 
 /** The rows from one header, class heading or rule to the next. */
 export interface Stretch {

@@ -1,5 +1,5 @@
 import { addYears, differenceInCalendarDays, format, isValid, parse, parseISO } from 'date-fns';
-import type { Page } from './page';
+import type { Page } from '../page';
 
 export interface Title {
   name: string | null;

@@ -1,5 +1,6 @@
+import type { CheerioAPI } from 'cheerio';
 import { type AnyNode, type Element, isComment, isTag, isText } from 'domhandler';
-import { clipped, LIMITS, refuseOver } from '../../../sport/limits';
+import { clipped, LIMITS, refuseOver } from '../../sport/limits';
 import { parseHtml } from './parse-html';
 
 export interface Cell {
@@ -25,6 +26,8 @@ export interface Page {
   notes: string[];
   /** The targets of links within the page. */
   links: string[];
+  /** The markup, for what the rows do not show. */
+  $: CheerioAPI;
 }
 
 const MAX_SPAN = 100;
@@ -33,7 +36,7 @@ const BREAKS_LINE = /^(br|p|div|h[1-6]|li|hr|center|caption|table|td|th|body)$/;
 
 export function readPage(html: string): Page {
   const $ = parseHtml(html);
-  const page: Page = { rows: [], title: '', notes: [], links: [] };
+  const page: Page = { rows: [], title: '', notes: [], links: [], $ };
   const holdsTable = new Set<AnyNode | null>();
   for (const table of $('table')) {
     for (let node = table.parent; node && !holdsTable.has(node); node = node.parent) {

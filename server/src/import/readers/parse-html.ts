@@ -1,7 +1,7 @@
 import { type CheerioAPI, load } from 'cheerio';
 import { Parser, type Token, Tokenizer } from 'parse5';
 import { adapter, type Htmlparser2TreeAdapterMap } from 'parse5-htmlparser2-tree-adapter';
-import { LIMITS, refuseOver } from '../../../sport/limits';
+import { LIMITS, refuseOver } from '../../sport/limits';
 
 /** Each attribute is compared with those before it, and no option or adapter sees a tag so early. */
 class LimitedTokenizer extends Tokenizer {
