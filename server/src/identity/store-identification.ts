@@ -5,7 +5,7 @@ import { drivers } from '../db/schema/drivers';
 import { events } from '../db/schema/events';
 import type { Identification } from './evidence';
 import type { ResultStore } from '../store/result-store';
-import { packDriverIds } from '../store/lineup';
+import { packIds } from '../store/lineup';
 import { pacer } from '../pacer';
 import { nextRevision } from '../store/revisions';
 
@@ -64,7 +64,7 @@ export async function storeIdentification(
   }
   const lineups = [...changed].map(([id, driverIds]) => ({
     id,
-    driverIds: packDriverIds(driverIds),
+    driverIds: packIds(driverIds),
   }));
   await inSmallWrites(store.db, lineups, EVENTS_PER_WRITE, (tx, rows) =>
     tx.execute(sql`

@@ -4,7 +4,8 @@ import type { EventRecord } from './store-event';
 import type { Database } from '../db/database';
 import { events } from '../db/schema/events';
 
-const { lineup, driverIds, deleted, revision, ...recordColumns } = getTableColumns(events);
+const { lineup, driverIds, resultNumbers, deleted, revision, ...recordColumns } =
+  getTableColumns(events);
 
 /** An event's columns without its results. */
 export const eventRecord = recordColumns;

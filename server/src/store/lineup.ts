@@ -78,10 +78,10 @@ export function unpackLineup(packed: string): Lineup {
   return columnsOver(new Uint8Array(inflateRawSync(Buffer.from(packed, 'base64'))).buffer);
 }
 
-export function packDriverIds(driverIds: Int32Array): string {
-  return Buffer.from(driverIds.buffer).toString('base64');
+export function packIds(ids: Int32Array): string {
+  return Buffer.from(ids.buffer).toString('base64');
 }
 
-export function unpackDriverIds(packed: string): Int32Array {
+export function unpackIds(packed: string): Int32Array {
   return new Int32Array(new Uint8Array(Buffer.from(packed, 'base64')).buffer);
 }

@@ -13,7 +13,7 @@ export interface LoadedEvent extends ArchivedEvent {
 
 export interface StoredEvent extends Omit<
   ArchivedEvent,
-  'classes' | 'entrantCount' | 'overallFieldSize' | 'driverIds'
+  'classes' | 'entrantCount' | 'overallFieldSize' | 'driverIds' | 'resultNumbers'
 > {
   fingerprint: string;
 }
@@ -23,6 +23,7 @@ export function loadEvent(
   lineup: Lineup,
   driverIds: Int32Array,
   labels: readonly string[],
+  resultNumbers?: Int32Array,
 ): LoadedEvent {
   const final = stored.status === 'final';
   const counting = new Uint8Array(lineup.status.length);
@@ -60,6 +61,7 @@ export function loadEvent(
   return {
     id, name, date, endDate, locationName, region, level, rated, status, sourceFile, sourceFormat,
     edition, driverIds, lineup, classes, entrantCount, overallFieldSize, counting, order,
+    resultNumbers,
   };
 }
 

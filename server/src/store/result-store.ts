@@ -7,7 +7,7 @@ import { labels } from '../db/schema/labels';
 import { signatures } from '../db/schema/signatures';
 import type { DriverRecord, Signature } from '../sport/driver';
 import { Dictionary } from './dictionary';
-import { unpackDriverIds, unpackLineup } from './lineup';
+import { unpackIds, unpackLineup } from './lineup';
 import { byDate, type LoadedEvent, loadEvent } from './loaded-event';
 import { readRevision } from './revisions';
 import { RowIndexer } from './row-index';
@@ -65,15 +65,16 @@ export class ResultStore {
   }
 
   private keep(row: typeof events.$inferSelect): void {
-    const { id, deleted, lineup, driverIds } = row;
+    const { id, deleted, lineup, driverIds, resultNumbers } = row;
     this.lastEventId = Math.max(this.lastEventId, id);
     if (deleted) return void this.events.delete(id);
     const held = this.events.get(id);
     const event = loadEvent(
       row,
       held?.edition === row.edition ? held.lineup : unpackLineup(lineup),
-      unpackDriverIds(driverIds),
+      unpackIds(driverIds),
       this.labels.values,
+      resultNumbers ? unpackIds(resultNumbers) : undefined,
     );
     this.events.set(id, event);
     this.arrived.add(event);

@@ -9,13 +9,16 @@ import type { ScoredClass } from '../sport/scored-event';
 import { packSheet } from './class-sheets';
 import { type ResultStore, NO_SIGNATURE } from './result-store';
 import { lineUpResults } from './line-up-results';
-import { type Lineup, packDriverIds, packLineup } from './lineup';
+import { type Lineup, packIds, packLineup } from './lineup';
 import type { LoadedEvent } from './loaded-event';
 import { giveWay } from '../pacer';
 import { recordChange } from './revisions';
 
 export type EventRow = typeof events.$inferSelect;
-export type EventRecord = Omit<EventRow, 'lineup' | 'driverIds' | 'deleted' | 'revision'>;
+export type EventRecord = Omit<
+  EventRow,
+  'lineup' | 'driverIds' | 'resultNumbers' | 'deleted' | 'revision'
+>;
 
 /** People who were in the last edition start as the drivers they were. */
 function carriedOver(lineup: Lineup, previous: LoadedEvent | undefined): Int32Array {
@@ -62,7 +65,7 @@ export async function storeEvent(
   }));
   const packed = {
     lineup: packLineup(lineup),
-    driverIds: packDriverIds(carriedOver(lineup, previous)),
+    driverIds: packIds(carriedOver(lineup, previous)),
   };
 
   await giveWay();

@@ -2,7 +2,7 @@ import type { EventLevel, EventStatus } from '@autocross/rules/event';
 import { boolean, date, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import type { GivenDetails } from '../../sport/given-details';
 
-/** A deleted event keeps its row, so that other processes notice and its ID can be given back. */
+/** A deleted event keeps its row, so that other processes notice and it can be restored. */
 export const events = pgTable(
   'events',
   {
@@ -24,9 +24,10 @@ export const events = pgTable(
     sourceDate: date(),
     fingerprint: text().notNull(),
     edition: integer().notNull(),
-    /** Both are packed by `archive/lineup.ts`, and empty once the event is deleted. */
+    /** These three are packed by `store/lineup.ts`. Result numbers are empty while they are the rows. */
     lineup: text().notNull(),
     driverIds: text().notNull(),
+    resultNumbers: text().notNull().default(''),
     deleted: boolean().notNull(),
     revision: integer().notNull(),
   },
