@@ -11,10 +11,10 @@ export async function serveUntilStopped(
   prepare?: ServerOptions['prepare'],
 ): Promise<RunningServer> {
   const settings = readSettings(given);
-  const { dataDir } = settings;
-  const { lock, holder } = await waitForFolder(dataDir);
+  const { dataDir, databaseUrl } = settings;
+  const { lock, holder } = await waitForFolder(dataDir, { databaseUrl, mayCreate: true });
   // Servers on PostgreSQL keep only the operator token in the folder, so they can share it.
-  if (holder && !settings.databaseUrl) {
+  if (holder && !databaseUrl) {
     throw new OperatorError(
       `${dataDir} is in use by the server at ${holder.url} (process ${holder.pid}).`,
     );

@@ -2,17 +2,19 @@ import type { FolderLock } from '../data-folder';
 import type { Settings } from '../settings';
 import type { OperatorClient } from './operator-client';
 import type { DataOptions } from './options';
-import { waitForFolder } from './wait-for-folder';
+import { type FolderUse, waitForFolder } from './wait-for-folder';
+
+type FolderOptions = DataOptions & Pick<FolderUse, 'mayCreate'>;
 
 type Found =
   | { operator: OperatorClient; settings?: never; lock?: never }
   | { operator?: never; settings: Settings; lock?: FolderLock };
 
 /** The data folder's running server, or else what it takes to open the database. */
-export async function findServer({ data }: DataOptions): Promise<Found> {
+export async function findServer({ data, mayCreate }: FolderOptions): Promise<Found> {
   const { databaseName, operatorToken } = await import('../data-folder');
-  const { lock, holder } = await waitForFolder(data);
   const databaseUrl = process.env.DATABASE_URL;
+  const { lock, holder } = await waitForFolder(data, { databaseUrl, mayCreate });
   if (holder && (!databaseUrl || holder.database === databaseName(databaseUrl))) {
     const { OperatorClient } = await import('./operator-client');
     return { operator: new OperatorClient(holder.url, operatorToken(data)) };
@@ -24,7 +26,7 @@ export async function findServer({ data }: DataOptions): Promise<Found> {
 
 /** Gives `work` the data folder's running server, or starts one for as long as it takes. */
 export async function withOperator<T>(
-  options: DataOptions,
+  options: FolderOptions,
   work: (operator: OperatorClient) => Promise<T>,
 ): Promise<T> {
   const { operator, settings, lock } = await findServer(options);

@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import createHttpError from 'http-errors';
 import { z } from 'zod';
 import type { Archive } from '../archive/archive';
@@ -45,7 +45,11 @@ function contestOf(stored: StoredContest, archive: Archive, now: Date): Contest 
 }
 
 const contestWithId = batchedLookup<number, StoredContest>(
-  (db, ids) => db.select().from(contests).where(inArray(contests.id, ids)),
+  (db, ids) =>
+    db
+      .select()
+      .from(contests)
+      .where(and(inArray(contests.id, ids), not(contests.deleted))),
   ({ id }) => id,
 );
 
@@ -60,8 +64,15 @@ export async function requireContest(services: Services, id: number): Promise<Co
 }
 
 /** Those still to finish come first, soonest first. The finished follow, latest first. */
-export async function listContests(services: Services): Promise<Contest[]> {
-  const stored = await services.db.select().from(contests).orderBy(contests.lockAt, contests.id);
+export async function listContests(
+  services: Services,
+  { deleted = false } = {},
+): Promise<Contest[]> {
+  const stored = await services.db
+    .select()
+    .from(contests)
+    .where(eq(contests.deleted, deleted))
+    .orderBy(contests.lockAt, contests.id);
   const archive = await services.publisher.archive();
   const all = stored.flatMap(each => contestOf(each, archive, services.clock.now()) ?? []);
   return [

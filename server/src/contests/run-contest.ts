@@ -1,9 +1,15 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import createHttpError from 'http-errors';
 import { contests } from '../db/schema/contests';
 import { requireEvent } from '../events/event-summary';
 import type { Services } from '../services';
-import { type Contest, contestClasses, noSuchContest, requireContest } from './contest';
+import {
+  type Contest,
+  contestClasses,
+  listContests,
+  noSuchContest,
+  requireContest,
+} from './contest';
 
 export async function openContest(
   services: Services,
@@ -36,6 +42,20 @@ export async function moveLock(services: Services, id: number, to?: Date): Promi
 }
 
 export async function deleteContest({ db }: Services, id: number): Promise<void> {
-  const deleted = await db.delete(contests).where(eq(contests.id, id)).returning();
+  const deleted = await db
+    .update(contests)
+    .set({ deleted: true })
+    .where(and(eq(contests.id, id), not(contests.deleted)))
+    .returning();
   if (!deleted.length) throw noSuchContest();
+}
+
+export async function restoreContest(services: Services, id: number): Promise<Contest> {
+  const contest = (await listContests(services, { deleted: true })).find(each => each.id === id);
+  if (!contest) throw createHttpError(404, 'There is no such deleted contest.');
+  const newer = (await listContests(services)).find(each => each.eventId === contest.eventId);
+  if (newer)
+    throw createHttpError(409, `Its event now has contest ${newer.id}. Delete that first.`);
+  await services.db.update(contests).set({ deleted: false }).where(eq(contests.id, id));
+  return requireContest(services, id);
 }

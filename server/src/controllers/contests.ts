@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { contestSummary, contestSummarySchema, listContests } from '../contests/contest';
 import { contestView, contestViewSchema } from '../contests/contest-view';
 import { savePick } from '../contests/picks';
-import { deleteContest, moveLock, openContest } from '../contests/run-contest';
+import { deleteContest, moveLock, openContest, restoreContest } from '../contests/run-contest';
 import {
   guestEndpoints,
   operatorEndpoints,
@@ -69,7 +69,22 @@ export const patchContest = operatorEndpoints.build({
 });
 
 export const removeContest = operatorEndpoints.buildVoid({
-  shortDescription: 'Deletes a contest and its picks',
+  shortDescription: 'Deletes a contest, keeping its picks',
   input: z.object({ id: idInput }),
   handler: ({ input, ctx }) => deleteContest(ctx.services, input.id),
+});
+
+export const getDeletedContests = operatorEndpoints.build({
+  shortDescription: 'The deleted contests that can be restored',
+  output: listOf(contestSummarySchema),
+  handler: async ({ ctx }) => ({
+    items: (await listContests(ctx.services, { deleted: true })).map(contestSummary),
+  }),
+});
+
+export const postContestRestore = operatorEndpoints.build({
+  shortDescription: 'Brings back a deleted contest with its picks',
+  input: z.object({ id: idInput }),
+  output: contestSummarySchema,
+  handler: async ({ input, ctx }) => contestSummary(await restoreContest(ctx.services, input.id)),
 });

@@ -81,9 +81,11 @@ export const routing: Routing = {
   'delete /operator/rulings/:id': rulings.deleteRuling,
 
   // Operator: contests
+  'get /operator/contests/deleted': contests.getDeletedContests,
   'post /operator/contests': contests.postContest,
   'patch /operator/contests/:id': contests.patchContest,
   'delete /operator/contests/:id': contests.removeContest,
+  'post /operator/contests/:id/restore': contests.postContestRestore,
 
   // Operator: backups
   'get /operator/backup': getBackup,

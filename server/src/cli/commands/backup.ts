@@ -1,6 +1,5 @@
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
-import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Command } from 'commander';
 import { OperatorError } from '../../operator-error';
@@ -17,12 +16,6 @@ export const backupCommand = new Command('backup')
     if (existsSync(file) && !options.force) {
       throw new OperatorError(`${file} exists. Name another file, or add --force.`);
     }
-    // A mistyped folder would otherwise give a perfect backup of nothing.
-    const inUse = ['database', 'server.json'].some(name => existsSync(join(options.data, name)));
-    if (!inUse && !process.env.DATABASE_URL) {
-      throw new OperatorError(`${options.data} holds no database. Give --data or DATABASE_URL.`);
-    }
-
     const partial = `${file}.${process.pid}.partial`;
     try {
       await withOperator(options, async operator =>

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import type { ContestSummary } from '../../contests/contest';
+import { confirm, type YesOptions, yesOption } from '../confirm';
 import { type DataOptions, dataOption } from '../options';
 import { print, printTable } from '../terminal';
 import { withOperator } from '../with-operator';
@@ -53,11 +54,14 @@ const subcommand = (usage: string, description: string): Command =>
     .description(description)
     .addOption(dataOption());
 
-subcommand('list', 'list contests').action((options: DataOptions) =>
-  withOperator(options, async operator =>
-    printContests((await operator.get<{ items: ContestSummary[] }>('/contests')).items),
-  ),
-);
+subcommand('list', 'list contests')
+  .option('--deleted', 'list those that can be restored')
+  .action((options: DataOptions & { deleted?: boolean }) =>
+    withOperator(options, async operator => {
+      const path = options.deleted ? '/operator/contests/deleted' : '/contests';
+      printContests((await operator.get<{ items: ContestSummary[] }>(path)).items);
+    }),
+  );
 
 subcommand('open <event-id>', 'open a contest on a scheduled event')
   .addOption(lockOption())
@@ -76,10 +80,21 @@ subcommand('change <id>', 'move the lock time').addOption(lockOption()).action(m
 
 subcommand('close <id>', 'lock the picks now').action(moveLock);
 
-subcommand('delete <id>', 'delete a contest and its picks').action(
-  (id: string, options: DataOptions) =>
+subcommand('delete <id>', 'delete a contest; it can be restored with its picks')
+  .addOption(yesOption())
+  .action((id: string, options: DataOptions & YesOptions) =>
     withOperator(options, async operator => {
+      const { items } = await operator.get<{ items: ContestSummary[] }>('/contests');
+      const event = items.find(contest => contest.id === id)?.event;
+      if (event) await confirm(options, `Delete the contest on ${event.name}, ${event.date}?`);
       await operator.delete(pathOf(id));
-      print(`Deleted contest ${id}.`);
+      print(`Deleted contest ${id}. To bring it back: autocross contests restore ${id}`);
     }),
+  );
+
+subcommand('restore <id>', 'bring back a deleted contest with its picks').action(
+  (id: string, options: DataOptions) =>
+    withOperator(options, async operator =>
+      printContests([await operator.post<ContestSummary>(`${pathOf(id)}/restore`)]),
+    ),
 );

@@ -18,7 +18,7 @@ export const importCommand = withEventOptions(new Command('import'))
     const files = await filesUnder(paths);
     if (!files.length) throw new OperatorError(`There are no files in ${paths.join(', ')}.`);
     if (options.replace && files.length > 1) throw new OperatorError('--replace takes one file.');
-    const complete = await withOperator(options, operator =>
+    const complete = await withOperator({ ...options, mayCreate: true }, operator =>
       importFiles(operator, files, { ...options, given: givenBy(options) }),
     );
     if (!complete) process.exitCode = 1;

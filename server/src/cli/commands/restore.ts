@@ -9,7 +9,7 @@ type Options = DataOptions & { replace?: boolean };
 
 async function restore(file: Readable, options: Options): Promise<number> {
   const { replace } = options;
-  const { operator, settings, lock } = await findServer(options);
+  const { operator, settings, lock } = await findServer({ ...options, mayCreate: true });
   if (operator) {
     return (await operator.upload<{ rows: number }>('/operator/restore', file, { replace })).rows;
   }
