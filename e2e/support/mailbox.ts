@@ -27,12 +27,16 @@ export class Mailbox {
     return new Promise<void>(resolve => this.smtp.close(resolve));
   }
 
-  /** Waits for the next mail to an address, and returns the link in it. */
-  async linkFor(email: string) {
+  /** Waits for the next mail to an address. */
+  async mailFor(email: string) {
     await expect.poll(() => this.unread.has(email)).toBe(true);
     // Undoes quoted-printable's line breaks and its escape of "=".
     const mail = this.unread.get(email)!.replaceAll('=\r\n', '').replaceAll('=3D', '=');
     this.unread.delete(email);
-    return /http:\/\/\S+/.exec(mail)![0];
+    return mail;
+  }
+
+  async linkFor(email: string) {
+    return /http:\/\/\S+/.exec(await this.mailFor(email))![0];
   }
 }

@@ -1,3 +1,4 @@
+import { isLoopback } from './loopback';
 import type { Settings } from './settings';
 
 export interface Mail {
@@ -22,6 +23,8 @@ export async function createMailer(settings: Settings): Promise<Mailer | null> {
   const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: smtpUrl,
+    // The password and the links cross no network in clear.
+    requireTLS: !isLoopback(new URL(smtpUrl).hostname),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

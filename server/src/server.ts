@@ -72,9 +72,9 @@ export async function startServer(
       clearInterval(sweep);
     });
     const url = localUrl(http.address() as AddressInfo);
-    settings.publicUrl ??= url;
 
     if (!transient) {
+      settings.publicUrl ??= url;
       cleanUps.push(scheduleJobs(jobs, keeper));
       lock?.announce({ url, pid: process.pid, database: databaseName(settings.databaseUrl) });
     }

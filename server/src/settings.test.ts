@@ -3,11 +3,11 @@ import { readSettings } from './settings';
 
 const read = (variables: Record<string, string>) => readSettings({ dataDir: 'data' }, variables);
 
-test('by default the server is local, limited and trusts no proxy', () => {
+test('by default the server is local, limited and trusts only a proxy beside it', () => {
   expect(read({ DATABASE_URL: '' })).toMatchObject({
     host: '127.0.0.1',
     rateLimits: true,
-    trustProxy: 0,
+    trustProxy: 'loopback',
     databaseUrl: undefined,
   });
 });

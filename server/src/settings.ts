@@ -13,6 +13,8 @@ export interface Settings {
   mailFrom?: string;
   /** Where users reach the server, with no slash at the end. */
   publicUrl?: string;
+  /** Who runs the server, and how users reach them. */
+  operator: Record<'name' | 'contact', string | null>;
   /** How many reverse proxies stand in front, or their addresses. */
   trustProxy: number | string;
   rateLimits: boolean;
@@ -31,13 +33,15 @@ const environment = z
     SMTP_URL: url(/^smtps?:\/\//, 'smtps://user:password@host'),
     MAIL_FROM: z.string().optional(),
     PUBLIC_URL: url(/^https?:\/\/[^\s/?#]+\/?$/, 'https://results.example.org'),
+    OPERATOR_NAME: z.string().trim().optional(),
+    OPERATOR_CONTACT: z.string().trim().optional(),
     TRUST_PROXY: z
       .string()
       .regex(
         /^([\d\sa-f.:/,]|loopback|uniquelocal)+$/i,
         'should be a count of proxies, or their addresses',
       )
-      .default('0'),
+      .default('loopback'),
     RATE_LIMITS: z.enum(['on', 'off']).default('on'),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     WEB_DIR: z.string().default(WEB_DIR),
@@ -67,6 +71,7 @@ export function readSettings(
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     publicUrl: env.PUBLIC_URL?.replace(/\/$/, ''),
+    operator: { name: env.OPERATOR_NAME || null, contact: env.OPERATOR_CONTACT || null },
     trustProxy: /^\d+$/.test(env.TRUST_PROXY) ? Number(env.TRUST_PROXY) : env.TRUST_PROXY,
     rateLimits: env.RATE_LIMITS === 'on',
     logLevel: env.LOG_LEVEL,

@@ -42,7 +42,7 @@ test('a link points at the public address, makes the account and works once', as
 });
 
 test('a link lasts 15 minutes', async () => {
-  const [early, late] = [await linkFor('bo@example.org'), await linkFor('bo@example.org')];
+  const [early, late] = [await linkFor('bo@example.org'), await linkFor('bea@example.org')];
   server.clock.advance(15 * 60_000 - 1);
   await ok(redeem(early));
   server.clock.advance(1);
@@ -63,6 +63,33 @@ test('only the first link drops the password and sessions from before', async ()
   await ok(logIn('all my own'));
 });
 
+test('the mail and the replies say what a link does to the account', async () => {
+  const follow = async (email: string) => {
+    const asked = await ok(server.guest.post('/auth/magic-link', { email }));
+    const mail = await mailbox.mailFor(email);
+    const { newAccount, passwordDropped } = await ok(redeem(/http:\S+/.exec(mail)[0]));
+    const warnings = [/make a new one/.test(mail), /removes your password/.test(mail)];
+    expect([asked, warnings]).toEqual([{ newAccount }, [newAccount, passwordDropped]]);
+    return { newAccount, passwordDropped };
+  };
+  expect(await follow('gus@example.org')).toEqual({ newAccount: true, passwordDropped: false });
+  const { email } = await signUp(server, 'hal@example.org');
+  expect(await follow(email)).toEqual({ newAccount: false, passwordDropped: true });
+  expect(await follow(email)).toEqual({ newAccount: false, passwordDropped: false });
+});
+
+test('older links end with a sign-in by link, and with a new password', async () => {
+  const email = 'ida@example.org';
+  const links = [await linkFor(email), await linkFor(email)];
+  const replies = await Promise.all(links.map(redeem));
+  expect(replies.map(reply => reply.status).sort()).toEqual([200, 410]);
+
+  const owner = caller(server.url, replies.find(reply => reply.status === 200).body.token);
+  const unused = await linkFor(email);
+  await ok(owner.put('/me/password', { password: 'all my own' }));
+  expect((await redeem(unused)).status).toBe(410);
+});
+
 test('deleting an account voids its links', async () => {
   const user = await signUp(server, 'di@example.org');
   const link = await linkFor(user.email);
@@ -70,11 +97,21 @@ test('deleting an account voids its links', async () => {
   expect((await redeem(link)).status).toBe(410);
 });
 
-test('with no SMTP server, no link is offered', async () => {
-  const { guest, close } = await startTestServer();
-  onTestFinished(close);
-  expect((await ok(guest.get('/server'))).magicLink).toBe(false);
-  expect((await guest.post('/auth/magic-link', { email: 'ed@example.org' })).status).toBe(404);
+test('with no SMTP server, the operator is named and can make a link', async () => {
+  const operator = { name: 'Fictional Region', contact: 'timing@example.org' };
+  const plain = await startTestServer({ settings: { operator } });
+  onTestFinished(plain.close);
+  const { guest } = plain;
+  expect(await ok(guest.get('/server'))).toMatchObject({ magicLink: false, operator });
+  const email = 'ed@example.org';
+  expect((await guest.post('/auth/magic-link', { email })).status).toBe(404);
+
+  expect((await plain.operator.post('/operator/sign-in-links', { email })).status).toBe(404);
+  await signUp(plain, email);
+  const { link } = await ok(plain.operator.post('/operator/sign-in-links', { email }));
+  expect(link).toBe(`${plain.url}/magic-link?token=${tokenIn(link)}`);
+  const { user } = await ok(guest.post('/auth/magic-link/redeem', { token: tokenIn(link) }));
+  expect(user).toMatchObject({ email, needsCurrentPassword: false });
 });
 
 test('a dead SMTP server gives a clear error, until it is back', async () => {

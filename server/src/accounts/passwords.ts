@@ -4,8 +4,10 @@ import createHttpError from 'http-errors';
 import { sessions } from '../db/schema/sessions';
 import { users } from '../db/schema/users';
 import type { Services } from '../services';
+import { voidLinks } from './magic-links';
 import { noAccount } from './no-account';
 import { type NewSession, type SignedIn, startSession } from './sessions';
+import { userWithEmail } from './user-with-email';
 
 export interface Credentials {
   email: string;
@@ -40,7 +42,7 @@ export async function logIn(
   { db, clock }: Services,
   { email, password }: Credentials,
 ): Promise<NewSession> {
-  const [found] = await db.select().from(users).where(eq(users.email, email));
+  const found = await userWithEmail(db, email);
   if (!found) throw noAccount();
   const { id, passwordHash } = found;
   if (!passwordHash) {
@@ -65,7 +67,7 @@ export function needsCurrentPassword({ user, session }: SignedIn): boolean {
   return user.passwordHash !== null && session.method === 'password';
 }
 
-/** Sets the password and ends the user's other sessions. */
+/** Sets the password and ends the user's other sessions and their unused links. */
 export async function setPassword(
   { db }: Services,
   { user, session }: SignedIn,
@@ -87,6 +89,7 @@ export async function setPassword(
     await tx
       .delete(sessions)
       .where(and(eq(sessions.userId, user.id), ne(sessions.tokenHash, session.tokenHash)));
+    await voidLinks(tx, user.email);
   });
   return { user: { ...user, passwordHash }, session };
 }

@@ -7,6 +7,7 @@ import { contestsCommand } from './commands/contests';
 import { eventsCommand } from './commands/events';
 import { importCommand } from './commands/import';
 import { ratingsCommand } from './commands/ratings';
+import { accountsCommand } from './commands/accounts';
 import { backupCommand } from './commands/backup';
 import { restoreCommand } from './commands/restore';
 import { serveCommand } from './commands/serve';
@@ -23,6 +24,7 @@ export const commands: Command[] = [
   driversCommand,
   contestsCommand,
   ratingsCommand,
+  accountsCommand,
   backupCommand,
   restoreCommand,
 ];

@@ -5,11 +5,11 @@ import {
   normalEmail,
 } from '@autocross/rules/account';
 import { z } from 'zod';
-import { redeemMagicLink, sendMagicLink } from '../accounts/magic-links';
+import { linkToAccount, redeemMagicLink, sendMagicLink } from '../accounts/magic-links';
 import { logIn, setPassword, signUp } from '../accounts/passwords';
 import { endSession, type NewSession } from '../accounts/sessions';
 import { userReply, userSchema } from '../accounts/user-reply';
-import { guestEndpoints, userEndpoints } from '../http/endpoints';
+import { guestEndpoints, operatorEndpoints, userEndpoints } from '../http/endpoints';
 import type { Services } from '../services';
 
 const email = z
@@ -50,18 +50,36 @@ export const postLogIn = guestEndpoints.build({
     sessionReply(services, await logIn(services, input)),
 });
 
-export const postMagicLink = guestEndpoints.buildVoid({
+const newAccount = z.boolean().describe('The address had no account, so the link makes one');
+
+export const postMagicLink = guestEndpoints.build({
   shortDescription: 'Mails a sign-in link',
   input: z.object({ email }),
+  output: z.object({ newAccount }),
   handler: ({ input, ctx }) => sendMagicLink(ctx.services, input.email),
+});
+
+export const postSignInLink = operatorEndpoints.build({
+  shortDescription: "Makes a sign-in link for a user's account, and mails nothing",
+  input: z.object({ email }),
+  output: z.object({ link: z.string() }),
+  handler: async ({ input, ctx }) => ({ link: await linkToAccount(ctx.services, input.email) }),
 });
 
 export const postRedeemLink = guestEndpoints.build({
   shortDescription: "Signs in with a link's token",
   input: z.object({ token: z.string() }),
-  output: sessionSchema,
-  handler: async ({ input, ctx: { services } }) =>
-    sessionReply(services, await redeemMagicLink(services, input.token)),
+  output: sessionSchema.extend({
+    newAccount,
+    passwordDropped: z.boolean().describe("As the address's first link, it removed the password"),
+  }),
+  handler: async ({ input, ctx: { services } }) => {
+    const { newAccount, passwordDropped, ...started } = await redeemMagicLink(
+      services,
+      input.token,
+    );
+    return { ...(await sessionReply(services, started)), newAccount, passwordDropped };
+  },
 });
 
 export const postLogOut = userEndpoints.buildVoid({

@@ -12,9 +12,13 @@ export const getServer = guestEndpoints.build({
   output: z.object({
     demo: z.boolean().describe('The results are fictional'),
     magicLink: z.boolean().describe('Sign-in links can be sent'),
+    operator: z
+      .object({ name: z.string().nullable(), contact: z.string().nullable() })
+      .describe('Who runs it, and how to reach them'),
   }),
   handler: async ({ ctx: { services } }) => ({
     demo: services.settings.demo,
     magicLink: services.mailer !== null,
+    operator: services.settings.operator,
   }),
 });

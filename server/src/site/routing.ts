@@ -87,6 +87,9 @@ export const routing: Routing = {
   'delete /operator/contests/:id': contests.removeContest,
   'post /operator/contests/:id/restore': contests.postContestRestore,
 
+  // Operator: accounts
+  'post /operator/sign-in-links': auth.postSignInLink,
+
   // Operator: backups
   'get /operator/backup': getBackup,
   'post /operator/restore': postRestore,

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { noteChangedPlayer } from '../contests/picks';
-import { magicLinks } from '../db/schema/magic-links';
 import { users } from '../db/schema/users';
 import { requireDriver } from '../drivers/require-driver';
 import { unfollow } from '../rivals/following';
 import type { Services } from '../services';
+import { voidLinks } from '../accounts/magic-links';
 import { noAccount } from '../accounts/no-account';
 import type { User } from '../accounts/sessions';
 
@@ -35,7 +35,7 @@ export async function claimDriver(
 export async function deleteAccount({ db }: Services, user: User): Promise<void> {
   await db.transaction(async tx => {
     await noteChangedPlayer(tx, user.id);
-    await tx.delete(magicLinks).where(eq(magicLinks.email, user.email));
+    await voidLinks(tx, user.email);
     await tx.delete(users).where(eq(users.id, user.id));
   });
 }
