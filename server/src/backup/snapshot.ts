@@ -16,6 +16,7 @@ const ARCHIVE_KEYS: Record<string, string[] | undefined> = {
   class_sheets: ['event_id', 'edition', 'first_row'],
   drivers: ['id'],
   signatures: ['id'],
+  originals: ['id'],
 };
 
 /** Of 8 KB each. */

@@ -16,6 +16,10 @@ export interface ParsedEvent {
   region: string | null;
   level: EventLevel | null;
   status: EventStatus;
+  /** Set where the file itself says that it is final, so that missing runs raise no doubt. */
+  saysFinal?: boolean;
+  /** How many of a sheet's run columns are blank for everyone. */
+  blankRunColumns?: number;
   /** When the timing software wrote the file, on its own clock: `2026-05-17T14:03:00`. */
   writtenAt?: string;
   /** Set for a page of one class or one heat, which leaves its event's other classes as they are. */
