@@ -1,3 +1,8 @@
+import { readAxware } from '../src/import/readers/axware/read-axware';
+import { readPage } from '../src/import/readers/page';
+
+export const readAxwareHtml = (html: string) => readAxware(readPage(html));
+
 /**
  * An AXWare-like page from lines of text. Cells are split at `|`, `^` starts a header row, and
  * `<5>` after a cell's text is its colspan. Every driver in these pages is fictional.

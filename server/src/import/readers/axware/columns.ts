@@ -1,31 +1,14 @@
+import { type Field, fieldColumns, labelOf, type RunLabel, runLabelOf } from '../labels';
+import { byColumn, type Cell, type Row } from '../page';
 import { type ClassHeading, readHeading } from './heading';
-import type { Cell, Row } from '../page';
 
-const FIELD_LABELS = {
-  position: /^(class )?(pos|position|place|pl)$/,
-  classCode: /^(car |pax )?(class|cls)$/,
-  number: /^(car )?(#|no|num|number)$/,
-  name: /^(driver|driver name|name|competitor)$/,
-  firstName: /^first( name)?$/,
-  lastName: /^last( name)?$/,
-  car: /^(car|car model|model|vehicle|make model|year make model)$/,
-  town: /^(home ?town|town|city|city state)$/,
-  region: /^(region|home region|club)$/,
-  memberNumber: /^(scca )?(member|membership|mem|mbr)( #| no| number| id)?$/,
-  session: /^(day|course|session|side)$/,
-  total: /^(total|total time|best|best time|best run)$/,
-  index: /^(factor|index|pax factor|pax index)$/,
-  paxTime: /^(pax|pax time|pax total|index time|indexed time)$/,
-};
-export type Field = keyof typeof FIELD_LABELS;
-
-const RUN_LABEL =
-  /^(?:(?:day|d|course|c) ?(\d) )?(?:(?:runs?|times?|heat|lap)(?: ?\d+){0,2}|r\d+)$/;
+/** A row by column, with a gap where a wide cell covers one. */
+export type Cells = (Cell | undefined)[];
 
 export interface RunColumn {
   column: number;
   /** Set where the header, and not a Day column, says which session the run is of. */
-  session: string | null;
+  session: number | null;
 }
 
 export interface Columns {
@@ -33,49 +16,35 @@ export interface Columns {
   runs: RunColumn[];
   /** The leading columns that a class heading covers or the header leaves blank. */
   unnamed: number;
-  width: number;
-  /** Every label, lower case and without punctuation. */
+  /** By column, as `labelOf` gives them. */
   labels: string[];
   heading: ClassHeading | null;
-}
-
-function labelOf(text: string): string {
-  return (text.toLowerCase().match(/[a-z\d]+|#/g) ?? []).join(' ');
-}
-
-function fieldOf(label: string): Field | undefined {
-  return (Object.keys(FIELD_LABELS) as Field[]).find(field => FIELD_LABELS[field].test(label));
 }
 
 /** The columns that a row names, or null if it is no header. */
 export function readHeader(row: Row): Columns | null {
   const heading = readHeading(row);
-  const header: Columns = { fields: {}, runs: [], unnamed: 0, width: 0, labels: [], heading };
-  let run: Omit<RunColumn, 'column'> | null = null;
-  for (const cell of row.cells) {
-    const label = heading && cell === row.cells[0] ? '' : labelOf(cell.text);
-    const column = header.width;
-    header.width += cell.span;
-    if (label) {
-      header.labels.push(label);
-      const field = fieldOf(label);
-      // "Best" may stand beside "Total", which is then the one that is scored.
-      if (field && (header.fields[field] === undefined || label === 'total')) {
-        header.fields[field] = column;
-      }
-      const match = RUN_LABEL.exec(label);
-      run = match && { session: match[1] ?? null };
-    } else if (header.labels.length === 0) {
-      header.unnamed = header.width;
-    }
-    // "Times" heads the first run column only, and the rest are blank.
-    for (let at = column; run && at < header.width; at++) header.runs.push({ ...run, column: at });
-  }
-  const { name, lastName, total } = header.fields;
-  const namesDriver = name !== undefined || lastName !== undefined;
-  const timeLabels = Number(total !== undefined) + Number(header.runs.length > 0);
-  if (namesDriver) return header.labels.length > 1 ? header : null;
-  return timeLabels + Number(heading !== null) >= 2 ? header : null;
+  const labels = byColumn(row).map((cell, at) =>
+    heading && at === 0 ? '' : labelOf(cell?.text ?? ''),
+  );
+  const fields = fieldColumns(labels);
+  const runs = runColumns(labels);
+  const namesDriver = fields.name !== undefined || fields.lastName !== undefined;
+  const signs = [fields.total !== undefined, runs.length > 0, heading !== null];
+  const isHeader = (namesDriver ? labels : signs).filter(Boolean).length >= 2;
+  if (!isHeader) return null;
+  fields.classCode ??= fields.carClass;
+  if (runs.length === 0) fields.total ??= fields.time;
+  return { fields, runs, unnamed: labels.findIndex(Boolean), labels, heading };
+}
+
+/** "Times" heads the first run column only, and the rest are blank. */
+function runColumns(labels: string[]): RunColumn[] {
+  let run: RunLabel | null = null;
+  return labels.flatMap((label, column) => {
+    if (label) run = runLabelOf(label.replace(/^(time|run)$/, 'runs'));
+    return run ? { column, session: run.course } : [];
+  });
 }
 
 const POSITION = /^(\d{1,4})\s*(t?)\s*[a-z*]?$/i;
@@ -94,7 +63,7 @@ const COLOUR = /^(black|white|silver|gr[ae]y|red|blue|green|yellow|orange)$/i;
  * Names the leading columns that the header does not. AXWare prints those that the operator chose
  * in the order position, class, number, driver, car, so each is the next one whose cells fit.
  */
-export function nameLeadingColumns(header: Columns, rows: (Cell | undefined)[][]): Columns {
+export function nameLeadingColumns(header: Columns, rows: Cells[]): Columns {
   const fields = { ...header.fields };
   let next = 0;
   function claim(field: Field, fits: (text: string) => boolean, blankFits = false): void {

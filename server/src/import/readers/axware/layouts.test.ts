@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { axwarePage } from '../../../../test/axware-page';
+import { axwarePage, readAxwareHtml } from '../../../../test/axware-page';
 import { decode } from '../decode';
-import { readAxware } from './read-axware';
 
-const read = (rows: string) => readAxware(axwarePage(rows));
+const read = (rows: string) => readAxwareHtml(axwarePage(rows));
 const outline = (rows: string) =>
   read(rows).classes.map(({ code, entries }) => [code, ...entries.map(entry => entry.name)]);
 const HEADER = '^Pos.|Class|#|Driver|Car Model|Run 1|Run 2|Total';
@@ -108,7 +107,7 @@ describe('an entry', () => {
     const page = axwarePage(`${HEADER}\nROWS`)
       .toString()
       .replace('<td colspan=1>ROWS', `${tall}<td>53.000<td>52.000<td>50.000<tr><td>50.000`);
-    expect(readAxware(page).classes[0]?.entries[0]?.runs).toHaveLength(3);
+    expect(readAxwareHtml(page).classes[0]?.entries[0]?.runs).toHaveLength(3);
   });
 });
 
@@ -183,7 +182,7 @@ describe('a page saved inside a club website', () => {
     <table><tr><td><p>Home</p><p>Pax Results</p><td>${inner}</table><p>Contact us</p>`;
 
   it.each(['utf8', 'latin1'] as const)('is read from %s', encoding => {
-    expect(readAxware(decode(Buffer.from(site, encoding)))).toMatchObject({
+    expect(readAxwareHtml(decode(Buffer.from(site, encoding)))).toMatchObject({
       name: 'Spring Points',
       classes: [{ code: 'ES', entries: [{ name: 'Zoë Ames' }] }],
     });

@@ -1,13 +1,11 @@
 import { parseDecimal } from '@autocross/rules/decimal';
-import type { Run } from '@autocross/rules/run';
 import { LIMITS, refuseOver } from '../../../sport/limits';
-import type { ParsedEntry } from '../../../sport/parsed-event';
-import { quoted } from '../../../sport/printable';
+import type { ParsedEntry, ParsedRun } from '../../../sport/parsed-event';
 import { bareCode } from '../../../sport/class-codes';
-import { readRunCell, readTotalCell, type TotalCell } from './cells';
-import { type Columns, type Field, readPosition } from './columns';
+import type { Field } from '../labels';
+import { readRun, readTotalCell, type TotalCell } from '../run-text';
+import { type Cells, type Columns, readPosition } from './columns';
 import type { ClassHeading } from './heading';
-import type { Cell } from '../page';
 import type { Stretch } from './tables';
 
 type Details = Pick<ParsedEntry, 'name' | 'town' | 'memberNumber' | 'region' | 'car' | 'number'>;
@@ -20,7 +18,7 @@ export interface PrintedEntry extends TotalCell {
   trophy: boolean;
   index: number | null;
   /** Each run's course is its session: D1 is 1. */
-  runs: Run[];
+  runs: ParsedRun[];
 }
 
 /** The entries that are placed against each other. */
@@ -30,14 +28,12 @@ export interface Listing {
   entries: PrintedEntry[];
 }
 
-type Cells = (Cell | undefined)[];
-
-export function readListings(stretches: Stretch[], warnings: string[]): Listing[] {
+export function readListings(stretches: Stretch[]): Listing[] {
   const listings: Listing[] = [];
   for (const { columns, heading, anchor, rows } of stretches) {
     entryRows(columns, rows).forEach((wrapped, at) => {
       refuseOver(LIMITS.classes, listings.length, 'classes');
-      const entry = readEntry(columns, wrapped, warnings);
+      const entry = readEntry(columns, wrapped);
       const last = listings.at(-1);
       const opening = at === 0 ? { heading, anchor } : { heading: null, anchor: null };
       if (last && !opening.heading && follows(last.entries, entry, at === 0))
@@ -75,13 +71,15 @@ function entryRows(columns: Columns, rows: Cells[]): Cells[][] {
   return entries;
 }
 
-function readEntry(columns: Columns, rows: Cells[], warnings: string[]): PrintedEntry {
+function readEntry(columns: Columns, rows: Cells[]): PrintedEntry {
   // Below the first row or line, the Total column holds the gap and the Driver column a sponsor.
   const text = (field: Field): string => rows[0]?.[columns.fields[field] ?? -1]?.lines[0] ?? '';
   const name = text('name') || `${text('firstName')} ${text('lastName')}`.trim();
   const classCode = bareCode(text('classCode'));
   const total = readTotalCell(text('total'));
-  const place = `Car ${[text('number'), classCode].join(' ').trim()}, ${name}`;
+  const paxIsIndex = /^\*?[01]?[.,]\d+$/.test(text('pax'));
+  const paxTime = text('paxTime') || (paxIsIndex ? '' : text('pax'));
+  const index = text('index') || (paxIsIndex ? text('pax') : '');
   return {
     details: {
       name,
@@ -94,15 +92,15 @@ function readEntry(columns: Columns, rows: Cells[], warnings: string[]): Printed
     classCode,
     ...(readPosition(text('position')) ?? { position: null, trophy: false }),
     ...total,
-    paxMs: readTotalCell(text('paxTime')).totalMs ?? total.paxMs,
-    index: parseDecimal(text('index').replace('*', '')) || null,
-    runs: readRuns(columns, rows, doubt => warnings.push(`${place}: ${doubt}`)),
+    paxMs: readTotalCell(paxTime).totalMs ?? total.paxMs,
+    index: parseDecimal(index.replace('*', '')) || null,
+    runs: readRuns(columns, rows),
   };
 }
 
-function readRuns(columns: Columns, rows: Cells[], warn: (doubt: string) => void): Run[] {
+function readRuns(columns: Columns, rows: Cells[]): ParsedRun[] {
   refuseOver(LIMITS.runs, columns.runs.length, 'run columns');
-  const runs: Run[] = [];
+  const runs: ParsedRun[] = [];
   const sessions = new Map<string, number>();
   let rowSession = '';
   for (const row of rows) {
@@ -111,13 +109,11 @@ function readRuns(columns: Columns, rows: Cells[], warn: (doubt: string) => void
     for (let line = 0; line < depth; line++) {
       rowSession = row[columns.fields.session ?? -1]?.lines[line] || rowSession;
       for (const { column, session } of columns.runs) {
-        const label = session ?? rowSession;
+        const label = String(session ?? rowSession);
         if (!sessions.has(label))
           sessions.set(label, Number(/\d/.exec(label)) || sessions.size + 1);
-        const text = row[column]?.lines[line] ?? '';
-        const { run, doubt } = readRunCell(text);
-        if (run) runs.push({ course: sessions.get(label) as number, ...run });
-        if (doubt) warn(`${quoted(text)} ${doubt}.`);
+        const run = readRun(row[column]?.lines[line] ?? '', sessions.get(label) as number);
+        if (run) runs.push(run);
       }
     }
   }

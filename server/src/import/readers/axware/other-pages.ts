@@ -1,30 +1,35 @@
 import { FileRefusal } from '../../../sport/refusal';
 import type { Columns } from './columns';
+import type { Tables } from './tables';
 
 const PAGE_TO_USE =
   'Import the event\'s "Final Results" page by class instead; its name usually ends in _fin.htm.';
 
-interface OtherPage {
+/** An AXWare report that looks much like class results, and would give wrong places and wins. */
+export interface OtherPage {
   what: string;
   title: RegExp;
   /** For a page saved without its title. */
   hasColumns(header: Columns): boolean;
+  /** A ranking may still show each driver's place in class. */
+  isRanking?: boolean;
 }
 
 const ranksEveryone = ({ labels, runs }: Columns): boolean =>
-  runs.length === 0 &&
-  labels.some(label => /^(from 1st|from first|row #|pax pos|raw pos)$/.test(label));
+  runs.length === 0 && labels.some(label => /^(rowno|paxpos|rawpos)$/.test(label));
 
 const OTHER_PAGES: OtherPage[] = [
   {
     what: 'a raw time ranking',
     title: /^(final |live )?raw( times?)? (results|standings)/i,
-    hasColumns: header => ranksEveryone(header) && header.labels.includes('raw time'),
+    hasColumns: header => ranksEveryone(header) && !header.labels.includes('paxtime'),
+    isRanking: true,
   },
   {
     what: 'a PAX ranking',
     title: /^(final |live )?(pax|index|indexed)( times?)? (results|standings)/i,
-    hasColumns: header => ranksEveryone(header) || header.labels[0] === 'pax pos',
+    hasColumns: header => ranksEveryone(header) || header.labels[0] === 'paxpos',
+    isRanking: true,
   },
   {
     what: 'a list of heats or work assignments',
@@ -35,23 +40,29 @@ const OTHER_PAGES: OtherPage[] = [
     what: 'a season points table',
     title: /^(\d{4} )?(season|series|championship|year[- ]end) (points|standings)( standings)?$/i,
     hasColumns: ({ labels, runs }) =>
-      runs.length === 0 &&
-      labels.some(label => /\b(points|pts)\b|^(event|evt) (# )?\d/.test(label)),
+      runs.length === 0 && labels.some(label => /(points|pts)$|^(event|evt)(no)?\d/.test(label)),
   },
 ];
 
-/** AXWare's other reports look much like class results, and would give wrong places and wins. */
-export function refuseOtherPages(titleLines: string[], headers: Columns[]): void {
+/** Which other report this is, or undefined for results by class. */
+export function otherPageOf(
+  pageTitle: string,
+  { titleLines, headers }: Tables,
+): OtherPage | undefined {
   const header = headers.find(({ runs }) => runs.length > 1) ?? headers[0];
   // A club's web page may link to all of these above the results, so the report's own title wins.
-  const lines = titleLines.slice(
-    titleLines.findLastIndex(line => /^(final|live) results/i.test(line)) + 1,
+  const all = [pageTitle, ...titleLines];
+  const lines = all.slice(
+    all.findLastIndex(line => /^(final|live|summary) results/i.test(line)) + 1,
   );
-  const other =
+  return (
     OTHER_PAGES.find(({ title }) => lines.some(line => title.test(line))) ??
-    OTHER_PAGES.find(page => header && page.hasColumns(header));
-  if (other)
-    throw new FileRefusal(`This page is ${other.what}, not results by class. ${PAGE_TO_USE}`);
+    OTHER_PAGES.find(page => header && page.hasColumns(header))
+  );
+}
+
+export function otherPageRefusal({ what }: OtherPage): FileRefusal {
+  return new FileRefusal(`This page is ${what}, not results by class. ${PAGE_TO_USE}`);
 }
 
 export function noResultsRefusal(): FileRefusal {

@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { axwarePage } from '../../../../test/axware-page';
-import { readAxware } from './read-axware';
+import { axwarePage, readAxwareHtml } from '../../../../test/axware-page';
 
 function readClass(header: string, rows: string) {
-  return readAxware(axwarePage(`^Pos.|Class|#|Driver|${header}${rows}`)).classes.at(-1)!;
+  return readAxwareHtml(axwarePage(`^Pos.|Class|#|Driver|${header}${rows}`)).classes.at(-1)!;
 }
 const TWO_DAY = 'Day|Run 1|Run 2|Total';
 const FOUR_RUNS = 'Run 1|Run 2|Run 3|Run 4|Total';

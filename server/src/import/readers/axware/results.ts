@@ -56,13 +56,14 @@ export function resultsOf(
 
 function totalsAreIndexed(entries: PrintedEntry[], fits: Fit[], isGroup: boolean): boolean {
   let votes = 0;
-  entries.forEach(({ totalMs, paxMs }, at) => {
+  entries.forEach(({ totalMs, paxMs, index }, at) => {
     const { timeMs, factor } = fits[at] as Fit;
     if (totalMs === null) return;
     const share = timeMs === null ? null : totalMs / timeMs;
     // A group may hold a car whose index is 1.000, so there an exact total says less.
     if (factor === 1) votes -= isGroup ? 0.5 : 1;
-    else if (totalMs === paxMs || (factor !== null && (isGroup || factor < 1))) votes += 1;
+    else if ((totalMs === paxMs && index !== 1) || (factor !== null && (isGroup || factor < 1)))
+      votes += 1;
     // Street-tire groups multiply two indexes, so no three decimals fit.
     else if (isGroup && (share === null || (share >= LOWEST_FACTOR && share < 1))) votes += 0.6;
     // Elsewhere one such total is more likely a run that the page does not show.

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { readTitle } from './title';
 
-const read = (lines: string[], notes: string[] = []) =>
-  readTitle({ rows: [], title: '', notes, links: [] }, lines);
+const read = (lines: string[], notes: string[] = []) => readTitle({ title: '', notes }, lines);
 
 describe('the title', () => {
   it.each([
@@ -59,7 +58,7 @@ describe('the title', () => {
 
   it.each([
     ['Live Results - Generated: Sun 04-02-2023 11:49:14 / Every 1 min', true],
-    ['Live Results - Generated: Thu 04-06-2023 06:49:14 / Every 1 min', false],
+    ['Live Results - Generated: Thu 04-06-2023 06:49:14 / Every 1 min', true],
     ['Results - Active heat (All)', true],
     ['Final Results', false],
   ])('over "%s" is live: %s', (report, live) => {

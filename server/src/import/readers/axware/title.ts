@@ -1,5 +1,6 @@
 import { addYears, differenceInCalendarDays, format, isValid, parse, parseISO } from 'date-fns';
 import type { Page } from '../page';
+import { stampOf } from '../us-dates';
 
 export interface Title {
   name: string | null;
@@ -7,23 +8,27 @@ export interface Title {
   dateIfSlipped?: string;
   club: string | null;
   live: boolean;
+  saysFinal: boolean;
+  ofOneHeat: boolean;
+  writtenAt?: string;
   warnings: string[];
 }
 
 const REPORT =
-  /^(?:(?:final|live|class|unofficial|official|preliminary) )*results\b(?: \([^)]*\))?[:,]* ?/i;
+  /^(?:(?:final|live|class|summary|raw|pax|times?|unofficial|official|preliminary) )*results\b(?: \([^)]*\))?[:,]* ?/i;
 const IN_PROGRESS = /^(live results|results - active heat)/i;
 const FURNITURE =
   /^(timing by|your source for|refresh|heat #|\*\*\*)|(registered|entries): ?\d|generated:/i;
 const DATE = /(?<![\d-])(\d{4}-\d\d-\d\d|\d\d?[-/.]\d\d?[-/.](?:\d{4}|\d\d))(?!\d)/;
 const DATE_FIELD = new RegExp(`^(?:([a-z]{3})[a-z]*,? )?${DATE.source}$`, 'i');
+const GENERATED = /generated: ?((?:[a-z]+,? )?\S+)(.*)/i;
 const SEPARATOR = /(?<=^| )[-–](?= |$)/;
 
 /**
  * The title is `club - #number - name - date`, any part of which may be blank. Versions differ in
  * whether the club and the words "Final Results" have lines of their own.
  */
-export function readTitle(page: Page, titleLines: string[]): Title {
+export function readTitle(page: Pick<Page, 'title' | 'notes'>, titleLines: string[]): Title {
   const lines = titleLines.map(line => line.slice(0, 300));
   const { eventLine, clubLine } = findLines(lines) ?? findLines([page.title.slice(0, 300)]) ?? {};
   const parts = (eventLine ?? '').split(SEPARATOR).map(part => part.trim());
@@ -33,11 +38,11 @@ export function readTitle(page: Page, titleLines: string[]): Title {
   const dateField = parts.findLast(part => DATE_FIELD.test(part));
   // A date inside the name is not trusted: operators start an event from a copy of the last one.
   const date = readDate(dateField ?? DATE.exec(club)?.[0] ?? '');
-  const madeOn = dayMade(lines, page.notes);
+  const writtenAt = timeWritten([...lines, page.title], page.notes);
+  const madeOn = writtenAt?.slice(0, 10);
   const daysLater = date && madeOn ? differenceInCalendarDays(madeOn, date) : null;
-  const eventDays = lines.some(line => /^2 day/i.test(line)) ? 2 : 1;
-  const inProgress = [...lines, page.title].some(line => IN_PROGRESS.test(line));
   const yearSlipped = daysLater !== null && Math.abs(Math.abs(daysLater) - 365) < 14;
+  const says = (words: RegExp): boolean => [...lines, page.title].some(line => words.test(line));
   return {
     name: tidyName(parts.filter(part => !isField(part)).join(' - '), number),
     date,
@@ -45,8 +50,10 @@ export function readTitle(page: Page, titleLines: string[]): Title {
       ? format(addYears(parseISO(date!), Math.sign(daysLater)), 'yyyy-MM-dd')
       : undefined,
     club: licenceHolder(page) ?? (club.replace(DATE, '').trim() || null),
-    // A live page that was made after the event is its last word, and so is final.
-    live: inProgress && (daysLater ?? 0) < eventDays,
+    live: says(IN_PROGRESS),
+    saysFinal: says(/^final\b.* results|^official results/i),
+    ofOneHeat: says(/active heat(?! \(all\))/i),
+    writtenAt,
     warnings: yearSlipped
       ? [
           `The title's date is ${date}, but the page was made on ${madeOn}. The year is mended if a date in the file's name agrees; otherwise give --date.`,
@@ -105,15 +112,17 @@ function tidyName(printed: string, number: string | undefined): string | null {
 }
 
 /** Preferred to the title's club, which is often blank or spelled anew each season. */
-function licenceHolder({ notes }: Page): string | null {
+function licenceHolder({ notes }: Pick<Page, 'notes'>): string | null {
   const holders = notes.map(note => /licensed to:(.*)/i.exec(note)?.[1]?.trim());
   return holders.find(Boolean) ?? null;
 }
 
-function dayMade(lines: string[], notes: string[]): string | null {
-  const generated = lines.map(line => /generated: (\w+ \S+)/i.exec(line)?.[1]).find(Boolean);
-  if (generated) return readDate(generated);
+/** From a live page's "Generated" stamp, or the comment that other pages carry. */
+function timeWritten(lines: string[], notes: string[]): string | undefined {
+  const [, day = '', clock = ''] = lines.map(line => GENERATED.exec(line)).find(Boolean) ?? [];
+  const date = readDate(day);
+  if (date) return stampOf(date, clock);
   const created = notes.map(note => /^date created: \w+ (.+)/i.exec(note)?.[1]).find(Boolean);
   const made = parse(created?.replace(/\s+/g, ' ') ?? '', 'MMM d HH:mm:ss yyyy', new Date(0));
-  return isValid(made) ? format(made, 'yyyy-MM-dd') : null;
+  return isValid(made) ? format(made, "yyyy-MM-dd'T'HH:mm:ss") : undefined;
 }
