@@ -5,6 +5,8 @@ import { DatabaseFilled } from '../backup/restore-backup';
 import { restoreUpload } from '../backup/restore-upload';
 import { backupStream } from '../backup/write-backup';
 import { currentServices } from '../http/access';
+import { streamedBody } from '../http/bodies';
+import { withBody } from '../http/gates';
 import { downloadSchema, operatorDownloads, operatorUploads } from '../http/endpoints';
 import { OperatorError } from '../operator-error';
 
@@ -14,23 +16,26 @@ export const getBackup = operatorDownloads.build({
   handler: async ({ ctx }) => ({ file: backupStream(ctx.services) }),
 });
 
-export const postRestore = operatorUploads.build({
-  shortDescription: 'Fills the database from a backup file',
-  input: ez.raw({
-    replace: z.stringbool().optional().describe('Discard what the database holds now.'),
+export const postRestore = withBody(
+  streamedBody,
+  operatorUploads.build({
+    shortDescription: 'Fills the database from a backup file',
+    input: ez.raw({
+      replace: z.stringbool().optional().describe('Discard what the database holds now.'),
+    }),
+    output: z.object({ rows: z.int() }),
+    handler: async ({ input: { replace }, ctx: { services, request } }) => {
+      const caller = new AbortController();
+      request.res?.once('close', () => caller.abort());
+      try {
+        const rows = await restoreUpload(services, request, { replace, signal: caller.signal });
+        await currentServices(request);
+        return { rows };
+      } catch (error) {
+        if (caller.signal.aborted) throw createHttpError(400, 'The restore was cut off.');
+        if (!(error instanceof OperatorError)) throw error;
+        throw createHttpError(error instanceof DatabaseFilled ? 409 : 422, error.message);
+      }
+    },
   }),
-  output: z.object({ rows: z.int() }),
-  handler: async ({ input: { replace }, ctx: { services, request } }) => {
-    const caller = new AbortController();
-    request.res?.once('close', () => caller.abort());
-    try {
-      const rows = await restoreUpload(services, request, { replace, signal: caller.signal });
-      await currentServices(request);
-      return { rows };
-    } catch (error) {
-      if (caller.signal.aborted) throw createHttpError(400, 'The restore was cut off.');
-      if (!(error instanceof OperatorError)) throw error;
-      throw createHttpError(error instanceof DatabaseFilled ? 409 : 422, error.message);
-    }
-  },
-});
+);

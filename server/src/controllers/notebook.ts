@@ -1,6 +1,8 @@
 import { MAX_SYNC_RECORDS, notebookEventSchema, runEntrySchema } from '@autocross/rules/notebook';
 import { z } from 'zod';
+import { jsonBody, MOST_JSON_BYTES } from '../http/bodies';
 import { userEndpoints } from '../http/endpoints';
+import { withBody } from '../http/gates';
 import { changesSince } from '../notebook/changes';
 import { syncNotebook } from '../notebook/sync';
 
@@ -25,9 +27,12 @@ export const getNotebook = userEndpoints.build({
   handler: ({ input, ctx }) => changesSince(ctx.services.db, ctx.user.id, input.since),
 });
 
-export const postNotebookSync = userEndpoints.build({
-  shortDescription: 'Merges changed events and runs, and returns the versions that stand',
-  input: z.object({ events: batchOf(notebookEventSchema), runs: batchOf(runEntrySchema) }),
-  output: records,
-  handler: ({ input, ctx }) => syncNotebook(ctx.services, ctx.user.id, input),
-});
+export const postNotebookSync = withBody(
+  jsonBody(MOST_JSON_BYTES),
+  userEndpoints.build({
+    shortDescription: 'Merges changed events and runs, and returns the versions that stand',
+    input: z.object({ events: batchOf(notebookEventSchema), runs: batchOf(runEntrySchema) }),
+    output: records,
+    handler: ({ input, ctx }) => syncNotebook(ctx.services, ctx.user.id, input),
+  }),
+);

@@ -1,29 +1,50 @@
 import express, { type RequestHandler } from 'express';
-import { isOperator } from './access';
+import createHttpError from 'http-errors';
 
+/** Room for an address and two passwords, with every character escaped. */
+export const FORM_BYTES = 8 * 1024;
 export const MOST_JSON_BYTES = 2 * 1024 * 1024;
 export const MOST_UPLOAD_BYTES = 32 * 1024 * 1024;
 
-/** A backup can be of any size, so its endpoint reads it from the request. */
-const STREAMED = '/operator/restore';
+/** Parsing costs by the value, not by the byte. The largest sync has about 5,000. */
+const MOST_JSON_VALUES = 20_000;
 
-const readJson = express.json({ limit: MOST_JSON_BYTES });
-const readBytes = express.raw({ limit: MOST_UPLOAD_BYTES });
+const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE] = Buffer.from('"\\,[{');
 
-/**
- * JSON, or a file from the operator. A file's bytes become `raw` beside the query's fields, which
- * is the input that `ez.raw({ … })` describes.
- */
-export const readBody: RequestHandler = (request, response, next) => {
-  if (!request.is('application/octet-stream') || !isOperator(request)) {
-    return readJson(request, response, next);
+function refuseCrowdedJson(bytes: Buffer, charset: string): void {
+  if (charset !== 'utf-8') throw createHttpError(415, 'Send JSON as UTF-8.');
+  let values = 0;
+  let inText = false;
+  for (let at = 0; at < bytes.length; at++) {
+    const byte = bytes[at];
+    if (byte === BACKSLASH) at++;
+    else if (byte === QUOTE) inText = !inText;
+    else if (!inText && (byte === COMMA || byte === BRACKET || byte === BRACE)) values++;
+    if (values > MOST_JSON_VALUES) throw createHttpError(413, 'The body holds too many values.');
   }
-  if (request.path === STREAMED) {
-    request.body = { ...request.query, raw: Buffer.alloc(0) };
-    return next();
-  }
-  readBytes(request, response, error => {
-    request.body = { ...request.query, raw: request.body };
-    next(error);
+}
+
+/** The limit is on the bytes after any decompression. */
+export function jsonBody(limit: number): RequestHandler {
+  return express.json({
+    limit,
+    verify: (_request, _response, bytes, charset) => refuseCrowdedJson(bytes, charset),
   });
+}
+
+/** The bytes become `raw` beside the query's fields: the input that `ez.raw({ … })` describes. */
+export function fileBody(limit: number): RequestHandler {
+  const read = express.raw({ limit });
+  return (request, response, next) =>
+    read(request, response, error => {
+      request.body = { ...request.query, raw: request.body };
+      next(error);
+    });
+}
+
+/** For a file of any size, which its endpoint reads from the request. */
+export const streamedBody: RequestHandler = (request, _response, next) => {
+  const raw = request.is('application/octet-stream') ? Buffer.alloc(0) : undefined;
+  request.body = { ...request.query, raw };
+  next();
 };

@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import type { Request } from 'express';
+import type { Request, RequestHandler } from 'express';
 import { EndpointsFactory, ez, type FlatObject, Middleware, ResultHandler } from 'express-zod-api';
 import { z } from 'zod';
 import type { User } from '../accounts/sessions';
 import type { Services } from '../services';
 import { bearerToken, requireOperator, requireUser, servicesOf } from './access';
+import { fileBody, FORM_BYTES, jsonBody, MOST_JSON_BYTES, MOST_UPLOAD_BYTES } from './bodies';
+import { setGate } from './gates';
 import { keepReply, PUBLIC, readingOf } from './kept-replies';
 import { refuse } from './refusals';
 import { encodeJson, sendJson } from './send-json';
@@ -57,6 +59,12 @@ function withCheck<Schema extends z.ZodType>(output: Schema, checked: boolean): 
   return Object.assign(output, { parseAsync });
 }
 
+function bodyFor(access: Access, input: z.ZodType | undefined): RequestHandler {
+  if (access !== 'operator') return jsonBody(FORM_BYTES);
+  const takesFile = input instanceof z.ZodObject && 'raw' in input.shape;
+  return takesFile ? fileBody(MOST_UPLOAD_BYTES) : jsonBody(MOST_JSON_BYTES);
+}
+
 /** Builds the endpoints of one access rule, which becomes their tag in the OpenAPI document. */
 class Endpoints<Context extends FlatObject> extends EndpointsFactory<
   undefined,
@@ -80,7 +88,10 @@ class Endpoints<Context extends FlatObject> extends EndpointsFactory<
     );
     const build = this.build.bind(this);
     this.build = props =>
-      build({ ...props, tag: access, output: withCheck(props.output, checked) });
+      setGate(build({ ...props, tag: access, output: withCheck(props.output, checked) }), {
+        admit,
+        readBody: bodyFor(access, props.input),
+      });
   }
 }
 
@@ -113,7 +124,7 @@ async function admitOperator(request: Request): Promise<Record<never, never>> {
 
 export const operatorEndpoints = new Endpoints('operator', PERSONAL, admitOperator);
 
-/** For a file that `readBody` leaves unread. */
+/** For a `streamedBody`. */
 export const operatorUploads = new Endpoints('operator', PERSONAL, async request => {
   requireOperator(request);
   return { request };

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { PASSWORD, signUp } from '../../test/sample-data';
+import { caller } from '../../test/caller';
+import { ok, PASSWORD, signUp } from '../../test/sample-data';
 import { sharedTestServer, type TestServer } from '../../test/server';
 
 async function logIn(server: TestServer, from: string, email: string, password = 'a guess') {
@@ -13,8 +14,8 @@ async function times(count: number, attempt: (index: number) => Promise<number>)
   return [...statuses];
 }
 
-describe('behind a proxy', () => {
-  const server = sharedTestServer({ settings: { rateLimits: true, trustProxy: 1 } });
+describe('behind a proxy on the same machine', () => {
+  const server = sharedTestServer({ settings: { rateLimits: true } });
   const paddock = '192.0.2.1';
 
   test('guessing one password locks out neither the paddock nor its owner elsewhere', async () => {
@@ -28,6 +29,33 @@ describe('behind a proxy', () => {
     expect(await logIn(server, '192.0.2.2', ann.email, PASSWORD)).toBe(200);
   });
 
+  test('requests at once are no failures, and give no extra guesses', async () => {
+    const { email } = await signUp(server, 'ed@example.org');
+    const atOnce = (password?: string) =>
+      Promise.all(Array.from({ length: 25 }, () => logIn(server, '192.0.2.5', email, password)));
+    expect(await atOnce(PASSWORD)).toEqual(Array(25).fill(200));
+    expect((await atOnce()).sort()).toEqual([...Array(10).fill(403), ...Array(15).fill(429)]);
+
+    const tooShort = { email: 'new@example.org', password: 'short' };
+    const from = { 'x-forwarded-for': '192.0.2.5' };
+    const signUpWith = async (body: object) =>
+      (await server.guest.call('POST', '/auth/signup', body, from)).status;
+    const statuses = await Promise.all(Array.from({ length: 310 }, () => signUpWith(tooShort)));
+    expect(new Set(statuses)).toEqual(new Set([400]));
+    expect(await signUpWith({ ...tooShort, password: PASSWORD })).toBe(200);
+  });
+
+  test('a new password ends a lockout', async () => {
+    const { email } = await signUp(server, 'flo@example.org');
+    expect(await times(11, () => logIn(server, paddock, email))).toEqual([403, 429]);
+    const { link } = await ok(server.operator.post('/operator/sign-in-links', { email }));
+    const { token } = await ok(
+      server.guest.post('/auth/magic-link/redeem', { token: link.split('=')[1] }),
+    );
+    await ok(caller(server.url, token).put('/me/password', { password: 'all my own' }));
+    expect(await logIn(server, paddock, email, 'all my own')).toBe(200);
+  });
+
   test('one address cannot go on asking who has an account', async () => {
     const ask = (index: number) => logIn(server, '192.0.2.3', `who${index}@example.org`);
     expect(await times(300, ask)).toEqual([404]);
@@ -37,7 +65,7 @@ describe('behind a proxy', () => {
 });
 
 describe('with no proxy', () => {
-  const server = sharedTestServer({ settings: { rateLimits: true, demo: true } });
+  const server = sharedTestServer({ settings: { rateLimits: true, demo: true, trustProxy: 0 } });
 
   test('a forwarded address is not believed', async () => {
     const statuses = await times(11, index => logIn(server, `192.0.2.${index}`, 'cy@example.org'));

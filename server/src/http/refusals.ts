@@ -28,7 +28,9 @@ function asHttpError(error: unknown): HttpError {
   if (isHttpError(error)) {
     if (error.type === 'entity.parse.failed') return createHttpError(400, 'The body is not JSON.');
     if (error.type !== 'entity.too.large') return error;
-    return createHttpError(413, `The body is larger than ${error.limit / 2 ** 20} MB.`);
+    const limit =
+      error.limit < 2 ** 20 ? `${error.limit / 1024} KB` : `${error.limit / 2 ** 20} MB`;
+    return createHttpError(413, `The body is larger than ${limit}.`);
   }
   if (error instanceof InputValidationError) {
     return createHttpError(400, describeIssues(error.cause));

@@ -6,11 +6,12 @@ import createHttpError from 'http-errors';
 import type { ServicesKeeper } from '../services-keeper';
 import { hashToken } from '../tokens';
 import { type AppLocals, currentServices } from '../http/access';
-import { readBody } from '../http/bodies';
+import { readBodies } from '../http/gates';
 import { keptReplies } from '../http/kept-replies';
 import { type OpenApiDocument, openApiDocument } from './openapi';
-import { accountLimits, requestLimit } from '../http/rate-limits';
+import { notebookLimits, requestLimit, signInLimits } from '../http/rate-limits';
 import { refuse } from '../http/refusals';
+import { dropSlowCallers, PATIENCE_MS } from '../http/slow-callers';
 import { routing } from './routing';
 import { webApp } from './web-app';
 
@@ -35,6 +36,7 @@ export function createApp(keeper: ServicesKeeper, operatorToken: string): Expres
   app.set('trust proxy', settings.trustProxy);
 
   app.use(
+    dropSlowCallers(PATIENCE_MS),
     helmet({
       contentSecurityPolicy: {
         // The app loads nothing from other hosts, and also runs over plain HTTP at a site.
@@ -50,8 +52,12 @@ export function createApp(keeper: ServicesKeeper, operatorToken: string): Expres
   );
 
   const api = express.Router();
-  api.use(settings.rateLimits ? [requestLimit(), readBody, accountLimits()] : readBody);
-  api.use(awaitServices);
+  const bodies = readBodies(routing);
+  api.use(
+    settings.rateLimits
+      ? [requestLimit(), awaitServices, notebookLimits(), bodies, signInLimits()]
+      : [awaitServices, bodies],
+  );
   let document: OpenApiDocument | undefined;
   api.get('/openapi.json', (_request, response) => response.json((document ??= openApiDocument())));
   api.get(['/drivers{/*rest}', '/rankings{/*rest}'], keptReplies);

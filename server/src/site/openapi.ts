@@ -5,7 +5,7 @@ import { routing } from './routing';
 
 export type OpenApiDocument = ReturnType<Documentation['getSpec']>;
 
-/** The library describes an upload's bytes, but not the fields that `readBody` takes from the query. */
+/** The library describes an upload's bytes, but not the fields that `fileBody` takes from the query. */
 function describeUploadQueries({ paths = {} }: OpenApiDocument): void {
   for (const [path, { post }] of Object.entries(paths)) {
     const { inputSchema } = (routing[`post ${path}`] ?? {}) as { inputSchema?: z.ZodType };

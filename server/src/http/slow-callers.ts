@@ -1,0 +1,19 @@
+import type { RequestHandler } from 'express';
+import { isOperator } from './access';
+
+/** The app gives a request up after 15 s. */
+export const PATIENCE_MS = 20_000;
+
+/** Hangs up on a caller who does not finish sending, or stops reading. A slow reply is not their fault. */
+export function dropSlowCallers(patienceMs: number): RequestHandler {
+  return (request, response, next) => {
+    const { socket, headers } = request;
+    response.setTimeout(patienceMs, () => socket.writableLength > 0 && socket.destroy());
+    // An operator's file may take as long as Node allows, which is five minutes.
+    if ((headers['content-length'] || headers['transfer-encoding']) && !isOperator(request)) {
+      const deadline = setTimeout(() => request.complete || socket.destroy(), patienceMs).unref();
+      request.once('end', () => clearTimeout(deadline));
+    }
+    next();
+  };
+}
