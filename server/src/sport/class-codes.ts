@@ -51,6 +51,17 @@ export function plainClassCode(printed: string): string {
   return isNationalClass(own) ? bareCode(own) : own;
 }
 
+/** A report's column may cut a name short: "Street Touring Roadste". Only a sure one is completed. */
+export function wholeClassName(printed: string): string {
+  const key = keyOf(printed);
+  const fitting = NATIONAL.filter(({ name }) => {
+    const whole = keyOf(name);
+    return whole.startsWith(key) && !whole.slice(key.length).includes(' ');
+  });
+  const isSure = new Set(fitting.map(({ classCode }) => classCode)).size === 1;
+  return isSure && key.includes(' ') ? fitting.at(-1)!.name : printed;
+}
+
 /**
  * The usual code of a class that a file gives only by name: "A Stock Ladies" is ASL. Other names
  * give their initials, unless those are taken: "Spec Miata" must not get Street Modified's index.

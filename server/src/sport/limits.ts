@@ -8,6 +8,8 @@ export const LIMITS = {
   workbookParts: 1000,
   /** Excel allows 255, which are longer once escaped. */
   numberFormatLength: 1000,
+  /** Of a PDF. */
+  pages: 200,
   rows: 20_000,
   columns: 400,
   cells: 1_000_000,

@@ -37,11 +37,7 @@ function claimed<Source>(
 async function readBinary(bytes: Buffer, answers: Answers): Promise<ParsedEvent> {
   const { ext = '', mime = '' } = (await fileTypeFromBuffer(bytes).catch(() => null)) ?? {};
   if (ext === 'xlsx' || ext === 'xlsm') return readSheetWorkbook(bytes);
-  if (ext === 'pdf') {
-    const event = claimed((await import('./pdf-readers')).PDF_READERS, bytes, answers);
-    if (event) return event;
-    throw new FileRefusal(`A PDF cannot be read reliably. ${INSTEAD}`);
-  }
+  if (ext === 'pdf') return (await import('./pdf/read-pdf')).readPdf(bytes, answers);
   if (mime.startsWith('image/')) throw new FileRefusal(`This is a picture. ${INSTEAD}`);
   if (ext === 'cfb' || ext === 'ods') {
     throw new FileRefusal('This kind of office file cannot be read. Save it as .xlsx or CSV.');

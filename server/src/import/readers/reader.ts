@@ -2,7 +2,7 @@ import type { ParsedEvent } from '../../sport/parsed-event';
 import type { Answers } from '../../sport/question';
 import type { Page } from './page';
 
-/** One format. `Source` is a file's text, its loaded page or its bytes. */
+/** One format. `Source` is a file's text, its loaded page or its opened PDF. */
 export interface Reader<Source> {
   /** Only on signs that this format has and others lack. */
   claims(source: Source): boolean;
@@ -12,4 +12,3 @@ export interface Reader<Source> {
 
 export type TextReader = Reader<string>;
 export type PageReader = Reader<Page>;
-export type PdfReader = Reader<Buffer>;

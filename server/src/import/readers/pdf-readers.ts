@@ -1,3 +1,0 @@
-import type { PdfReader } from './reader';
-
-export const PDF_READERS: readonly PdfReader[] = [];
