@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { afterDeletion, clamped, stampAfter, supersedes } from './notebook-merge';
+import { clamped, followEvent, stampAfter, supersedes } from './notebook-merge';
 
 const iso = ms => new Date(ms).toISOString();
 const at = (ms, more = {}) => ({ id: 'a', updatedAt: iso(ms), deleted: false, ...more });
@@ -26,12 +26,20 @@ test.each([
   expect(supersedes(winner, { ...winner })).toBe(false);
 });
 
-test('a deleted event takes its earlier runs with it, and a later run brings it back', () => {
+test('a deleted event takes its runs with it, and brings back only those', () => {
   const event = at(50, { id: 'event', deleted: true });
-  const gone = at(50, { deleted: true });
-  expect(afterDeletion(event, [at(10)])).toEqual([gone]);
-  expect(afterDeletion(event, [at(10), at(60, { id: 'b' })])).toEqual([
-    gone,
+  const [taken, deletedBefore] = [at(50, { deleted: true }), at(20, { id: 'b', deleted: true })];
+  expect(followEvent(undefined, event, [at(10), deletedBefore])).toEqual([taken]);
+  expect(followEvent(event, at(60, { id: 'event' }), [taken, deletedBefore])).toEqual([at(51)]);
+  expect(followEvent(event, event, [taken, deletedBefore, at(60, { id: 'c' })])).toEqual([
+    at(51),
     at(51, { id: 'event' }),
+  ]);
+});
+
+test('a second deletion of an event takes over the runs of the first', () => {
+  const [first, second] = [50, 70].map(ms => at(ms, { id: 'event', deleted: true }));
+  expect(followEvent(first, second, [at(50, { deleted: true })])).toEqual([
+    at(70, { deleted: true }),
   ]);
 });

@@ -33,13 +33,32 @@ export function supersedes(record: NotebookRecord, held: NotebookRecord): boolea
   return lead === 0 ? canonical(record) > canonical(held) : lead > 0;
 }
 
+/** A run written after its event's deletion, on a phone that had not heard, brings the event back. */
+export function outlives(run: NotebookRecord, deletion: NotebookRecord): boolean {
+  return !run.deleted && stampOf(run) > stampOf(deletion);
+}
+
 /**
- * What follows from an event's deletion, given its runs that still stand. Those written before it
- * are deleted too. One written after it, on a phone that had not heard, brings the event back.
+ * What follows for an event's runs when it goes from `before` to `event`. A deletion takes them
+ * along under its own stamp, by which they are known and brought back if the event returns.
  */
-export function afterDeletion(event: NotebookEvent, runs: readonly RunEntry[]): NotebookRecord[] {
-  const earlier = runs.filter(run => stampOf(run) <= stampOf(event));
-  const deleted = earlier.map(run => ({ ...run, deleted: true, updatedAt: event.updatedAt }));
-  if (earlier.length === runs.length) return deleted;
-  return [...deleted, { ...event, deleted: false, updatedAt: stampAfter([event], 0) }];
+export function followEvent(
+  before: NotebookRecord | undefined,
+  event: NotebookEvent,
+  runs: readonly RunEntry[],
+): NotebookRecord[] {
+  const wentWith = (deletion: NotebookRecord | undefined, run: RunEntry): boolean =>
+    !!deletion?.deleted && run.deleted && stampOf(run) === stampOf(deletion);
+
+  if (event.deleted && !runs.some(run => outlives(run, event))) {
+    return runs
+      .filter(run => !run.deleted || (wentWith(before, run) && !wentWith(event, run)))
+      .map(run => ({ ...run, deleted: true, updatedAt: event.updatedAt }));
+  }
+  const returning = runs.filter(run => wentWith(before, run) || wentWith(event, run));
+  return [...returning, ...(event.deleted ? [event] : [])].map(record => ({
+    ...record,
+    deleted: false,
+    updatedAt: stampAfter([record], 0),
+  }));
 }

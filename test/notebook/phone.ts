@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { nextRun } from '@autocross/rules/notebook';
 import { saveEvent, saveRun } from '../../app/src/lib/notebook/edits';
 import { pendingRecords } from '../../app/src/lib/notebook/entries';
+import { eventLogs } from '../../app/src/lib/notebook/event-logs';
 import { LocalNotebook } from '../../app/src/lib/notebook/local-notebook';
 import { NotebookStorage } from '../../app/src/lib/notebook/notebook-storage';
+import { openOffers } from '../../app/src/lib/notebook/offers';
 import { syncOnce } from '../../app/src/lib/notebook/sync';
 import type { Reply } from '../../server/test/caller';
 
@@ -47,7 +49,8 @@ export class Phone {
   ) {}
 
   server = {
-    push: body => this.call({ method: 'POST', path: '/me/notebook/sync', body }),
+    push: (records, since) =>
+      this.call({ method: 'POST', path: '/me/notebook/sync', body: { ...records, since } }),
     pull: since => this.call({ method: 'GET', path: `/me/notebook?since=${since ?? ''}` }),
   };
 
@@ -72,8 +75,18 @@ export class Phone {
   }
 
   get records() {
-    const records = [...this.state.entries.values()].map(entry => entry.record);
-    return records.filter(record => !record.deleted).sort(byId);
+    const entries = eventLogs(this.state.entries).flatMap(log => [log.event, ...log.runs]);
+    return entries.map(entry => entry.record).sort(byId);
+  }
+
+  get offers() {
+    return openOffers(this.state.entries);
+  }
+
+  /** Queues many records in one write. */
+  queue(records) {
+    const entries = records.map(record => [record.id, { record, pendingSync: true }]);
+    return this.notebook.change(() => new Map(entries));
   }
 
   get pending() {
@@ -85,7 +98,7 @@ export class Phone {
   }
 
   async sync() {
-    while (await syncOnce(this.notebook, this.server));
+    await syncOnce(this.notebook, this.server);
   }
 
   async saveEvent(fields = {}) {

@@ -2,18 +2,29 @@ import { isNotebookEvent, isRunEntry } from '@autocross/rules/notebook';
 import { stampOf } from '@autocross/rules/notebook-merge';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { deleteRecord } from '../../app/src/lib/notebook/edits';
+import { deleteRecord, restoreOffer } from '../../app/src/lib/notebook/edits';
 import { startSession } from '../../server/src/accounts/sessions';
 import { wholeNotebook } from '../../server/src/notebook/changes';
 import { purgeNotebooks } from '../../server/src/notebook/purge';
 import { caller } from '../../server/test/caller';
 import { sharedTestServer } from '../../server/test/server';
-import { Ledger } from './ledger';
+import { WriteHistory } from './write-history';
 import { byId, DAY_MS, Phone } from './phone';
+import { TypedValues } from './typed-values';
 
 const server = sharedTestServer();
 
-const EDITS = ['add event', 'add run', 'add run', 'edit', 'edit', 'edit', 'delete'] as const;
+const EDITS = [
+  'add event',
+  'add run',
+  'add run',
+  'edit',
+  'edit',
+  'edit',
+  'delete',
+  'save unchanged',
+  'restore',
+] as const;
 const weighted = (weight, ...values) => ({ weight, arbitrary: fc.constantFrom(...values) });
 
 const step = fc.record({
@@ -36,7 +47,8 @@ async function play(skews, steps) {
   const user = await server.newUser();
   const signIn = async () =>
     caller(server.url, (await startSession(server.services, user, 'password')).token);
-  const ledger = new Ledger(() => server.clock.now().getTime());
+  const history = new WriteHistory(() => server.clock.now().getTime());
+  const values = new TypedValues();
   const phones: Phone[] = [];
   for (const skewMs of skews) {
     phones.push(await Object.assign(new Phone(server.clock, await signIn()), { skewMs }).start());
@@ -48,13 +60,23 @@ async function play(skews, steps) {
     const [record, event] = [pick(phone.records), pick(phone.records.filter(isNotebookEvent))];
     const mark = `write ${++serial}`;
     const id = `00000000-0000-4000-8000-${String(serial).padStart(12, '0')}`;
-    if (action === 'add event' || !event) await phone.saveEvent({ id, title: mark });
-    else if (action === 'add run') await phone.saveRun(event, { id, notes: mark });
-    else if (action === 'delete') await phone.notebook.edit(deleteRecord(record.id));
-    else if (!isRunEntry(record)) await phone.saveEvent({ ...record, title: mark });
-    else
-      await phone.saveRun(phone.get(record.notebookEventId) ?? event, { ...record, notes: mark });
-    ledger.saved(phone.pending);
+    const [shown, offered] = [phone.records, pick(phone.offers)];
+    const save = edited =>
+      isRunEntry(edited)
+        ? phone.saveRun(phone.get(edited.notebookEventId), edited)
+        : phone.saveEvent(edited);
+    if (action === 'restore' && offered) await phone.notebook.edit(restoreOffer(offered.offer));
+    else if (action === 'delete' && record) await phone.notebook.edit(deleteRecord(record.id));
+    else if (action === 'save unchanged' && record) await save(record);
+    else {
+      values.typed(mark);
+      if (action === 'add event' || !event) await phone.saveEvent({ id, title: mark });
+      else if (action === 'add run') await phone.saveRun(event, { id, notes: mark });
+      else if (!isRunEntry(record)) await save({ ...record, title: mark });
+      else await save({ ...record, [serial % 2 ? 'notes' : 'swayFront']: mark });
+    }
+    values.edited(shown, phone.records);
+    history.saved(phone.pending);
   }
 
   async function sync(phone, mishaps = [], target = 0) {
@@ -63,7 +85,7 @@ async function play(skews, steps) {
       const mishap = ahead.shift();
       if (mishap === '503') return { status: 503 };
       const reply = await deliver();
-      if (body && reply.status === 200) ledger.arrived(body, reply.body);
+      if (body && reply.status === 200) history.arrived(body, reply.body);
       if (EDITS.includes(mishap)) await edit(phone, mishap, target);
       return mishap === 'reply lost' ? { status: 0 } : reply;
     };
@@ -85,7 +107,7 @@ async function play(skews, steps) {
     else {
       server.clock.advance(31 * DAY_MS);
       await purgeNotebooks(server.services);
-      ledger.purged();
+      history.purged();
     }
   }
 
@@ -96,16 +118,16 @@ async function play(skews, steps) {
   }
   const { events, runs } = await wholeNotebook(server.services.db, user.id);
   const standing = [...events, ...runs].filter(record => !record.deleted).sort(byId);
-  return { phones, ledger, standing };
+  return { phones, history, values, standing };
 }
 
-test('three phones always converge, and a write is lost only to a later one', async () => {
+test('three phones converge, the later write wins, and nothing typed vanishes unseen', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.tuple(skew, skew, skew),
       fc.array(step, { maxLength: 70, size: 'max' }),
       async (skews, steps) => {
-        const { phones, ledger, standing } = await play(skews, steps);
+        const { phones, history, values, standing } = await play(skews, steps);
         for (const phone of phones) {
           expect(phone.state.refusals.size).toBe(0);
           await phone.start();
@@ -118,7 +140,9 @@ test('three phones always converge, and a write is lost only to a later one', as
           standing.filter(isRunEntry).filter(run => !ids.includes(run.notebookEventId)),
         ).toEqual([]);
         expect(standing.filter(record => stampOf(record) > now)).toEqual([]);
-        expect(ledger.wronglyLost(standing)).toEqual([]);
+        expect(history.wronglyLost(standing)).toEqual([]);
+        const offers = phones.flatMap(phone => phone.offers);
+        expect(values.vanished(standing, offers)).toEqual([]);
       },
     ),
     { seed: Number(process.env.SEED ?? 1), numRuns: Number(process.env.RUNS ?? 40) },

@@ -31,7 +31,14 @@ export const postNotebookSync = withBody(
   jsonBody(MOST_JSON_BYTES),
   userEndpoints.build({
     shortDescription: 'Merges changed events and runs, and returns the versions that stand',
-    input: z.object({ events: batchOf(notebookEventSchema), runs: batchOf(runEntrySchema) }),
+    input: z.object({
+      events: batchOf(notebookEventSchema),
+      runs: batchOf(runEntrySchema),
+      since: z
+        .string()
+        .optional()
+        .describe('Refuse with 412 if anything changed since this cursor'),
+    }),
     output: records,
     handler: ({ input, ctx }) => syncNotebook(ctx.services, ctx.user.id, input),
   }),

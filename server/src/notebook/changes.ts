@@ -16,7 +16,7 @@ interface Cursor {
 
 const NEVER_RESTORED = '0';
 
-function formatCursor({ revision, purgedRevision, restoreId }: Cursor): string {
+export function formatCursor({ revision, purgedRevision, restoreId }: Cursor): string {
   return `${revision}.${purgedRevision}.${restoreId}`;
 }
 
@@ -30,13 +30,18 @@ function missedPurge(cursor: Cursor, purgedRevision: number): boolean {
   return cursor.revision < purgedRevision && cursor.purgedRevision !== purgedRevision;
 }
 
+/** The cursor of a phone that has heard everything. */
+export async function latestCursor(tx: Database, userId: number): Promise<Cursor> {
+  const [notebook] = await tx.select().from(notebooks).where(eq(notebooks.userId, userId));
+  const { revision = 0, purgedRevision = 0 } = notebook ?? {};
+  const [restore] = await tx.select().from(lastRestore);
+  return { revision, purgedRevision, restoreId: restore?.id ?? NEVER_RESTORED };
+}
+
 export function changesSince(db: Database, userId: number, since?: string): Promise<NotebookPage> {
   return db.transaction(
     async tx => {
-      const [notebook] = await tx.select().from(notebooks).where(eq(notebooks.userId, userId));
-      const { revision = 0, purgedRevision = 0 } = notebook ?? {};
-      const [restore] = await tx.select().from(lastRestore);
-      const restoreId = restore?.id ?? NEVER_RESTORED;
+      const { revision, purgedRevision, restoreId } = await latestCursor(tx, userId);
       const cursor = parseCursor(since);
       const restored = cursor !== null && cursor.restoreId !== restoreId;
       const full = cursor === null || restored || missedPurge(cursor, purgedRevision);

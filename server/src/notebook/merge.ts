@@ -1,6 +1,12 @@
 import { hash } from 'node:crypto';
-import { byKind, isRunEntry, type NotebookRecord } from '@autocross/rules/notebook';
-import { afterDeletion, canonical, clamped, supersedes } from '@autocross/rules/notebook-merge';
+import { groupBy } from '@autocross/rules/group-by';
+import {
+  byKind,
+  isRunEntry,
+  type NotebookEvent,
+  type NotebookRecord,
+} from '@autocross/rules/notebook';
+import { canonical, clamped, followEvent, supersedes } from '@autocross/rules/notebook-merge';
 
 export interface Version {
   record: NotebookRecord;
@@ -13,10 +19,12 @@ const REMEMBERED_VERSIONS = 20;
 export class Merge {
   readonly changed = new Map<string, Version>();
   private readonly held = new Map<string, Version>();
+  private readonly stored = new Map<string, NotebookRecord>();
 
   /** Takes in stored versions. One that this sync has already changed stays as changed. */
   hold(versions: readonly Version[]): void {
     for (const version of versions) {
+      this.stored.set(version.record.id, version.record);
       if (!this.held.has(version.record.id)) this.held.set(version.record.id, version);
     }
   }
@@ -39,18 +47,18 @@ export class Merge {
     this.put(record, record === sent ? seen : [...seen, digest].slice(-REMEMBERED_VERSIONS));
   }
 
-  deletedEventIds(): string[] {
-    return byKind(this.records())
-      .events.filter(event => event.deleted)
-      .map(event => event.id);
+  /** The events whose runs may have to follow them: those that are deleted, or were until now. */
+  unsettledEvents(): NotebookEvent[] {
+    const { events } = byKind(this.records());
+    return events.filter(event => event.deleted || this.stored.get(event.id)?.deleted);
   }
 
-  /** Leaves no deleted event with a standing run. Their runs must all be held by now. */
-  settleDeletions(): void {
-    const { events, runs } = byKind(this.records());
-    for (const event of events.filter(({ deleted }) => deleted)) {
-      const standing = runs.filter(run => run.notebookEventId === event.id && !run.deleted);
-      for (const record of afterDeletion(event, standing)) {
+  /** Deletes runs with their event, and brings them back with it. All must be held by now. */
+  settleRuns(): void {
+    const runsOf = groupBy(byKind(this.records()).runs, run => run.notebookEventId);
+    for (const event of this.unsettledEvents()) {
+      const before = this.stored.get(event.id);
+      for (const record of followEvent(before, event, runsOf.get(event.id) ?? [])) {
         this.put(record, this.held.get(record.id)!.clampedVersions);
       }
     }

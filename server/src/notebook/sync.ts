@@ -1,11 +1,12 @@
 import { byKind, type NotebookRecord, type NotebookRecords } from '@autocross/rules/notebook';
-import { and, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import createHttpError from 'http-errors';
 import { bulkRows } from '../db/bulk';
 import type { Database } from '../db/database';
 import { notebookRecords } from '../db/schema/notebook-records';
 import { notebooks } from '../db/schema/notebooks';
 import type { Services } from '../services';
+import { formatCursor, latestCursor } from './changes';
 import { Merge, parentIdOf, type Version } from './merge';
 
 /** Events, runs and deletions not yet purged. A keen driver logs about 400 a year. */
@@ -15,11 +16,14 @@ export const MOST_NOTEBOOK_RECORDS = 20_000;
 export function syncNotebook(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   userId: number,
-  { events, runs }: NotebookRecords,
+  { events, runs, since }: NotebookRecords & { since?: string },
 ): Promise<NotebookRecords> {
   const sent = [...events, ...runs];
   return db.transaction(async tx => {
     const revision = await lockNotebook(tx, userId);
+    if (since !== undefined && since !== formatCursor(await latestCursor(tx, userId))) {
+      throw createHttpError(412, 'The notebook has changed. Fetch the changes, then send again.');
+    }
     const now = clock.now();
     const read = (...conditions: SQL[]): Promise<Version[]> =>
       tx
@@ -37,11 +41,10 @@ export function syncNotebook(
     const skipped = await withoutRoom(tx, userId, unknown);
     for (const record of sent) if (!skipped.includes(record)) merge.offer(record, now.getTime());
 
-    const deleted = merge.deletedEventIds();
-    if (deleted.length > 0) {
-      const { parentId, deletedAt } = notebookRecords;
-      merge.hold(await read(inArray(parentId, deleted), isNull(deletedAt)));
-      merge.settleDeletions();
+    const unsettled = merge.unsettledEvents().map(event => event.id);
+    if (unsettled.length > 0) {
+      merge.hold(await read(inArray(notebookRecords.parentId, unsettled)));
+      merge.settleRuns();
     }
 
     await store(tx, userId, [...merge.changed.values()], revision, now);

@@ -6,20 +6,42 @@ import {
   type RunEntry,
 } from '@autocross/rules/notebook';
 
+/** A version that lost to someone who had not seen it, kept until it is restored or discarded. */
+export interface Offer {
+  record: NotebookRecord;
+  /** The paths that were typed in it. */
+  fields: string[];
+}
+
 /** A record as the phone holds it. It is pending until the server confirms this very version. */
 export interface Entry<T extends NotebookRecord = NotebookRecord> {
   record: T;
   pendingSync: boolean;
+  /** The server's version that a pending one was made from. */
+  base?: NotebookRecord;
+  /** This phone's last few versions since `base`. The server may have one, if a reply was lost. */
+  replaced?: NotebookRecord[];
+  offers?: Offer[];
 }
 
-/** By record ID. A deletion is held only while it is pending. */
+/** By record ID. A deletion is held only while it, or one of its runs, is unsent. */
 export type Entries = ReadonlyMap<string, Entry>;
 
 /** By record ID. Null drops the entry. */
 export type Changes = Map<string, Entry | null>;
 
-export function queued(records: readonly NotebookRecord[]): Changes {
-  return new Map(records.map(record => [record.id, { record, pendingSync: true }]));
+const REPLACED_KEPT = 5;
+
+export function queuedOver(held: Entry | undefined, record: NotebookRecord): Entry {
+  if (!held) return { record, pendingSync: true };
+  if (!held.pendingSync) return { ...held, record, pendingSync: true, base: held.record };
+  const replaced = [...(held.replaced ?? []), held.record].slice(-REPLACED_KEPT);
+  return { ...held, record, replaced };
+}
+
+/** Whether the entry holds something that only this phone has. */
+export function isUnsent(entry: Entry): boolean {
+  return entry.pendingSync || !!entry.offers;
 }
 
 export function withChanges(entries: Entries, changes: Changes): Entries {

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Edit } from './edits';
-import { type Changes, type Entries, pendingRecords, withChanges } from './entries';
+import { type Changes, type Entries, isUnsent, withChanges } from './entries';
 import type { NotebookStorage } from './notebook-storage';
 
 export interface NotebookState {
@@ -13,6 +13,8 @@ export interface NotebookState {
   refusals: ReadonlyMap<string, string>;
   /** How the last attempt to sync ended. */
   lastSync: 'done' | 'failed' | 'unstored' | null;
+  /** The reason, if it failed because the whole request was turned away. */
+  turnedAway: string | null;
 }
 
 export const UNOPENED: NotebookState = {
@@ -21,6 +23,7 @@ export const UNOPENED: NotebookState = {
   cursor: null,
   refusals: new Map(),
   lastSync: null,
+  turnedAway: null,
 };
 
 /** The phone's storage refused a write. */
@@ -61,11 +64,14 @@ export class LocalNotebook {
     return this.turns.runExclusive(async () => {
       const held = this.state.getState();
       if (this.closed || held.status !== 'ready') throw new NotStoredError('Notebook is not open');
-      const changes = decide(held.entries);
+      let changes = decide(held.entries);
       try {
         if (changes.size > 0) {
-          const written = await this.storage.write(changes, held.entries);
-          this.state.setState({ entries: withChanges(held.entries, written) });
+          const elsewhere = await this.storage.changedElsewhere(changes.keys(), held.entries);
+          const entries = withChanges(held.entries, elsewhere);
+          if (elsewhere.size > 0) changes = decide(entries);
+          if (changes.size > 0) await this.storage.write(changes);
+          this.state.setState({ entries: withChanges(entries, changes) });
         }
         if (cursor !== undefined && cursor !== held.cursor) {
           await this.storage.writeCursor(cursor);
@@ -94,6 +100,6 @@ export class LocalNotebook {
   async eraseIfSynced(): Promise<void> {
     await this.close();
     const { entries } = await this.storage.load();
-    if (pendingRecords(entries).length === 0) await this.storage.erase();
+    if (![...entries.values()].some(isUnsent)) await this.storage.erase();
   }
 }

@@ -9,7 +9,9 @@ export function notebookServer(isOwner: () => boolean): NotebookServer {
     return send(request);
   };
   return {
-    push: async body => (await client.POST('/me/notebook/sync', { body, fetch })).data!,
+    async push(records, since) {
+      return (await client.POST('/me/notebook/sync', { body: { ...records, since }, fetch })).data!;
+    },
     async pull(since) {
       const params = { query: { since: since ?? undefined } };
       return (await client.GET('/me/notebook', { params, fetch })).data!;

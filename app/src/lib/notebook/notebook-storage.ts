@@ -1,4 +1,4 @@
-import { type Changes, type Entries, type Entry, isCurrent } from './entries';
+import type { Changes, Entries, Entry } from './entries';
 
 /** The part of AsyncStorage that the notebook uses. */
 export interface KeyValueStorage {
@@ -38,6 +38,11 @@ function unpackEntries(text: string | null): [string, Entry][] {
   return (unpack<Entry[]>(text) ?? []).map(entry => [entry.record.id, entry]);
 }
 
+/** The users who have a notebook among these storage keys. */
+export function notebookOwners(keys: readonly string[]): string[] {
+  return keys.flatMap(key => /^autocross\.notebook\.(.+)\.\w+$/.exec(key)?.[1] ?? []);
+}
+
 /** One user's notebook on the phone. The caller runs one call at a time. */
 export class NotebookStorage {
   private readonly bucketKeys: string[];
@@ -59,26 +64,28 @@ export class NotebookStorage {
     };
   }
 
-  /**
-   * Returns the changes as stored. Each bucket is read afresh, because another browser tab may
-   * have saved to it since `known` was loaded. That tab's pending edit yields only to a newer edit.
-   */
-  async write(changes: Changes, known: Entries): Promise<Changes> {
-    const keys = new Set([...changes.keys()].map(id => this.key(bucketOf(id))));
-    const stored = await this.storage.multiGet([...keys]);
-    const buckets = new Map(stored.map(([key, text]) => [key, new Map(unpackEntries(text))]));
-    const written: Changes = new Map();
-    for (const [id, change] of changes) {
+  /** Those of the entries that another browser tab has changed since `known` was read. */
+  async changedElsewhere(ids: Iterable<string>, known: Entries): Promise<Changes> {
+    const wanted = [...ids];
+    const buckets = await this.bucketsOf(wanted);
+    const changes: Changes = new Map();
+    for (const id of wanted) {
+      const stored = buckets.get(this.key(bucketOf(id)))!.get(id);
+      if (stored && JSON.stringify(stored) !== JSON.stringify(known.get(id)))
+        changes.set(id, stored);
+    }
+    return changes;
+  }
+
+  /** Each bucket is read afresh, because another browser tab may have saved to it. */
+  async write(changes: Changes): Promise<void> {
+    const buckets = await this.bucketsOf([...changes.keys()]);
+    for (const [id, entry] of changes) {
       const bucket = buckets.get(this.key(bucketOf(id)))!;
-      const held = bucket.get(id);
-      const isUnseenEdit = held?.pendingSync && !isCurrent(known, held.record);
-      const entry = isUnseenEdit && !change?.pendingSync ? held : change;
       if (entry) bucket.set(id, entry);
       else bucket.delete(id);
-      written.set(id, entry);
     }
     await this.storage.multiSet([...buckets].map(([key, held]) => [key, pack([...held.values()])]));
-    return written;
   }
 
   async writeCursor(cursor: string): Promise<void> {
@@ -88,6 +95,12 @@ export class NotebookStorage {
   /** The cursor goes first: left alone, it would claim that the phone has everything. */
   async erase(): Promise<void> {
     await this.storage.multiRemove([this.cursorKey, ...this.bucketKeys]);
+  }
+
+  private async bucketsOf(ids: string[]): Promise<Map<string, Map<string, Entry>>> {
+    const keys = new Set(ids.map(id => this.key(bucketOf(id))));
+    const stored = await this.storage.multiGet([...keys]);
+    return new Map(stored.map(([key, text]) => [key, new Map(unpackEntries(text))]));
   }
 
   private key(part: number | string): string {

@@ -1,5 +1,5 @@
 import { type LocalNotebook, NotStoredError } from './local-notebook';
-import { type NotebookServer, syncOnce } from './sync';
+import { type NotebookServer, reasonOf, syncOnce } from './sync';
 
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 120_000;
@@ -34,12 +34,12 @@ export class SyncLoop {
       clearTimeout(this.retry);
       this.wanted = false;
       try {
-        if (await syncOnce(this.notebook, this.server)) this.wanted = true;
+        await syncOnce(this.notebook, this.server);
         this.failures = 0;
-        this.notebook.state.setState({ lastSync: 'done' });
+        this.notebook.state.setState({ lastSync: 'done', turnedAway: null });
       } catch (error) {
         const lastSync = error instanceof NotStoredError ? 'unstored' : 'failed';
-        this.notebook.state.setState({ lastSync });
+        this.notebook.state.setState({ lastSync, turnedAway: reasonOf(error) });
         const delay = Math.min(FIRST_RETRY_MS * 2 ** this.failures++, LONGEST_RETRY_MS);
         if (!this.stopped) this.retry = setTimeout(() => void this.sync(), delay);
       }

@@ -11,16 +11,22 @@ import { confirm, receive, receiveFullCopy, receiveRestoredCopy } from './reconc
 
 /** The notebook's two calls, as one user. A refusal is an error with the reply's `status`. */
 export interface NotebookServer {
-  push: (records: NotebookRecords) => Promise<NotebookRecords>;
+  /** Answers 412, and stores nothing, if the notebook has changed since the cursor. */
+  push: (records: NotebookRecords, since: string) => Promise<NotebookRecords>;
   pull: (since: string | null) => Promise<NotebookPage>;
 }
 
-/** An expired session, a timeout and a rate limit say nothing against the records. */
-const PASSING = [401, 408, 429];
+const BEHIND = 412;
+/** Invalid, no room, and too large. Any other status says nothing against the records. */
+const REFUSALS = [400, 409, 413, 422];
 
-function isRefusal(error: unknown): error is Error {
-  const status = error instanceof Error && 'status' in error ? Number(error.status) : 0;
-  return status >= 400 && status < 500 && !PASSING.includes(status);
+function statusOf(error: unknown): number {
+  return error instanceof Error && 'status' in error ? Number(error.status) : 0;
+}
+
+/** The words of a 4xx, which the driver should see. */
+export function reasonOf(error: unknown): string | null {
+  return Math.floor(statusOf(error) / 100) === 4 ? (error as Error).message : null;
 }
 
 /** An event reaches the server before its runs, and is deleted after them. */
@@ -30,35 +36,33 @@ function queueOf(notebook: LocalNotebook): NotebookRecord[] {
   return [...events.filter(e => !e.deleted), ...runs, ...events.filter(e => e.deleted)];
 }
 
-/** A refused batch is halved until the record at fault stands alone. */
+/** A refused batch is halved until its first part is taken, or the record at fault stands alone. */
 async function push(
   notebook: LocalNotebook,
   server: NotebookServer,
   batch: NotebookRecord[],
-): Promise<void> {
+): Promise<'taken' | 'behind' | 'refused'> {
   try {
-    const { events, runs } = await server.push(byKind(batch));
+    const { events, runs } = await server.push(byKind(batch), notebook.state.getState().cursor!);
     await notebook.change(entries => confirm(entries, batch, [...events, ...runs]));
+    return 'taken';
   } catch (error) {
-    if (!isRefusal(error)) throw error;
-    if (batch.length > 1) {
-      await push(notebook, server, batch.slice(0, batch.length >> 1));
-      await push(notebook, server, batch.slice(batch.length >> 1));
-      return;
-    }
-    const { entries, refusals } = notebook.state.getState();
-    const refused = batch.filter(record => isCurrent(entries, record));
-    notebook.state.setState({
-      refusals: new Map([...refusals, ...refused.map(({ id }) => [id, error.message] as const)]),
-    });
+    if (statusOf(error) === BEHIND) return 'behind';
+    if (!REFUSALS.includes(statusOf(error))) throw error;
+    if (batch.length > 1) return push(notebook, server, batch.slice(0, batch.length >> 1));
+    refuse(notebook, batch[0]!, (error as Error).message);
+    return 'refused';
   }
 }
 
+function refuse(notebook: LocalNotebook, record: NotebookRecord, reason: string): void {
+  const { entries, refusals } = notebook.state.getState();
+  if (!isCurrent(entries, record)) return;
+  notebook.state.setState({ refusals: new Map(refusals).set(record.id, reason) });
+}
+
 /** Pages are applied together, since only a whole copy can say what is gone. */
-async function pull(
-  notebook: LocalNotebook,
-  server: NotebookServer,
-): Promise<{ restored: boolean }> {
+async function pull(notebook: LocalNotebook, server: NotebookServer): Promise<void> {
   const records = new Map<string, NotebookRecord>();
   let { cursor } = notebook.state.getState();
   let full = false;
@@ -77,18 +81,19 @@ async function pull(
   if (restored) await notebook.load();
   const apply = restored ? receiveRestoredCopy : full ? receiveFullCopy : receive;
   await notebook.change(entries => apply(entries, [...records.values()]), cursor);
-  return { restored };
 }
 
-/** Sends the queue and takes in other devices' changes. True if more was queued meanwhile. */
-export async function syncOnce(notebook: LocalNotebook, server: NotebookServer): Promise<boolean> {
-  // Only a cursor shows a restore, so nothing is confirmed before the phone has one.
-  if (!notebook.state.getState().cursor && queueOf(notebook).length) await pull(notebook, server);
-  const queue = queueOf(notebook);
-  for (let at = 0; at < queue.length; at += MAX_SYNC_RECORDS) {
-    await push(notebook, server, queue.slice(at, at + MAX_SYNC_RECORDS));
+/**
+ * Sends the queue and takes in other devices' changes. The server takes a batch only from a phone
+ * that has heard all it has, so whatever the batch replaces is already here to be offered back.
+ */
+export async function syncOnce(notebook: LocalNotebook, server: NotebookServer): Promise<void> {
+  const cursor = (): string | null => notebook.state.getState().cursor;
+  if (!cursor() || queueOf(notebook).length === 0) await pull(notebook, server);
+  for (let queue = queueOf(notebook); queue.length > 0; queue = queueOf(notebook)) {
+    const sentAt = cursor();
+    const outcome = await push(notebook, server, queue.slice(0, MAX_SYNC_RECORDS));
+    if (outcome !== 'refused') await pull(notebook, server);
+    if (outcome === 'behind' && cursor() === sentAt) throw new Error('The server gave no news');
   }
-  const { restored } = await pull(notebook, server);
-  const sent = new Map(queue.map(record => [record.id, record.updatedAt]));
-  return queueOf(notebook).some(record => restored || sent.get(record.id) !== record.updatedAt);
 }

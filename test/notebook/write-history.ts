@@ -1,5 +1,5 @@
 const ms = record => new Date(record.updatedAt).getTime();
-const markOf = record => record.title ?? record.notes;
+const markOf = record => record.title ?? `${record.notes}/${record.swayFront}`;
 const keyOf = record => [record.id, record.updatedAt, record.deleted, markOf(record)].join();
 
 /** Clamping can put a stamp a few milliseconds past the server's clock. */
@@ -9,7 +9,7 @@ const SLACK_MS = 200;
  * Every write that a phone stored, with bounds on when it counts as made. It judges the outcome
  * without the merge code: a write counts at its own stamp, or at its first arrival if that is sooner.
  */
-export class Ledger {
+export class WriteHistory {
   private writes = new Map();
   private purges = 0;
 
