@@ -14,6 +14,7 @@ await build({
   entryPoints: {
     autocross: 'server/src/cli/main.ts',
     'pglite-thread': 'server/src/db/pglite-thread.ts',
+    'reading-thread': 'server/src/import/worker/reading-thread.ts',
   },
   outdir,
   bundle: true,
@@ -22,8 +23,14 @@ await build({
   format: 'esm',
   platform: 'node',
   target: 'node20',
-  // These find WebAssembly or native code beside their own files.
-  external: ['@electric-sql/pglite', '@node-rs/argon2', 'fs-native-extensions', 'pg-native'],
+  // These find WebAssembly, native code or a thread's script beside their own files.
+  external: [
+    '@electric-sql/pglite',
+    '@node-rs/argon2',
+    'fs-native-extensions',
+    'pg-native',
+    'piscina',
+  ],
   define: { BUNDLED: 'true', 'process.env.NODE_ENV': '"production"' },
   banner: {
     js: `#!/usr/bin/env node

@@ -1,11 +1,27 @@
+import { READING_THREAD_FILE } from '../paths';
 import type { CheckedEvent } from '../sport/finding';
-import { refuseLargeFile } from '../sport/limits';
-import type { Answers } from '../sport/question';
-import { checkEvent } from './check-event';
-import { readAnyFormat } from './readers/any-format';
+import { LIMITS, refuseLargeFile } from '../sport/limits';
+import { type Answers, OpenQuestions } from '../sport/question';
+import { FileRefusal } from '../sport/refusal';
+import type { Job, Outcome } from './worker/reading-thread';
+
+type Read = (job: Job) => Promise<Outcome>;
+
+let started: Promise<Read> | undefined;
+
+async function startReading(): Promise<Read> {
+  if (!READING_THREAD_FILE) return (await import('./worker/reading-thread')).default;
+  const { limitedThreads } = await import('./worker/limited-threads');
+  const limits = { seconds: LIMITS.readingSeconds, megabytes: LIMITS.readingMegabytes };
+  return limitedThreads(READING_THREAD_FILE, limits);
+}
 
 /** Reads a result file or entry list. Throws `FileRefusal`, which may be `OpenQuestions`. */
 export async function readEvent(bytes: Buffer, answers: Answers = {}): Promise<CheckedEvent> {
   refuseLargeFile(bytes.length);
-  return { ...checkEvent(await readAnyFormat(bytes, answers)), findings: [] };
+  const read = await (started ??= startReading());
+  const outcome = await read({ bytes, answers });
+  if ('event' in outcome) return outcome.event;
+  if ('questions' in outcome) throw new OpenQuestions(outcome.questions);
+  throw new FileRefusal(outcome.refusal);
 }

@@ -3,11 +3,7 @@ import { placesOf } from '@autocross/rules/places';
 import { formatTime } from '@autocross/rules/time';
 import type { ParsedClass } from '../sport/parsed-event';
 import type { ScoredClass, ScoredResult } from '../sport/scored-event';
-
-/** A PAX time under this share of the median is a misprint, or one course of two. */
-const LEAST_SHARE_OF_MEDIAN = 0.6;
-/** In a smaller field one lost driver can move the median that far. */
-const LEAST_FIELD_FOR_MEDIAN = 10;
+import { shortTotals } from './short-totals';
 
 /** Fills in the places and trophies that the file left out, and returns the finishing order. */
 export function placeClass(
@@ -39,24 +35,20 @@ export function placeClass(
 
 /** Fills in overall PAX positions, and returns a warning for each time too quick to be true. */
 export function placeOverall(classes: readonly ScoredClass[]): string[] {
-  const field = classes
-    .filter(({ counted }) => counted)
-    .flatMap(({ code, results }) =>
-      results.flatMap(result => (result.paxMs === null ? [] : { code, result, ms: result.paxMs })),
-    )
-    .sort((a, b) => a.ms - b.ms);
-  const median = field.length >= LEAST_FIELD_FOR_MEDIAN ? (field[field.length >> 1]?.ms ?? 0) : 0;
-  const leastMs = median * LEAST_SHARE_OF_MEDIAN;
-
-  const placeOf = placesByTime(field.map(({ ms }) => (ms < leastMs ? null : ms)));
-  for (const { result, ms } of field) result.overallPosition = placeOf.get(ms) ?? null;
-  return field
-    .filter(({ ms }) => ms < leastMs)
-    .map(
-      ({ code, result, ms }) =>
-        `Class ${code}, ${result.printed.name}: a PAX time of ${formatTime(ms)} is far below ` +
-        `the field's, so it has no overall position.`,
-    );
+  const counted = classes.filter(scored => scored.counted);
+  const short = shortTotals(counted);
+  const field = counted.flatMap(({ results }) => results).filter(result => !short.has(result));
+  const placeOf = placesByTime(field.map(({ paxMs }) => paxMs));
+  for (const result of field) result.overallPosition = placeOf.get(result.paxMs) ?? null;
+  return counted.flatMap(({ code, results }) =>
+    results
+      .filter(result => short.has(result))
+      .map(
+        ({ printed, paxMs }) =>
+          `Class ${code}, ${printed.name}: a PAX time of ${formatTime(paxMs!)} is far below ` +
+          `the field's, so it has no overall position.`,
+      ),
+  );
 }
 
 function placesByTime(times: readonly (number | null)[]): Map<number | null, number> {

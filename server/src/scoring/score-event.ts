@@ -1,8 +1,6 @@
-import { countingRuns } from '@autocross/rules/counting-runs';
 import type { ResultStatus } from '@autocross/rules/event';
 import { paxMs } from '@autocross/rules/pax';
 import { bestRuns, isTimed, totalMs } from '@autocross/rules/run';
-import { formatTime } from '@autocross/rules/time';
 import { eventIndexes, indexedClassOf } from './event-indexes';
 import type { ParsedClass, ParsedEntry } from '../sport/parsed-event';
 import { placeClass, placeOverall } from './places';
@@ -65,15 +63,6 @@ function statusOf({ status, runs }: ParsedEntry, hasTime: boolean): ResultStatus
 function classWarnings({ code, counted, indexed, results }: ScoredClass): string[] {
   return results.flatMap(({ printed, status, position }) => {
     const who = `Class ${code}, ${printed.name}`;
-    const fromRuns = totalMs(printed.runs);
-    if (
-      printed.timeMs !== null &&
-      fromRuns !== null &&
-      !countingRuns(printed.runs, printed.timeMs)
-    ) {
-      const [total, runs] = [printed.timeMs, fromRuns].map(formatTime);
-      return `${who}: the total is ${total}, but the runs give ${runs}. The total stands.`;
-    }
     if (counted && indexed && status === 'finished' && position === null) {
       return `${who}: the car's class has no index, so the entry has no place in the group.`;
     }

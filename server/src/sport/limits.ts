@@ -5,21 +5,14 @@ export const LIMITS = {
   fileBytes: 8 * 1024 * 1024,
   /** Of a workbook, which is a zip archive. */
   unpackedBytes: 32 * 1024 * 1024,
-  workbookParts: 1000,
-  /** Excel allows 255, which are longer once escaped. */
-  numberFormatLength: 1000,
   /** Of a PDF. */
   pages: 200,
+  /** For the thread that reads one file. */
+  readingSeconds: 20,
+  readingMegabytes: 400,
   rows: 20_000,
   columns: 400,
   cells: 1_000_000,
-  nesting: 100,
-  tagAttributes: 100,
-  /** These four are of a web page. */
-  tags: 250_000,
-  attributes: 500_000,
-  tagChildren: 50_000,
-  misplacedTags: 10_000,
   entries: 5000,
   classes: 500,
   classSize: 1000,

@@ -60,6 +60,8 @@ export interface ParsedEntry {
   paxMs: number | null;
   index: number | null;
   runs: ParsedRun[];
+  /** Text in place of the total that has no known meaning. See `ParsedRun`. */
+  oddMark?: string;
 }
 
 export interface ParsedRun extends Run {

@@ -29,3 +29,25 @@ export class OpenQuestions extends FileRefusal {
     super(questions.map(({ message }) => message).join(' '));
   }
 }
+
+const MOST_AT_ONCE = 20;
+
+/** Gathers a file's questions, so that the operator gets them together. */
+export class Interview {
+  private readonly open = new Map<string, Question>();
+
+  constructor(private readonly answers: Answers) {}
+
+  /** The answer, if it is one of the choices. Without one, the question is kept for `close`. */
+  ask(question: Question): string | null {
+    const answer = this.answers[question.id];
+    if (question.choices.some(choice => choice.answer === answer)) return answer!;
+    if (!this.open.has(question.id)) this.open.set(question.id, question);
+    return null;
+  }
+
+  /** Throws the questions that have no answer. */
+  close(): void {
+    if (this.open.size > 0) throw new OpenQuestions([...this.open.values()].slice(0, MOST_AT_ONCE));
+  }
+}

@@ -1,7 +1,6 @@
-import type { CheerioAPI } from 'cheerio';
+import { type CheerioAPI, load } from 'cheerio';
 import { type AnyNode, type Element, isComment, isTag, isText } from 'domhandler';
 import { clipped, LIMITS, refuseOver } from '../../sport/limits';
-import { parseHtml } from './parse-html';
 
 export interface Cell {
   /** Split at each `<br>`, blank lines kept: early pages stack runs by line. */
@@ -35,7 +34,7 @@ const UNPRINTED = new Set(['script', 'style', 'noscript', 'select', 'template'])
 const BREAKS_LINE = /^(br|p|div|h[1-6]|li|hr|center|caption|table|td|th|body)$/;
 
 export function readPage(html: string): Page {
-  const $ = parseHtml(html);
+  const $ = load(html);
   const page: Page = { rows: [], title: '', notes: [], links: [], $ };
   const holdsTable = new Set<AnyNode | null>();
   for (const table of $('table')) {

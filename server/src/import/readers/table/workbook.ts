@@ -1,9 +1,8 @@
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { LIMITS, refuseOver } from '../../../sport/limits';
 import { FileRefusal } from '../../../sport/refusal';
 import { numberText, type Row, toRow } from './table';
-import { measuredParts } from './workbook-parts';
 
 export interface Worksheet {
   name: string;
@@ -15,12 +14,11 @@ const DAY_MS = 86_400_000;
 /** The sheets of an xlsx file, as text. */
 export async function readWorkbook(bytes: Buffer): Promise<Worksheet[]> {
   try {
-    // The library has no limits of its own, so it is given only what was measured.
-    const measured = Buffer.from(zipSync(measuredParts(bytes), { level: 0 }));
-    const sheets = await readExcelFile(measured, { trim: false });
+    const sheets = await readExcelFile(repacked(bytes), { trim: false });
     // One grid can be listed as many sheets.
     const cells = sheets.reduce((sum, { data }) => sum + data.length * (data[0]?.length || 1), 0);
     refuseOver(LIMITS.cells, cells, 'cells');
+    refuseOver(LIMITS.rows, Math.max(...sheets.map(({ data }) => data.length)), 'rows');
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.flatMap((values, above) => toRow(above + 1, values.map(textOf)) ?? []),
@@ -29,6 +27,20 @@ export async function readWorkbook(bytes: Buffer): Promise<Worksheet[]> {
     if (error instanceof FileRefusal) throw error;
     throw new FileRefusal('The workbook is damaged. Save it again, or save the sheet as CSV.');
   }
+}
+
+/** A thread's limit on memory leaves buffers out, so the library is given only what was counted. */
+function repacked(bytes: Buffer): Buffer {
+  let unpacked = 0;
+  const parts = unzipSync(bytes, {
+    filter({ name, size, originalSize }) {
+      if (!/^xl\/.*\.(xml|rels)$/.test(name)) return false;
+      unpacked += Math.max(size, originalSize);
+      refuseOver(LIMITS.unpackedBytes, unpacked, 'bytes when unpacked');
+      return true;
+    },
+  });
+  return Buffer.from(zipSync(parts, { level: 0 }));
 }
 
 function textOf(value: unknown): string {

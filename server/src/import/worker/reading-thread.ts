@@ -1,0 +1,28 @@
+import type { CheckedEvent } from '../../sport/finding';
+import { type Answers, OpenQuestions, type Question } from '../../sport/question';
+import { FileRefusal } from '../../sport/refusal';
+import { checkEvent } from '../check-event';
+import { readAnyFormat } from '../readers/any-format';
+
+export interface Job {
+  bytes: Uint8Array;
+  answers: Answers;
+}
+
+/** An error loses its class on the way out of a thread, so a refusal travels as data. */
+export type Outcome =
+  { event: CheckedEvent } | { questions: readonly Question[] } | { refusal: string };
+
+export default async function read({ bytes, answers }: Job): Promise<Outcome> {
+  try {
+    const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+    return { event: checkEvent(await readAnyFormat(file, answers), answers) };
+  } catch (error) {
+    if (error instanceof OpenQuestions) return { questions: error.questions };
+    if (error instanceof FileRefusal) return { refusal: error.message };
+    if (error instanceof RangeError && error.message.includes('call stack')) {
+      return { refusal: 'The file has more than the nesting that can be read.' };
+    }
+    throw error;
+  }
+}
