@@ -1,6 +1,14 @@
+import { isAxtimePage, readAxtimePage } from './axtime/read-axtime';
 import { readAxware } from './axware/read-axware';
 import { isAxwarePage } from './axware/signs';
+import { isMjtimingPage, readMjtimingPage } from './mjtiming/read-report';
+import { isProntoPage, readProntoPage } from './pronto/read-pronto';
 import type { PageReader } from './reader';
 
 /** The first to claim a page reads it. What none claims is tried as a plain table. */
-export const PAGE_READERS: readonly PageReader[] = [{ claims: isAxwarePage, read: readAxware }];
+export const PAGE_READERS: readonly PageReader[] = [
+  { claims: isProntoPage, read: readProntoPage },
+  { claims: isAxtimePage, read: readAxtimePage },
+  { claims: isMjtimingPage, read: readMjtimingPage },
+  { claims: isAxwarePage, read: readAxware },
+];

@@ -4,7 +4,7 @@ import type { ParsedEntry } from '../../sport/parsed-event';
 type Reading = (run: Run) => Run;
 
 const asPrinted: Reading = run => run;
-const conesIncluded: Reading = run =>
+export const conesIncluded: Reading = run =>
   run.rawMs === null ? run : { ...run, rawMs: run.rawMs - run.cones * CONE_MS };
 export const oneCourse: Reading = run => ({ ...run, course: 1 });
 

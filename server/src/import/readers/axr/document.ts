@@ -8,6 +8,7 @@ const line = z.string().overwrite(clipped);
 /** Looser than the published schema, whose `multipleOf: 0.001` rejects ordinary times. */
 const text = line.nullish();
 const seconds = z.number().nonnegative().nullish();
+const timeOrWord = z.union([z.number().nonnegative(), line]).nullish();
 const runs = z.array(z.string()).max(LIMITS.runs).nullish();
 const notes = z.array(z.string()).nullish();
 const date = z.iso.date().nullish();
@@ -24,9 +25,10 @@ const driver = z.object({
   course2Runs: runs,
   course3Runs: runs,
   course4Runs: runs,
-  totalTime: z.union([z.number().nonnegative(), line]).nullish(),
+  totalTime: timeOrWord,
   paxTime: seconds,
-  bestTime: seconds,
+  paxNote: text,
+  bestTime: timeOrWord,
 });
 
 const axrClass = z.object({
@@ -37,7 +39,7 @@ const axrClass = z.object({
 });
 
 const document = z.object({
-  specVersion: z.enum(['0.1.0', '0.2.0'], 'only AXR 0.1.0 and 0.2.0 can be read'),
+  specVersion: z.enum(['0.1.0', '0.2.0', '0.3.0'], 'only AXR 0.1.0 to 0.3.0 can be read'),
   provenance: z.object({ warnings: notes, failedSections: notes }).nullish(),
   organization: z.object({ name: text }).nullish(),
   event: z.object({
@@ -49,6 +51,8 @@ const document = z.object({
     endDate: date,
     type: text,
     format: text,
+    isPaxed: z.boolean().nullish(),
+    paxClasses: z.array(line).nullish(),
   }),
   classes: z.array(z.unknown()),
 });

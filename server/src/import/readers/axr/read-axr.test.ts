@@ -93,7 +93,7 @@ it('takes a placeholder as no time, and reports a run that is not one', async ()
 });
 
 it.each([
-  [axr([], {}, '0.3.0'), 'At specVersion: only AXR 0.1.0 and 0.2.0 can be read.'],
+  [axr([], {}, '0.4.0'), 'At specVersion: only AXR 0.1.0 to 0.3.0 can be read.'],
   [axr([inClass('A Street', { paxTime: 'soon' })]), 'At classes[0].drivers[0].paxTime'],
   [axr([], { startDate: '2026-02-30' }), 'At event.startDate'],
   [axr([], { startDate: '2026-05-02', endDate: '2026-05-01' }), 'before it starts'],

@@ -1,16 +1,16 @@
 import type { EventLevel } from '@autocross/rules/event';
 import { foldedWords } from '@autocross/rules/fold';
-import type { Run } from '@autocross/rules/run';
 import { parseTime, toMs } from '@autocross/rules/time';
-import type { ParsedClass, ParsedEntry, ParsedEvent } from '../../../sport/parsed-event';
+import type { ParsedClass, ParsedEntry, ParsedEvent, ParsedRun } from '../../../sport/parsed-event';
 import { quoted } from '../../../sport/printable';
 import { FileRefusal } from '../../../sport/refusal';
 import { classCodeOf, isCountedClass, plainClassCode } from '../../../sport/class-codes';
 import { datesIn } from '../dates';
 import { settleGroups } from '../indexed-groups';
 import { oneCourse, settleRunScoring } from '../run-scoring';
-import { parseRun, resultStatusOf } from '../run-text';
+import { readRun, resultStatusOf } from '../run-text';
 import { type AxrClass, type AxrDriver, parseDocument } from './document';
+import { indexedClasses, withIndexedScore } from './indexed-classes';
 
 const LEVELS = new Map<string, EventLevel>([
   ['local', 'local'],
@@ -19,25 +19,31 @@ const LEVELS = new Map<string, EventLevel>([
   ['national', 'national-tour'],
   ['nationaltour', 'national-tour'],
   ['champtour', 'national-tour'],
-  ['prosolo', 'national-tour'],
-  ['prosolofinale', 'national-tour'],
+  ['prosolo', 'prosolo'],
+  ['prosolofinale', 'prosolo'],
   ['nationalchampionship', 'national-championship'],
 ]);
 
-/** Reads Autocross Result Exchange, 0.1.0 and 0.2.0. */
+/** Reads Autocross Result Exchange, 0.1.0 to 0.3.0. */
 export function readAxr(source: string): ParsedEvent {
-  const { event, organization, provenance, classes: printed } = parseDocument(source);
+  const document = parseDocument(source);
+  const { event, organization, provenance } = document;
+  const type = foldedWords(event.type ?? '').join('');
   const warnings = [
     ...(provenance?.warnings ?? []).map(note => `The file's converter warns: ${note}`),
     ...(provenance?.failedSections ?? []).map(part => `The file's converter left out: ${part}`),
   ];
-  const classes = printed.map(axrClass => readClass(axrClass, warnings));
+  const indexed = indexedClasses(document);
+  const classes = document.classes.map(axrClass =>
+    readClass(axrClass, indexed?.has(axrClass) ?? false, warnings),
+  );
+  if (type === 'testandtune') for (const parsed of classes) parsed.counted = false;
   const entries = classes.flatMap(parsed => parsed.entries);
   if (event.format === 'BestRunAcrossDays') {
     for (const entry of entries) entry.runs = entry.runs.map(oneCourse);
   }
   settleRunScoring(entries);
-  settleGroups(classes);
+  if (!indexed) settleGroups(classes);
 
   const [date = null, endDate = null] = event.startDate
     ? [event.startDate, event.endDate]
@@ -52,22 +58,24 @@ export function readAxr(source: string): ParsedEvent {
     endDate: endDate === date ? null : endDate,
     locationName: event.location ?? null,
     region: event.regionOrClub ?? organization?.name ?? null,
-    level: LEVELS.get(foldedWords(event.type ?? '').join('')) ?? null,
+    level: LEVELS.get(type) ?? null,
     status: 'final',
+    saysFinal: true,
     classes,
     warnings,
   };
 }
 
-function readClass(axrClass: AxrClass, warnings: string[]): ParsedClass {
+function readClass(axrClass: AxrClass, indexed: boolean, warnings: string[]): ParsedClass {
   const { name, shortName, trophiesAwarded, drivers } = axrClass;
   const code = plainClassCode(shortName ?? '') || classCodeOf(name);
-  const entries = drivers.map(driver =>
-    readDriver(driver, trophiesAwarded ?? null, text =>
+  const entries = drivers.map(driver => {
+    const entry = readDriver(driver, trophiesAwarded ?? null, text =>
       warnings.push(`Class ${code}, ${driver.name}: ${quoted(text)} is not a time.`),
-    ),
-  );
-  return { code, name, counted: isCountedClass(code, name), indexed: false, entries };
+    );
+    return indexed ? withIndexedScore(entry, driver, code) : entry;
+  });
+  return { code, name, counted: isCountedClass(code, name), indexed, entries };
 }
 
 function readDriver(
@@ -75,7 +83,7 @@ function readDriver(
   trophies: number | null,
   unreadable: (text: string) => void,
 ): ParsedEntry {
-  const runs = readRuns(driver, unreadable);
+  const runs = readRuns(driver);
   const total = driver.totalTime ?? (runs.length === 0 ? driver.bestTime : null) ?? null;
   const timeMs = typeof total === 'string' ? parseTime(total) : toMs(total);
   const word = typeof total === 'string' && timeMs === null ? total.trim() : '';
@@ -100,13 +108,7 @@ function readDriver(
   };
 }
 
-function readRuns(driver: AxrDriver, unreadable: (text: string) => void): Run[] {
+function readRuns(driver: AxrDriver): ParsedRun[] {
   const courses = [driver.course1Runs, driver.course2Runs, driver.course3Runs, driver.course4Runs];
-  return courses.flatMap((texts, at) =>
-    (texts ?? []).flatMap(text => {
-      const run = parseRun(text, at + 1);
-      if (!run) unreadable(text);
-      return run ?? [];
-    }),
-  );
+  return courses.flatMap((texts, at) => (texts ?? []).flatMap(text => readRun(text, at + 1) ?? []));
 }

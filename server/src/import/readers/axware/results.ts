@@ -1,8 +1,9 @@
-import type { ResultStatus } from '@autocross/rules/event';
 import type { Run } from '@autocross/rules/run';
 import type { ParsedEntry } from '../../../sport/parsed-event';
+import { LOWEST_FACTOR } from '../factor';
+import { printedStatus } from '../printed-status';
 import type { PrintedEntry } from './listings';
-import { bestScoring, type Fit, fitOf, LOWEST_FACTOR, runsUnder, type Scoring } from './scoring';
+import { bestScoring, type Fit, fitOf, runsUnder, type Scoring } from './scoring';
 
 /** What holds for the whole page. */
 export interface PageHabits {
@@ -39,7 +40,7 @@ export function resultsOf(
   const totalsIndexed = totalsAreIndexed(printed, fits, isGroup);
   const runs = withoutEmptyCourses(printed.map(entry => runsUnder(scoring, entry)));
   const entries = printed.map((entry, at) => {
-    const status = statusOf(entry, habits);
+    const status = printedStatus(entry, entry.runs, habits.printsTotals);
     const placed = status === 'finished';
     return {
       ...entry.details,
@@ -85,13 +86,6 @@ function timesOf(
   if (totalMs === null) return { timeMs: null, paxMs: null, index };
   if (totalIndexed) return { timeMs: fit.timeMs, paxMs: totalMs, index: index ?? fit.factor };
   return { timeMs: totalMs, paxMs, index };
-}
-
-function statusOf({ totalMs, mark, runs }: PrintedEntry, habits: PageHabits): ResultStatus | null {
-  if (totalMs !== null) return 'finished';
-  if (mark === 'dsq') return 'dsq';
-  if (!habits.printsTotals) return null;
-  return mark === 'dnf' || runs.some(run => run.status !== 'dns') ? 'dnf' : 'dns';
 }
 
 /** A class that ran only in the second session had one course, not two. */

@@ -1,5 +1,6 @@
 import { type RunPick, SCORINGS } from '@autocross/rules/counting-runs';
 import { type Run, sumMs } from '@autocross/rules/run';
+import { factorOf } from '../factor';
 import { oneCourse } from '../run-scoring';
 import type { PrintedEntry } from './listings';
 
@@ -26,21 +27,11 @@ export interface Fit {
   factor: number | null;
 }
 
-/** Clubs make up low indexes for karts, and high ones to keep a class out of the PAX ranking. */
-export const LOWEST_FACTOR = 0.6;
-const HIGHEST_FACTOR = 5;
-
 export function fitOf(scoring: Scoring, entry: PrintedEntry): Fit {
   const counting = scoring.pick(runsUnder(scoring, entry));
   if (counting.length === 0) return { timeMs: null, factor: null };
   const timeMs = sumMs(counting);
-  const totalMs = entry.totalMs ?? 0;
-  if (totalMs === timeMs) return { timeMs, factor: 1 };
-  const factor = entry.index ?? Math.round((totalMs / timeMs) * 1000) / 1000;
-  const possible = factor !== 1 && factor >= LOWEST_FACTOR && factor <= HIGHEST_FACTOR;
-  // AXWare cuts each course's indexed time short at the thousandth.
-  const fits = possible && Math.abs(timeMs * factor - totalMs) <= counting.length + 0.01;
-  return { timeMs, factor: fits ? factor : null };
+  return { timeMs, factor: factorOf(timeMs, entry.totalMs ?? 0, counting.length, entry.index) };
 }
 
 /**
