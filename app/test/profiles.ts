@@ -141,6 +141,7 @@ export const theWin: ResultDetail = {
     status: 'final',
     entrantCount: 2,
   },
+  corrected: false,
   source: { file: 'spring.json', format: 'AXR' },
   rating: {
     before: 1500,

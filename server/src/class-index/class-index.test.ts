@@ -14,11 +14,12 @@ describe('the class index', () => {
   });
 
   it("takes a club's class, and gives PAX times to results that had none", async () => {
-    const { eventId } = await importEvent(server, {
+    const { eventId, warnings } = await importEvent(server, {
       name: 'Club Day',
       date: '2026-05-03',
       classes: { KARTX: [['Ann Lee', 50.5]] },
     });
+    expect(warnings).toEqual([expect.stringMatching(/no index for 2026.*KARTX/)]);
     const builtIn = (await table(2026)).items;
     expect(await resultsOf(server, eventId)).toMatchObject([{ paxTime: null }]);
     expect((await post('class,index\nKARTX,0.805', '?season=2026')).body).toEqual({
@@ -30,6 +31,16 @@ describe('the class index', () => {
       { paxTime: 40.653, overallPosition: 1 },
     ]);
     expect((await table(2026)).items).toHaveLength(builtIn.length + 1);
+  });
+
+  it("adds to a season's earlier rows, unless told to replace them", async () => {
+    const own = async () =>
+      (await table(2023)).items.filter(row => /^KART/.test(row.classCode)).map(row => row.index);
+    await post('class,index\nKARTX,0.8\nKARTY,0.81', '?season=2023');
+    await post('class,index\nKARTY,0.82\nKARTZ,0.83', '?season=2023');
+    expect(await own()).toEqual([0.8, 0.82, 0.83]);
+    await post('class,index\nKARTZ,0.84', '?season=2023&replace=true');
+    expect(await own()).toEqual([0.84]);
   });
 
   it('takes a row with no season for a row of the season given', async () => {

@@ -1,11 +1,12 @@
 import { seasonOf } from '@autocross/rules/event';
-import { inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { pacer } from '../pacer';
 import { bulkRows } from '../db/bulk';
 import { classIndexes } from '../db/schema/class-indexes';
 import { readClassIndex } from '../import/readers/class-index';
 import { FileRefusal } from '../sport/refusal';
-import { rescoreEvent } from '../import/revise-event';
+import { rescoreEvent } from '../corrections/revise-event';
+import { readEventRecord } from '../store/event-record';
 import type { Services } from '../services';
 
 export interface IndexReport {
@@ -14,11 +15,11 @@ export interface IndexReport {
   eventsRescored: number;
 }
 
-/** Replaces the operator's rows for each season in the file, and scores its events again. */
+/** Adds the file's rows to those imported before, and scores the events of their seasons again. */
 export async function importIndex(
   { publisher }: Services,
   bytes: Buffer,
-  givenSeason?: number,
+  { season: givenSeason, replace }: { season?: number; replace?: boolean },
 ): Promise<IndexReport> {
   const rows = readClassIndex(bytes, givenSeason).map(({ season, ...row }) => {
     if (!season)
@@ -33,8 +34,14 @@ export async function importIndex(
 
   const eventIds = await publisher.write(async ({ db, events }) => {
     await db.transaction(async tx => {
-      await tx.delete(classIndexes).where(inArray(classIndexes.season, seasons));
-      await tx.insert(classIndexes).select(bulkRows(classIndexes, rows));
+      if (replace) await tx.delete(classIndexes).where(inArray(classIndexes.season, seasons));
+      await tx
+        .insert(classIndexes)
+        .select(bulkRows(classIndexes, rows))
+        .onConflictDoUpdate({
+          target: [classIndexes.season, classIndexes.classCode],
+          set: { name: sql`excluded.name`, index: sql`excluded.index` },
+        });
     });
     return [...events.values()]
       .filter(({ date }) => seasons.includes(seasonOf(date)))
@@ -42,7 +49,9 @@ export async function importIndex(
   });
   const pace = pacer();
   for (const id of eventIds) {
-    await publisher.write(async store => store.events.has(id) && rescoreEvent(store, id));
+    await publisher.write(async store => {
+      if (store.events.has(id)) await rescoreEvent(store, await readEventRecord(store.db, id));
+    });
     await pace();
   }
   await publisher.publish();

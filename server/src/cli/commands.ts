@@ -6,6 +6,7 @@ import { driversCommand } from './commands/drivers';
 import { contestsCommand } from './commands/contests';
 import { eventsCommand } from './commands/events';
 import { importCommand } from './commands/import';
+import { resultsCommand } from './commands/results';
 import { ratingsCommand } from './commands/ratings';
 import { accountsCommand } from './commands/accounts';
 import { backupCommand } from './commands/backup';
@@ -20,6 +21,7 @@ export const commands: Command[] = [
   inspectCommand,
   importCommand,
   eventsCommand,
+  resultsCommand,
   classIndexCommand,
   driversCommand,
   contestsCommand,

@@ -19,7 +19,10 @@ export const getClassIndex = guestEndpoints.build({
 
 export const postClassIndex = operatorEndpoints.build({
   shortDescription: 'Imports a class index table from CSV',
-  input: ez.raw({ season: season.optional().describe('For a file with no season column.') }),
+  input: ez.raw({
+    season: season.optional().describe('For a file with no season column.'),
+    replace: z.stringbool().optional().describe('Drop the rows imported before for those seasons.'),
+  }),
   output: z.object({ seasons: z.array(z.int()), classes: z.int(), eventsRescored: z.int() }),
-  handler: ({ input, ctx: { services } }) => importIndex(services, input.raw, input.season),
+  handler: ({ input, ctx: { services } }) => importIndex(services, input.raw, input),
 });

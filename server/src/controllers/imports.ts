@@ -1,12 +1,10 @@
 import { EVENT_STATUSES } from '@autocross/rules/event';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
-import { eventSummary, eventSummarySchema, requireEvent } from '../events/event-summary';
 import { operatorEndpoints } from '../http/endpoints';
 import { idInput } from '../http/schemas';
 import { givenDetails } from '../sport/given-details';
 import { IMPORT_OUTCOMES, importFile } from '../import/import-file';
-import { correctEvent, deleteEvent } from '../import/revise-event';
 
 export const postEventFile = operatorEndpoints.build({
   shortDescription: 'Imports a result file or entry list',
@@ -44,19 +42,4 @@ export const postPublish = operatorEndpoints.build({
     const { events, drivers } = await services.publisher.publish();
     return { events: events.length, drivers: drivers.length };
   },
-});
-
-export const patchEvent = operatorEndpoints.build({
-  shortDescription: "Corrects an event's details",
-  input: givenDetails.extend({ id: idInput }),
-  output: eventSummarySchema,
-  handler: async ({ input: { id, ...given }, ctx: { services } }) =>
-    eventSummary(requireEvent(await correctEvent(services, id, given), id)),
-});
-
-export const removeEvent = operatorEndpoints.build({
-  shortDescription: 'Deletes an event and its results',
-  input: z.object({ id: idInput }),
-  output: z.object({ name: z.string(), date: z.string() }),
-  handler: ({ input, ctx: { services } }) => deleteEvent(services, input.id),
 });

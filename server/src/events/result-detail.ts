@@ -19,6 +19,7 @@ export const resultDetailSchema = resultSchema
     fieldSize: z.int(),
     overallFieldSize: z.int(),
     gapToTrophy: z.number().nullable().describe('To the last trophy. Negative when ahead of it.'),
+    corrected: z.boolean().describe('The operator changed or added it after the import.'),
     source: z.object({ file: z.string(), format: z.string() }),
     rating: z.union([ratingChangeSchema, z.null()]),
   })
@@ -36,8 +37,10 @@ export function resultDetail(
     if (!sheet) return null;
     const driver = archive.driver(entry.driverId);
     const lastTrophy = archive.entriesIn(event, eventClass).findLast(({ trophy }) => trophy);
+    const printed = sheet.entries[entry.row - eventClass.start]!;
     return {
-      ...resultOf(archive, entry, sheet.entries[entry.row - eventClass.start]!),
+      ...resultOf(archive, entry, printed),
+      corrected: printed.corrected ?? false,
       event: eventSummary(event),
       driver: driver ? driverSummary(archive, driver, todayOn(services.clock)) : null,
       className: eventClass.name,

@@ -1,28 +1,15 @@
 import { seasonOf } from '@autocross/rules/event';
 import type { EventDetails } from '../sport/event';
 import { dateInFileName, nameInFileName } from './file-name';
-import type { GivenDetails } from '../sport/given-details';
+import { type GivenDetails, soundsLikePractice, withGiven } from '../sport/given-details';
 import type { ParsedEvent } from '../sport/parsed-event';
 import { FileRefusal } from '../sport/refusal';
-
-const PRACTICE =
-  /\btest\W*(and|n)?\W*tune\b|\bT[n&]T\b|\b(driving|drivers?'?s?|novice|autocross|solo|evo(lution)?) school\b/i;
-
-export function soundsLikePractice(name: string): boolean {
-  return PRACTICE.test(name);
-}
 
 /** A printed year gives way only when both the file's stamp and its name speak against it. */
 export function dateOfFile({ date, dateIfSlipped }: ParsedEvent, fileName: string): string | null {
   const filed = dateInFileName(fileName);
   const slipped = dateIfSlipped && filed && seasonOf(filed) === seasonOf(dateIfSlipped);
   return slipped ? dateIfSlipped : (date ?? filed);
-}
-
-/** An event that the operator moves to another date becomes a one-day event. */
-export function withGiven(details: EventDetails, given: GivenDetails): EventDetails {
-  const moved = given.date !== undefined && given.date !== details.date;
-  return { ...details, ...given, endDate: moved ? given.date! : details.endDate };
 }
 
 /** The operator's word comes first, then the file's, then what is known already or the file's name. */

@@ -1,20 +1,24 @@
-import { EVENT_STATUSES, type EventStatus, seasonOf } from '@autocross/rules/event';
+import { EVENT_STATUSES, type EventStatus } from '@autocross/rules/event';
 import type { EventDetails } from '../sport/event';
 import type { ResultStore } from '../store/result-store';
 import { giveWay } from '../pacer';
-import { type EventRecord, storeEvent } from '../store/store-event';
-import { indexLookup } from '../store/season-index';
+import type { EventRecord } from '../store/store-event';
 import type { Services } from '../services';
-import { eventDetails, soundsLikePractice } from './event-details';
+import { eventDetails } from './event-details';
 import { readEventRecord } from '../store/event-record';
 import { baseName } from './file-name';
-import { checkGivenStatus, type GivenDetails, lastingDetails } from '../sport/given-details';
+import {
+  checkGivenStatus,
+  type GivenDetails,
+  lastingDetails,
+  soundsLikePractice,
+} from '../sport/given-details';
 import { fingerprintOf, sameWords } from './likeness';
 import type { ParsedEvent } from '../sport/parsed-event';
 import { printable } from '../sport/printable';
 import { readEvent } from './read-event';
 import { type Recognition, recogniseEvent } from './same-event';
-import { scoreEvent } from '../scoring/score-event';
+import { saveEvent } from '../corrections/save-event';
 
 export interface Upload {
   fileName: string;
@@ -114,9 +118,8 @@ async function importParsed(
   }
 
   await giveWay();
-  const scored = scoreEvent(classes, await indexLookup(store.db, seasonOf(record.date)));
-  await storeEvent(store, record, scored.classes);
-  const warnings = [...parsed.warnings, ...scored.warnings, ...noticesOf(record, recognition)];
+  const scoring = await saveEvent(store, record, classes);
+  const warnings = [...parsed.warnings, ...scoring, ...noticesOf(record, recognition)];
   return report(known ? 'replaced' : 'added', record, warnings);
 }
 

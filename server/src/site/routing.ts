@@ -11,7 +11,9 @@ import { getClassIndex, postClassIndex } from '../controllers/class-index';
 import * as contests from '../controllers/contests';
 import { deleteRival, getRivals, postRival } from '../controllers/rivals';
 import { getEvent, getEventFilters, listEvents } from '../controllers/events';
-import { patchEvent, postEventFile, postPublish, removeEvent } from '../controllers/imports';
+import * as eventEdits from '../controllers/event-edits';
+import { postEventFile, postPublish } from '../controllers/imports';
+import * as resultEdits from '../controllers/result-edits';
 import { getComparison, getProfile } from '../controllers/profiles';
 import { getRatingRecord } from '../controllers/rating-record';
 import { getEventResults, getResult } from '../controllers/results';
@@ -67,10 +69,19 @@ export const routing: Routing = {
 
   // Operator: results
   'post /operator/events': postEventFile,
-  'patch /operator/events/:id': patchEvent,
-  'delete /operator/events/:id': removeEvent,
   'post /operator/publish': postPublish,
   'post /operator/class-index': postClassIndex,
+
+  // Operator: corrections
+  'get /operator/events/deleted': eventEdits.getDeletedEvents,
+  'patch /operator/events/:id': eventEdits.patchEvent,
+  'delete /operator/events/:id': eventEdits.removeEvent,
+  'post /operator/events/:id/restore': eventEdits.postEventRestore,
+  'post /operator/events/:id/results': resultEdits.postResult,
+  'patch /operator/results/:id': resultEdits.patchResult,
+  'delete /operator/results/:id': resultEdits.deleteResult,
+  'get /operator/edits': resultEdits.getEdits,
+  'delete /operator/edits/:id': resultEdits.deleteEdit,
 
   // Operator: drivers
   'get /operator/drivers': rulings.getDossiers,

@@ -1,5 +1,6 @@
 import { EVENT_LEVELS, TIMED_STATUSES } from '@autocross/rules/event';
 import { z } from 'zod';
+import type { EventDetails } from './event';
 import { hasTimes, type ParsedClass } from './parsed-event';
 import { printable } from './printable';
 import { FileRefusal } from './refusal';
@@ -32,4 +33,17 @@ export function checkGivenStatus({ status }: GivenDetails, classes: readonly Par
   if (status && !classes.some(({ entries }) => entries.some(hasTimes))) {
     throw new FileRefusal(`Nobody has a time yet, so the event cannot be marked ${status}.`);
   }
+}
+
+const PRACTICE =
+  /\btest\W*(and|n)?\W*tune\b|\bT[n&]T\b|\b(driving|drivers?'?s?|novice|autocross|solo|evo(lution)?) school\b/i;
+
+export function soundsLikePractice(name: string): boolean {
+  return PRACTICE.test(name);
+}
+
+/** An event that the operator moves to another date becomes a one-day event. */
+export function withGiven(details: EventDetails, given: GivenDetails): EventDetails {
+  const moved = given.date !== undefined && given.date !== details.date;
+  return { ...details, ...given, endDate: moved ? given.date! : details.endDate };
 }

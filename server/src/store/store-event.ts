@@ -6,7 +6,7 @@ import { events } from '../db/schema/events';
 import { labels } from '../db/schema/labels';
 import { signatures } from '../db/schema/signatures';
 import type { ScoredClass } from '../sport/scored-event';
-import { packSheet } from './class-sheets';
+import { packSheet, type SheetEntry } from './class-sheets';
 import { type ResultStore, NO_SIGNATURE } from './result-store';
 import { lineUpResults } from './line-up-results';
 import { type Lineup, packIds, packLineup } from './lineup';
@@ -63,7 +63,14 @@ export async function storeEvent(
     firstRow: lineup.classEnd[index - 1] ?? 0,
     sheet: packSheet({ ...heading, entries: results.map(({ printed }) => printed) }),
   }));
+  const resultNumbers = Int32Array.from(
+    classes.flatMap(({ results }) => results.map(({ printed }): SheetEntry => printed)),
+    (entry, row) => entry.resultNumber ?? row,
+  );
   const packed = {
+    resultNumbers: resultNumbers.every((number, row) => number === row)
+      ? ''
+      : packIds(resultNumbers),
     lineup: packLineup(lineup),
     driverIds: packIds(carriedOver(lineup, previous)),
   };
@@ -71,7 +78,7 @@ export async function storeEvent(
   await giveWay();
   await store.db.transaction(async tx => {
     const touched = [...lineup.signature, ...(previous?.lineup.signature ?? [])];
-    const revision = await recordChange(tx, touched, previous?.id);
+    const revision = await recordChange(tx, touched, record.edition > 1 ? record.id : null);
     if (newLabels.added.length) {
       const rows = newLabels.added.map(({ id, value }) => ({ id, text: value }));
       await tx.insert(labels).select(bulkRows(labels, rows));
@@ -88,15 +95,10 @@ export async function storeEvent(
   });
 }
 
-export async function dropEvent(
-  { db }: ResultStore,
-  { id, edition, lineup }: LoadedEvent,
-): Promise<void> {
+/** Its class sheets stay, so that it can be restored. */
+export async function dropEvent({ db }: ResultStore, { id, lineup }: LoadedEvent): Promise<void> {
   await db.transaction(async tx => {
     const revision = await recordChange(tx, lineup.signature, id);
-    await tx
-      .update(events)
-      .set({ deleted: true, edition: edition + 1, lineup: '', driverIds: '', given: {}, revision })
-      .where(eq(events.id, id));
+    await tx.update(events).set({ deleted: true, revision }).where(eq(events.id, id));
   });
 }

@@ -9,10 +9,11 @@ const importIndex = new Command('import')
   .description("add to or correct a season's built-in table, from CSV")
   .argument('<file>')
   .option('--season <year>', 'for a file with no season column')
+  .option('--replace', 'drop the rows imported before for those seasons')
   .addOption(dataOption())
-  .action((file: string, options: DataOptions & { season?: string }) =>
+  .action((file: string, options: DataOptions & { season?: string; replace?: boolean }) =>
     withOperator(options, async operator => {
-      const query = { season: options.season };
+      const query = { season: options.season, replace: options.replace };
       const { seasons, classes, eventsRescored } = await operator.upload<IndexReport>(
         '/operator/class-index',
         await readResultFile(file),

@@ -1,5 +1,7 @@
 import { Command } from 'commander';
+import type { DeletedEvent } from '../../controllers/event-edits';
 import type { EventSummary } from '../../events/event-summary';
+import { confirm, type YesOptions, yesOption } from '../confirm';
 import { type EventOptions, givenBy, withEventOptions } from '../event-options';
 import { type DataOptions, dataOption } from '../options';
 import { print, printTable } from '../terminal';
@@ -10,7 +12,8 @@ interface EventPage {
   nextOffset: number | null;
 }
 
-function printEvents(events: readonly EventSummary[]): void {
+function printEvents(events: readonly (DeletedEvent & Partial<EventSummary>)[]): void {
+  if (!events.length) return print('No events.');
   printTable([
     ['ID', 'Date', 'Name', 'Region', 'Location', 'Level', 'Status', 'Entrants'],
     ...events.map(
@@ -22,7 +25,7 @@ function printEvents(events: readonly EventSummary[]): void {
         locationName,
         level,
         rated ? status : `${status}, unrated`,
-        entrantCount,
+        entrantCount ?? '',
       ],
     ),
   ]);
@@ -34,9 +37,15 @@ const list = new Command('list')
   .description('list events, newest first')
   .argument('[words...]', 'of the name, location or region')
   .option('--year <year>', 'only this season')
+  .option('--deleted', 'list those that can be restored')
   .addOption(dataOption())
-  .action((words: string[], options: DataOptions & { year?: string }) =>
+  .action((words: string[], options: DataOptions & { year?: string; deleted?: boolean }) =>
     withOperator(options, async operator => {
+      if (options.deleted) {
+        return printEvents(
+          (await operator.get<{ items: DeletedEvent[] }>('/operator/events/deleted')).items,
+        );
+      }
       const events: EventSummary[] = [];
       for (let offset: number | null = 0; offset !== null;) {
         const page: EventPage = await operator.get('/events', {
@@ -48,8 +57,7 @@ const list = new Command('list')
         events.push(...page.items);
         offset = page.nextOffset;
       }
-      if (events.length) printEvents(events);
-      else print('No events.');
+      printEvents(events);
     }),
   );
 
@@ -66,18 +74,39 @@ const edit = withEventOptions(new Command('edit'))
 const remove = new Command('delete')
   .description('delete events and their results')
   .argument('<ids...>')
+  .addOption(yesOption())
   .addOption(dataOption())
-  .action((ids: string[], options: DataOptions) =>
+  .action((ids: string[], options: DataOptions & YesOptions) =>
     withOperator(options, async operator => {
-      for (const id of ids) {
-        const { name, date } = await operator.delete<EventSummary>(pathOf(id));
-        print(`Deleted event ${id}, ${name}, ${date}.`);
+      const events = await Promise.all(
+        [...new Set(ids)].map(id =>
+          operator.get<EventSummary>(`/events/${encodeURIComponent(id)}`),
+        ),
+      );
+      const titles = events.map(({ name, date }) => `${name}, ${date}`);
+      await confirm(options, `Delete ${titles.join('; ')}?`);
+      for (const [at, { id }] of events.entries()) {
+        await operator.delete(pathOf(id));
+        print(
+          `Deleted event ${id}, ${titles[at]}. To bring it back: autocross events restore ${id}`,
+        );
       }
     }),
   );
 
+const restore = new Command('restore')
+  .description('bring back a deleted event')
+  .argument('<id>')
+  .addOption(dataOption())
+  .action((id: string, options: DataOptions) =>
+    withOperator(options, async operator =>
+      printEvents([await operator.post<EventSummary>(`${pathOf(id)}/restore`)]),
+    ),
+  );
+
 export const eventsCommand = new Command('events')
-  .description('list, correct and delete events')
+  .description('list, correct, delete and restore events')
   .addCommand(list, { isDefault: true })
   .addCommand(edit)
-  .addCommand(remove);
+  .addCommand(remove)
+  .addCommand(restore);
