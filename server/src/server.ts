@@ -3,10 +3,10 @@ import type { AddressInfo } from 'node:net';
 import { type Clock, systemClock } from './clock';
 import { databaseName, type FolderLock, operatorToken } from './data-folder';
 import type { Connection } from './db/database';
-import { openDatabase } from './db/open-database';
 import { httpServer } from './site/http-server';
 import { scheduleJobs } from './jobs/schedule';
 import { createLog, type Log } from './log';
+import { openDatabase } from './open-database';
 import type { Services } from './services';
 import type { Settings } from './settings';
 

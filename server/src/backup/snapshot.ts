@@ -1,6 +1,6 @@
 import { type Name, type SQL, sql } from 'drizzle-orm';
 import type { Connection, Database, Lock } from '../db/database';
-import { schemaObjects } from '../db/migrations';
+import { appliedMigrations, schemaObjects } from '../db/migrations';
 
 /** Gives about `count` more of a table's rows, each as JSON, and none at its end. */
 type NextRows = (count: number) => Promise<string[]>;
@@ -23,6 +23,10 @@ const ARCHIVE_KEYS: Record<string, string[] | undefined> = {
 const BLOCKS_PER_PAGE = 32;
 
 const rowsOf = (table: Name): SQL => sql`select to_json(stored)::text as json from ${table} stored`;
+
+/** The backup before an upgrade is of older tables than this release's. */
+const tablesIn = async (db: Database): Promise<string[]> =>
+  schemaObjects(await appliedMigrations(db)).tables;
 
 async function jsonFrom(db: Database, query: SQL): Promise<string[]> {
   return (await db.execute<{ json: string }>(query)).rows.map(row => row.json);
@@ -58,7 +62,7 @@ function inOneTransaction(db: Database, read: Read): Promise<void> {
   return db.transaction(
     async tx => {
       const snapshot: Snapshot = new Map();
-      for (const table of schemaObjects().tables) {
+      for (const table of await tablesIn(tx)) {
         snapshot.set(table, await byCursor(tx, sql.identifier(table)));
       }
       await read(tx, snapshot);
@@ -75,7 +79,7 @@ function withImportsWaiting({ db, hold }: Lock, read: Read): Promise<void> {
   return hold(async () => {
     const snapshot: Snapshot = new Map();
     await db.transaction(async tx => {
-      for (const name of schemaObjects().tables) {
+      for (const name of await tablesIn(tx)) {
         const [table, copy] = [sql.identifier(name), sql.identifier(`copy of ${name}`)];
         const key = ARCHIVE_KEYS[name];
         if (!key) await tx.execute(sql`create temporary table ${copy} as table ${table}`);

@@ -4,7 +4,7 @@ import { createGzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import { giveWay } from '../pacer';
 import type { Database } from '../db/database';
-import { readMigrations } from '../db/migrations';
+import { appliedMigrations, readMigrations } from '../db/migrations';
 import type { Services } from '../services';
 import { BACKUP_FORMAT, BACKUP_VERSION, CHUNK_BYTES, type Header, type Trailer } from './format';
 import { type Snapshot, withSnapshot } from './snapshot';
@@ -17,7 +17,7 @@ async function* backupLines(db: Database, snapshot: Snapshot, now: Date): AsyncG
   const header: Header = {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
-    migration: readMigrations().at(-1)?.folderMillis ?? 0,
+    migration: readMigrations()[(await appliedMigrations(db)) - 1]?.folderMillis ?? 0,
     createdAt: now.toISOString(),
   };
   yield `${JSON.stringify(header)}\n`;
@@ -43,7 +43,7 @@ async function* backupLines(db: Database, snapshot: Snapshot, now: Date): AsyncG
 }
 
 /** The whole database as a backup file. Destroying the stream ends the work. */
-export function backupStream(services: Services): Readable {
+export function backupStream(services: Pick<Services, 'engine' | 'locks' | 'clock'>): Readable {
   const file = createGzip({ level: 3, chunkSize: CHUNK_BYTES });
   withSnapshot(services, async (db, snapshot) => {
     const stalled = setTimeout(

@@ -7,6 +7,7 @@ import { OperatorError } from '../operator-error';
 import { MIGRATIONS_DIR } from '../paths';
 import type { Connection, Database } from './database';
 import { restoredError } from './faults';
+import { appliedMigrations } from './migrations';
 import { advisoryLock, databaseOn, type Lender, withAdvisoryLock } from './postgres-clients';
 
 /** Every pooled client shares this advisory lock, which is how a restore finds them all. */
@@ -103,9 +104,10 @@ export async function openPostgres(url: string, log: Log): Promise<Connection> {
   };
   try {
     const restoreId = await withOwnClient(config, async client => {
-      await withAdvisoryLock(client, 'migrate', () =>
-        migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR }),
-      );
+      await withAdvisoryLock(client, 'migrate', async () => {
+        await appliedMigrations(drizzle(client) as unknown as Database);
+        await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+      });
       return readRestoreId(client);
     });
     return connect(config, restoreId, log);

@@ -16,7 +16,7 @@ async function restore(file: Readable, options: Options): Promise<number> {
 
   // No server is started, since the data to be replaced may be too damaged for one to start.
   const { restoreBackup } = await import('../../backup/restore-backup');
-  const { openDatabase } = await import('../../db/open-database');
+  const { openDatabase } = await import('../../open-database');
   const { createLog } = await import('../../log');
   const connection = await openDatabase(settings, createLog('error'));
   try {
