@@ -16,3 +16,11 @@ export function isEmail(text: string): boolean {
   const email = normalEmail(text);
   return email.length <= MAX_EMAIL_LENGTH && EMAIL.test(email);
 }
+
+/**
+ * Names an account in what a device stores for it. The ID alone will not do: a server restored
+ * from an older backup gives the IDs of later accounts to new people.
+ */
+export function ownerOf(user: { id: string; createdAt: string }): string {
+  return `${user.id}@${user.createdAt}`;
+}

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { claimDriver, deleteAccount, updateUser } from '../users/account';
 import { personalData } from '../users/personal-data';
+import { wasDeleted } from '../accounts/deleted-accounts';
 import { userReply, userSchema } from '../accounts/user-reply';
-import { userEndpoints } from '../http/endpoints';
+import { guestEndpoints, userEndpoints } from '../http/endpoints';
 import { idInput } from '../http/schemas';
 
 const { pressureUnit, tempUnit } = userSchema.shape;
@@ -42,4 +43,11 @@ export const getMyData = userEndpoints.build({
 export const deleteMyAccount = userEndpoints.buildVoid({
   shortDescription: 'Deletes the user and all their data',
   handler: ({ ctx }) => deleteAccount(ctx.services, ctx.user),
+});
+
+export const postAccountStatus = guestEndpoints.build({
+  shortDescription: 'Whether an account was deleted, for a device that still keeps its things',
+  input: z.object({ owner: z.string().max(100).describe("The user's `id`, `@` and `createdAt`") }),
+  output: z.object({ deleted: z.boolean() }),
+  handler: async ({ input, ctx }) => ({ deleted: await wasDeleted(ctx.services.db, input.owner) }),
 });

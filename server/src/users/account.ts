@@ -4,6 +4,7 @@ import { users } from '../db/schema/users';
 import { requireDriver } from '../drivers/require-driver';
 import { unfollow } from '../rivals/following';
 import type { Services } from '../services';
+import { noteDeletedAccount } from '../accounts/deleted-accounts';
 import { voidLinks } from '../accounts/magic-links';
 import { noAccount } from '../accounts/no-account';
 import type { User } from '../accounts/sessions';
@@ -36,6 +37,7 @@ export async function deleteAccount({ db }: Services, user: User): Promise<void>
   await db.transaction(async tx => {
     await noteChangedPlayer(tx, user.id);
     await voidLinks(tx, user.email);
+    await noteDeletedAccount(tx, user);
     await tx.delete(users).where(eq(users.id, user.id));
   });
 }
