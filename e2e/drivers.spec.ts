@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { daysAgo, type Entry } from './support/events';
-import { press } from './support/steps';
-import { expect, expectAccessible, seen, test } from './support/test';
+import { button, press } from './support/steps';
+import { expect, expectAccessible, openTab, seen, test } from './support/test';
 
 test.use({ siteName: 'drivers' });
 
@@ -111,15 +111,41 @@ test('nonsense is harmless', async ({ page }) => {
   }
 });
 
-test('the ranking scrolls to its end and filters by class', async ({ page }) => {
+test('the ranking keeps its filters and its place, and its tab leads to the top', async ({ page }) => {
   await page.goto('/drivers');
   await expect(seen(page, '121 drivers')).toBeVisible();
   await press(page, 'Class: All classes');
   await page.getByRole('dialog').getByRole('button', { name: /^DS/ }).click();
   await expect(seen(page, 'DS ranking')).toBeVisible();
   await expect(ranked(page, 'Jérôme Reed').getByLabel('Rank 1')).toBeVisible();
-  await page.goto('/drivers');
-  await scrollTo(page, ranked(page, 'Noor Quist'), 2000);
+  await page.reload();
+  await expect(seen(page, 'DS ranking')).toBeVisible();
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.goto('/drivers?region=Central Lakes and Northern Prairie Region');
+  await expect(button(page, 'Class: All classes')).toBeInViewport({ ratio: 1 });
+  await press(page, 'Show everyone');
+  const last = ranked(page, 'Noor Quist');
+  await scrollTo(page, last, 2000);
+  await expect(seen(page, 'National ranking')).toBeInViewport();
+  await expect(button(page, 'Class: All classes')).toBeInViewport();
+  await expectAccessible(page);
+  await searchBox(page).fill('avery');
+  await expect(found(page).first()).toBeVisible();
+  await expect(last).toBeHidden();
+  await searchBox(page).fill('');
+  await expect(last).toBeInViewport();
+  await openTab(page, 'Drivers');
+  await expect(ranked(page, 'Avery Reed')).toBeInViewport();
+  await press(page, 'How ratings work');
+  await expect(page).toHaveURL('/how-ratings-work');
+});
+
+test('“Find me” tells an unranked driver why they are not listed', async ({ page, site, openAs }) => {
+  await site.importEvent({ name: 'Long Ago', date: daysAgo(1000), classes: { AS: [['Val Yates', 50]] } });
+  await openAs(await site.signUp({ claim: 'Val Yates' }), '/drivers');
+  await press(page, 'Find me');
+  await expect(seen(page, 'Val Yates is unranked, with 0 of 3 events in the last 24')).toBeVisible();
 });
 
 test('the ranking opens at a driver and pages back to the top', async ({ page, site }) => {

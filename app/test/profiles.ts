@@ -1,6 +1,6 @@
 import type { HistoryRow, Profile, ResultDetail } from '~/lib/api/profiles';
 
-const summary = {
+export const summary = {
   id: '7',
   name: 'Ann Lee',
   region: 'Lakeside Region',
@@ -8,6 +8,7 @@ const summary = {
   rankedCount: 1018,
   rating: 1512,
   ratingChange: 12,
+  shownChange: 12,
   events: 2,
   classWins: 1,
   trophies: 1,
@@ -36,6 +37,7 @@ const win: HistoryRow = {
   win: true,
   trophy: true,
   ratingDelta: 12,
+  shownChange: 12,
   uncounted: null,
   conesCostWin: false,
   conesCostTrophy: false,
@@ -52,6 +54,7 @@ const dnf: HistoryRow = {
   overallPosition: null,
   time: null,
   ratingDelta: null,
+  shownChange: null,
   win: false,
   trophy: false,
 };
@@ -60,6 +63,7 @@ const point = {
   date: win.date,
   rating: 1512,
   change: 12,
+  shownChange: 12,
   eventName: win.eventName,
   resultId: win.id,
 };
@@ -106,6 +110,7 @@ export const aProfile = (given: Partial<Profile> = {}): Profile => ({
     {
       driver: { ...summary, id: '8', name: 'Bo Park' },
       classMeetings: 1,
+      sharedEvents: 1,
       overall: record,
       inClass: record,
     },
@@ -129,6 +134,7 @@ export const theWin: ResultDetail = {
   counted: true,
   overallFieldSize: 2,
   gapToTrophy: 0,
+  secondEntry: false,
   event: {
     id: '2',
     name: win.eventName,
@@ -147,6 +153,7 @@ export const theWin: ResultDetail = {
     before: 1500,
     after: 1512,
     change: 12,
+    otherClasses: [],
     expectedPlace: 1.5,
     place: 1,
     opponents: [{ driverId: '8', name: 'Bo Park', rating: 1500, outcome: 'beat', points: 12 }],

@@ -21,9 +21,11 @@ interface Following {
 const rivalsQuery = api.queryOptions('get', '/me/rivals');
 const mutationKey = ['following'];
 
+const NOT_YET_KNOWN = { ratingGap: null, shownGap: null, sharedEvents: null, record: null, classRecord: null };
+
 function changed(rivals: Rival[], { driver, follow }: Following): Rival[] {
   const others = rivals.filter(({ id }) => id !== driver.id);
-  return follow ? [...others, { ...driver, ratingGap: null, record: null }] : others;
+  return follow ? [...others, { ...driver, ...NOT_YET_KNOWN }] : others;
 }
 
 /** Best ranked first. Changes on their way are laid over the server's list, so a failure reverts. */

@@ -64,7 +64,13 @@ export function joinFacts(facts: readonly (string | false | null | undefined)[])
   return facts.filter(Boolean).join(' · ');
 }
 
+type Scoreline = Record<'ahead' | 'behind' | 'tied', number>;
+
+export function timesScored({ ahead, behind, tied }: Scoreline): number {
+  return ahead + behind + tied;
+}
+
 /** "14–10", or "14–10–1" with a tie. */
-export function formatScoreline(score: { ahead: number; behind: number; tied: number }): string {
+export function formatScoreline(score: Scoreline): string {
   return [score.ahead, score.behind, ...(score.tied > 0 ? [score.tied] : [])].join('–');
 }

@@ -1,9 +1,10 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
+import { winsClass } from '@autocross/rules/finish';
+import { addToTally, readTally, type Tally, TALLY_WIDTH } from '@autocross/rules/tally';
 import type { Archive } from '../archive/archive';
 import type { ArchivedEvent } from '../sport/event';
 import { inSteps, type Steps } from '../archive/in-steps';
 import { runningTotal, tableOfDrivers } from '../archive/running-total';
-import { type Tally, tallyFrom, winsClass } from './tally';
 
 /**
  * Every driver's counting entries in sum. Fifty search results can hold ten thousand entries, far
@@ -21,20 +22,14 @@ export interface Activity {
   latestCar(driverId: number): string | null;
 }
 
-// A driver's numbers. Events are held as their index plus 1, so that 0 is none.
-const EVENTS = 0;
-const WINS = 1;
-const OPPOSED_WINS = 2;
-const TROPHIES = 3;
-const ENTRIES = 4;
-const CAR = 5;
-const FIRST_EVENT = 6;
-const LAST_WIN = 7;
-const LAST_OPPOSED_WIN = 8;
+// A driver's numbers, after the tally. Events are held as their index plus 1, so that 0 is none.
+const ENTRIES = TALLY_WIDTH;
+const CAR = ENTRIES + 1;
+const FIRST_EVENT = CAR + 1;
 /** Three, latest first. */
-const LATEST_EVENTS = 9;
+const LATEST_EVENTS = FIRST_EVENT + 1;
 /** A ring of the latest entries' classes. */
-const CLASSES = 12;
+const CLASSES = LATEST_EVENTS + 3;
 const CLASSES_KEPT = 10;
 const WIDTH = CLASSES + CLASSES_KEPT;
 
@@ -43,12 +38,8 @@ function add(table: Int32Array, archive: Archive, event: ArchivedEvent, index: n
   const { car, carClass, status, position, trophy } = archive.columnsOf(event);
   const { driverIds } = event;
   const thisEvent = index + 1;
-  const countOnce = (count: number, last: number): void => {
-    if (table[last] !== thisEvent) table[count]!++;
-    table[last] = thisEvent;
-  };
 
-  for (const { start, end, fieldSize } of event.classes) {
+  for (const { start, end } of event.classes) {
     for (let row = start; row < end; row++) {
       const at = driverIds[row]! * WIDTH;
       if (at === 0 || !counting[row]) continue;
@@ -57,14 +48,12 @@ function add(table: Int32Array, archive: Archive, event: ArchivedEvent, index: n
         table[latest + 2] = table[latest + 1]!;
         table[latest + 1] = table[latest]!;
       }
-      countOnce(at + EVENTS, latest);
+      table[latest] = thisEvent;
       table[at + FIRST_EVENT] ||= thisEvent;
-      table[at + TROPHIES]! += trophy[row]!;
       table[at + CLASSES + (table[at + ENTRIES]!++ % CLASSES_KEPT)] = carClass[row]!;
       if (car[row]) table[at + CAR] = car[row]!;
-      if (!winsClass(RESULT_STATUSES[status[row]!]!, position[row]!)) continue;
-      countOnce(at + WINS, at + LAST_WIN);
-      if (fieldSize > 1) countOnce(at + OPPOSED_WINS, at + LAST_OPPOSED_WIN);
+      const win = winsClass({ status: RESULT_STATUSES[status[row]!]!, position: position[row]! });
+      addToTally(table, at, { event: thisEvent, win, trophy: trophy[row] === 1 });
     }
   }
 }
@@ -97,8 +86,7 @@ export const activityOf = inSteps(function* (archive: Archive): Steps<Activity> 
   }
 
   return {
-    tally: id =>
-      tallyFrom(read(id, EVENTS), read(id, WINS), read(id, OPPOSED_WINS), read(id, TROPHIES)),
+    tally: id => readTally(table, id * WIDTH),
     firstEvent: id => eventIn(id, FIRST_EVENT),
     latestEvent: (id, nth) => eventIn(id, LATEST_EVENTS + nth - 1),
     latestIndex: (id, nth) => read(id, LATEST_EVENTS + nth - 1) - 1,

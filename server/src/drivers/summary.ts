@@ -5,6 +5,10 @@ import { published } from '../ratings/published';
 import { rankingsOn } from './rankings/rankings';
 import { careerOf } from './career';
 
+export const shownChangeSchema = z
+  .int()
+  .describe('The change between the whole ratings that screens show.');
+
 /** One shape for every row that names a driver, so that a profile can paint from any of them. */
 export const driverSummarySchema = z
   .object({
@@ -15,6 +19,7 @@ export const driverSummarySchema = z
     rankedCount: z.int().describe('How many drivers hold a national rank.'),
     rating: z.number(),
     ratingChange: z.number().nullable().describe('Over the latest rated event.'),
+    shownChange: shownChangeSchema.nullable(),
     events: z.int(),
     classWins: z.int(),
     trophies: z.int(),
@@ -40,6 +45,7 @@ export function driverSummary(archive: Archive, driver: Driver, today: string): 
     rankedCount: rankings.national.length,
     rating: published(archive.rating(driver.id)),
     ratingChange: career.ratingChange === null ? null : published(career.ratingChange),
+    shownChange: career.shownChange,
     events: career.events,
     classWins: career.classWins,
     trophies: career.trophies,

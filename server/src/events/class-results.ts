@@ -51,8 +51,17 @@ export const resultSchema = z
 
 export type Result = z.infer<typeof resultSchema>;
 
+/**
+ * Between two finishers of a class. Null where their times and printed places disagree, as when
+ * one ran only one of two days, or only one has a PAX time.
+ */
 export function gapBetween(entry: Entry, other: Entry | undefined): number | null {
-  return entry.classMs && other?.classMs ? toSeconds(entry.classMs - other.classMs) : null;
+  if (!other?.classMs || !entry.classMs) return null;
+  if (entry.status !== 'finished' || other.status !== 'finished') return null;
+  if (entry.class.indexed && !entry.paxMs !== !other.paxMs) return null;
+  const gapMs = entry.classMs - other.classMs;
+  // A class's rows are in finishing order.
+  return gapMs * (entry.row - other.row) < 0 ? null : toSeconds(gapMs);
 }
 
 export function resultOf(archive: Archive, entry: Entry, printed: ParsedEntry): Result {

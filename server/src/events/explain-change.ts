@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { Archive, Entry } from '../archive/archive';
+import { entriesAt, ratingMoveOver } from '../drivers/rating-move';
 import { expectedPlace, pointsByOpponent } from '../ratings/elo';
-import { published } from '../ratings/published';
+import { published, shownSteps } from '../ratings/published';
 
 const NAMED_OPPONENTS = 5;
 const OUTCOMES = ['lost', 'tied', 'beat'] as const;
@@ -9,8 +10,9 @@ const OUTCOMES = ['lost', 'tied', 'beat'] as const;
 export const ratingChangeSchema = z
   .object({
     before: z.number(),
-    after: z.number(),
-    change: z.number().describe('To a tenth. The opponents and the others add up to it.'),
+    after: z.number().describe('After the event, with every class that the driver ran.'),
+    change: z.int().describe("This class's part. The opponents and the others add up to it."),
+    otherClasses: z.array(z.object({ classCode: z.string(), change: z.int() })),
     expectedPlace: z.number(),
     place: z.int().describe('Among those who were rated.'),
     opponents: z.array(
@@ -19,28 +21,21 @@ export const ratingChangeSchema = z
         name: z.string(),
         rating: z.number(),
         outcome: z.enum(OUTCOMES),
-        points: z.number(),
+        points: z.int(),
       }),
     ),
-    others: z.object({ count: z.int(), points: z.number() }),
+    others: z.object({ count: z.int(), points: z.int() }),
   })
   .meta({ id: 'RatingChange' });
 
-/** Rounds to tenths so that the parts still add up: each takes what its running total rounds to. */
-function inTenths(parts: readonly number[]): number[] {
-  let total = 0;
-  return parts.map(part => {
-    const before = Math.round(total * 10);
-    total += part;
-    return (Math.round(total * 10) - before) / 10;
-  });
-}
+const sum = (points: readonly number[]): number => points.reduce((a, b) => a + b, 0);
 
 export function explainChange(
   archive: Archive,
   entry: Entry,
 ): z.infer<typeof ratingChangeSchema> | null {
   if (entry.ratingDelta === null) return null;
+  const { before, after, parts } = ratingMoveOver(entriesAt(archive, entry.event, entry.driverId))!;
   const field = archive.ratedField(entry.event, entry.class);
   const own = field.rows.indexOf(entry.row);
   const place = field.places[own]!;
@@ -48,12 +43,18 @@ export function explainChange(
     .map((points, index) => ({ points, index }))
     .filter(({ index }) => index !== own)
     .sort((a, b) => Math.abs(b.points) - Math.abs(a.points));
-  const tenths = inTenths(games.map(({ points }) => points));
-  const sum = (parts: number[]): number => published(parts.reduce((a, b) => a + b, 0));
+  const earlierClasses = parts.filter(part => part.entry.row < entry.row);
+  const points = shownSteps(
+    before + sum(earlierClasses.map(part => part.entry.ratingDelta ?? 0)),
+    games.map(game => game.points),
+  );
   return {
-    before: published(entry.ratingBefore),
-    after: published(entry.ratingBefore + entry.ratingDelta),
-    change: sum(tenths),
+    before: published(before),
+    after: published(after),
+    change: sum(points),
+    otherClasses: parts
+      .filter(part => part.entry.row !== entry.row)
+      .map(part => ({ classCode: part.entry.class.code, change: part.shownChange })),
     expectedPlace: published(expectedPlace(field, own)),
     place,
     opponents: games.slice(0, NAMED_OPPONENTS).map(({ index }, nth) => {
@@ -63,12 +64,12 @@ export function explainChange(
         name: archive.driver(driverId)?.name ?? '',
         rating: published(field.ratings[index]!),
         outcome: OUTCOMES[Math.sign(field.places[index]! - place) + 1]!,
-        points: tenths[nth]!,
+        points: points[nth]!,
       };
     }),
     others: {
-      count: tenths.slice(NAMED_OPPONENTS).length,
-      points: sum(tenths.slice(NAMED_OPPONENTS)),
+      count: points.slice(NAMED_OPPONENTS).length,
+      points: sum(points.slice(NAMED_OPPONENTS)),
     },
   };
 }

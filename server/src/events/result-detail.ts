@@ -20,6 +20,7 @@ export const resultDetailSchema = resultSchema
     overallFieldSize: z.int(),
     gapToTrophy: z.number().nullable().describe('To the last trophy. Negative when ahead of it.'),
     corrected: z.boolean().describe('The operator changed or added it after the import.'),
+    secondEntry: z.boolean().describe('The driver has a better entry in this class.'),
     source: z.object({ file: z.string(), format: z.string() }),
     rating: z.union([ratingChangeSchema, z.null()]),
   })
@@ -36,8 +37,11 @@ export function resultDetail(
     const [sheet] = await readSheets(services.db, event, eventClass);
     if (!sheet) return null;
     const driver = archive.driver(entry.driverId);
-    const lastTrophy = archive.entriesIn(event, eventClass).findLast(({ trophy }) => trophy);
     const printed = sheet.entries[entry.row - eventClass.start]!;
+    const field = archive.entriesIn(event, eventClass);
+    const lastTrophy = field.findLast(other => other.trophy && other.status === 'finished');
+    const wasPassedOver = !entry.trophy && entry.row < (lastTrophy?.row ?? 0);
+    const betterEntry = field.find(other => other.driverId === driver?.id);
     return {
       ...resultOf(archive, entry, printed),
       corrected: printed.corrected ?? false,
@@ -48,7 +52,8 @@ export function resultDetail(
       counted: eventClass.counted,
       fieldSize: eventClass.fieldSize,
       overallFieldSize: event.overallFieldSize,
-      gapToTrophy: gapBetween(entry, lastTrophy),
+      gapToTrophy: wasPassedOver ? null : gapBetween(entry, lastTrophy),
+      secondEntry: !!betterEntry && betterEntry.row < entry.row,
       source: { file: event.sourceFile, format: event.sourceFormat },
       rating: explainChange(archive, entry),
     };

@@ -4,7 +4,7 @@ import { todayOn } from '../clock';
 import { appearancesOf } from '../drivers/profile/appearances';
 import { scorelinesAgainst, scorelineSchema } from '../drivers/profile/head-to-head';
 import { driverSummary, driverSummarySchema } from '../drivers/summary';
-import { published } from '../ratings/published';
+import { published, shownGap } from '../ratings/published';
 import type { Services } from '../services';
 import { followedDrivers } from './following';
 
@@ -15,6 +15,9 @@ export const rivalSchema = z
       .number()
       .nullable()
       .describe("The user's rating less the rival's. Null with no claim."),
+    shownGap: z.int().nullable().describe('The same, between the whole ratings that screens show.'),
+    sharedEvents: z.int().nullable(),
+    classRecord: z.object(scorelineSchema.shape).nullable().describe('By class position.'),
     // A named schema loses its null in the OpenAPI document.
     record: z
       .object(scorelineSchema.shape)
@@ -38,6 +41,9 @@ export async function rivalList(
     .map(driver => ({
       ...driverSummary(archive, driver, today),
       ratingGap: own ? published(archive.rating(own.id) - archive.rating(driver.id)) : null,
+      shownGap: own ? shownGap(archive.rating(driver.id), archive.rating(own.id)) : null,
+      sharedEvents: scorelines?.get(driver.id)?.sharedEvents ?? null,
+      classRecord: scorelines?.get(driver.id)?.inClass ?? null,
       record: scorelines?.get(driver.id)?.overall ?? null,
     }))
     .sort((a, b) => Number(!a.rank) - Number(!b.rank) || b.rating - a.rating);

@@ -4,7 +4,6 @@ type Schemas = components['schemas'];
 
 export type Profile = Schemas['DriverProfile'];
 export type HistoryRow = Schemas['HistoryRow'];
-export type Season = Schemas['Season'];
 export type Stint = Schemas['Stint'];
 export type Opponent = Schemas['Opponent'];
 export type Comparison = Schemas['Comparison'];

@@ -9,7 +9,6 @@ import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountRefresh } from '~/hooks/use-account';
 import { useTheme } from '~/hooks/use-theme';
-import { ProfilePreview } from '~/views/scenes/driver-profile/preview';
 import { linking, stackPaths } from './linking';
 import { ownOptions, screenLayout, sharedOptions } from './options';
 import type { StackName, StackRoutes } from './routes';
@@ -66,7 +65,6 @@ export function Router(): ReactElement {
           />
         ))}
       </Stack.Navigator>
-      <ProfilePreview />
     </NavigationContainer>
   );
 }

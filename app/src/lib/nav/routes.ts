@@ -1,3 +1,4 @@
+import type { HistoryFilter } from '@autocross/rules/history';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -16,8 +17,8 @@ export type SignInReason = (typeof SIGN_IN_REASONS)[number];
 // Params are strings, because each of them is also part of a URL.
 export type TabRoutes = {
   Home: undefined;
-  Events: undefined;
-  Drivers: { q?: string } | undefined;
+  Events: { q?: string; year?: string; region?: string } | undefined;
+  Drivers: { q?: string; region?: string; classCode?: string } | undefined;
   Tools: { tool?: 'head-to-head' } | undefined;
   Notebook: undefined;
 };
@@ -34,7 +35,7 @@ export type StackRoutes = {
 
   Ranking: { region?: string; classCode?: string; driverId?: string } | undefined;
 
-  DriverProfile: { driverId: string; show?: string };
+  DriverProfile: { driverId: string; show?: string } & Partial<Record<keyof HistoryFilter, string>>;
   Compare: { driverId: string; otherId?: string };
   HowRatingsWork: undefined;
 

@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useTheme } from '~/hooks/use-theme';
+import { useTextScale, useTheme } from '~/hooks/use-theme';
 import { space, TARGET } from '~/lib/theme';
 import { Icon } from './icon';
 import { Text } from './text';
+
+/** Two fit across the smallest phone, so a long choice cannot push the next chip out of view. */
+const WIDEST_PICKER = 140;
 
 interface Props {
   label: string;
@@ -25,6 +28,7 @@ export function Chip({
   spokenLabel,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const maxWidth = WIDEST_PICKER * useTextScale();
   const ink = selected ? 'onBrand' : 'text';
   const look = selected
     ? { backgroundColor: colors.brand, borderColor: colors.brand }
@@ -37,8 +41,8 @@ export function Chip({
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      <View style={[styles.chip, look]}>
-        <Text size={14} color={ink} numberOfLines={1}>
+      <View style={[styles.chip, look, opens && { maxWidth }]}>
+        <Text size={14} color={ink} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
         {opens && <Icon name="chevron-down" size={14} color={ink} />}
@@ -65,6 +69,7 @@ export function ChipBar({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+  label: { flexShrink: 1 },
   pressed: { opacity: 0.7 },
   chip: {
     flexDirection: 'row',

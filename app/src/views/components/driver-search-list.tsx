@@ -1,12 +1,13 @@
 import { queryWords } from '@autocross/rules/search/query';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type Matches, useDriverSearch } from '~/hooks/use-driver-search';
 import type { FoundDriver } from '~/lib/api/drivers';
 import { formatCount } from '~/lib/format';
 import { Banner } from './banner';
+import { Concealed } from './concealed';
 import { DriverRow } from './driver-row';
 import { EmptyState } from './empty-state';
 import { List } from './list';
@@ -29,17 +30,28 @@ interface Props extends RowHandlers {
 }
 
 /** The drivers that match a search field, in every state from empty to offline. */
-export function DriverSearchList({ query, idle, ...handlers }: Props): ReactNode {
+export function DriverSearchList({ query, idle, ...handlers }: Props): ReactElement {
   const { t } = useTranslation();
   const words = queryWords(query).join(' ');
-  if (words !== '') return <Search words={words} {...handlers} />;
-  if (query.trim() === '') return idle;
+  const isIdle = query.trim() === '';
+  // Once shown it stays under the search, so that clearing the field returns to the same place.
+  const [wasIdle, setWasIdle] = useState(isIdle);
+  if (isIdle && !wasIdle) setWasIdle(true);
+
   return (
-    <EmptyState
-      icon="search"
-      title={t('drivers.tooShort.title')}
-      message={t('drivers.tooShort.message')}
-    />
+    <View style={{ flex: 1 }}>
+      <Concealed when={!isIdle} style={StyleSheet.absoluteFill}>
+        {wasIdle && idle}
+      </Concealed>
+      {words !== '' && <Search words={words} {...handlers} />}
+      {words === '' && !isIdle && (
+        <EmptyState
+          icon="search"
+          title={t('drivers.tooShort.title')}
+          message={t('drivers.tooShort.message')}
+        />
+      )}
+    </View>
   );
 }
 

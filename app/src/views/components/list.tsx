@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type RefObject, useRef } from 'react';
 import { useBottomInset } from '~/hooks/use-bottom-inset';
@@ -16,6 +17,7 @@ export function List<Item>(props: Props<Item>): ReactElement {
   const ownRef = useRef<FlashListRef<Item>>(null);
   const { ref = ownRef, onRefresh, clearance = 0, contentContainerStyle, ...list } = props;
   useScrollRecall(ref);
+  useScrollToTop(ref);
   const paddingBottom = useBottomInset() + clearance;
   return (
     <FlashList

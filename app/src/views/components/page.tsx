@@ -1,5 +1,6 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, use, useRef } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useBottomInset } from '~/hooks/use-bottom-inset';
 import { usePullToRefresh } from '~/hooks/use-pull-to-refresh';
@@ -13,6 +14,8 @@ interface Props {
 
 /** A scrolling screen of cards or fields, clear of the keyboard and the home bar. */
 export function Page({ children, onRefresh }: Props): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
   const paddingBottom = useBottomInset() + space.xl;
   return (
     // iOS insets the scroll view by itself. Android draws edge to edge, under the keyboard.
@@ -23,6 +26,7 @@ export function Page({ children, onRefresh }: Props): ReactElement {
       style={styles.page}
     >
       <ScrollView
+        ref={scroller}
         tabIndex={0}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"

@@ -1,10 +1,12 @@
+import { outOf, placeTaken } from '@autocross/rules/finish';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLargeText } from '~/hooks/use-theme';
 import type { HistoryRow } from '~/lib/api/profiles';
-import { formatDate, formatOrdinal, formatSigned, joinFacts } from '~/lib/format';
+import { finishText } from '~/lib/finish-text';
+import { formatDate, formatSigned, joinFacts } from '~/lib/format';
 import { space } from '~/lib/theme';
 import { Change } from './change';
 import { PositionBadge } from './position-badge';
@@ -23,7 +25,9 @@ interface Props {
 export function ResultRow({ result, withYear, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const isLarge = useLargeText();
-  const { position, fieldSize, classCode, carClass, ratingDelta, trophy } = result;
+  const { classCode, carClass, shownChange, trophy } = result;
+  const place = placeTaken(result);
+  const of = outOf(result);
   const remark = remarkOn(t, result);
   const details = joinFacts([
     formatDate(result.date, withYear ? undefined : 'MMM d'),
@@ -33,10 +37,10 @@ export function ResultRow({ result, withYear, onOpen }: Props): ReactElement {
   const spoken = [
     result.eventName,
     details,
-    position !== null && t('result.placeOf', { place: formatOrdinal(position), of: fieldSize }),
+    place !== null && finishText(t, result, 'final'),
     remark,
     trophy && t('common.trophy'),
-    ratingDelta !== null && t('profile.seasonChange', { change: formatSigned(ratingDelta) }),
+    shownChange != null && t('profile.seasonChange', { change: formatSigned(shownChange) }),
   ];
 
   return (
@@ -46,10 +50,10 @@ export function ResultRow({ result, withYear, onOpen }: Props): ReactElement {
       onPress={() => onOpen(result.id)}
       left={
         <View style={styles.place}>
-          <PositionBadge position={position} />
-          <Text size={12} color="quiet">
-            {t('profile.of', { of: fieldSize })}
-          </Text>
+          <PositionBadge position={place} />
+          {place !== null && of !== null && (<Text size={12} color="quiet">
+            {t('profile.of', { of })}
+          </Text>)}
         </View>
       }
       title={result.eventName}
@@ -61,7 +65,7 @@ export function ResultRow({ result, withYear, onOpen }: Props): ReactElement {
           {remark && <Tag label={remark} />}
         </View>
       }
-      value={ratingDelta === null ? undefined : <Change value={ratingDelta} />}
+      value={<Change value={shownChange} />}
       subvalue={trophy ? <TrophyMark /> : undefined}
     />
   );

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDriverLink } from '~/hooks/use-driver-link';
 import type { Rival } from '~/hooks/use-rivals';
-import { formatRating, formatScoreline, joinFacts } from '~/lib/format';
+import { formatRating, formatScoreline, joinFacts, timesScored } from '~/lib/format';
 import { useUser } from '~/store/session';
 import { Change } from './change';
 import { RankBadge } from './rank-badge';
@@ -22,12 +23,7 @@ export function RivalRow({ rival, inert }: Props): ReactElement {
   const navigation = useNavigation();
   const linkTo = useDriverLink();
   const driverId = useUser()?.driverId;
-  const { ratingGap: gap, record } = rival;
-  const recordText =
-    record &&
-    (record.ahead + record.behind + record.tied > 0
-      ? t('rivals.record', { record: formatScoreline(record) })
-      : t('rivals.neverMet'));
+  const gap = rival.shownGap ?? null;
 
   const link = driverId
     ? { onPress: () => navigation.navigate('Compare', { driverId, otherId: rival.id }) }
@@ -40,7 +36,7 @@ export function RivalRow({ rival, inert }: Props): ReactElement {
       title={rival.name}
       subtitle={joinFacts([
         rival.rank === null && t('common.unranked'),
-        recordText ?? rival.region,
+        recordText(t, rival) ?? rival.region,
       ])}
       value={gap === null ? formatRating(rival.rating) : <Change size={16} value={gap} />}
       subvalue={
@@ -56,7 +52,17 @@ export function RivalRow({ rival, inert }: Props): ReactElement {
   );
 }
 
+/** By overall PAX position, or in class for two who met only where there was none. */
+function recordText(t: TFunction, { record, classRecord, sharedEvents }: Rival): string | null {
+  if (!record) return null;
+  if (timesScored(record) > 0) return t('rivals.record', { record: formatScoreline(record) });
+  if (classRecord && timesScored(classRecord) > 0) {
+    return t('rivals.classRecord', { record: formatScoreline(classRecord) });
+  }
+  return sharedEvents ? t('rivals.unscored', { count: sharedEvents }) : t('rivals.neverMet');
+}
+
 function sideOf(gap: number): 'lead' | 'trail' | 'level' {
-  if (Math.abs(gap) < 0.5) return 'level';
+  if (gap === 0) return 'level';
   return gap > 0 ? 'lead' : 'trail';
 }

@@ -8,8 +8,6 @@ import { Text, type TextProps } from './text';
 export interface PressHandlers {
   onPress?: () => void;
   onPressIn?: () => void;
-  /** Sooner than `onPressIn`, and also when the touch turns out to be a scroll. */
-  onPointerDown?: () => void;
 }
 
 export interface RowProps extends PressHandlers {
@@ -79,7 +77,6 @@ export function Row(props: RowProps): ReactElement {
       testID={testID}
       onPress={() => onPress()}
       onPressIn={props.onPressIn}
-      onPointerDown={props.onPointerDown}
       style={({ pressed }) => [styles.row, look, pressed && { backgroundColor: colors.pressed }]}
     >
       {content}

@@ -1,4 +1,5 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
+import { placeTaken } from '@autocross/rules/finish';
 import type { Archive, Entry } from '../../archive/archive';
 import { type Appearance, byPlace } from './appearances';
 
@@ -46,7 +47,7 @@ function classFinish(archive: Archive, entry: Entry): ClassFinish {
     // Entrants with no name all have the ID 0, and are different people.
     if (driverId !== 0) seen.push(driverId);
     opponentsFaced++;
-    const order = byPlace(entry.position, (status[row] === FINISHED && position[row]) || null);
+    const order = byPlace(placeTaken(entry), (status[row] === FINISHED && position[row]) || null);
     if (order > 0) rowsAhead.push(row);
     else if (order < 0 && entry.status === 'finished') opponentsBeaten++;
   }

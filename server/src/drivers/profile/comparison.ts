@@ -6,7 +6,7 @@ import type { Driver } from '../../sport/driver';
 import { resultId } from '../../archive/result-id';
 import { driverSummary, driverSummarySchema } from '../summary';
 import { headToHead, scorelineSchema } from './head-to-head';
-import { peakOf, ratingHistory, ratingPointSchema } from './rating-history';
+import { peakOf, ratingMoves, ratingPoint, ratingPointSchema } from './rating-history';
 
 const sideSchema = z
   .object({
@@ -70,7 +70,7 @@ export function compare(
 }
 
 function sideOf(archive: Archive, driver: Driver, today: string): z.infer<typeof sideSchema> {
-  const history = ratingHistory(archive.entriesOf(driver.id));
+  const history = ratingMoves(archive.entriesOf(driver.id)).map(ratingPoint);
   return {
     ...driverSummary(archive, driver, today),
     ratingHistory: history,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Entry } from '../../archive/archive';
-import { tallyOf } from '../career';
+import { tallyOf } from '../tally';
 import type { HistoryRow } from './history';
 
 export const coneRecordSchema = z

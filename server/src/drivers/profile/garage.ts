@@ -1,9 +1,8 @@
 import { seasonOf } from '@autocross/rules/event';
-import { foldedWords } from '@autocross/rules/fold';
 import { groupBy } from '@autocross/rules/group-by';
 import { z } from 'zod';
 import type { Entry } from '../../archive/archive';
-import { tallyOf } from '../career';
+import { tallyOf } from '../tally';
 
 export const stintSchema = z
   .object({
@@ -30,19 +29,4 @@ export function stintsOf(
       return { name, events, classWins, trophies, firstSeason, lastSeason };
     })
     .sort((a, b) => b.events - a.events || b.lastSeason - a.lastSeason);
-}
-
-/** Gives "2016 MAZDA MX5" and "2016 Mazda MX-5" one spelling, the latest. */
-export function withCarsSpeltAlike(entries: readonly Entry[]): Entry[] {
-  const latest = new Map<string, string>();
-  const spelling = new Map<string, string>();
-  for (const car of new Set(entries.map(entry => entry.car).reverse())) {
-    const key = foldedWords(car).join('');
-    if (!latest.has(key)) latest.set(key, key === '' ? '' : car);
-    spelling.set(car, latest.get(key) ?? car);
-  }
-  return entries.map(entry => {
-    const car = spelling.get(entry.car) ?? entry.car;
-    return car === entry.car ? entry : { ...entry, car };
-  });
 }

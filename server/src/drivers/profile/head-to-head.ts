@@ -1,9 +1,11 @@
+import { RESULT_STATUSES } from '@autocross/rules/event';
 import { groupBy } from '@autocross/rules/group-by';
 import { z } from 'zod';
 import type { Archive, Entry } from '../../archive/archive';
 import type { ArchivedEvent, EventClass } from '../../sport/event';
 import { appearancesOf, bestEntry, type Appearance } from './appearances';
 
+const FINISHED = RESULT_STATUSES.indexOf('finished');
 const ID_ENDINGS = 2048;
 
 /** From the first driver's side. */
@@ -21,6 +23,8 @@ export interface Meeting {
 }
 
 export interface Scorelines {
+  /** Events that both started, in any classes. */
+  sharedEvents: number;
   /** By overall PAX position, in the events where both have one. */
   overall: Scoreline;
   /** By class position, in the classes that both started in. */
@@ -52,20 +56,24 @@ export function scorelinesAgainst(
   otherIds: readonly number[],
 ): Map<number, Scorelines> {
   const level = (): Scoreline => ({ ahead: 0, behind: 0, tied: 0 });
-  const against = new Map(otherIds.map(id => [id, { overall: level(), inClass: level() }]));
+  const against = new Map(otherIds.map(id => [id, { sharedEvents: 0, overall: level(), inClass: level() }]));
   const countingRowsIn = rowFinder(archive, otherIds);
   for (const entries of appearances) {
     const { event } = entries[0];
-    const { position, overallPosition } = archive.columnsOf(event);
+    const { status, position, overallPosition } = archive.columnsOf(event);
+    const finishedIn = (rows: number[], within: EventClass): number[] =>
+      rows.filter(row => holds(within, row) && status[row] === FINISHED);
     const ours = entries.map(entry => entry.row);
     for (const [id, theirs] of countingRowsIn(event)) {
-      const { overall, inClass } = against.get(id)!;
+      const scorelines = against.get(id)!;
+      const { overall, inClass } = scorelines;
+      scorelines.sharedEvents++;
       const overallOrder = bestPlace(overallPosition, ours) - bestPlace(overallPosition, theirs);
       if (Number.isFinite(overallOrder)) score(overall, overallOrder);
 
       const shared = entries.find(our => theirs.some(row => holds(our.class, row)))?.class;
       if (!shared) continue;
-      const classOrder = bestPlace(position, ours, shared) - bestPlace(position, theirs, shared);
+      const classOrder = bestPlace(position, finishedIn(ours, shared)) - bestPlace(position, finishedIn(theirs, shared));
       // Any place beats none, but two drivers with none have no order.
       if (!Number.isNaN(classOrder)) score(inClass, classOrder);
     }
@@ -101,12 +109,9 @@ function holds({ start, end }: EventClass, row: number): boolean {
 function bestPlace(
   places: ArrayLike<number>,
   rows: readonly number[],
-  within?: EventClass,
 ): number {
   let best = Infinity;
-  for (const row of rows) {
-    if (!within || holds(within, row)) best = Math.min(best, places[row] || Infinity);
-  }
+  for (const row of rows) best = Math.min(best, places[row] || Infinity);
   return best;
 }
 

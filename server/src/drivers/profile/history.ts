@@ -4,7 +4,9 @@ import { z } from 'zod';
 import type { Entry } from '../../archive/archive';
 import { resultId } from '../../archive/result-id';
 import { published } from '../../ratings/published';
-import { isClassWin } from '../career';
+import { isClassWin } from '../tally';
+import { shownChangeSchema } from '../summary';
+import type { RatingMove } from '../rating-move';
 import type { ClassFinish } from './class-finish';
 
 export const historyRowSchema = z
@@ -26,6 +28,7 @@ export const historyRowSchema = z
     win: z.boolean(),
     trophy: z.boolean(),
     ratingDelta: z.number().nullable(),
+    shownChange: shownChangeSchema.nullable(),
     uncounted: z
       .enum(['live', 'unrated', 'time-only'])
       .nullable()
@@ -41,8 +44,10 @@ export type HistoryRow = z.infer<typeof historyRowSchema>;
 export function historyOf(
   entries: readonly Entry[],
   finishes: readonly ClassFinish[],
+  moves: readonly RatingMove[],
 ): HistoryRow[] {
   const costs = new Map(finishes.map(finish => [finish.entry, finish.coneCost]));
+  const changes = new Map(moves.flatMap(move => move.parts.map(part => [part.entry, part.shownChange])));
   return entries.toReversed().map(entry => ({
     id: resultId(entry),
     eventId: String(entry.event.id),
@@ -61,6 +66,7 @@ export function historyOf(
     win: isClassWin(entry),
     trophy: entry.counts && entry.trophy,
     ratingDelta: entry.ratingDelta === null ? null : published(entry.ratingDelta),
+    shownChange: changes.get(entry) ?? null,
     uncounted: whyUncounted(entry),
     conesCostWin: costs.get(entry)?.win ?? false,
     conesCostTrophy: costs.get(entry)?.trophy ?? false,

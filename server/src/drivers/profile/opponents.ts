@@ -11,6 +11,7 @@ export const opponentSchema = z
   .object({
     driver: driverSummarySchema,
     classMeetings: z.int().describe('Events at which the two started in one class.'),
+    sharedEvents: z.int().describe('Events that both started, in any classes.'),
     overall: scorelineSchema,
     inClass: scorelineSchema,
   })

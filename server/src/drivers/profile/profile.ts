@@ -4,12 +4,13 @@ import type { Driver } from '../../sport/driver';
 import { rankingsOn } from '../rankings/rankings';
 import { driverSummary, driverSummarySchema } from '../summary';
 import { appearancesIn } from './appearances';
+import { withCarsNamedAlike } from './car-names';
 import { classFinishes } from './class-finish';
 import { coneRecord, coneRecordSchema } from './cones';
-import { stintSchema, stintsOf, withCarsSpeltAlike } from './garage';
+import { stintSchema, stintsOf } from './garage';
 import { historyOf, historyRowSchema } from './history';
 import { frequentOpponents, opponentSchema } from './opponents';
-import { peakOf, ratingHistory, ratingPointSchema } from './rating-history';
+import { peakOf, ratingMoves, ratingPoint, ratingPointSchema } from './rating-history';
 import { seasonSchema, seasonsOf } from './seasons';
 import { trophyCase, trophyShelfSchema } from './trophy-case';
 import { winRecord, winRecordSchema } from './win-record';
@@ -44,11 +45,12 @@ export type Profile = z.infer<typeof profileSchema>;
 /** `today` is an ISO date. */
 export function profileOf(archive: Archive, driver: Driver, today: string): Profile {
   const started = archive.entriesOf(driver.id).filter(entry => entry.status !== 'dns');
-  const entries = withCarsSpeltAlike(started);
+  const entries = withCarsNamedAlike(started);
   const appearances = appearancesIn(entries);
   const finishes = classFinishes(archive, appearances);
-  const results = historyOf(entries, finishes);
-  const ratings = ratingHistory(entries);
+  const moves = ratingMoves(entries);
+  const results = historyOf(entries, finishes, moves);
+  const ratings = moves.map(ratingPoint);
   return {
     ...driverSummary(archive, driver, today),
     ratingHistory: ratings,

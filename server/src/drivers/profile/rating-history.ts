@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Entry } from '../../archive/archive';
 import { resultId } from '../../archive/result-id';
 import { published } from '../../ratings/published';
+import { type RatingMove, ratingMoveOver } from '../rating-move';
 import { byEvent } from './appearances';
 
 export const ratingPointSchema = z
@@ -9,8 +10,9 @@ export const ratingPointSchema = z
     date: z.string(),
     rating: z.number().describe('After the event.'),
     change: z.number(),
+    shownChange: z.int(),
     eventName: z.string(),
-    resultId: z.string(),
+    resultId: z.string().describe('The result that moved the rating most.'),
   })
   .meta({ id: 'RatingPoint' });
 
@@ -22,21 +24,23 @@ export function ratingChangeOver(entries: readonly Entry[]): number | null {
   return changes.length === 0 ? null : changes.reduce((sum, change) => sum + change);
 }
 
-/** One point for each event in which the driver was rated, oldest first. */
-export function ratingHistory(entries: readonly Entry[]): RatingPoint[] {
-  const rated = entries.filter(entry => entry.ratingDelta !== null);
-  return byEvent(rated).map(atEvent => {
-    const [first] = atEvent;
-    const { event } = first;
-    const change = ratingChangeOver(atEvent) ?? 0;
-    return {
-      date: event.date,
-      rating: published(first.ratingBefore + change),
-      change: published(change),
-      eventName: event.name,
-      resultId: resultId(first),
-    };
-  });
+/** One for each event in which the driver was rated, oldest first. */
+export function ratingMoves(entries: readonly Entry[]): RatingMove[] {
+  return byEvent(entries).flatMap(atEvent => ratingMoveOver(atEvent) ?? []);
+}
+
+export function ratingPoint({ before, after, shownChange, parts }: RatingMove): RatingPoint {
+  const { entry } = parts.reduce((most, part) =>
+    Math.abs(part.shownChange) > Math.abs(most.shownChange) ? part : most,
+  );
+  return {
+    date: entry.event.date,
+    rating: published(after),
+    change: published(after - before),
+    shownChange,
+    eventName: entry.event.name,
+    resultId: resultId(entry),
+  };
 }
 
 /** Where the highest rating was first reached. */

@@ -2,6 +2,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { groupBy } from '@autocross/rules/group-by';
 import { describe, expect, it } from 'vitest';
+import { disagreementsIn } from '../../../test/careers-agree';
 import { upload } from '../../../test/results';
 import { sharedTestServer } from '../../../test/server';
 
@@ -62,5 +63,20 @@ describe.skipIf(!existsSync(FOLDER))('careers in the real national results', () 
         .soft([body.events, body.classWins, body.trophies, body.winRate], name)
         .toEqual([events, classWins, trophies, classWins / events]);
     }
+  }, 600_000);
+
+  it('have figures that agree with each other, with the club files added', async () => {
+    for (const club of ['axware', 'axtime']) {
+      const folder = join(FOLDER, '..', club);
+      for (const file of readdirSync(folder, { recursive: true, withFileTypes: true })) {
+        if (!file.isFile()) continue;
+        const content = readFileSync(join(file.parentPath, file.name));
+        await upload(server, file.name, content, { defer: 'true' });
+      }
+    }
+    await server.operator.post('/operator/publish');
+    const archive = await server.services.publisher.archive();
+    expect(archive.events.length).toBeGreaterThan(450);
+    expect(archive.drivers.flatMap(driver => disagreementsIn(archive, driver))).toEqual([]);
   }, 600_000);
 });

@@ -3,7 +3,7 @@ import { groupBy } from '@autocross/rules/group-by';
 import { z } from 'zod';
 import type { Archive, Entry } from '../../archive/archive';
 import { published } from '../../ratings/published';
-import { tallyOf } from '../career';
+import { tallyOf } from '../tally';
 import { appearancesIn, bestEntry } from './appearances';
 import { offTopPax, paxPercentile } from './pace';
 import { ratingChangeOver } from './rating-history';

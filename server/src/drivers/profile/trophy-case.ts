@@ -1,4 +1,5 @@
 import { EVENT_LEVELS } from '@autocross/rules/event';
+import { placeTaken } from '@autocross/rules/finish';
 import { z } from 'zod';
 import { byPlace } from './appearances';
 import type { HistoryRow } from './history';
@@ -15,7 +16,7 @@ export const trophyShelfSchema = z
 export function trophyCase(history: readonly HistoryRow[]): z.infer<typeof trophyShelfSchema>[] {
   const trophies = history
     .filter(row => row.trophy)
-    .sort((a, b) => byPlace(a.position, b.position));
+    .sort((a, b) => byPlace(placeTaken(a), placeTaken(b)));
   return EVENT_LEVELS.toReversed().flatMap(level => {
     const shelf = trophies.filter(row => row.level === level);
     if (shelf.length === 0) return [];

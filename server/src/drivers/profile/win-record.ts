@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { tallyOf } from '../career';
+import { tallyOf } from '../tally';
 import type { ClassFinish } from './class-finish';
 
 export const winRecordSchema = z
@@ -16,7 +16,7 @@ export function winRecord(finishes: readonly ClassFinish[]): z.infer<typeof winR
   const entries = finishes.map(finish => finish.entry);
   const contested = tallyOf(entries.filter(entry => entry.class.fieldSize > 1));
   return {
-    unopposedWins: tallyOf(entries).unopposedWins,
+    unopposedWins: tallyOf(entries).classWins - contested.classWins,
     contestedEvents: contested.events,
     contestedWins: contested.classWins,
     opponentsFaced: finishes.reduce((sum, finish) => sum + finish.opponentsFaced, 0),

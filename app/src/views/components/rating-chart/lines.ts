@@ -2,7 +2,7 @@ import type { ColorName } from '~/lib/theme';
 import type { DatedRating } from './plot';
 
 export interface RatingPoint extends DatedRating {
-  change: number;
+  shownChange: number;
   eventName: string;
   resultId: string;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useLargeText, useTheme } from '~/hooks/use-theme';
-import { formatDate, formatRating } from '~/lib/format';
+import { formatDate, formatRating, joinFacts } from '~/lib/format';
 import { space, TARGET } from '~/lib/theme';
 import { Change } from '../change';
 import { Icon } from '../icon';
@@ -18,10 +18,11 @@ interface Props {
 /** Names the chosen event. Its lines never wrap, or the chart would jump under the finger. */
 export function Readout({ lines, point, onOpen }: Props): ReactElement {
   const isLarge = useLargeText();
+  const owner = lines.length > 1 ? lines.find(line => line.points.includes(point)) : undefined;
   const figures = lines.length === 1 && (
     <View style={isLarge ? styles.figuresBelow : styles.figures}>
       <Text bold>{formatRating(point.rating)}</Text>
-      <Change value={point.change} size={12} />
+      <Change value={point.shownChange} size={12} />
     </View>
   );
   return (
@@ -39,7 +40,7 @@ export function Readout({ lines, point, onOpen }: Props): ReactElement {
             {point.eventName}
           </Text>
           <Text size={12} color="quiet" numberOfLines={1}>
-            {formatDate(point.date)}
+            {joinFacts([owner?.name, formatDate(point.date)])}
           </Text>
           {isLarge && figures}
         </View>

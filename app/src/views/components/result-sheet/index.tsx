@@ -1,3 +1,4 @@
+import type { EventStatus } from '@autocross/rules/event';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResult } from '~/hooks/use-result';
@@ -17,7 +18,7 @@ interface Props {
   /** The sheet is closed while there is none. */
   resultId: string | null | undefined;
   /** The row that was tapped. With it the runs show at once, and with no signal. */
-  row?: Result;
+  row?: Result & { eventStatus: EventStatus };
   onClose: () => void;
 }
 
@@ -31,6 +32,7 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
   // A saved copy under this ID may be of whoever held the place before.
   const detail = row && query.data?.driverId !== row.driverId ? undefined : query.data;
   const result = detail ?? row;
+  const eventStatus = detail?.event.status ?? row?.eventStatus ?? 'final';
 
   const loading = (
     <Card>
@@ -49,8 +51,8 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
     <Sheet visible title={result?.driverName || t('result.title')} onClose={onClose}>
       {result && (
         <>
-          <Summary result={result} detail={detail} onLeave={onClose} />
-          <Runs result={result} />
+          <Summary result={result} detail={detail} eventStatus={eventStatus} onLeave={onClose} />
+          {eventStatus !== 'scheduled' && <Runs result={result} />}
           <Times result={result} detail={detail} />
         </>
       )}

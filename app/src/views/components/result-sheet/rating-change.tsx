@@ -22,7 +22,9 @@ export function RatingChange({ detail, onLeave }: Props): ReactElement {
   const linkTo = useDriverLink();
   const { rating } = detail;
 
-  if (!rating || rating.opponents.length === 0) {
+  const otherClasses = rating?.otherClasses ?? [];
+
+  if (!rating || rating.opponents.length + otherClasses.length === 0) {
     return (
       <Card title={t('result.rating.title')} padded>
         <Text size={14} color="quiet">
@@ -31,6 +33,10 @@ export function RatingChange({ detail, onLeave }: Props): ReactElement {
       </Card>
     );
   }
+  const places = t('result.rating.places', {
+    expected: rating.expectedPlace.toFixed(1),
+    place: formatOrdinal(rating.place),
+  });
   return (
     <Card title={t('result.rating.title')} testID="rating-change">
       <Row
@@ -42,25 +48,36 @@ export function RatingChange({ detail, onLeave }: Props): ReactElement {
             })}
           </Text>
         }
-        subtitle={t('result.rating.places', {
-          expected: rating.expectedPlace.toFixed(1),
-          place: formatOrdinal(rating.place),
-        })}
-        value={<Change value={rating.change} decimals={1} size={20} />}
+        subtitle={otherClasses.length > 0 ? t('result.rating.allClasses') : places}
+        value={<Change value={Math.round(rating.after) - Math.round(rating.before)} size={20} />}
       />
+      {otherClasses.map(({ classCode, change }) => (
+        <Row
+          key={classCode}
+          title={<Text bold>{t('result.rating.otherClass', { classCode })}</Text>}
+          value={<Change value={change} size={16} />}
+        />
+      ))}
+      {otherClasses.length > 0 && (
+        <Row
+          title={<Text bold>{t('result.rating.thisClass', { classCode: detail.classCode })}</Text>}
+          subtitle={places}
+          value={<Change value={rating.change} size={16} />}
+        />
+      )}
       {rating.opponents.map(({ driverId, name, outcome, points, rating: theirs }, index) => (
         <Row
           key={index}
           title={t(`result.rating.${outcome}`, { name: name || t('result.noName') })}
           subtitle={t('result.rating.rated', { rating: formatRating(theirs) })}
-          value={<Change value={points} decimals={1} />}
+          value={<Change value={points} />}
           {...(name !== '' && linkTo({ id: driverId }, onLeave))}
         />
       ))}
       {rating.others.count > 0 && (
         <Row
           title={t('result.rating.others', { count: rating.others.count })}
-          value={<Change value={rating.others.points} decimals={1} />}
+          value={<Change value={rating.others.points} />}
         />
       )}
       <LinkRow
@@ -76,10 +93,12 @@ export function RatingChange({ detail, onLeave }: Props): ReactElement {
 
 function whyNone(
   detail: ResultDetail,
-): 'live' | 'unrated' | 'timeOnly' | 'noTime' | 'noName' | 'alone' {
+): 'live' | 'unrated' | 'timeOnly' | 'noTime' | 'noName' | 'secondEntry' | 'noPlace' | 'alone' {
   if (detail.event.status !== 'final') return 'live';
   if (!detail.event.rated) return 'unrated';
   if (!detail.counted) return 'timeOnly';
   if (detail.status !== 'finished') return 'noTime';
-  return detail.driverId === null ? 'noName' : 'alone';
+  if (detail.driverId === null) return 'noName';
+  if (detail.secondEntry) return 'secondEntry';
+  return detail.position === null ? 'noPlace' : 'alone';
 }

@@ -1,10 +1,13 @@
+import type { EventStatus } from '@autocross/rules/event';
+import { placeTaken, winsClass } from '@autocross/rules/finish';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDriverLink } from '~/hooks/use-driver-link';
 import type { Result } from '~/lib/api/events';
 import type { ResultDetail } from '~/lib/api/profiles';
-import { formatDate, formatOrdinal, joinFacts } from '~/lib/format';
+import { finishText } from '~/lib/finish-text';
+import { formatDate, joinFacts } from '~/lib/format';
 import { Card } from '../card';
 import { LinkRow } from '../link-row';
 import { PositionBadge } from '../position-badge';
@@ -15,29 +18,25 @@ import { TrophyMark } from '../trophy-mark';
 interface Props {
   result: Result;
   detail: ResultDetail | undefined;
+  eventStatus: EventStatus;
   onLeave: () => void;
 }
 
 /** The finish, with links to its event and its driver but not to the screen under the sheet. */
-export function Summary({ result, detail, onLeave }: Props): ReactElement {
+export function Summary({ result, detail, eventStatus, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const screen = useRoute().name;
   const linkTo = useDriverLink();
-  const { driverId, eventId, classCode, carClass, position } = result;
+  const { driverId, eventId, classCode, carClass } = result;
 
-  const place =
-    position === null
-      ? t(`result.status.${result.status}`)
-      : detail
-        ? t('result.placeOf', { place: formatOrdinal(position), of: detail.fieldSize })
-        : formatOrdinal(position);
-  const unopposed = position === 1 && detail?.fieldSize === 1;
+  const place = finishText(t, detail ?? result, eventStatus);
+  const unopposed = winsClass(result) && detail?.fieldSize === 1 && eventStatus === 'final';
 
   return (
     <Card>
       <Row
-        left={<PositionBadge position={position} />}
+        left={eventStatus !== 'scheduled' && <PositionBadge position={placeTaken(result)} />}
         title={
           <Text bold>
             {joinFacts([place, detail?.className || classCode, unopposed && t('result.unopposed')])}

@@ -36,9 +36,9 @@ export function Times({ result, detail }: Props): ReactElement | null {
       )}
       {gapToTrophy !== 0 && (
         <FactRow
-          label={t('result.gapToTrophy')}
+          label={t(gapToTrophy > 0 ? 'result.gapToTrophy' : 'result.aheadOfTrophy')}
           note={gapNote}
-          value={formatSigned(gapToTrophy, 3)}
+          value={gapToTrophy > 0 ? formatSigned(gapToTrophy, 3) : formatSeconds(-gapToTrophy)}
         />
       )}
     </Card>

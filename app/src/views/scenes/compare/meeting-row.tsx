@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -19,12 +20,14 @@ export function MeetingRow({ meeting, names, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLarge = useLargeText();
-  const { eventName, date, first, second } = meeting;
+  const navigation = useNavigation();
+  const { eventId, eventName, date, first, second } = meeting;
 
   const [left, right] = [first, second].map((finish, side) => {
-    const { overallPosition: place, classCode, resultId } = finish;
+    const { overallPosition: place, classCode, resultId, status } = finish;
     const other = (side === 0 ? second : first).overallPosition;
-    const told = place === null ? t('compare.noPosition') : formatOrdinal(place);
+    const whyNone = status === 'finished' ? t('compare.noPosition') : t(`result.runStatus.${status}`);
+    const told = place === null ? whyNone : formatOrdinal(place);
     return (
       <Pressable
         key={side}
@@ -33,7 +36,13 @@ export function MeetingRow({ meeting, names, onOpen }: Props): ReactElement {
         onPress={() => onOpen(resultId)}
         style={({ pressed }) => [styles.finish, pressed && { backgroundColor: colors.pressed }]}
       >
-        <PositionBadge position={place} muted={other === null || (place ?? Infinity) > other} />
+        {place === null ? (
+          <Text size={14} bold color={status === 'finished' ? 'quiet' : 'fall'}>
+            {whyNone}
+          </Text>
+        ) : (
+          <PositionBadge position={place} muted={other === null || place > other} />
+        )}
         <Text size={12} color="quiet">
           {classCode}
         </Text>
@@ -41,14 +50,18 @@ export function MeetingRow({ meeting, names, onOpen }: Props): ReactElement {
     );
   });
   const event = (
-    <View style={isLarge ? styles.eventAbove : styles.event}>
-      <Text size={14} align="center">
+    <Pressable
+      role="button"
+      onPress={() => navigation.dispatch(StackActions.push('EventResults', { eventId, classCode: first.classCode }))}
+      style={({ pressed }) => [isLarge ? styles.eventAbove : styles.event, pressed && { backgroundColor: colors.pressed }]}
+    >
+      <Text size={14} color="link" align="center">
         {eventName}
       </Text>
       <Text size={12} color="quiet" align="center">
         {formatDate(date)}
       </Text>
-    </View>
+    </Pressable>
   );
 
   const look = { backgroundColor: colors.surface, borderColor: colors.hairline };
@@ -74,5 +87,5 @@ const styles = StyleSheet.create({
     padding: space.sm,
   },
   event: { flex: 1, justifyContent: 'center', paddingVertical: space.sm },
-  eventAbove: { paddingTop: space.sm, paddingHorizontal: space.lg },
+  eventAbove: { minHeight: TARGET, paddingTop: space.sm, paddingHorizontal: space.lg },
 });

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useDriverLink } from '~/hooks/use-driver-link';
 import { useLargeText, useTheme } from '~/hooks/use-theme';
 import type { Comparison } from '~/lib/api/profiles';
-import { joinFacts } from '~/lib/format';
+import { joinFacts, timesScored } from '~/lib/format';
 import { space, TARGET } from '~/lib/theme';
 import { Text } from '~/views/components/text';
 
@@ -15,7 +15,7 @@ export function Scoreboard({ comparison }: { comparison: Comparison }): ReactEle
   const linkTo = useDriverLink();
   const isLarge = useLargeText();
   const { first, second, overall, meetings } = comparison;
-  const isScored = overall.ahead + overall.behind + overall.tied > 0;
+  const isScored = timesScored(overall) > 0;
   const sides = [
     { driver: first, score: overall.ahead },
     { driver: second, score: overall.behind },

@@ -6,6 +6,7 @@ import { useLargeText, useTheme } from '~/hooks/use-theme';
 import type { DriverSummary } from '~/lib/api/drivers';
 import type { Profile } from '~/lib/api/profiles';
 import { formatCount, formatPercent, formatRating } from '~/lib/format';
+import { eventsTowardsRank } from '~/lib/rank-text';
 import { space } from '~/lib/theme';
 import { Card } from '~/views/components/card';
 import { Change } from '~/views/components/change';
@@ -23,7 +24,7 @@ interface Props extends Pick<SectionProps, 'showResults'> {
 export function Headlines({ driver, ranks, show, showResults }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { rank, ratingChange, classWins, events, trophies } = driver;
+  const { rank, shownChange, classWins, events, trophies } = driver;
   const explain = (): void => navigation.navigate('HowRatingsWork');
 
   return (
@@ -31,12 +32,12 @@ export function Headlines({ driver, ranks, show, showResults }: Props): ReactEle
       <View style={styles.grid}>
         {rank === null ? (
           <Headline label={t('profile.nationalRank')} onPress={explain}>
-            <View>
+            <View style={styles.unranked}>
               <Text size={16} bold>
                 {t('common.unranked')}
               </Text>
               <Text size={12} color="quiet">
-                {ranks ? t('profile.moreEvents', { count: ranks.eventsNeeded }) : ' '}
+                {ranks ? eventsTowardsRank(t, ranks) : ' '}
               </Text>
             </View>
           </Headline>
@@ -53,7 +54,7 @@ export function Headlines({ driver, ranks, show, showResults }: Props): ReactEle
         )}
         <Headline label={t('profile.rating')} onPress={explain}>
           <Figure value={formatRating(driver.rating)} />
-          {ratingChange !== null && <Change value={ratingChange} />}
+          <Change value={shownChange} />
         </Headline>
         <Headline label={t('profile.winRate')} onPress={() => showResults({ wins: true })}>
           {events > 0 ? (
@@ -124,6 +125,7 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     borderBottomWidth: 1,
   },
+  unranked: { flexShrink: 1, paddingRight: space.sm },
   // The figure before it ends in a space, for screen readers.
   after: { marginLeft: -space.sm },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },

@@ -1,3 +1,4 @@
+import type { HistoryFilter } from '@autocross/rules/history';
 import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTappedDriver } from '~/hooks/use-driver-link';
@@ -16,7 +17,7 @@ import { Actions } from './actions';
 import { Header } from './header';
 import { itemsOf } from './items';
 import { ProfileList } from './profile-list';
-import type { HistoryFilter } from './results/filter';
+import { filterIn, paramsOf } from './results/filter';
 import { SectionTabs } from './section-tabs';
 import { type Section, SECTIONS } from './sections';
 
@@ -27,7 +28,7 @@ export function DriverProfileScreen({
   const { t } = useTranslation();
   const { driverId } = route.params;
   const section = SECTIONS.find(name => name === route.params.show) ?? 'overview';
-  const [filter, setFilter] = useState<HistoryFilter>({});
+  const filter = useMemo(() => filterIn(route.params), [route.params]);
   const [resultId, openResult] = useState<string | null>(null);
 
   const query = useDriverProfile(driverId);
@@ -52,11 +53,8 @@ export function DriverProfileScreen({
     [navigation],
   );
   const showResults = useCallback(
-    (next: HistoryFilter) => {
-      setFilter(next);
-      show('results');
-    },
-    [show],
+    (next: HistoryFilter) => navigation.setParams({ show: 'results', ...paramsOf(next) }),
+    [navigation],
   );
 
   const items = useMemo(

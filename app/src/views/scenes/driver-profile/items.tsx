@@ -1,8 +1,8 @@
+import type { HistoryFilter } from '@autocross/rules/history';
 import { Form } from './form';
 import { opponentItems } from './opponents';
 import { Overview } from './overview';
 import { resultItems } from './results';
-import type { HistoryFilter } from './results/filter';
 import { block, type Item, type Section, type SectionProps } from './sections';
 import { trophyItems } from './trophies';
 

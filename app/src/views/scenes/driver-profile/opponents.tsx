@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Opponent } from '~/lib/api/profiles';
-import { formatScoreline, joinFacts } from '~/lib/format';
+import { formatScoreline, timesScored } from '~/lib/format';
 import { Row } from '~/views/components/row';
 import { SectionHeader } from '~/views/components/section-header';
 import { Text } from '~/views/components/text';
@@ -32,20 +32,27 @@ function OpponentRow(props: { driverId: string; opponent: Opponent }): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { driver, classMeetings, overall, inClass } = props.opponent;
-  const lead = overall.ahead - overall.behind;
+  const lead = inClass.ahead - inClass.behind;
+  const onPax = timesScored(overall);
   const params = { driverId: props.driverId, otherId: driver.id };
 
   return (
     <Row
       chevron
       title={driver.name}
-      subtitle={joinFacts([
-        t('profile.opponents.met', { count: classMeetings }),
-        formatScoreline(inClass),
-      ])}
+      subtitle={
+        <>
+          <Text size={14} color="quiet">{t('profile.opponents.met', { count: classMeetings })}</Text>
+          {onPax > 0 && (
+            <Text size={12} color="quiet">
+              {t('profile.opponents.overall', { record: formatScoreline(overall), count: onPax })}
+            </Text>
+          )}
+        </>
+      }
       value={
         <Text bold color={lead > 0 ? 'rise' : lead < 0 ? 'fall' : 'text'}>
-          {formatScoreline(overall)}
+          {formatScoreline(inClass)}
         </Text>
       }
       onPress={() => navigation.dispatch(StackActions.push('Compare', params))}

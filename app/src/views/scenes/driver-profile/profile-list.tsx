@@ -37,7 +37,7 @@ export function ProfileList(props: Props): ReactElement {
   const { name, header, tabs, items, page, empty, onRefresh } = props;
   const navigation = useNavigation();
   const list = useRef<FlashListRef<Item>>(null);
-  const scrolled = useRef({ offset: 0, tabsAt: 0 });
+  const scrolled = useRef({ page, offset: 0, tabsAt: 0 });
   const [isNameHidden, setNameHidden] = useState(false);
 
   usePageTitle(name);
@@ -46,6 +46,9 @@ export function ProfileList(props: Props): ReactElement {
   }, [navigation, name, isNameHidden]);
 
   useLayoutEffect(() => {
+    // Layout effects also run again when a covered screen comes back.
+    if (scrolled.current.page === page) return;
+    scrolled.current.page = page;
     const { offset, tabsAt } = scrolled.current;
     if (offset > tabsAt) list.current?.scrollToOffset({ offset: tabsAt, animated: false });
   }, [page]);

@@ -1,6 +1,6 @@
+import type { HistoryFilter } from '@autocross/rules/history';
 import type { ReactElement } from 'react';
 import type { Profile } from '~/lib/api/profiles';
-import type { HistoryFilter } from './results/filter';
 
 export const SECTIONS = ['overview', 'results', 'trophies', 'form', 'opponents'] as const;
 export type Section = (typeof SECTIONS)[number];

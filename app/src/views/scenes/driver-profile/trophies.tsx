@@ -1,7 +1,9 @@
+import type { EventLevel } from '@autocross/rules/event';
+import { filterHistory, totalsOf } from '@autocross/rules/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Profile } from '~/lib/api/profiles';
+import type { HistoryRow } from '~/lib/api/profiles';
 import { space } from '~/lib/theme';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
@@ -14,8 +16,6 @@ import { Nothing } from './nothing';
 import { block, type Item, type SectionProps } from './sections';
 import { tallyLine } from './tally-line';
 
-type Shelf = Profile['trophyCase'][number];
-
 /** More than this on a shelf are counted and not drawn. */
 const MOST_DRAWN = 36;
 
@@ -26,9 +26,9 @@ export function trophyItems(props: SectionProps): Item[] {
   const byId = new Map(results.map(result => [result.id, result]));
   return [
     block('trophy-case', <TrophyCase {...props} />),
-    ...trophyCase.flatMap((shelf): Item[] => [
-      { key: shelf.level, kind: 'heading', element: <ShelfHeader {...shelf} /> },
-      ...shelf.resultIds
+    ...trophyCase.flatMap(({ level, resultIds }): Item[] => [
+      { key: level, kind: 'heading', element: <ShelfHeader level={level} results={results} /> },
+      ...resultIds
         .flatMap(id => byId.get(id) ?? [])
         .map((result): Item => ({
           key: `trophy ${result.id}`,
@@ -48,7 +48,7 @@ function TrophyCase({ profile, showResults }: SectionProps): ReactElement {
           <Row
             key={level}
             chevron
-            title={t(`profile.levels.${level}`)}
+            title={t(`profile.trophiesAt.${level}`)}
             subtitle={
               <View aria-hidden style={styles.shelf}>
                 {resultIds.slice(0, MOST_DRAWN).map((id, index) => (
@@ -72,12 +72,13 @@ function TrophyCase({ profile, showResults }: SectionProps): ReactElement {
   );
 }
 
-function ShelfHeader({ level, wins, resultIds }: Shelf): ReactElement {
+function ShelfHeader({ level, results }: { level: EventLevel; results: HistoryRow[] }): ReactElement {
   const { t } = useTranslation();
+  const { classWins, trophies } = totalsOf(filterHistory(results, { level, trophies: true }));
   return (
     <SectionHeader
       title={t(`profile.levels.${level}`)}
-      detail={tallyLine(t, { classWins: wins, trophies: resultIds.length })}
+      detail={tallyLine(t, { classWins, trophies })}
     />
   );
 }

@@ -25,11 +25,11 @@ export function Browse({ filter, onFilter, pressOf }: Props): ReactElement {
 
   return (
     <RankingList
+      key={JSON.stringify(filter)}
       ranking={ranking}
       onShowAll={filter.region || filter.classCode ? () => onFilter({}) : undefined}
-      header={
-        <>
-          <RecentDrivers pressOf={pressOf} />
+      above={<RecentDrivers pressOf={pressOf} />}
+      bar={
           <RankingFilters filter={filter} onChange={onFilter} total={ranking.data?.total}>
             {!!driverId && (
               <Chip
@@ -39,7 +39,6 @@ export function Browse({ filter, onFilter, pressOf }: Props): ReactElement {
               />
             )}
           </RankingFilters>
-        </>
       }
     />
   );

@@ -10,6 +10,7 @@ const hale = {
   rankedCount: 1018,
   rating: 1712.4,
   ratingChange: -8.2,
+  shownChange: -8,
   events: 31,
   classWins: 9,
   trophies: 15,

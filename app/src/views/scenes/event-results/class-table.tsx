@@ -25,6 +25,7 @@ export function ClassTable({ eventClass, eventStatus, results, onRefresh }: Prop
   const opened = tapped && sameEntry(results, tapped);
   const decidedOn = t(eventClass.indexed ? 'eventResults.paxTime' : 'eventResults.time');
   const entrants = entrantsText(t, eventClass.entrantCount);
+  const absent = eventStatus === 'final' ? results.filter(({ status }) => status === 'dns') : [];
 
   function relationTo({ driverId }: Result): 'you' | 'rival' | undefined {
     if (driverId === null) return undefined;
@@ -35,7 +36,7 @@ export function ClassTable({ eventClass, eventStatus, results, onRefresh }: Prop
   return (
     <>
       <SectionHeader
-        title={joinFacts([entrants, !eventClass.counted && t('eventResults.notCounted')])}
+        title={joinFacts([entrants, absent.length > 0 && t('eventResults.absent', { count: absent.length }), !eventClass.counted && t('eventResults.notCounted')])}
         detail={eventStatus === 'scheduled' ? undefined : decidedOn}
       />
       <List
@@ -52,7 +53,7 @@ export function ClassTable({ eventClass, eventStatus, results, onRefresh }: Prop
           />
         )}
       />
-      <ResultSheet resultId={opened?.id} row={opened} onClose={() => setTapped(undefined)} />
+      <ResultSheet resultId={opened?.id} row={opened && { ...opened, eventStatus }} onClose={() => setTapped(undefined)} />
     </>
   );
 }

@@ -1,10 +1,11 @@
+import { placeTaken } from '@autocross/rules/finish';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLargeText } from '~/hooks/use-theme';
 import type { EventSummary, Result } from '~/lib/api/events';
-import { formatSeconds, joinFacts } from '~/lib/format';
+import { formatSeconds, formatSigned, joinFacts } from '~/lib/format';
 import { space } from '~/lib/theme';
 import { PositionBadge } from '~/views/components/position-badge';
 import { Row } from '~/views/components/row';
@@ -30,7 +31,8 @@ export function EntrantRow({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const isLarge = useLargeText();
-  const { position, carClass, classCode, car, gap, trophy } = result;
+  const { carClass, classCode, car, gap, trophy } = result;
+  const position = placeTaken(result);
   const workings = workingsOf(t, result, indexed);
   const carLine = joinFacts([carClass !== classCode && carClass, car]);
 
@@ -63,7 +65,7 @@ export function EntrantRow({
         </>
       }
       value={outcomeOf(t, result, indexed, eventStatus)}
-      subvalue={gap !== null && position !== 1 ? `+${formatSeconds(gap)}` : undefined}
+      subvalue={gap !== null && position !== 1 ? formatSigned(gap, 3) : undefined}
     />
   );
 }

@@ -1,6 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEventFilters, useEventSearch } from '~/hooks/use-events';
+import { useTypedParam } from '~/hooks/use-typed-param';
+import type { TabProps } from '~/lib/nav/routes';
 import { ChipBar } from '~/views/components/chip';
 import { EmptyState } from '~/views/components/empty-state';
 import { PickerChip } from '~/views/components/picker-chip';
@@ -8,18 +10,17 @@ import { QueryState } from '~/views/components/query-state';
 import { HeaderSearch } from '~/views/components/search-field';
 import { EventList } from './event-list';
 
-export function EventsScreen(): ReactElement {
+export function EventsScreen({ route, navigation }: TabProps<'Events'>): ReactElement {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
-  const [year, setYear] = useState<number>();
-  const [region, setRegion] = useState<string>();
-  const { query: events, filter, loadMore } = useEventSearch(typed, year, region);
+  const { q, region } = route.params ?? {};
+  const year = Math.trunc(Number(route.params?.year)) || undefined;
+  const search = useTypedParam(q, text => navigation.setParams({ q: text }));
+  const { query: events, filter, loadMore } = useEventSearch(search.text, year, region);
   const filters = useEventFilters();
 
   function showAll(): void {
-    setTyped('');
-    setYear(undefined);
-    setRegion(undefined);
+    search.type('');
+    navigation.setParams({ year: undefined, region: undefined });
   }
 
   const empty =
@@ -40,21 +41,21 @@ export function EventsScreen(): ReactElement {
 
   return (
     <>
-      <HeaderSearch label={t('events.search')} value={typed} onChangeText={setTyped} />
+      <HeaderSearch label={t('events.search')} value={search.text} onChangeText={search.type} />
       <ChipBar>
         <PickerChip
           title={t('events.year')}
           anyLabel={t('events.allYears')}
           options={(filters.data?.years ?? []).map(value => ({ value, label: String(value) }))}
           value={year}
-          onChange={setYear}
+          onChange={value => navigation.setParams({ year: value?.toString() })}
         />
         <PickerChip
           title={t('events.region')}
           anyLabel={t('events.allRegions')}
           options={(filters.data?.regions ?? []).map(value => ({ value, label: value }))}
           value={region}
-          onChange={setRegion}
+          onChange={value => navigation.setParams({ region: value })}
         />
       </ChipBar>
       <QueryState query={events}>

@@ -6,6 +6,7 @@ import { useDriverLink } from '~/hooks/use-driver-link';
 import { useTheme } from '~/hooks/use-theme';
 import type { Profile } from '~/lib/api/profiles';
 import { formatCount, formatRating, joinFacts } from '~/lib/format';
+import { eventsTowardsRank } from '~/lib/rank-text';
 import { space } from '~/lib/theme';
 import { Card } from '~/views/components/card';
 import { Change } from '~/views/components/change';
@@ -16,7 +17,7 @@ export function RankCard({ driver }: { driver: Profile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const linkTo = useDriverLink();
-  const { id, name, region, usualClass, rank, rankedCount, rating, ratingChange, ranks } = driver;
+  const { id, name, region, usualClass, rank, rankedCount, rating, shownChange, ranks } = driver;
 
   return (
     <Card>
@@ -41,16 +42,16 @@ export function RankCard({ driver }: { driver: Profile }): ReactElement {
           <Text size={14} color="quiet">
             {rank
               ? t('home.rankOf', { total: formatCount(rankedCount) })
-              : t('home.eventsNeeded', { count: ranks.eventsNeeded })}
+              : eventsTowardsRank(t, ranks)}
           </Text>
         </Figure>
         <Figure label={t('home.rating')} onPress={() => navigation.navigate('HowRatingsWork')}>
           <Text size={rank ? 40 : 28} bold style={styles.number}>
             {formatRating(rating)}
           </Text>
-          {ratingChange !== null && (
+          {shownChange != null && (
             <Text size={14} color="quiet">
-              <Change value={ratingChange} /> {t('home.sinceLast')}
+              <Change value={shownChange} /> {t('home.sinceLast')}
             </Text>
           )}
         </Figure>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type RankingFilter, useRanking } from '~/hooks/use-ranking';
 import type { ScreenProps } from '~/lib/nav/routes';
 import { Chip } from '~/views/components/chip';
+import { NotListed } from './not-listed';
 import { RankingFilters } from './ranking-filters';
 import { RankingList } from './ranking-list';
 
@@ -24,6 +25,7 @@ export function RankingScreen({ route, navigation }: ScreenProps<'Ranking'>): Re
           />
         )}
       </RankingFilters>
+      {!!driverId && ranking.data && <NotListed driverId={driverId} listed={ranking.data.drivers} />}
       <RankingList
         key={[region, classCode, driverId].join()}
         ranking={ranking}

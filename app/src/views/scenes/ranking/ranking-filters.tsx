@@ -1,13 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type RankingChoices, type RankingFilter, useRankingChoices } from '~/hooks/use-ranking';
 import { useTheme } from '~/hooks/use-theme';
 import { formatCount, joinFacts } from '~/lib/format';
+import { space } from '~/lib/theme';
+import { Button } from '~/views/components/button';
 import { ChipBar } from '~/views/components/chip';
 import { PickerChip } from '~/views/components/picker-chip';
 import type { PickerOption } from '~/views/components/picker-sheet';
-import { SectionHeader } from '~/views/components/section-header';
+import { Text } from '~/views/components/text';
 
 interface Props {
   filter: RankingFilter;
@@ -25,17 +28,27 @@ function optionsOf(choices: RankingChoices['regions']): PickerOption<string>[] {
 /** Names a ranking and chooses which one to show. */
 export function RankingFilters({ filter, onChange, total, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const { regions, classes } = useRankingChoices(filter);
   const chosen = joinFacts([filter.region, filter.classCode]);
   return (
     <>
-      <SectionHeader
-        title={chosen ? t('drivers.ranking.of', { filter: chosen }) : t('drivers.ranking.national')}
-        detail={
-          total ? t('drivers.ranking.total', { count: total, shown: formatCount(total) }) : ''
-        }
-      />
+      <View style={[styles.heading, styles.bar, { backgroundColor: colors.ground, borderColor: colors.hairline }]}>
+        <View style={styles.title}>
+          <Text heading size={14} numberOfLines={2}>
+            {chosen ? t('drivers.ranking.of', { filter: chosen }) : t('drivers.ranking.national')}
+          </Text>
+          <Text size={12} color="quiet">
+            {total ? t('drivers.ranking.total', { count: total, shown: formatCount(total) }) : ' '}
+          </Text>
+        </View>
+        <Button
+          variant="link"
+          label={t('titles.HowRatingsWork')}
+          onPress={() => navigation.navigate('HowRatingsWork')}
+        />
+      </View>
       <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.hairline }]}>
         <ChipBar>
           <PickerChip
@@ -59,4 +72,7 @@ export function RankingFilters({ filter, onChange, total, children }: Props): Re
   );
 }
 
-const styles = StyleSheet.create({ bar: { borderBottomWidth: StyleSheet.hairlineWidth } });
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, paddingHorizontal: space.lg },
+  title: { flexGrow: 1, flexBasis: 120, paddingVertical: space.xs },
+  bar: { borderBottomWidth: StyleSheet.hairlineWidth } });

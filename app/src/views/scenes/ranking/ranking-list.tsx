@@ -8,7 +8,7 @@ import { useLargeText } from '~/hooks/use-theme';
 import { useUser } from '~/store/session';
 import { EmptyState } from '~/views/components/empty-state';
 import { ErrorState } from '~/views/components/error-state';
-import { List } from '~/views/components/list';
+import { PinningList } from '~/views/components/pinning-list';
 import { SavedCopyBanner } from '~/views/components/query-state';
 import { ListSkeleton } from '~/views/components/skeleton';
 import { RankingRow } from './ranking-row';
@@ -20,13 +20,14 @@ interface Props {
   ranking: UseInfiniteQueryResult<Ranking>;
   /** The driver to open at, and to tint. */
   driverId?: string;
-  /** Scrolls with the rows, and stays while they load. */
-  header?: ReactElement;
+  /** Over the rows, even while they load. The first scrolls away, and the second stays. */
+  above?: ReactElement;
+  bar?: ReactElement;
   /** Given while a filter is on. */
   onShowAll?: () => void;
 }
 
-export function RankingList({ ranking, driverId, header, onShowAll }: Props): ReactElement {
+export function RankingList({ ranking, driverId, onShowAll, ...header }: Props): ReactElement {
   const linkTo = useDriverLink();
   const myId = useUser()?.driverId;
   const rivalIds = useRivalIds();
@@ -46,7 +47,7 @@ export function RankingList({ ranking, driverId, header, onShowAll }: Props): Re
   return (
     <>
       <SavedCopyBanner query={ranking} />
-      <List
+      <PinningList
         // A list reads its starting row once, so it starts again when that row is first known.
         key={driverId && `${drivers.length > 0}`}
         testID="ranking"
@@ -59,7 +60,7 @@ export function RankingList({ ranking, driverId, header, onShowAll }: Props): Re
         onStartReachedThreshold={1}
         onEndReached={ranking.hasNextPage ? later : undefined}
         onEndReachedThreshold={1.5}
-        ListHeaderComponent={header}
+        {...header}
         ListEmptyComponent={<NoRows ranking={ranking} onShowAll={onShowAll} />}
         ListFooterComponent={<MoreRows ranking={ranking} onRetry={later} />}
         renderItem={({ item }) => (

@@ -26,7 +26,7 @@ export function RankingRow({ driver, tinted, ...press }: Props): ReactElement {
         </Text>
       }
       value={formatRating(driver.rating)}
-      subvalue={driver.ratingChange === null ? undefined : <Change value={driver.ratingChange} />}
+      subvalue={<Change value={driver.shownChange} />}
       {...press}
     />
   );

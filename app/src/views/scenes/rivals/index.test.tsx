@@ -17,6 +17,7 @@ const rival = (
   rank,
   rating: 1600 - ratingGap,
   ratingGap,
+  shownGap: Math.round(ratingGap),
   record: { ahead: 0, behind: 0, tied: 0, ...record },
 });
 
@@ -35,6 +36,18 @@ test('each rival has a rank, a record and a gap', async () => {
   expect(ann).toHaveTextContent('4Ann LeeRecord 1–3−52you trail');
   expect(bo).toHaveTextContent('9Bo DiazRecord 2–2–10level');
   expect(di).toHaveTextContent('–Di MossUnranked · No shared events+140you lead');
+});
+
+test('a rival met only where there was no PAX time has still been met', async () => {
+  const classRecord = { ahead: 2, behind: 0, tied: 0 };
+  const met = [
+    { ...items[3], classRecord, sharedEvents: 2 },
+    { ...items[3], id: '5', sharedEvents: 1 },
+  ];
+  serve({ 'GET /me/rivals': { items: met } });
+  await renderApp('/rivals', { user });
+  expect(await screen.findByText(/In class 2–0/)).toBeTruthy();
+  expect(screen.getByText(/1 shared event/)).toBeTruthy();
 });
 
 test('an unfollow that fails says why, and the rival comes back', async () => {

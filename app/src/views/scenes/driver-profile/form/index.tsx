@@ -17,7 +17,7 @@ export function Form(props: SectionProps): ReactElement {
   const { profile, showResults } = props;
   if (profile.events === 0) return <Nothing of="form" />;
 
-  const stintRow = (stint: Stint, by: 'classCode' | 'car'): ReactElement => (
+  const stintRow = (stint: Stint, by: 'carClass' | 'car'): ReactElement => (
     <Row
       chevron
       key={stint.name}
@@ -38,7 +38,7 @@ export function Form(props: SectionProps): ReactElement {
       <ConeCard {...props} />
       <FoldingCard
         title={t('profile.form.classes')}
-        rows={profile.classes.map(stint => stintRow(stint, 'classCode'))}
+        rows={profile.classes.map(stint => stintRow(stint, 'carClass'))}
       />
       <FoldingCard
         title={t('profile.form.cars')}

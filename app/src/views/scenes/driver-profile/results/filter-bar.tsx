@@ -1,3 +1,4 @@
+import type { HistoryFilter } from '@autocross/rules/history';
 import { EVENT_LEVELS } from '@autocross/rules/event';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Button } from '~/views/components/button';
 import { Chip, ChipBar } from '~/views/components/chip';
 import { PickerChip } from '~/views/components/picker-chip';
 import { Text } from '~/views/components/text';
-import type { HistoryFilter } from './filter';
 
 interface Props {
   results: readonly HistoryRow[];
@@ -19,7 +19,7 @@ interface Props {
 
 export function FilterBar({ results, shown, filter, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { classCode, level, wins, trophies, season, car, only } = filter;
+  const { classCode, level, wins, trophies, season, carClass, car, only } = filter;
   const change = (part: HistoryFilter): void => onChange({ ...filter, ...part });
   const classes = [...new Set(results.flatMap(row => [row.classCode, row.carClass]))].sort();
   const levels = EVENT_LEVELS.filter(name => results.some(row => row.level === name)).reverse();
@@ -30,6 +30,7 @@ export function FilterBar({ results, shown, filter, onChange }: Props): ReactEle
         {season && (
           <Chip selected label={String(season)} onPress={() => change({ season: undefined })} />
         )}
+        {carClass && <Chip selected label={t('profile.filter.carClass', { carClass })} onPress={() => change({ carClass: undefined })} />}
         {car && <Chip selected label={car} onPress={() => change({ car: undefined })} />}
         {only && (
           <Chip

@@ -1,34 +1,27 @@
-import { type EventLevel, seasonOf } from '@autocross/rules/event';
-import type { HistoryRow } from '~/lib/api/profiles';
+import { EVENT_LEVELS } from '@autocross/rules/event';
+import { type HistoryFilter, SUBSETS } from '@autocross/rules/history';
 
-/** The results behind a figure that no ordinary filter reaches. */
-const ONLY = {
-  contested: row => !row.uncounted && row.fieldSize > 1,
-  runsKnown: row => !row.uncounted && row.cones !== null,
-  winsLost: row => row.conesCostWin,
-  trophiesLost: row => row.conesCostTrophy,
-} satisfies Record<string, (row: HistoryRow) => boolean>;
+/** A filter as the address holds it. */
+export type FilterParams = Partial<Record<keyof HistoryFilter, string>>;
 
-export interface HistoryFilter {
-  /** The class that was scored, or the car's class within it. */
-  classCode?: string;
-  level?: EventLevel;
-  wins?: boolean;
-  trophies?: boolean;
-  season?: number;
-  car?: string;
-  only?: keyof typeof ONLY;
+const subsets = Object.keys(SUBSETS) as (keyof typeof SUBSETS)[];
+
+/** What an address holds may have been typed, so what makes no sense is left out. */
+export function filterIn(params: FilterParams): HistoryFilter {
+  return {
+    classCode: params.classCode,
+    level: EVENT_LEVELS.find(level => level === params.level),
+    wins: !!params.wins,
+    trophies: !!params.trophies,
+    season: Number(params.season) || undefined,
+    carClass: params.carClass,
+    car: params.car,
+    only: subsets.find(only => only === params.only),
+  };
 }
 
-export function matches(row: HistoryRow, filter: HistoryFilter): boolean {
-  const { classCode, level, wins, trophies, season, car, only } = filter;
-  return (
-    (!classCode || row.classCode === classCode || row.carClass === classCode) &&
-    (!level || row.level === level) &&
-    (!wins || row.win) &&
-    (!trophies || row.trophy) &&
-    (!season || seasonOf(row.date) === season) &&
-    (!car || row.car === car) &&
-    (!only || ONLY[only](row))
-  );
+/** Names every part, so that it replaces the filter before it. */
+export function paramsOf(filter: HistoryFilter): FilterParams {
+  const parts = Object.entries({ ...filterIn({}), ...filter });
+  return Object.fromEntries(parts.map(([part, value]) => [part, value ? String(value) : undefined]));
 }

@@ -1,22 +1,22 @@
 import { seasonOf } from '@autocross/rules/event';
 import { groupBy } from '@autocross/rules/group-by';
+import { filterHistory, type HistoryFilter, totalsOf } from '@autocross/rules/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Season } from '~/lib/api/profiles';
+import type { HistoryRow } from '~/lib/api/profiles';
 import { formatSigned, joinFacts } from '~/lib/format';
 import { ResultRow } from '~/views/components/result-row';
 import { SectionHeader } from '~/views/components/section-header';
 import { Nothing } from '../nothing';
 import { block, type Item, type SectionProps } from '../sections';
 import { tallyLine } from '../tally-line';
-import { type HistoryFilter, matches } from './filter';
 import { FilterBar } from './filter-bar';
 
 export function resultItems(props: SectionProps, filter: HistoryFilter): Item[] {
-  const { results, seasons } = props.profile;
+  const { results } = props.profile;
   if (results.length === 0) return [block('no-results', <Nothing of="results" />)];
 
-  const shown = results.filter(row => matches(row, filter));
+  const shown = filterHistory(results, filter);
   const bySeason = groupBy(shown, row => seasonOf(row.date));
   const filterBar = block(
     'filters',
@@ -31,32 +31,29 @@ export function resultItems(props: SectionProps, filter: HistoryFilter): Item[] 
 
   return [
     filterBar,
-    ...seasons.flatMap((season): Item[] => {
-      const rows = bySeason.get(season.season);
-      if (!rows) return [];
-      return [
-        { key: `season ${season.season}`, kind: 'heading', element: <SeasonHeader {...season} /> },
-        ...rows.map((row): Item => ({
-          key: row.id,
-          kind: 'result',
-          element: <ResultRow result={row} onOpen={props.openResult} />,
-        })),
-      ];
-    }),
+    ...[...bySeason].flatMap(([season, rows]): Item[] => [
+      { key: `season ${season}`, kind: 'heading', element: <SeasonHeader season={season} rows={rows} /> },
+      ...rows.map((row): Item => ({
+        key: row.id,
+        kind: 'result',
+        element: <ResultRow result={row} onOpen={props.openResult} />,
+      })),
+    ]),
   ];
 }
 
-function SeasonHeader(season: Season): ReactElement {
+/** Sums the rows that are shown under it. */
+function SeasonHeader({ season, rows }: { season: number; rows: HistoryRow[] }): ReactElement {
   const { t } = useTranslation();
-  const { ratingChange } = season;
+  const { shownChange, ...totals } = totalsOf(rows);
   return (
     <SectionHeader
-      title={String(season.season)}
+      title={String(season)}
       detail={joinFacts([
-        tallyLine(t, season),
-        ratingChange !== null &&
-          t(Math.abs(ratingChange) < 0.5 ? 'profile.seasonLevel' : 'profile.seasonChange', {
-            change: formatSigned(ratingChange),
+        tallyLine(t, totals),
+        shownChange !== null &&
+          t(shownChange === 0 ? 'profile.seasonLevel' : 'profile.seasonChange', {
+            change: formatSigned(shownChange),
           }),
       ])}
     />
