@@ -111,7 +111,9 @@ test('nonsense is harmless', async ({ page }) => {
   }
 });
 
-test('the ranking keeps its filters and its place, and its tab leads to the top', async ({ page }) => {
+test('the ranking keeps its filters and its place, and its tab leads to the top', async ({
+  page,
+}) => {
   await page.goto('/drivers');
   await expect(seen(page, '121 drivers')).toBeVisible();
   await press(page, 'Class: All classes');
@@ -141,11 +143,21 @@ test('the ranking keeps its filters and its place, and its tab leads to the top'
   await expect(page).toHaveURL('/how-ratings-work');
 });
 
-test('“Find me” tells an unranked driver why they are not listed', async ({ page, site, openAs }) => {
-  await site.importEvent({ name: 'Long Ago', date: daysAgo(1000), classes: { AS: [['Val Yates', 50]] } });
+test('“Find me” tells an unranked driver why they are not listed', async ({
+  page,
+  site,
+  openAs,
+}) => {
+  await site.importEvent({
+    name: 'Long Ago',
+    date: daysAgo(1000),
+    classes: { AS: [['Val Yates', 50]] },
+  });
   await openAs(await site.signUp({ claim: 'Val Yates' }), '/drivers');
   await press(page, 'Find me');
-  await expect(seen(page, 'Val Yates is unranked, with 0 of 3 events in the last 24')).toBeVisible();
+  await expect(
+    seen(page, 'Val Yates is unranked, with 0 of 3 events in the last 24'),
+  ).toBeVisible();
 });
 
 test('the ranking opens at a driver and pages back to the top', async ({ page, site }) => {

@@ -43,7 +43,9 @@ test.beforeAll(async ({ site }) => {
 
 test('a profile’s chart, sheets and filtered headings agree', async ({ page }) => {
   await page.goto(`/drivers/${ann}`);
-  await expect(page.getByTestId('profile-header')).toContainText('0 of 3 events in the last 24 months');
+  await expect(page.getByTestId('profile-header')).toContainText(
+    '0 of 3 events in the last 24 months',
+  );
   await page.getByRole('slider').press('Home');
   await expect(page.getByTestId('chart-readout')).toContainText('1488−12');
   await page.getByTestId('chart-readout').click();

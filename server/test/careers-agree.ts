@@ -30,7 +30,8 @@ export function disagreementsIn(archive, driver) {
     const charted = sum(points.map(point => point.shownChange));
     agree(`${season.season}'s chart`, charted, listed({ season: season.season }).shownChange ?? 0);
   }
-  for (const row of profile.classes) agree(row.name, counts(row), counts(listed({ carClass: row.name })));
+  for (const row of profile.classes)
+    agree(row.name, counts(row), counts(listed({ carClass: row.name })));
   for (const row of profile.cars) agree(row.name, counts(row), counts(listed({ car: row.name })));
   for (const { level, resultIds } of profile.trophyCase) {
     agree(level, resultIds.length, filterHistory(results, { level, trophies: true }).length);
@@ -48,7 +49,11 @@ export function disagreementsIn(archive, driver) {
     const parts = [...sheet.opponents, sheet.others].map(part => part.points);
     agree(`the opponents at ${eventName}`, sheet.change, sum(parts));
     const classes = sheet.change + sum(sheet.otherClasses.map(other => other.change));
-    agree(`the classes at ${eventName}`, classes, Math.round(sheet.after) - Math.round(sheet.before));
+    agree(
+      `the classes at ${eventName}`,
+      classes,
+      Math.round(sheet.after) - Math.round(sheet.before),
+    );
   }
   let held = 1500;
   for (const { eventName, resultId, rating, shownChange } of ratingHistory) {

@@ -21,7 +21,13 @@ interface Following {
 const rivalsQuery = api.queryOptions('get', '/me/rivals');
 const mutationKey = ['following'];
 
-const NOT_YET_KNOWN = { ratingGap: null, shownGap: null, sharedEvents: null, record: null, classRecord: null };
+const NOT_YET_KNOWN = {
+  ratingGap: null,
+  shownGap: null,
+  sharedEvents: null,
+  record: null,
+  classRecord: null,
+};
 
 function changed(rivals: Rival[], { driver, follow }: Following): Rival[] {
   const others = rivals.filter(({ id }) => id !== driver.id);

@@ -29,7 +29,7 @@ export function ratingMoveOver(entries: readonly Entry[]): RatingMove | null {
 
 export function entriesAt(archive: Archive, event: ArchivedEvent, driverId: number): Entry[] {
   const entries = [];
-  for (let row = -1; (row = event.driverIds.indexOf(driverId, row + 1)) >= 0; ) {
+  for (let row = -1; (row = event.driverIds.indexOf(driverId, row + 1)) >= 0;) {
     entries.push(archive.entry(event, row));
   }
   return entries;

@@ -51,9 +51,11 @@ export function ResultRow({ result, withYear, onOpen }: Props): ReactElement {
       left={
         <View style={styles.place}>
           <PositionBadge position={place} />
-          {place !== null && of !== null && (<Text size={12} color="quiet">
-            {t('profile.of', { of })}
-          </Text>)}
+          {place !== null && of !== null && (
+            <Text size={12} color="quiet">
+              {t('profile.of', { of })}
+            </Text>
+          )}
         </View>
       }
       title={result.eventName}

@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { withCarsNamedAlike } from './car-names';
 
-const carsAmong = names => new Set(withCarsNamedAlike(names.map(car => ({ car }))).map(({ car }) => car));
+const carsAmong = names =>
+  new Set(withCarsNamedAlike(names.map(car => ({ car }))).map(({ car }) => car));
 
 it.each([
   ['1991 Chevrolet Camaro White', '91 Chevy Camaro', '1991 Chevy 1LE Camaro', '1991 Chev Camero'],

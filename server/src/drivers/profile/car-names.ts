@@ -33,8 +33,9 @@ function carOf(printed: string): Car {
 
 /** Files cut long names short, mistype them, and put "Impreza" or "1LE" before the model. */
 function namesModel({ model, words }: Car, wanted: string): boolean {
-  if (model === wanted || words.includes(wanted)) return true;
-  return LEAST_LETTERS.test(wanted) && (model.startsWith(wanted) || isSlip(model, wanted));
+  const isNear = (word: string): boolean =>
+    LEAST_LETTERS.test(wanted) && (word.startsWith(wanted) || isSlip(word, wanted));
+  return [model, ...words].some(word => word === wanted || isNear(word));
 }
 
 function isSameCar(a: Car, b: Car): boolean {

@@ -56,7 +56,9 @@ export function scorelinesAgainst(
   otherIds: readonly number[],
 ): Map<number, Scorelines> {
   const level = (): Scoreline => ({ ahead: 0, behind: 0, tied: 0 });
-  const against = new Map(otherIds.map(id => [id, { sharedEvents: 0, overall: level(), inClass: level() }]));
+  const against = new Map(
+    otherIds.map(id => [id, { sharedEvents: 0, overall: level(), inClass: level() }]),
+  );
   const countingRowsIn = rowFinder(archive, otherIds);
   for (const entries of appearances) {
     const { event } = entries[0];
@@ -73,7 +75,9 @@ export function scorelinesAgainst(
 
       const shared = entries.find(our => theirs.some(row => holds(our.class, row)))?.class;
       if (!shared) continue;
-      const classOrder = bestPlace(position, finishedIn(ours, shared)) - bestPlace(position, finishedIn(theirs, shared));
+      const classOrder =
+        bestPlace(position, finishedIn(ours, shared)) -
+        bestPlace(position, finishedIn(theirs, shared));
       // Any place beats none, but two drivers with none have no order.
       if (!Number.isNaN(classOrder)) score(inClass, classOrder);
     }
@@ -106,10 +110,7 @@ function holds({ start, end }: EventClass, row: number): boolean {
 }
 
 /** Infinity when none of the rows was placed. */
-function bestPlace(
-  places: ArrayLike<number>,
-  rows: readonly number[],
-): number {
+function bestPlace(places: ArrayLike<number>, rows: readonly number[]): number {
   let best = Infinity;
   for (const row of rows) best = Math.min(best, places[row] || Infinity);
   return best;

@@ -47,7 +47,9 @@ export function historyOf(
   moves: readonly RatingMove[],
 ): HistoryRow[] {
   const costs = new Map(finishes.map(finish => [finish.entry, finish.coneCost]));
-  const changes = new Map(moves.flatMap(move => move.parts.map(part => [part.entry, part.shownChange])));
+  const changes = new Map(
+    moves.flatMap(move => move.parts.map(part => [part.entry, part.shownChange])),
+  );
   return entries.toReversed().map(entry => ({
     id: resultId(entry),
     eventId: String(entry.event.id),

@@ -26,7 +26,8 @@ export function MeetingRow({ meeting, names, onOpen }: Props): ReactElement {
   const [left, right] = [first, second].map((finish, side) => {
     const { overallPosition: place, classCode, resultId, status } = finish;
     const other = (side === 0 ? second : first).overallPosition;
-    const whyNone = status === 'finished' ? t('compare.noPosition') : t(`result.runStatus.${status}`);
+    const whyNone =
+      status === 'finished' ? t('compare.noPosition') : t(`result.runStatus.${status}`);
     const told = place === null ? whyNone : formatOrdinal(place);
     return (
       <Pressable
@@ -52,8 +53,15 @@ export function MeetingRow({ meeting, names, onOpen }: Props): ReactElement {
   const event = (
     <Pressable
       role="button"
-      onPress={() => navigation.dispatch(StackActions.push('EventResults', { eventId, classCode: first.classCode }))}
-      style={({ pressed }) => [isLarge ? styles.eventAbove : styles.event, pressed && { backgroundColor: colors.pressed }]}
+      onPress={() =>
+        navigation.dispatch(
+          StackActions.push('EventResults', { eventId, classCode: first.classCode }),
+        )
+      }
+      style={({ pressed }) => [
+        isLarge ? styles.eventAbove : styles.event,
+        pressed && { backgroundColor: colors.pressed },
+      ]}
     >
       <Text size={14} color="link" align="center">
         {eventName}

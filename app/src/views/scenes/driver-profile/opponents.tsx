@@ -42,7 +42,9 @@ function OpponentRow(props: { driverId: string; opponent: Opponent }): ReactElem
       title={driver.name}
       subtitle={
         <>
-          <Text size={14} color="quiet">{t('profile.opponents.met', { count: classMeetings })}</Text>
+          <Text size={14} color="quiet">
+            {t('profile.opponents.met', { count: classMeetings })}
+          </Text>
           {onPax > 0 && (
             <Text size={12} color="quiet">
               {t('profile.opponents.overall', { record: formatScoreline(overall), count: onPax })}

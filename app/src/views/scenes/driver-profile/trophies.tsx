@@ -72,7 +72,13 @@ function TrophyCase({ profile, showResults }: SectionProps): ReactElement {
   );
 }
 
-function ShelfHeader({ level, results }: { level: EventLevel; results: HistoryRow[] }): ReactElement {
+function ShelfHeader({
+  level,
+  results,
+}: {
+  level: EventLevel;
+  results: HistoryRow[];
+}): ReactElement {
   const { t } = useTranslation();
   const { classWins, trophies } = totalsOf(filterHistory(results, { level, trophies: true }));
   return (

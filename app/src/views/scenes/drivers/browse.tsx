@@ -30,15 +30,15 @@ export function Browse({ filter, onFilter, pressOf }: Props): ReactElement {
       onShowAll={filter.region || filter.classCode ? () => onFilter({}) : undefined}
       above={<RecentDrivers pressOf={pressOf} />}
       bar={
-          <RankingFilters filter={filter} onChange={onFilter} total={ranking.data?.total}>
-            {!!driverId && (
-              <Chip
-                role="button"
-                label={t('drivers.ranking.findMe')}
-                onPress={() => navigation.navigate('Ranking', { driverId })}
-              />
-            )}
-          </RankingFilters>
+        <RankingFilters filter={filter} onChange={onFilter} total={ranking.data?.total}>
+          {!!driverId && (
+            <Chip
+              role="button"
+              label={t('drivers.ranking.findMe')}
+              onPress={() => navigation.navigate('Ranking', { driverId })}
+            />
+          )}
+        </RankingFilters>
       }
     />
   );

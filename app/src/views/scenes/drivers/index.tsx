@@ -33,7 +33,11 @@ export function DriversScreen({ route, navigation }: TabProps<'Drivers'>): React
 
   return (
     <>
-      <HeaderSearch label={t('drivers.searchLabel')} value={search.text} onChangeText={search.type} />
+      <HeaderSearch
+        label={t('drivers.searchLabel')}
+        value={search.text}
+        onChangeText={search.type}
+      />
       <DriverSearchList
         query={search.text}
         pressOf={pressOf}

@@ -36,7 +36,11 @@ export function ClassTable({ eventClass, eventStatus, results, onRefresh }: Prop
   return (
     <>
       <SectionHeader
-        title={joinFacts([entrants, absent.length > 0 && t('eventResults.absent', { count: absent.length }), !eventClass.counted && t('eventResults.notCounted')])}
+        title={joinFacts([
+          entrants,
+          absent.length > 0 && t('eventResults.absent', { count: absent.length }),
+          !eventClass.counted && t('eventResults.notCounted'),
+        ])}
         detail={eventStatus === 'scheduled' ? undefined : decidedOn}
       />
       <List
@@ -53,7 +57,11 @@ export function ClassTable({ eventClass, eventStatus, results, onRefresh }: Prop
           />
         )}
       />
-      <ResultSheet resultId={opened?.id} row={opened && { ...opened, eventStatus }} onClose={() => setTapped(undefined)} />
+      <ResultSheet
+        resultId={opened?.id}
+        row={opened && { ...opened, eventStatus }}
+        onClose={() => setTapped(undefined)}
+      />
     </>
   );
 }

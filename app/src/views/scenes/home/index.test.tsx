@@ -13,6 +13,7 @@ const novice = {
   rankedCount: 1018,
   rating: 1488.4,
   ratingChange: -11.6,
+  shownChange: -12,
   events: 2,
   classWins: 0,
   trophies: 1,
@@ -26,7 +27,7 @@ test('an unranked driver is told what it takes', async () => {
   serve({ 'GET /drivers/7': novice });
   await renderApp('/', { user });
   expect(await screen.findByTestId('home-rank')).toHaveTextContent('Unranked');
-  expect(screen.getByText('1 more event to be ranked')).toBeOnTheScreen();
+  expect(screen.getByText('2 of 3 events in the last 24 months')).toBeOnTheScreen();
   expect(screen.getByText('−12 at last event')).toBeOnTheScreen();
 });
 

@@ -25,7 +25,9 @@ export function RankingScreen({ route, navigation }: ScreenProps<'Ranking'>): Re
           />
         )}
       </RankingFilters>
-      {!!driverId && ranking.data && <NotListed driverId={driverId} listed={ranking.data.drivers} />}
+      {!!driverId && ranking.data && (
+        <NotListed driverId={driverId} listed={ranking.data.drivers} />
+      )}
       <RankingList
         key={[region, classCode, driverId].join()}
         ranking={ranking}

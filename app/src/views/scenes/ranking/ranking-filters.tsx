@@ -34,7 +34,13 @@ export function RankingFilters({ filter, onChange, total, children }: Props): Re
   const chosen = joinFacts([filter.region, filter.classCode]);
   return (
     <>
-      <View style={[styles.heading, styles.bar, { backgroundColor: colors.ground, borderColor: colors.hairline }]}>
+      <View
+        style={[
+          styles.heading,
+          styles.bar,
+          { backgroundColor: colors.ground, borderColor: colors.hairline },
+        ]}
+      >
         <View style={styles.title}>
           <Text heading size={14} numberOfLines={2}>
             {chosen ? t('drivers.ranking.of', { filter: chosen }) : t('drivers.ranking.national')}
@@ -73,6 +79,13 @@ export function RankingFilters({ filter, onChange, total, children }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, paddingHorizontal: space.lg },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+  },
   title: { flexGrow: 1, flexBasis: 120, paddingVertical: space.xs },
-  bar: { borderBottomWidth: StyleSheet.hairlineWidth } });
+  bar: { borderBottomWidth: StyleSheet.hairlineWidth },
+});

@@ -30,7 +30,13 @@ export function FilterBar({ results, shown, filter, onChange }: Props): ReactEle
         {season && (
           <Chip selected label={String(season)} onPress={() => change({ season: undefined })} />
         )}
-        {carClass && <Chip selected label={t('profile.filter.carClass', { carClass })} onPress={() => change({ carClass: undefined })} />}
+        {carClass && (
+          <Chip
+            selected
+            label={t('profile.filter.carClass', { carClass })}
+            onPress={() => change({ carClass: undefined })}
+          />
+        )}
         {car && <Chip selected label={car} onPress={() => change({ car: undefined })} />}
         {only && (
           <Chip

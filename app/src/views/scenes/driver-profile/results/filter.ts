@@ -23,5 +23,7 @@ export function filterIn(params: FilterParams): HistoryFilter {
 /** Names every part, so that it replaces the filter before it. */
 export function paramsOf(filter: HistoryFilter): FilterParams {
   const parts = Object.entries({ ...filterIn({}), ...filter });
-  return Object.fromEntries(parts.map(([part, value]) => [part, value ? String(value) : undefined]));
+  return Object.fromEntries(
+    parts.map(([part, value]) => [part, value ? String(value) : undefined]),
+  );
 }

@@ -32,7 +32,11 @@ export function resultItems(props: SectionProps, filter: HistoryFilter): Item[] 
   return [
     filterBar,
     ...[...bySeason].flatMap(([season, rows]): Item[] => [
-      { key: `season ${season}`, kind: 'heading', element: <SeasonHeader season={season} rows={rows} /> },
+      {
+        key: `season ${season}`,
+        kind: 'heading',
+        element: <SeasonHeader season={season} rows={rows} />,
+      },
       ...rows.map((row): Item => ({
         key: row.id,
         kind: 'result',
