@@ -10,7 +10,7 @@ let odd: string;
 let ann: string;
 
 test.beforeAll(async ({ site }) => {
-  const add = (name: string, date: string, classes: Record<string, Row[]>) => {
+  const add = (name: string, date: string, level: string, classes: Record<string, Row[]>) => {
     const axr = {
       format: 'axr',
       specVersion: '0.2.0',
@@ -26,15 +26,15 @@ test.beforeAll(async ({ site }) => {
         })),
       })),
     };
-    return site.importFile(`${name}.json`, JSON.stringify(axr));
+    return site.importFile(`${name}.json`, JSON.stringify(axr), { level });
   };
   // prettier-ignore
-  await add('Solo Nationals', '2019-09-03', {
+  await add('Solo Nationals', '2019-09-03', 'national-championship', {
     AS: [['Ann Ames', '50.000'], ['Bo Birch', '51.000'], ['Ann Ames', '52.000']],
     BS: [['Cy Cole', '48.000'], ['Di Dale', '49.000'], ['Ann Ames', '53.000']],
   });
   // prettier-ignore
-  ({ id: odd } = await add('Fall Cup', '2019-10-06', {
+  ({ id: odd } = await add('Fall Cup', '2019-10-06', 'local', {
     AS: [['Ann Ames', '50.500', 1], ['Ed East', '55.000', 2], ['Flo Ford', '50.000', 3], ['Gus Gale', '56.000', 8]],
     BS: [['Bo Birch', 'DNF', 1], ['Hal Hart', 'DNS'], ['Ida Irons', 'DNS']],
   }));

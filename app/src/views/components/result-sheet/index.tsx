@@ -65,6 +65,7 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
           <>
             <RatingChange detail={shown} onLeave={onClose} />
             <Text size={12} color="quiet">
+              {shown.corrected && `${t('result.corrected')}\n`}
               {t('result.source', shown.source)}
             </Text>
           </>
