@@ -9,6 +9,8 @@ export const summary = {
   rating: 1512,
   ratingChange: 12,
   shownChange: 12,
+  ratingProvisional: null,
+  pace: { percent: 3.2, plusMinus: 0.9, provisional: false },
   events: 2,
   classWins: 1,
   trophies: 1,

@@ -8,6 +8,11 @@ export const EVENT_LEVELS = [
 ] as const;
 export type EventLevel = (typeof EVENT_LEVELS)[number];
 
+/** A ProSolo, a tour or the championship: an event that belongs to no club. */
+export function isNationalLevel(level: EventLevel): boolean {
+  return level !== 'local' && level !== 'regional';
+}
+
 /** The statuses of an event that has begun. */
 export const TIMED_STATUSES = ['live', 'final'] as const;
 /** Earliest first. */

@@ -2,6 +2,8 @@ import { buildArchive } from '../src/archive/build-archive';
 import { lineUpResults } from '../src/store/line-up-results';
 import { byDate, loadEvent } from '../src/store/loaded-event';
 import { RowIndexer } from '../src/store/row-index';
+import { Paces } from '../src/pace/paces';
+import { replayPace } from '../src/pace/replay';
 import { replay } from '../src/ratings/replay';
 import { scoreEvent } from '../src/scoring/score-event';
 
@@ -73,7 +75,8 @@ export async function archiveOf(events, driverDetails = {}) {
 export async function snapshotOf(loaded, drivers, labels) {
   const driverRows = await new RowIndexer(event => event.driverIds).index(loaded, drivers.length);
   const rated = await replay(loaded, drivers.length);
-  return buildArchive({ revision: 1, events: loaded, drivers, labels, driverRows, rated });
+  const paces = new Paces(await replayPace(loaded, drivers.length, labels));
+  return buildArchive({ revision: 1, events: loaded, drivers, labels, driverRows, rated, paces });
 }
 
 export function idOf(archive, name) {

@@ -1,3 +1,5 @@
+import { Paces } from '../pace/paces';
+import { replayPace } from '../pace/replay';
 import { giveWay } from '../pacer';
 import { type Replay, replay } from '../ratings/replay';
 import type { ResultStore } from '../store/result-store';
@@ -10,6 +12,7 @@ export type Preparation = (archive: Archive) => Promise<unknown> | unknown;
 /** Makes each archive from the stored results, reusing what it worked out for the last. */
 export class ArchiveBuilder {
   private rated?: Replay;
+  private paces?: Paces;
 
   constructor(private readonly preparations: readonly Preparation[]) {}
 
@@ -18,13 +21,17 @@ export class ArchiveBuilder {
     const events = store.inDateOrder();
     const driverRows = await store.driverRows.index(events, drivers.length);
     const rated = (this.rated = await replay(events, drivers.length, this.rated));
+    const labels = store.labels.values;
+    const paced = await replayPace(events, drivers.length, labels, this.paces?.replay);
+    const paces = (this.paces = this.paces?.replay === paced ? this.paces : new Paces(paced));
     const archive = buildArchive({
       revision,
       events,
       drivers,
-      labels: store.labels.values,
+      labels,
       driverRows,
       rated,
+      paces,
     });
     for (const prepare of this.preparations) {
       await giveWay();

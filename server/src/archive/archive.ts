@@ -1,4 +1,5 @@
 import type { ResultStatus } from '@autocross/rules/event';
+import type { Paces } from '../pace/paces';
 import type { Predictions, RatedField } from '../ratings/predictions';
 import type { Driver } from '../sport/driver';
 import type { ArchivedEvent, EventClass } from '../sport/event';
@@ -54,6 +55,7 @@ export interface Archive {
   /** Follows merges. A driver whose events were all deleted is still found, with no entries. */
   driver(id: number): Driver | undefined;
   rating(driverId: number): number;
+  paces: Paces;
   entry(event: ArchivedEvent, row: number): Entry;
   /** A class's entries, in finishing order. */
   entriesIn(event: ArchivedEvent, eventClass: EventClass): Entry[];
@@ -65,10 +67,10 @@ export interface Archive {
   predictionsAt(event: ArchivedEvent): Predictions;
   /** 1 for each row whose entry `counts`, for scans too wide to make entries. */
   countingRows(event: ArchivedEvent): Uint8Array;
-  /** For the same scans: an entry's fields by row, with texts as numbers that `label` spells out. */
+  /** For the same scans: an entry's fields by row, with texts as numbers that `label` spells out. `classCode` is by class. */
   columnsOf(
     event: ArchivedEvent,
-  ): Record<'car' | 'carClass' | 'position', Int32Array> &
+  ): Record<'car' | 'carClass' | 'classCode' | 'position' | 'timeMs' | 'paxMs', Int32Array> &
     Record<'overallPosition', Uint16Array> &
     Record<'status' | 'trophy', Uint8Array>;
   label(id: number): string;

@@ -1,4 +1,5 @@
 import { RESULT_STATUSES } from '@autocross/rules/event';
+import type { Paces } from '../pace/paces';
 import { START_RATING } from '../ratings/elo';
 import { fieldOf, type Replay } from '../ratings/replay';
 import type { Archive, Entry, RunTally } from './archive';
@@ -15,6 +16,7 @@ export interface ArchiveSource {
   events: readonly LoadedEvent[];
   driverRows: RowIndex;
   rated: Replay;
+  paces: Paces;
   /** Both by ID. */
   drivers: readonly (Driver | undefined)[];
   labels: readonly string[];
@@ -82,6 +84,7 @@ export function buildArchive(source: ArchiveSource): Archive {
       return driver;
     },
     rating: driverId => rated.ratings[driverId] ?? START_RATING,
+    paces: source.paces,
     entry: (event, row) => entryAt(indexOf(event), row),
     entriesIn(event, eventClass) {
       const index = indexOf(event);

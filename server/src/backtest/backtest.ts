@@ -1,24 +1,87 @@
 import { seasonOf } from '@autocross/rules/event';
+import { z } from 'zod';
 import type { Archive } from '../archive/archive';
-import { perArchive } from '../archive/per-archive';
-import type { Predictions } from '../ratings/predictions';
+import { pacer } from '../pacer';
+import type { ArchivedEvent } from '../sport/event';
+import { PAIRINGS, type PaxPairs, paxPairsAt, TENTHS } from './pax-pairs';
 
 const SEASONS_TESTED = 5;
 
-export interface RatingRecord extends Predictions {
-  /** The first season tested. */
-  since: number | null;
-  accuracy: number | null;
+const share = z.number().describe('From 0 to 1.');
+
+export const backtestSchema = z.object({
+  since: z.int().nullable().describe('The first season tested.'),
+  until: z.int().nullable().describe('The last.'),
+  pairs: z.int().describe('Pairs of finishers in one class.'),
+  correct: z.int().describe('Those in which the higher rated finished ahead.'),
+  accuracy: share.nullable(),
+  onPax: z
+    .array(z.object({ pairing: z.enum(PAIRINGS), pairs: z.int(), rating: share, pace: share }))
+    .describe('How often each measure foretold who would be ahead on PAX time.'),
+  calibration: z
+    .array(z.object({ tenth: z.int(), pairs: z.int(), foretold: share, happened: share }))
+    .describe('How often the favourite was ahead, by their chance. Tenth 7 is 70% up to 80%.'),
+});
+
+export type Backtest = z.infer<typeof backtestSchema>;
+
+export interface Seasons {
+  from?: number;
+  to?: number;
 }
 
-/** How well the ratings foretold the finishes of the latest seasons. */
-export const ratingRecord = perArchive((archive: Archive): RatingRecord => {
-  const events = archive.events.filter(({ status, rated }) => rated && status === 'final');
-  const [first, last] = [events[0], events.at(-1)];
-  if (!first || !last) return { since: null, pairs: 0, correct: 0, accuracy: null };
-  const since = Math.max(seasonOf(first.date), seasonOf(last.date) - SEASONS_TESTED + 1);
-  const tested = events.filter(({ date }) => seasonOf(date) >= since).map(archive.predictionsAt);
-  const pairs = tested.reduce((sum, event) => sum + event.pairs, 0);
-  const correct = tested.reduce((sum, event) => sum + event.correct, 0);
-  return { since, pairs, correct, accuracy: pairs ? correct / pairs : null };
-});
+const sum = <T>(items: readonly T[], valueOf: (item: T) => number): number =>
+  items.reduce((total, item) => total + valueOf(item), 0);
+
+/** How well rating and pace foretold each event from earlier ones, by default in the last five seasons. */
+export async function backtest(archive: Archive, { from, to }: Seasons = {}): Promise<Backtest> {
+  const seasonAt = ({ date }: ArchivedEvent): number => seasonOf(date);
+  const held = archive.events.filter(
+    event => event.rated && event.status === 'final' && seasonAt(event) <= (to ?? Infinity),
+  );
+  const until = held.length > 0 ? seasonAt(held.at(-1)!) : null;
+  const first = from ?? (until ?? 0) - SEASONS_TESTED + 1;
+  const tested = held.filter(event => seasonAt(event) >= first);
+
+  const counts: PaxPairs[] = [];
+  const giveWayIfDue = pacer();
+  for (const event of tested) {
+    const paces = archive.paces.at(event);
+    if (paces) counts.push(paxPairsAt(archive, paces));
+    await giveWayIfDue();
+  }
+  const inClass = tested.map(archive.predictionsAt);
+  const pairs = sum(inClass, event => event.pairs);
+  const correct = sum(inClass, event => event.correct);
+  return {
+    since: tested[0] ? seasonAt(tested[0]) : null,
+    until: tested[0] ? until : null,
+    pairs,
+    correct,
+    accuracy: pairs ? correct / pairs : null,
+    onPax: onPax(counts),
+    calibration: calibration(counts),
+  };
+}
+
+function onPax(counts: readonly PaxPairs[]): Backtest['onPax'] {
+  return PAIRINGS.flatMap((pairing, at) => {
+    const total = (field: 'pairs' | 'rating' | 'pace'): number =>
+      sum(counts, ({ pairings }) => pairings[at]![field]);
+    const pairs = total('pairs');
+    return pairs
+      ? { pairing, pairs, rating: total('rating') / pairs, pace: total('pace') / pairs }
+      : [];
+  });
+}
+
+function calibration(counts: readonly PaxPairs[]): Backtest['calibration'] {
+  return TENTHS.flatMap((tenth, at) => {
+    const total = (field: 'pairs' | 'chances' | 'wins'): number =>
+      sum(counts, ({ tenths }) => tenths[at]![field]);
+    const pairs = total('pairs');
+    return pairs
+      ? { tenth, pairs, foretold: total('chances') / pairs, happened: total('wins') / pairs }
+      : [];
+  });
+}

@@ -1,14 +1,15 @@
 import { z } from 'zod';
+import { backtest, backtestSchema } from '../backtest/backtest';
 import { archiveEndpoints } from '../http/endpoints';
-import { ratingRecord } from '../backtest/backtest';
+
+const season = z.coerce.number().int().min(1900).max(9999).optional();
 
 export const getRatingRecord = archiveEndpoints.build({
-  shortDescription: 'How well ratings foretold finishes',
-  output: z.object({
-    since: z.int().nullable().describe('The first season tested.'),
-    pairs: z.int(),
-    correct: z.int(),
-    accuracy: z.number().nullable(),
+  shortDescription: 'How well ratings and paces foretold finishes',
+  input: z.object({
+    from: season.describe('The first season to test. By default, the last five are.'),
+    to: season.describe('The last season to test.'),
   }),
-  handler: async ({ ctx: { archive } }) => ratingRecord(archive),
+  output: backtestSchema,
+  handler: async ({ input, ctx: { archive } }) => backtest(archive, input),
 });

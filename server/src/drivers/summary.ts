@@ -3,11 +3,19 @@ import type { Archive } from '../archive/archive';
 import type { Driver } from '../sport/driver';
 import { published } from '../ratings/published';
 import { rankingsOn } from './rankings/rankings';
+import { oppositionIn, RATING_DOUBTS } from './opposition';
 import { careerOf } from './career';
 
 export const shownChangeSchema = z
   .int()
   .describe('The change between the whole ratings that screens show.');
+export const paceSchema = z
+  .object({
+    percent: z.number().describe('How far off the very top, on PAX time. Lower is quicker.'),
+    plusMinus: z.number().describe('One standard deviation, in the same unit.'),
+    provisional: z.boolean(),
+  })
+  .meta({ id: 'Pace' });
 
 /** One shape for every row that names a driver, so that a profile can paint from any of them. */
 export const driverSummarySchema = z
@@ -20,6 +28,11 @@ export const driverSummarySchema = z
     rating: z.number(),
     ratingChange: z.number().nullable().describe('Over the latest rated event.'),
     shownChange: shownChangeSchema.nullable(),
+    ratingProvisional: z
+      .enum(RATING_DOUBTS)
+      .nullable()
+      .describe('Why the rating says little yet, or null if it stands.'),
+    pace: z.union([paceSchema, z.null()]),
     events: z.int(),
     classWins: z.int(),
     trophies: z.int(),
@@ -46,6 +59,8 @@ export function driverSummary(archive: Archive, driver: Driver, today: string): 
     rating: published(archive.rating(driver.id)),
     ratingChange: career.ratingChange === null ? null : published(career.ratingChange),
     shownChange: career.shownChange,
+    ratingProvisional: oppositionIn(archive).doubtAbout(driver.id),
+    pace: archive.paces.of(driver.id, today),
     events: career.events,
     classWins: career.classWins,
     trophies: career.trophies,

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { archiveOf, idOf } from '../../test/archive';
 import { deleteEveryEvent, importEvent } from '../../test/results';
 import { sharedTestServer } from '../../test/server';
-import { ratingRecord } from '../backtest/backtest';
+import { backtest } from '../backtest/backtest';
 
 const ratingsIn = archive =>
   Object.fromEntries(archive.drivers.map(({ id, name }) => [name, archive.rating(id)]));
@@ -125,7 +125,7 @@ describe('the order of imports', () => {
         const fresh = await archiveOf(rounds.map(({ final }, number) => eventOf(number, final)));
         const archive = await server.services.publisher.archive();
         expect(ratingsIn(archive)).toEqual(ratingsIn(fresh));
-        expect(ratingRecord(archive)).toEqual(ratingRecord(fresh));
+        expect(await backtest(archive)).toEqual(await backtest(fresh));
       },
     );
     await fc.assert(property, { seed: 2027, numRuns: 8 });

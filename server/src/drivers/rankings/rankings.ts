@@ -5,6 +5,7 @@ import type { Driver } from '../../sport/driver';
 import { type Derived, inSteps, type Steps } from '../../archive/in-steps';
 import { perArchive } from '../../archive/per-archive';
 import { activityOf } from '../activity';
+import { oppositionIn } from '../opposition';
 import { published } from '../../ratings/published';
 
 /** A driver is ranked with this many events in the last `RANKED_YEARS`. */
@@ -68,6 +69,7 @@ export function rankingsOn(archive: Archive, today: string): Rankings {
 
 export async function prepareRankings(archive: Archive, today: string): Promise<void> {
   await activityOf.prepare(archive);
+  await oppositionIn.prepare(archive);
   await derivedOn(archive, today).prepare(archive);
 }
 

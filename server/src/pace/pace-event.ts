@@ -1,0 +1,216 @@
+import { isNationalLevel } from '@autocross/rules/event';
+import type { LoadedEvent } from '../store/loaded-event';
+import * as paced from './event-paces';
+import { type Entrant, fitEvent, Group, LastingGroup, median, sayOf } from './fit-event';
+import { Forecast } from './forecast';
+import {
+  CLASS,
+  type Club,
+  CLUB,
+  EVENT,
+  EVENTS,
+  type Knowledge,
+  NATIONAL,
+  NATIONAL_EVENTS,
+  type Offset,
+  ROW,
+  WIDTH,
+  yearOf,
+} from './knowledge';
+import { EVENTS_TO_SETTLE, TUNING } from './tuning';
+
+/** In a smaller class, the winner may have had nobody to beat. */
+const LEAST_CONTESTED_CLASS = 5;
+const LADIES = /(?<=..)L$/;
+
+const NOBODY = new LastingGroup({ number: -1, name: '', mean: 0, variance: 0, year: 0 });
+
+class Start extends Forecast implements Entrant {
+  row = 0;
+  /** 100 × ln(PAX time). */
+  time = NaN;
+  gap = NaN;
+  surprise = NaN;
+  weight = NaN;
+  doubted = false;
+  club = NOBODY;
+  heat: Group = NOBODY;
+  class = NOBODY;
+}
+
+// Used again for every event: making two million of them takes longer than all the arithmetic.
+const spareStarts: Start[] = [];
+const before = new Forecast();
+
+/** The groups of one event, by their offset. */
+class Groups extends Map<Offset, LastingGroup> {
+  of(offset: Offset): LastingGroup {
+    let group = this.get(offset);
+    if (!group) this.set(offset, (group = new LastingGroup(offset)));
+    return group;
+  }
+}
+
+/** Paces events in date order, moving `knowledge` on past each. */
+export class EventPacer {
+  /** By label. A ladies' class has the cars and the index of its open class. */
+  private readonly openClasses = new Map<number, string>();
+
+  constructor(
+    private readonly knowledge: Knowledge,
+    private readonly earlier: readonly paced.EventPaces[],
+    private readonly labels: readonly string[],
+  ) {}
+
+  pace(event: LoadedEvent, rows: readonly number[]): paced.EventPaces {
+    const { knowledge } = this;
+    const year = yearOf(event.date);
+    const host = isNationalLevel(event.level)
+      ? knowledge.clubs[NATIONAL]!
+      : knowledge.clubIn(year, event.region);
+    const result = blankPaces(event, year, host);
+    const [clubs, classes] = [new Groups(), new Groups()];
+    const heats: Group[] = [];
+    const starts: Start[] = [];
+
+    let classAt = -1;
+    for (const row of rows) {
+      if (row >= (event.classes[classAt]?.end ?? 0)) heats.push(new Group());
+      while (row >= (event.classes[classAt]?.end ?? 0)) classAt++;
+      const above = starts.at(-1);
+      const label = event.lineup.carClass[row]!;
+      const start = (spareStarts[starts.length] ??= new Start());
+      start.row = row;
+      start.heat = heats.at(-1)!;
+      start.class =
+        above && event.lineup.carClass[above.row] === label
+          ? above.class
+          : classes.of(knowledge.classIn(year, this.openClass(label)));
+      start.club = clubs.of(this.foretell(start, result, host));
+      starts.push(start);
+    }
+
+    const field = {
+      entrants: starts,
+      heats,
+      clubs: [...clubs.values()],
+      classes: [...classes.values()],
+    };
+    const course = fitEvent(field);
+    moveClubs(field.clubs);
+    for (const { offset, effect, weight } of field.classes) {
+      offset.mean += effect;
+      offset.variance = 1 / (1 / offset.variance + weight);
+    }
+    for (const start of starts) this.learn(start, course, result);
+    knowledge.events++;
+    result.clubMean = host.mean;
+    result.clubVariance = host.variance;
+    result.winningDrive = winningDrive(result);
+    return result;
+  }
+
+  private openClass(label: number): string {
+    let code = this.openClasses.get(label);
+    if (code === undefined)
+      this.openClasses.set(label, (code = this.labels[label]!.replace(LADIES, '')));
+    return code;
+  }
+
+  /** Sets what is expected of a start against what was driven. Returns the club they came from. */
+  private foretell(start: Start, { event, year, rows, marks }: paced.EventPaces, host: Club): Club {
+    const { drivers, clubs, classes } = this.knowledge;
+    const { row } = start;
+    const driverId = event.driverIds[row]!;
+    const [at, out] = [driverId * WIDTH, row * paced.ROW_WIDTH];
+    const events = drivers[at + EVENTS]!;
+    const from = events ? clubs[drivers[at + CLUB]!]! : host;
+    const carClass = start.class.offset;
+
+    if (events) {
+      const years = year - this.earlier[drivers[at + EVENT]!]!.year;
+      const lastClass = classes[drivers[at + CLASS]!]!;
+      before.ofDriver(this.knowledge, driverId);
+      rows[out + paced.PACE_BEFORE] = before.mean + lastClass.mean;
+      before.advance(events, years, true);
+      rows[out + paced.VARIANCE_BEFORE] = before.variance + before.dayVariance;
+      start.ofDriver(this.knowledge, driverId);
+      start.advance(events, years, lastClass === carClass && from === host);
+      if (lastClass !== carClass) start.form += TUNING.form.newClassCost;
+      if (events >= EVENTS_TO_SETTLE) marks[row] = paced.ESTABLISHED;
+      if (host.number === NATIONAL && !drivers[at + NATIONAL_EVENTS])
+        marks[row]! |= paced.FIRST_NATIONAL;
+      if (from !== host) host.arrivals.set(from.number, (host.arrivals.get(from.number) ?? 0) + 1);
+    } else {
+      start.ofNewcomer(host.number === NATIONAL);
+      marks[row] = paced.NEWCOMER;
+    }
+
+    const { paxMs, timeMs, coneFreeSavingMs } = event.lineup;
+    const coneShare = coneFreeSavingMs[row]! > 0 ? coneFreeSavingMs[row]! / timeMs[row]! : 0;
+    const expected = start.mean + carClass.mean;
+    rows[out + paced.EXPECTED] = expected;
+    start.time = 100 * Math.log(paxMs[row]!);
+    start.gap = start.time - 100 * TUNING.coneLuck * coneShare - expected;
+    return from;
+  }
+
+  private learn(
+    start: Start,
+    course: number,
+    { event, club, rows, marks }: paced.EventPaces,
+  ): void {
+    const { drivers, events } = this.knowledge;
+    const { row } = start;
+    const driverId = event.driverIds[row]!;
+    const [at, out] = [driverId * WIDTH, row * paced.ROW_WIDTH];
+    start.skill += start.club.effect;
+    start.learn(start.surprise, start.weight);
+    drivers[at + CLUB] = club;
+    drivers[at + CLASS] = start.class.offset.number;
+    drivers[at + EVENT] = events;
+    drivers[at + ROW] = row;
+    if (club === NATIONAL) drivers[at + NATIONAL_EVENTS]!++;
+    start.save(this.knowledge, driverId);
+    rows[out + paced.DRIVE] = start.time - course - start.heat.effect;
+    rows[out + paced.PACE_AFTER] = start.mean + start.class.offset.mean;
+    if (start.doubted) marks[row]! |= paced.DOUBTED;
+  }
+}
+
+function blankPaces(event: LoadedEvent, year: number, host: Club): paced.EventPaces {
+  const size = event.driverIds.length;
+  const numbers = size * paced.ROW_WIDTH;
+  const buffer = new ArrayBuffer(numbers * Float32Array.BYTES_PER_ELEMENT + size);
+  const rows = new Float32Array(buffer, 0, numbers).fill(NaN);
+  const marks = new Uint8Array(buffer, rows.byteLength);
+  const club = host.number;
+  return { event, year, rows, marks, club, clubMean: NaN, clubVariance: NaN, winningDrive: NaN };
+}
+
+function moveClubs(clubs: readonly LastingGroup[]): void {
+  const allSay = clubs.reduce((sum, club) => sum + sayOf(club), 0);
+  for (const club of clubs) {
+    const [{ offset }, say] = [club, sayOf(club)];
+    offset.mean += club.effect;
+    // A club alone at its event learns nothing of where it stands.
+    offset.variance -= offset.variance ** 2 * say * (1 - say / allSay);
+  }
+}
+
+function winningDrive({ event, club, rows, marks }: paced.EventPaces): number {
+  const bestOf = (start: number, end: number): number => {
+    let best = Infinity;
+    for (let row = start; row < end; row++) {
+      const drive = rows[row * paced.ROW_WIDTH + paced.DRIVE]!;
+      if (drive < best && !(marks[row]! & paced.DOUBTED)) best = drive;
+    }
+    return best;
+  };
+  const winners = (club === NATIONAL ? event.classes : [])
+    .filter(({ code, indexed }) => !indexed && !LADIES.test(code))
+    .filter(({ fieldSize }) => fieldSize >= LEAST_CONTESTED_CLASS)
+    .map(({ start, end }) => bestOf(start, end))
+    .filter(Number.isFinite);
+  return winners.length > 0 ? median(Float64Array.from(winners)) : bestOf(0, marks.length);
+}
