@@ -8,10 +8,13 @@ export const readAxwareHtml = (html: string) => readAxware(readPage(html));
  * `<5>` after a cell's text is its colspan. Every driver in these pages is fictional.
  */
 export function axwarePage(rows: string, title = 'Lakeside - #3 - Spring Points - Sun 04-14-2024') {
-  const lines = rows.trim().split('\n');
   return `<html><body>
     <table>${[title, 'Final Results'].map(line => `<tr><th>${line}</th></tr>`).join('')}</table>
-    <table>${lines.map(line => rowHtml(line.trim())).join('\n')}</table></body></html>`;
+    <table>${tableRows(rows)}</table></body></html>`;
+}
+
+export function tableRows(rows: string) {
+  return rows.trim().split('\n').map(line => rowHtml(line.trim())).join('\n');
 }
 
 function rowHtml(line: string) {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { TEMPLATE, sample } from '../../test/inspect';
+import { makeField, PRINTERS } from '../../test/timing-pages';
 import { workbook } from '../../test/workbook';
 import { LIMITS } from '../sport/limits';
 import { readEvent } from './read-event';
@@ -66,6 +67,7 @@ it.each([
   ['AXWare', Buffer.from(AXWARE)],
   ['AXti.me', Buffer.from(sample('axtime.csv'))],
   ['Pronto', Buffer.from(sample('pronto.csv'))],
+  ...Object.entries(PRINTERS).map(([format, print]): [string, Buffer] => [format, Buffer.from(print(makeField({ size: 1, runs: 2 })))]),
   ['entry list', Buffer.from(sample('entry-list.csv'))],
   ['spreadsheet', Buffer.from(TEMPLATE)],
   ['workbook', workbook({ Results: SHEET_XML })],

@@ -13,7 +13,7 @@ export function placeClass(
 ): ScoredResult[] {
   const onPax = indexed && results.some(result => result.paxMs !== null);
   const decidingMs = (result: ScoredResult): number | null =>
-    onPax ? result.paxMs : result.timeMs;
+    result.printed.unplaced ? null : onPax ? result.paxMs : result.timeMs;
   const placeOf = placesByTime(results.map(decidingMs));
   const entrants = results.filter(({ status }) => status !== 'dns').length;
 

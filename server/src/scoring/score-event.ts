@@ -63,7 +63,7 @@ function statusOf({ status, runs }: ParsedEntry, hasTime: boolean): ResultStatus
 function classWarnings({ code, counted, indexed, results }: ScoredClass): string[] {
   return results.flatMap(({ printed, status, position }) => {
     const who = `Class ${code}, ${printed.name}`;
-    if (counted && indexed && status === 'finished' && position === null) {
+    if (counted && indexed && status === 'finished' && position === null && !printed.unplaced) {
       return `${who}: the car's class has no index, so the entry has no place in the group.`;
     }
     return [];

@@ -52,6 +52,8 @@ export interface ParsedEntry {
   /** The car's own class, where it is not the class that the entry is scored in. */
   carClass: string | null;
   position: number | null;
+  /** Set where the file says that the entry has no place, so that none is worked out for it. */
+  unplaced?: boolean;
   /** Null throughout a file that marks no trophies. */
   trophy: boolean | null;
   status: ResultStatus | null;

@@ -64,6 +64,7 @@ function checkEntry(entry: ParsedEntry, code: string, warn: Warn): ParsedEntry {
     number: printable(entry.number),
     carClass: optionalText(entry.carClass, LIMITS.codeLength),
     position: placed && position <= LIMITS.entries ? position : null,
+    ...(entry.unplaced && { unplaced: true }),
     trophy: entry.trophy,
     status: entry.status,
     timeMs: checkTotal(entry.timeMs, MIN_RAW_MS, warn),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { clipped, LIMITS } from '../../../sport/limits';
+import { printable } from '../../../sport/printable';
 import { FileRefusal } from '../../../sport/refusal';
-import { parseJson } from './parse-json';
 
 const line = z.string().overwrite(clipped);
 
@@ -74,6 +74,14 @@ export function parseDocument(source: string): AxrDocument {
     return { ...heading, drivers: drivers.map((row, n) => checked(driver, row, [...path, n])) };
   });
   return { ...whole, classes };
+}
+
+function parseJson(source: string): unknown {
+  try {
+    return JSON.parse(source);
+  } catch (error) {
+    throw new FileRefusal(`The file is not valid JSON: ${printable((error as Error).message)}.`);
+  }
 }
 
 function checked<T>(schema: z.ZodType<T>, value: unknown, at: PropertyKey[]): T {

@@ -2,7 +2,6 @@ import type { EventLevel } from '@autocross/rules/event';
 import { foldedWords } from '@autocross/rules/fold';
 import { parseTime, toMs } from '@autocross/rules/time';
 import type { ParsedClass, ParsedEntry, ParsedEvent, ParsedRun } from '../../../sport/parsed-event';
-import { quoted } from '../../../sport/printable';
 import { FileRefusal } from '../../../sport/refusal';
 import { classCodeOf, isCountedClass, plainClassCode } from '../../../sport/class-codes';
 import { datesIn } from '../dates';
@@ -35,7 +34,7 @@ export function readAxr(source: string): ParsedEvent {
   ];
   const indexed = indexedClasses(document);
   const classes = document.classes.map(axrClass =>
-    readClass(axrClass, indexed?.has(axrClass) ?? false, warnings),
+    readClass(axrClass, indexed?.has(axrClass) ?? false, document.specVersion >= '0.3.0'),
   );
   if (type === 'testandtune') for (const parsed of classes) parsed.counted = false;
   const entries = classes.flatMap(parsed => parsed.entries);
@@ -66,29 +65,23 @@ export function readAxr(source: string): ParsedEvent {
   };
 }
 
-function readClass(axrClass: AxrClass, indexed: boolean, warnings: string[]): ParsedClass {
+function readClass(axrClass: AxrClass, indexed: boolean, marksUnplaced: boolean): ParsedClass {
   const { name, shortName, trophiesAwarded, drivers } = axrClass;
   const code = plainClassCode(shortName ?? '') || classCodeOf(name);
   const entries = drivers.map(driver => {
-    const entry = readDriver(driver, trophiesAwarded ?? null, text =>
-      warnings.push(`Class ${code}, ${driver.name}: ${quoted(text)} is not a time.`),
-    );
+    const entry = readDriver(driver, trophiesAwarded ?? null);
+    if (marksUnplaced && driver.position === null) entry.unplaced = true;
     return indexed ? withIndexedScore(entry, driver, code) : entry;
   });
   return { code, name, counted: isCountedClass(code, name), indexed, entries };
 }
 
-function readDriver(
-  driver: AxrDriver,
-  trophies: number | null,
-  unreadable: (text: string) => void,
-): ParsedEntry {
+function readDriver(driver: AxrDriver, trophies: number | null): ParsedEntry {
   const runs = readRuns(driver);
   const total = driver.totalTime ?? (runs.length === 0 ? driver.bestTime : null) ?? null;
   const timeMs = typeof total === 'string' ? parseTime(total) : toMs(total);
   const word = typeof total === 'string' && timeMs === null ? total.trim() : '';
   const status = word ? resultStatusOf(word, runs) : null;
-  if (word && !status) unreadable(word);
   const position = driver.position ?? null;
   return {
     name: driver.name,
@@ -101,6 +94,7 @@ function readDriver(
     position,
     trophy: driver.trophy ?? (trophies === null || !position ? null : position <= trophies),
     status,
+    ...(word && !status && { oddMark: word }),
     timeMs,
     paxMs: toMs(driver.paxTime ?? null),
     index: null,

@@ -1,5 +1,5 @@
 import type { ParsedClass, ParsedEvent } from '../../../sport/parsed-event';
-import { isCountedClass } from '../../../sport/class-codes';
+import { isCountedClass, isNationalClass } from '../../../sport/class-codes';
 import type { Page } from '../page';
 import { carClassesOf, classCodesOf } from './class-codes';
 import { type Listing, readListings } from './listings';
@@ -63,7 +63,10 @@ function classListings(pageTitle: string, tables: Tables): Listing[] {
 function classOf(listing: Listing, code: string, habits: PageHabits): ParsedClass {
   const name = listing.heading?.name ?? null;
   const carClasses = carClassesOf(listing, code);
-  const { indexed, entries } = resultsOf(listing.entries, habits, carClasses.some(Boolean));
+  // With no runs to show otherwise, another class's car in a national class was bumped there.
+  const isBumped = isNationalClass(code) && listing.entries.every(({ runs }) => runs.length === 0);
+  const isGroup = carClasses.some(Boolean) && !isBumped;
+  const { indexed, entries } = resultsOf(listing.entries, habits, isGroup);
   return {
     code,
     name,

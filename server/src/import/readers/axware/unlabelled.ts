@@ -101,7 +101,11 @@ function likeliestTotal(
         return others.has(total) || [...others].some(ms => others.has(total - ms));
       }).length,
   );
-  return candidates[support.lastIndexOf(Math.max(...support))];
+  // Two equal runs are chance, and say nothing where every total is indexed or still to come.
+  const totalled = entries.filter(entry => totalAt(entry, candidates.at(-1) ?? -1) !== null);
+  const most = Math.max(...support);
+  const isClear = totalled.length > 0 && most > totalled.length / 5;
+  return isClear ? candidates[support.lastIndexOf(most)] : candidates.at(-1);
 }
 
 /** Whether a column after the total is nearly always the smaller, as a PAX time is. */

@@ -14,7 +14,8 @@ export function isMjtimingText(text: string): boolean {
   return /Overall ranking by|Run data \(ordered by/.test(text) && OWN_HEADER.test(text);
 }
 
-export function isMjtimingPage({ rows }: Page): boolean {
+export function isMjtimingPage({ $, rows }: Page): boolean {
+  if (isMjtimingText($('pre').text())) return true;
   const lines = rows.map(({ cells }) =>
     cells
       .slice(0, 3)
