@@ -14,7 +14,11 @@ export function axwarePage(rows: string, title = 'Lakeside - #3 - Spring Points 
 }
 
 export function tableRows(rows: string) {
-  return rows.trim().split('\n').map(line => rowHtml(line.trim())).join('\n');
+  return rows
+    .trim()
+    .split('\n')
+    .map(line => rowHtml(line.trim()))
+    .join('\n');
 }
 
 function rowHtml(line: string) {

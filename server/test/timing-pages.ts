@@ -29,26 +29,36 @@ export function makeField({ size = 3, runs = 4, days = 1, seed = 1 } = {}): Fiel
   let state = seed;
   const below = (most: number) => (state = (state * 48271) % 2147483647) % most;
   const run = (at: number) =>
-    at > 0 && below(8) === 0 ? null : { ms: 45_000 + below(9000), cones: below(4) ? 0 : 1 + below(2) };
+    at > 0 && below(8) === 0
+      ? null
+      : { ms: 45_000 + below(9000), cones: below(4) ? 0 : 1 + below(2) };
   return [...CODES, 'P' as const].map((code, classAt) => {
     const drivers = Array.from({ length: size }, (_, at): FieldDriver => {
       const number = classAt * size + at + 1;
       const carClass = code === 'P' ? CODES[at % CODES.length]! : code;
-      const ran = Array.from({ length: days }, () => Array.from({ length: runs }, (_, n) => run(n)));
+      const ran = Array.from({ length: days }, () =>
+        Array.from({ length: runs }, (_, n) => run(n)),
+      );
       const ms = ran.reduce((sum, day) => sum + Math.min(...day.map(withCones)), 0);
       const name = `${FIRST[number % 7]} Mar${letter(number)}${letter(number / 26)}ton`;
       const index = INDEXES[carClass];
       return { name, number, carClass, index, days: ran, ms, paxMs: Math.round(ms * index) };
     });
-    return { code, indexed: code === 'P', drivers: drivers.sort((a, b) => a.paxMs - b.paxMs || a.ms - b.ms) };
+    return {
+      code,
+      indexed: code === 'P',
+      drivers: drivers.sort((a, b) => a.paxMs - b.paxMs || a.ms - b.ms),
+    };
   });
 }
 
 type FieldRun = FieldDriver['days'][number][number];
 const withCones = (run: FieldRun) => (run ? run.ms + run.cones * 2000 : Infinity);
 const time = (ms: number) => (ms / 1000).toFixed(3);
-const plusCones = (run: FieldRun) => (run ? time(run.ms) + (run.cones ? `+${run.cones}` : '') : '60.000+DNF');
-const score = ({ indexed }: FieldClass, driver: FieldDriver) => time(indexed ? driver.paxMs : driver.ms);
+const plusCones = (run: FieldRun) =>
+  run ? time(run.ms) + (run.cones ? `+${run.cones}` : '') : '60.000+DNF';
+const score = ({ indexed }: FieldClass, driver: FieldDriver) =>
+  time(indexed ? driver.paxMs : driver.ms);
 const eachDriver = <T>(group: FieldClass, print: (driver: FieldDriver, place: number) => T[]) =>
   group.drivers.flatMap((driver, at) => print(driver, at + 1));
 
@@ -62,14 +72,25 @@ export function axwareLivePage(field: FieldClass[]) {
         const who = [place, joined, driver.number, driver.name, '2019 Roadster', 'Red'];
         const session = driver.days.length > 1 ? [`D${day + 1}`] : [];
         const total = day ? ['', ''] : [score(group, driver), '+0.100'];
-        return [...who.map(cell => (day ? '' : cell)), ...session, ...runs.map(plusCones), ...total].join('|');
+        return [
+          ...who.map(cell => (day ? '' : cell)),
+          ...session,
+          ...runs.map(plusCones),
+          ...total,
+        ].join('|');
       }),
     ),
   ]);
-  return axwarePage(rows.join('\n')).replace('Final Results', 'Live Results - Generated: Tue 04-16-2024 21:19:26');
+  return axwarePage(rows.join('\n')).replace(
+    'Final Results',
+    'Live Results - Generated: Tue 04-16-2024 21:19:26',
+  );
 }
 
-export function prontoPage(rows: string, { date = '4/5/2026', banner = 'UNOFFICIAL RESULTS' } = {}) {
+export function prontoPage(
+  rows: string,
+  { date = '4/5/2026', banner = 'UNOFFICIAL RESULTS' } = {},
+) {
   return `<html><title>Pronto Timing System Live Timing</title><table>${tableRows(
     `Lakeside Points 2\n${date}\n**** ${banner} ****\n${rows.trim()}`,
   )}</table></html>`;
@@ -79,14 +100,17 @@ export const PRONTO_HEADER = 'T|Pos|Car #|Name<2>|Car<2>|Time';
 
 /** Runs go three to a row, and each day starts a row. */
 export function prontoClassPages(field: FieldClass[]) {
-  const text = (run: FieldRun) => (run ? time(withCones(run)) + (run.cones ? `(${run.cones})` : '') : 'DNF');
+  const text = (run: FieldRun) =>
+    run ? time(withCones(run)) + (run.cones ? `(${run.cones})` : '') : 'DNF';
   const rows = field.flatMap(group => [
     `Class standings for ${group.code} [${group.drivers.length} Cars] (04:27:15 PM)`,
     PRONTO_HEADER,
     ...eachDriver(group, (driver, place) => [
       `${place === 1 ? 'T' : ''}|${place}|${driver.number}|${driver.name}<2>|2019 Roadster<2>|Hoosier`,
       ...driver.days
-        .flatMap(runs => runs.flatMap((_, at) => (at % 3 ? [] : [runs.slice(at, at + 3).map(text)])))
+        .flatMap(runs =>
+          runs.flatMap((_, at) => (at % 3 ? [] : [runs.slice(at, at + 3).map(text)])),
+        )
         .map(([a = '', b = '', c = ''], row) => {
           const carClass = group.indexed && row === 0 ? driver.carClass : '';
           return `|${carClass}||${a}|${b}|${c}||${[score(group, driver), '(0.100)'][row] ?? ''}`;
@@ -98,7 +122,9 @@ export function prontoClassPages(field: FieldClass[]) {
 
 export function axtimePage(field: FieldClass[]) {
   const line = (driver: FieldDriver, best: string) => {
-    const runs = driver.days.flat().map(run => `<div>${run ? plusCones(run).replace('+', ' <span>+') : 'OFF'}</div>`);
+    const runs = driver.days
+      .flat()
+      .map(run => `<div>${run ? plusCones(run).replace('+', ' <span>+') : 'OFF'}</div>`);
     return `${driver.name} #${driver.number}|2019 Roadster|${Number(best)}|-|-|${runs.join('')}`;
   };
   const header = 'Driver|Car|Best|Diff.|Diff. Prev.|Raw Times';
@@ -115,7 +141,11 @@ export function axtimePage(field: FieldClass[]) {
     `${group.code}<7>`,
     ...eachDriver(group, (driver, place) => [`${place}|${line(driver, score(group, driver))}`]),
   ]);
-  const tables = [['^Class<7>', `^Position|${header}`, ...byClass], ranking('Overall', 'ms'), ranking('PAX', 'paxMs')];
+  const tables = [
+    ['^Class<7>', `^Position|${header}`, ...byClass],
+    ranking('Overall', 'ms'),
+    ranking('PAX', 'paxMs'),
+  ];
   return `<html><h1>Lakeside</h1><h2>Points 2</h2><h4>04/05/2026</h4>${tables
     .map(rows => `<table>${tableRows(rows.join('\n'))}</table>`)
     .join('\n')}</html>`;
@@ -129,7 +159,10 @@ export function mjtimingText(field: FieldClass[]) {
   const runData = field.flatMap(group =>
     eachDriver(group, driver => [
       who(driver),
-      ...driver.days.map((runs, day) => `${right(`Day ${day + 1}:`, 35)} ${runs.map(plusCones).join('   ')}  Fun-->  40.000`),
+      ...driver.days.map(
+        (runs, day) =>
+          `${right(`Day ${day + 1}:`, 35)} ${runs.map(plusCones).join('   ')}  Fun-->  40.000`,
+      ),
       `${right('Total (both days):', 35)} ${time(driver.ms)}`,
     ]),
   );
@@ -141,8 +174,21 @@ export function mjtimingText(field: FieldClass[]) {
     ]),
   ]);
   const rule = '-'.repeat(80);
-  return ['Lakeside Points #2, April 5, 2026', rule, 'Run data (ordered by car number):', `${header} Sponsor`]
-    .concat(runData, rule, 'Overall ranking by group and class:', groups, rule, 'Rookie ranking by group and class:', groups)
+  return [
+    'Lakeside Points #2, April 5, 2026',
+    rule,
+    'Run data (ordered by car number):',
+    `${header} Sponsor`,
+  ]
+    .concat(
+      runData,
+      rule,
+      'Overall ranking by group and class:',
+      groups,
+      rule,
+      'Rookie ranking by group and class:',
+      groups,
+    )
     .join('\n');
 }
 
@@ -151,7 +197,19 @@ export function mjtimingData(field: FieldClass[]) {
     eachDriver(group, ({ number, carClass, index, name, ms, paxMs, days }) => {
       const sets = days.map(runs => `${runs.map(plusCones).join(';')};`);
       const names = [name.replace(/(?<= .).*/, ''), ...name.split(' ')];
-      return [[number, group.code, carClass, index, ...names, 'Roadster', time(ms), time(paxMs), ...sets].join()];
+      return [
+        [
+          number,
+          group.code,
+          carClass,
+          index,
+          ...names,
+          'Roadster',
+          time(ms),
+          time(paxMs),
+          ...sets,
+        ].join(),
+      ];
     }),
   );
   const header = 'Car#,Group,Class,PAX,Driver,First Name,Last Name,Car,RAW time,PAX time';
@@ -170,7 +228,11 @@ export function axrDocument(field: FieldClass[]) {
       return [{ position, name, carNumber, course1Runs, course2Runs, totalTime, paxNote }];
     }),
   }));
-  return JSON.stringify({ specVersion: '0.3.0', event: { name: 'Points 2', paxClasses: ['P'] }, classes });
+  return JSON.stringify({
+    specVersion: '0.3.0',
+    event: { name: 'Points 2', paxClasses: ['P'] },
+    classes,
+  });
 }
 
 export const PRINTERS = {

@@ -67,7 +67,10 @@ it.each([
   ['AXWare', Buffer.from(AXWARE)],
   ['AXti.me', Buffer.from(sample('axtime.csv'))],
   ['Pronto', Buffer.from(sample('pronto.csv'))],
-  ...Object.entries(PRINTERS).map(([format, print]): [string, Buffer] => [format, Buffer.from(print(makeField({ size: 1, runs: 2 })))]),
+  ...Object.entries(PRINTERS).map(([format, print]): [string, Buffer] => [
+    format,
+    Buffer.from(print(makeField({ size: 1, runs: 2 }))),
+  ]),
   ['entry list', Buffer.from(sample('entry-list.csv'))],
   ['spreadsheet', Buffer.from(TEMPLATE)],
   ['workbook', workbook({ Results: SHEET_XML })],

@@ -70,7 +70,8 @@ function checkEntry(entry: ParsedEntry, code: string, warn: Warn): ParsedEntry {
     timeMs: checkTotal(entry.timeMs, MIN_RAW_MS, warn),
     paxMs: checkTotal(entry.paxMs, MIN_RAW_MS / 2, warn),
     // Clubs multiply indexes for tyres and novices, so a printed one may fall below the table's.
-    index: index !== null && index > 0.5 && index < 1.5 ? index : null,
+    // One far above it keeps a class out of the PAX ranking, and explains its printed PAX times.
+    index: index !== null && index > 0.5 && (index < 1.5 || entry.paxMs !== null) ? index : null,
     runs: entry.runs.map(run => checkRun(run, warn)),
     ...(entry.oddMark && { oddMark: entry.oddMark }),
   };

@@ -14,7 +14,9 @@ it.each(Object.entries(PRINTERS))('reads back any event printed as %s', async (f
     const field = makeField(shape);
     const { results, warnings } = await inspect(print(field));
     expect(warnings).toEqual([]);
-    expect(results.map(result => ({ ...result, runs: result.runs.filter(run => !run.dnf) }))).toMatchObject(
+    expect(
+      results.map(result => ({ ...result, runs: result.runs.filter(run => !run.dnf) })),
+    ).toMatchObject(
       field.flatMap(({ code, indexed, drivers }) =>
         drivers.map((driver, at) => ({
           classCode: code,
@@ -24,7 +26,9 @@ it.each(Object.entries(PRINTERS))('reads back any event printed as %s', async (f
           ...(driver.paxMs !== drivers[at - 1]?.paxMs && { position: at + 1 }),
           ...(indexed && { carClass: driver.carClass, paxTime: driver.paxMs / 1000 }),
           runs: driver.days.flatMap((runs, day) =>
-            runs.flatMap(run => (run ? { course: day + 1, raw: run.ms / 1000, cones: run.cones } : [])),
+            runs.flatMap(run =>
+              run ? { course: day + 1, raw: run.ms / 1000, cones: run.cones } : [],
+            ),
           ),
         })),
       ),

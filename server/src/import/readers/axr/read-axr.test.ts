@@ -75,7 +75,13 @@ describe('in 0.3.0', () => {
     const drivers = [
       { totalTime: 51 },
       { position: null, totalTime: 50 },
-      { position: null, totalTime: 'DQ', bestTime: 'DQ', course1Runs: ['49.000'], sourcePrintedTotal: 49 },
+      {
+        position: null,
+        totalTime: 'DQ',
+        bestTime: 'DQ',
+        course1Runs: ['49.000'],
+        sourcePrintedTotal: 49,
+      },
     ];
     const { results } = await inspect(axr([inClass('A Street', ...drivers)], {}, '0.3.0'));
     expect(results).toMatchObject([
@@ -90,12 +96,17 @@ describe('in 0.3.0', () => {
     [{ paxClasses: ['Pro'] }, [60, 48]],
     [{ isPaxed: false, paxClasses: [] }, [48, null]],
   ])('%j says whether a total is indexed', async (event, times) => {
-    const file = axr([inClass('Pro', { totalTime: 48, bestTime: 60, paxNote: 'Provisional' })], event, '0.3.0');
+    const file = axr(
+      [inClass('Pro', { totalTime: 48, bestTime: 60, paxNote: 'Provisional' })],
+      event,
+      '0.3.0',
+    );
     expect((await standings(file))[0]?.slice(3)).toEqual(times);
   });
 
   it('a test and tune counts for nothing, and a ProSolo has its level', async () => {
-    const read = type => readEvent(Buffer.from(axr([inClass('A Street', { totalTime: 50 })], { type }, '0.3.0')));
+    const read = type =>
+      readEvent(Buffer.from(axr([inClass('A Street', { totalTime: 50 })], { type }, '0.3.0')));
     expect((await read('TestAndTune')).classes[0]?.counted).toBe(false);
     expect((await read('ProSoloFinale')).level).toBe('prosolo');
   });

@@ -27,6 +27,8 @@ it('reads the Class table alone, and tells an indexed group by its runs', async 
 });
 
 it('refuses a ranking alone', async () => {
-  const file = page(`^PAX<8>\n^Rank|Class|${HEADER}\n1|AS|Ann Ames #5|Coupe|41.5|-|-|<div>50.000</div>`);
+  const file = page(
+    `^PAX<8>\n^Rank|Class|${HEADER}\n1|AS|Ann Ames #5|Coupe|41.5|-|-|<div>50.000</div>`,
+  );
   await expect(inspect(file)).rejects.toThrow('no Class table');
 });

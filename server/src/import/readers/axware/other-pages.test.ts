@@ -18,13 +18,23 @@ describe('a live page with no header', () => {
       ^as - 'A Street' Total Entries: 1<9>
       1T|as|5|Ann Ames|49.000+1|50.000||50.000|-`);
     const { event, results } = await inspect(page);
-    expect(event).toMatchObject({ status: 'live', date: '2024-04-14', writtenAt: '2024-04-16T21:19:26' });
-    expect(results).toMatchObject([{ name: 'Ann Ames', time: 50, runs: [{ cones: 1 }, { raw: 50 }] }]);
+    expect(event).toMatchObject({
+      status: 'live',
+      date: '2024-04-14',
+      writtenAt: '2024-04-16T21:19:26',
+    });
+    expect(results).toMatchObject([
+      { name: 'Ann Ames', time: 50, runs: [{ cones: 1 }, { raw: 50 }] },
+    ]);
   });
 
   it.each([
     ['the total first', '50.000|+1.000|51.000|50.000', '52.000|+2.000|52.000|53.000'],
-    ['a factor and PAX time', '51.000|50.000|50.000|*0.830|41.500', '52.000|53.000|52.000|*0.830|43.160'],
+    [
+      'a factor and PAX time',
+      '51.000|50.000|50.000|*0.830|41.500',
+      '52.000|53.000|52.000|*0.830|43.160',
+    ],
     ['a gap with no sign', '51.000|50.000|50.000|2.000', '52.000|53.000|52.000|2.000'],
   ])('may have %s, and no headings', async (_, ann, bo) => {
     const { results } = await inspect(live(`1|as|5|Ann Ames|${ann}\n2|as|6|Bo Best|${bo}`));
@@ -46,14 +56,17 @@ describe('a live page with no header', () => {
 });
 
 it("reads a summary, where a group's totals are indexed and a bumped car's is not", async () => {
-  const page = report('Summary Results', `^Pos.|Class|#|Rookie|Driver|Total|Diff.|From 1st
+  const page = report(
+    'Summary Results',
+    `^Pos.|Class|#|Rookie|Driver|Total|Diff.|From 1st
     ^AS - 'A Street' Total Entries: 3<8>
     1|AS|5||Ann Ames|50.000|-|-
     2|BS|6||Bo Best|51.000|+1.000|+1.000
     3|AS|7||Cy Cole|DNS||
     ^X - 'Pro Class' Total Entries: 2<8>
     1|XHS|8||Dee Dunn|40.000|-|-
-    2|XSS|9||Eli Eng|41.000|+1.000|+1.000`);
+    2|XSS|9||Eli Eng|41.000|+1.000|+1.000`,
+  );
   expect(await standings(page)).toMatchObject([
     ['AS', 1, 'Ann Ames', 50, expect.any(Number)],
     ['AS', 2, 'Bo Best', 51, expect.any(Number)],
@@ -78,7 +91,9 @@ describe('a ranking in which every class numbers from 1', () => {
   });
 
   it('is refused where it shows only the top of the field', async () => {
-    await expect(inspect(report('Pax Time Results', `^Timed Entries: 30\n${ROWS}`))).rejects.toThrow('PAX ranking');
+    await expect(
+      inspect(report('Pax Time Results', `^Timed Entries: 30\n${ROWS}`)),
+    ).rejects.toThrow('PAX ranking');
   });
 });
 
@@ -92,6 +107,7 @@ it('reads rows of plain text', () => {
 });
 
 it("does not claim a club's own table that mentions AXWare", () => {
-  const rows = 'Final Results, timed with AXWare\n^Pos.|Class|Driver|Run 1|Total\n1|AS|Ann Ames|50.000|50.000';
+  const rows =
+    'Final Results, timed with AXWare\n^Pos.|Class|Driver|Run 1|Total\n1|AS|Ann Ames|50.000|50.000';
   expect(isAxwarePage(readPage(`<table>${tableRows(rows)}</table>`))).toBe(false);
 });

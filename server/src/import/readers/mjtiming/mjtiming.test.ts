@@ -17,7 +17,11 @@ const page = (drivers: string) =>
 
 it('takes the name and date from the title, in a file or pasted into a page', async () => {
   const read = await inspect(TEXT);
-  expect(read.event).toMatchObject({ name: 'Lakeside Points #2', date: '2026-04-05', status: 'final' });
+  expect(read.event).toMatchObject({
+    name: 'Lakeside Points #2',
+    date: '2026-04-05',
+    status: 'final',
+  });
   expect(await inspect(`<html><pre>${TEXT}</pre></html>`)).toEqual(read);
 });
 
@@ -45,7 +49,10 @@ it('reads data saved halfway as live, and keeps unregistered cars out of the cla
 
 it.each([
   [page('T1|5|HS|Ann A|Hatch|DNS|.786|DNS|100.000'), 'no times yet'],
-  [TEXT.replace('Overall ranking by group and class', 'Overall ranking by PAX'), 'no "Overall ranking by group"'],
+  [
+    TEXT.replace('Overall ranking by group and class', 'Overall ranking by PAX'),
+    'no "Overall ranking by group"',
+  ],
   [TEXT.replace(/^T {2}1 +/m, 'T 1 '), 'does not fit the columns'],
 ])('refuses a report that does not settle the groups (%#)', async (file, message) => {
   await expect(inspect(file)).rejects.toThrow(message);

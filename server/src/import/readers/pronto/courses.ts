@@ -12,7 +12,14 @@ const AS_LABELLED: Split = (row, { runRows }) =>
 const ROW_EACH: Split = row => row + 1;
 const HALVES: Split = (row, { runRows }) => (row < runRows.length / 2 ? 1 : 2);
 const FIRST_DAY_ROWS = [1, 2, 3, 4, 5, 6];
-const TWO_DAYS = [HALVES, ...FIRST_DAY_ROWS.map((rows): Split => row => (row < rows ? 1 : 2))];
+const TWO_DAYS = [
+  HALVES,
+  ...FIRST_DAY_ROWS.map(
+    (rows): Split =>
+      row =>
+        row < rows ? 1 : 2,
+  ),
+];
 /** The ways that a class may be laid out. The first wins where the totals do not tell them apart. */
 const LAYOUTS = [[AS_LABELLED], [ONE_COURSE], TWO_DAYS, [ROW_EACH]];
 
@@ -22,11 +29,17 @@ const LAYOUTS = [[AS_LABELLED], [ONE_COURSE], TWO_DAYS, [ROW_EACH]];
  */
 export function runsByCourse(standings: Standing[]): ParsedRun[][] {
   const classSupport = (splits: Split[]): number =>
-    standings.reduce((sum, standing) => sum + Math.max(...splits.map(split => supportOf(split, standing))), 0);
+    standings.reduce(
+      (sum, standing) => sum + Math.max(...splits.map(split => supportOf(split, standing))),
+      0,
+    );
   const layout = firstBest(LAYOUTS, classSupport);
   const usual = firstBest(layout, split => classSupport([split]));
   return standings.map(standing =>
-    runsUnder(firstBest([usual, ...layout], split => supportOf(split, standing)), standing),
+    runsUnder(
+      firstBest([usual, ...layout], split => supportOf(split, standing)),
+      standing,
+    ),
   );
 }
 

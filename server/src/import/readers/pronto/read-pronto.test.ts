@@ -33,7 +33,10 @@ it('reads an official page as final', async () => {
 it('finds the second day where a re-run took a row more', async () => {
   const { event, results, warnings } = await inspect(classPage(TWO_DAYS, WEEKEND));
   expect(event).toMatchObject({ endDate: '2026-04-05', writtenAt: '2026-04-05T16:27:15' });
-  expect(results.map(({ runs }) => runs.map(run => run.course).join(''))).toEqual(['111222', '1111222']);
+  expect(results.map(({ runs }) => runs.map(run => run.course).join(''))).toEqual([
+    '111222',
+    '1111222',
+  ]);
   expect(results[0]?.runs[1]).toMatchObject({ raw: 50, cones: 1 });
   expect(warnings).toEqual([]);
 });
@@ -45,7 +48,10 @@ it('places on the runs until somebody has a total', async () => {
     |2|6|Bo Best<2>|Coupe<2>|
     |HS||51.000||||No Time`;
   const page = classPage(rows, WEEKEND, 'X [2 Cars]');
-  expect((await standings(page)).map(row => row.slice(1, 4))).toEqual([[1, 'Bo Best', 51], [2, 'Ann Ames', 50]]);
+  expect((await standings(page)).map(row => row.slice(1, 4))).toEqual([
+    [1, 'Bo Best', 51],
+    [2, 'Ann Ames', 50],
+  ]);
   expect((await inspect(page)).event.writtenAt).toBeUndefined();
 });
 
@@ -75,8 +81,14 @@ it('keeps ties, and gives no place for No Time or DSQ', async () => {
 
 it.each([
   [classPage(TWO_DAYS, {}, 'AS [3 Cars]'), 'should have 3 cars'],
-  [prontoPage('^PAX INDEX<4>\n^Position|Class|Name|PAX Time\n1|AS|Ann Ames|40.000'), /PAX ranking.*Class standings/],
-  [prontoPage('^Raw Index<4>\n^Position|Class|Name|Raw Corrected Time\n1|AS|Ann Ames|50.000'), 'raw time ranking'],
+  [
+    prontoPage('^PAX INDEX<4>\n^Position|Class|Name|PAX Time\n1|AS|Ann Ames|40.000'),
+    /PAX ranking.*Class standings/,
+  ],
+  [
+    prontoPage('^Raw Index<4>\n^Position|Class|Name|Raw Corrected Time\n1|AS|Ann Ames|50.000'),
+    'raw time ranking',
+  ],
 ])('refuses a page that is cut short, or a ranking (%#)', async (page, message) => {
   await expect(inspect(page)).rejects.toThrow(message);
 });
