@@ -103,6 +103,12 @@ describe('an account', () => {
     const data = await ok(user.get('/me/data'));
     expect(data.account.email).toBe(user.email);
     expect(data.notebook.runs[0].notes).toBe(PRIVATE_NOTE);
+    expect(data.units).toMatchObject({ pressures: 'psi', temperatures: '°F', times: 'seconds' });
+    const nameOf = async ({ driverId }) => (await ok(user.get(`/drivers/${driverId}`))).name;
+    for (const item of [data.account, data.rivals[0], data.picks[0]]) {
+      expect(item.driverName).toBe(await nameOf(item));
+    }
+    expect(data.picks[0].eventName).toEqual(expect.any(String));
     expect(JSON.stringify(data)).not.toMatch(/hash|argon2/i);
   });
 

@@ -1,5 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import createHttpError from 'http-errors';
+import { holdUser } from '../accounts/hold-user';
 import type { Database } from '../db/database';
 import { contests } from '../db/schema/contests';
 import { picks } from '../db/schema/picks';
@@ -34,6 +35,7 @@ export async function savePick(
   }
 
   return services.db.transaction(async tx => {
+    await holdUser(tx, userId);
     // The clock is read again with the contest's row held, so a pick that waited cannot be late.
     const [contest] = await tx
       .update(contests)

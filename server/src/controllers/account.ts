@@ -3,7 +3,7 @@ import { claimDriver, deleteAccount, updateUser } from '../users/account';
 import { personalData } from '../users/personal-data';
 import { wasDeleted } from '../accounts/deleted-accounts';
 import { userReply, userSchema } from '../accounts/user-reply';
-import { guestEndpoints, userEndpoints } from '../http/endpoints';
+import { downloadSchema, guestEndpoints, userDownloads, userEndpoints } from '../http/endpoints';
 import { idInput } from '../http/schemas';
 
 const { pressureUnit, tempUnit } = userSchema.shape;
@@ -30,14 +30,10 @@ export const putMyDriver = userEndpoints.build({
     userReply(services, { session, user: await claimDriver(services, user, input.driverId) }),
 });
 
-export const getMyData = userEndpoints.build({
+export const getMyData = userDownloads(z.looseObject({ version: z.number(), account: userSchema })).build({
   shortDescription: 'Everything stored about the user',
-  output: z.looseObject({ version: z.number(), account: userSchema }),
-  handler: async ({ ctx }) => ({
-    version: 1,
-    account: await userReply(ctx.services, ctx),
-    ...(await personalData(ctx.services, ctx.user)),
-  }),
+  output: downloadSchema,
+  handler: async ({ ctx }) => ({ file: await personalData(ctx.services, ctx) }),
 });
 
 export const deleteMyAccount = userEndpoints.buildVoid({

@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Request, RequestHandler } from 'express';
 import { EndpointsFactory, ez, type FlatObject, Middleware, ResultHandler } from 'express-zod-api';
 import { z } from 'zod';
-import type { User } from '../accounts/sessions';
+import type { SignedIn, User } from '../accounts/sessions';
 import type { Services } from '../services';
 import { bearerToken, requireOperator, requireUser, servicesOf } from './access';
 import { fileBody, FORM_BYTES, jsonBody, MOST_JSON_BYTES, MOST_UPLOAD_BYTES } from './bodies';
@@ -30,8 +30,9 @@ const plainResults = new ResultHandler({
 
 export const downloadSchema = z.object({ file: z.custom<Readable>() });
 
-const downloadResults = new ResultHandler({
-  positive: { schema: ez.buffer(), mimeType: 'application/octet-stream' },
+function downloadResults(schema: z.ZodType, mimeType: string): Replying['results'] {
+  return new ResultHandler({
+  positive: { schema, mimeType },
   negative: refusal,
   handler: async ({ error, output, request, response }) => {
     if (error) return refuse(error, request, response);
@@ -39,12 +40,14 @@ const downloadResults = new ResultHandler({
     try {
       // Until the first byte, a failure can still be answered with its message.
       await once(file, 'readable');
-      await pipeline(file, response.type('application/octet-stream'));
+      await pipeline(file, response.type(mimeType));
     } catch (failure) {
-      refuse(failure, request, response);
+      const hungUp = (failure as NodeJS.ErrnoException).code === 'ERR_STREAM_PREMATURE_CLOSE';
+      if (!hungUp) refuse(failure, request, response);
     }
   },
 });
+}
 
 interface Replying {
   results?: ConstructorParameters<typeof EndpointsFactory>[0];
@@ -113,9 +116,13 @@ export const viewerEndpoints = new Endpoints<{ user: User | null }>(
   async request => ({ user: bearerToken(request) ? (await requireUser(request)).user : null }),
 );
 
-export const userEndpoints = new Endpoints('user', PERSONAL, async request => ({
-  ...(await requireUser(request)),
-}));
+const admitUser = async (request: Request): Promise<Pick<SignedIn, 'user' | 'session'>> => requireUser(request);
+
+export const userEndpoints = new Endpoints('user', PERSONAL, admitUser);
+
+/** Replies with a `downloadSchema` of JSON that is too long to hold whole. */
+export const userDownloads = (json: z.ZodType): typeof userEndpoints =>
+  new Endpoints('user', PERSONAL, admitUser, { results: downloadResults(json, 'application/json') });
 
 async function admitOperator(request: Request): Promise<Record<never, never>> {
   requireOperator(request);
@@ -132,5 +139,5 @@ export const operatorUploads = new Endpoints('operator', PERSONAL, async request
 
 /** Replies with the bytes of a `downloadSchema`. */
 export const operatorDownloads = new Endpoints('operator', PERSONAL, admitOperator, {
-  results: downloadResults,
+  results: downloadResults(ez.buffer(), 'application/octet-stream'),
 });

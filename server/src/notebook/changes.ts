@@ -1,11 +1,14 @@
-import { byKind, type NotebookPage, type NotebookRecords } from '@autocross/rules/notebook';
-import { and, eq, gt } from 'drizzle-orm';
+import { byKind, type NotebookPage, type NotebookRecord } from '@autocross/rules/notebook';
+import { and, eq, gt, inArray, isNotNull, isNull } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { lastRestore } from '../db/schema/last-restore';
 import { notebookRecords } from '../db/schema/notebook-records';
 import { notebooks } from '../db/schema/notebooks';
+import { giveWay } from '../pacer';
+import { recordIds, SLICE, slicesOf, textBytesOf } from './held-notebook';
 
 const PAGE_SIZE = 500;
+const PAGE_TEXT_BYTES = 128 * 1024;
 
 /** The last revision that a phone has, and where purging and restoring stood when it was issued. */
 interface Cursor {
@@ -38,7 +41,9 @@ export async function latestCursor(tx: Database, userId: number): Promise<Cursor
   return { revision, purgedRevision, restoreId: restore?.id ?? NEVER_RESTORED };
 }
 
-export function changesSince(db: Database, userId: number, since?: string): Promise<NotebookPage> {
+type Changes = Omit<NotebookPage, 'events' | 'runs'> & { records: NotebookRecord[] };
+
+function sliceSince(db: Database, userId: number, since?: string): Promise<Changes> {
   return db.transaction(
     async tx => {
       const { revision, purgedRevision, restoreId } = await latestCursor(tx, userId);
@@ -51,11 +56,11 @@ export function changesSince(db: Database, userId: number, since?: string): Prom
         .from(notebookRecords)
         .where(and(eq(notebookRecords.userId, userId), gt(notebookRecords.revision, after)))
         .orderBy(notebookRecords.revision)
-        .limit(PAGE_SIZE);
-      const more = rows.length === PAGE_SIZE;
+        .limit(SLICE);
+      const more = rows.length === SLICE;
       const reached = more ? rows.at(-1)!.revision : revision;
       return {
-        ...byKind(rows.map(row => row.record)),
+        records: rows.map(row => row.record),
         cursor: formatCursor({ revision: reached, purgedRevision, restoreId }),
         more,
         full,
@@ -67,12 +72,39 @@ export function changesSince(db: Database, userId: number, since?: string): Prom
   );
 }
 
-/** Everything held for a user, deletions not yet purged included. */
-export async function wholeNotebook(db: Database, userId: number): Promise<NotebookRecords> {
-  const rows = await db
-    .select({ record: notebookRecords.record })
-    .from(notebookRecords)
-    .where(eq(notebookRecords.userId, userId))
-    .orderBy(notebookRecords.revision);
-  return byKind(rows.map(row => row.record));
+export async function changesSince(
+  db: Database,
+  userId: number,
+  since?: string,
+): Promise<NotebookPage> {
+  const { records, ...page } = await sliceSince(db, userId, since);
+  const textBytes = (): number => records.reduce((sum, record) => sum + textBytesOf(record), 0);
+  while (page.more && records.length < PAGE_SIZE && textBytes() < PAGE_TEXT_BYTES) {
+    await giveWay();
+    const next = await sliceSince(db, userId, page.cursor);
+    // A purge came in between, which the phone hears of with its next page.
+    if (next.full) break;
+    records.push(...next.records);
+    Object.assign(page, { cursor: next.cursor, more: next.more });
+  }
+  const latest = new Map(records.map(record => [record.id, record]));
+  return { ...byKind([...latest.values()]), ...page };
+}
+
+/** All of a user's events or runs, a slice at a time, with deletions not yet purged. */
+export async function* everyRecord(
+  db: Database,
+  userId: number,
+  kind: 'events' | 'runs',
+): AsyncGenerator<NotebookRecord[]> {
+  const ofKind = (kind === 'events' ? isNull : isNotNull)(notebookRecords.parentId);
+  for (const ids of slicesOf(await recordIds(db, userId, ofKind))) {
+    const rows = await db
+      .select({ record: notebookRecords.record })
+      .from(notebookRecords)
+      .where(and(eq(notebookRecords.userId, userId), inArray(notebookRecords.id, ids)))
+      .orderBy(notebookRecords.revision);
+    yield rows.map(row => row.record);
+    await giveWay();
+  }
 }

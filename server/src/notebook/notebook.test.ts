@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { nextRun } from '@autocross/rules/notebook';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { sharedTestServer } from '../../test/server';
 import { notebookRecords } from '../db/schema/notebook-records';
-import { changesSince, wholeNotebook } from './changes';
+import { notebooks } from '../db/schema/notebooks';
+import { changesSince } from './changes';
 import { DELETIONS_KEPT_MS, purgeNotebooks } from './purge';
-import { MOST_NOTEBOOK_RECORDS } from './sync';
+import { MOST_NOTEBOOK_RECORDS, MOST_TEXT_BYTES, syncNotebook } from './sync';
 
 const server = sharedTestServer();
 
@@ -27,6 +28,11 @@ const aRun = (event, more = {}) => ({
 });
 const push = (user, body) => user.post('/me/notebook/sync', body);
 const pull = async (user, since = '') => (await user.get(`/me/notebook?since=${since}`)).body;
+
+const setTotals = (user, totals) =>
+  server.services.db.update(notebooks).set(totals).where(eq(notebooks.userId, user.id));
+const totalsOf = async user =>
+  (await server.services.db.select().from(notebooks).where(eq(notebooks.userId, user.id)))[0];
 
 test('a guest has no notebook', async () => {
   expect((await server.guest.get('/me/notebook')).status).toBe(401);
@@ -114,15 +120,92 @@ test('a full notebook refuses new records, and still takes edits and deletions',
   const user = await server.newUser();
   const event = anEvent();
   await push(user, { events: [event] });
-  await server.services.db.execute(sql`
-    insert into notebook_records (user_id, id, record, revision, clamped_versions)
-    select ${user.id}::int, gen_random_uuid(), '{}', n, '[]'
-    from generate_series(2, ${MOST_NOTEBOOK_RECORDS}::int) n`);
+  await setTotals(user, { recordCount: MOST_NOTEBOOK_RECORDS });
   const run = aRun(event);
   expect((await push(user, { runs: [run] })).status).toBe(409);
   const edits = { events: [{ ...event, updatedAt: stamp() }], runs: [{ ...run, deleted: true }] };
   expect((await push(user, edits)).body).toEqual(edits);
   await user.delete('/account');
+});
+
+test('text is counted as it is stored, replaced and purged, and refused past its limit', async () => {
+  const user = await server.newUser();
+  const event = anEvent({ title: 'Été' });
+  const run = aRun(event, { notes: 'Loose', swayRear: 'Soft' });
+  await push(user, { events: [event], runs: [run, aRun(event, { notes: 'Gone', deleted: true })] });
+  await push(user, { runs: [{ ...run, notes: 'Tight!', updatedAt: stamp() }] });
+  expect(await totalsOf(user)).toMatchObject({ recordCount: 3, textBytes: 5 + 10 + 4 });
+  server.clock.advance(DELETIONS_KEPT_MS);
+  await purgeNotebooks(server.services);
+  expect(await totalsOf(user)).toMatchObject({ recordCount: 2, textBytes: 5 + 10 });
+
+  await setTotals(user, { textBytes: 2 * MOST_TEXT_BYTES });
+  const refused = aRun(event, { notes: 'One more' });
+  expect((await push(user, { runs: [refused] })).body.message).toMatch(/8 MB of text/);
+  const edits = [{ ...run, updatedAt: stamp() }, { ...refused, deleted: true }];
+  expect((await push(user, { runs: edits })).body.runs).toEqual(edits);
+});
+
+async function longEvent(notes = '') {
+  const user = await server.newUser();
+  const event = anEvent();
+  const runs = Array.from({ length: 90 }, () => aRun(event, { notes }));
+  await push(user, { events: [event], runs });
+  const standing = async () => (await pull(user)).runs.filter(run => !run.deleted).length;
+  return { user, event, runs, standing };
+}
+
+test('runs too many for one transaction follow their event out and back', async () => {
+  const { user, event, runs, standing } = await longEvent();
+  await push(user, { runs: [{ ...runs[0], deleted: true }] });
+  const { cursor } = await pull(user);
+  const deletions = [event, ...Array.from({ length: 25 }, () => anEvent())].map(each => ({
+    ...each,
+    deleted: true,
+    updatedAt: stamp(-800),
+  }));
+  expect((await push(user, { events: deletions, since: cursor })).status).toBe(200);
+  expect(await standing()).toBe(0);
+  await push(user, { events: [{ ...event, title: 'Renamed', updatedAt: stamp(-600) }] });
+  expect(await standing()).toBe(89);
+
+  await push(user, { runs: [{ ...runs[89], updatedAt: stamp() }] });
+  await push(user, { events: [{ ...event, deleted: true, updatedAt: stamp(-400) }] });
+  expect(await standing()).toBe(89);
+  expect((await pull(user)).events).toContainEqual(
+    expect.objectContaining({ id: event.id, deleted: false }),
+  );
+});
+
+test('a deletion that was cut short is finished by the next sync', async () => {
+  const { user, event, standing } = await longEvent();
+  let slices = 0;
+  const failing = { now: () => (++slices > 2 ? expect.unreachable() : server.clock.now()) };
+  const events = [{ ...event, deleted: true }];
+  await expect(
+    syncNotebook({ db: server.services.db, clock: failing }, user.id, { events, runs: [] }),
+  ).rejects.toThrow();
+  expect(await standing()).toBe(70);
+  await push(user, { events: [anEvent()] });
+  expect(await standing()).toBe(0);
+});
+
+test('long notes make shorter pages, and the download has them all', async () => {
+  const { user, runs } = await longEvent('語'.repeat(2000));
+  const page = await pull(user);
+  expect([page.more, page.runs.length < 50]).toEqual([true, true]);
+  expect((await user.get('/me/data')).body.notebook.runs).toEqual(runs);
+});
+
+test('deleting an account during its syncs never deadlocks', async () => {
+  for (let attempt = 0; attempt < 10; attempt++) {
+    const user = await server.newUser();
+    await push(user, { events: [anEvent()] });
+    const sync = () => push(user, { events: [anEvent()] });
+    const [deletion, ...syncs] = await Promise.all([user.delete('/account'), sync(), sync(), sync()]);
+    expect(deletion.status).toBe(200);
+    for (const { status } of syncs) expect([200, 401, 404]).toContain(status);
+  }
 });
 
 test('the download holds the notebook, and deleting the account removes it', async () => {
@@ -150,7 +233,7 @@ test('a deletion is purged 30 days after it arrived, and older cursors get a ful
 
   server.clock.advance(DELETIONS_KEPT_MS - 1);
   await purgeNotebooks(server.services);
-  expect((await wholeNotebook(db, user.id)).events).toHaveLength(2);
+  expect((await changesSince(db, user.id, before)).events).toHaveLength(1);
   server.clock.advance(1);
   await purgeNotebooks(server.services);
 

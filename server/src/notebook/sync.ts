@@ -1,115 +1,91 @@
 import { byKind, type NotebookRecord, type NotebookRecords } from '@autocross/rules/notebook';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import createHttpError from 'http-errors';
-import { bulkRows } from '../db/bulk';
-import type { Database } from '../db/database';
 import { notebookRecords } from '../db/schema/notebook-records';
-import { notebooks } from '../db/schema/notebooks';
 import type { Services } from '../services';
 import { formatCursor, latestCursor } from './changes';
-import { Merge, parentIdOf, type Version } from './merge';
+import { type HeldNotebook, SLICE, slicesOf, textBytesOf, withNotebook } from './held-notebook';
+import { Merge, parentIdOf } from './merge';
+import { settleRuns } from './settle-runs';
 
-/** Events, runs and deletions not yet purged. A keen driver logs about 400 a year. */
+/** Of events, runs and deletions not yet purged. A keen driver logs about 400 a year. */
 export const MOST_NOTEBOOK_RECORDS = 20_000;
+export const MOST_TEXT_BYTES = 8 * 2 ** 20;
 
-/** Merges a phone's changes, all or none, and returns the version of each that now stands. */
-export function syncNotebook(
-  { db, clock }: Pick<Services, 'db' | 'clock'>,
+const noRoom = (limit: string): Error =>
+  createHttpError(409, `A notebook holds ${limit}. Deleted ones make room after 30 days.`);
+
+/**
+ * Merges a phone's changes, and returns the version of each that now stands. They go in a slice at
+ * a time, so a failure can leave the first ones stored. Sending those again changes nothing.
+ */
+export async function syncNotebook(
+  services: Pick<Services, 'db' | 'clock'>,
   userId: number,
   { events, runs, since }: NotebookRecords & { since?: string },
 ): Promise<NotebookRecords> {
-  const sent = [...events, ...runs];
-  return db.transaction(async tx => {
-    const revision = await lockNotebook(tx, userId);
-    if (since !== undefined && since !== formatCursor(await latestCursor(tx, userId))) {
-      throw createHttpError(412, 'The notebook has changed. Fetch the changes, then send again.');
+  const standing = new Map<string, NotebookRecord>();
+  // An event arrives before its runs, and is deleted after them.
+  const queue = [...events.filter(e => !e.deleted), ...runs, ...events.filter(e => e.deleted)];
+  for (const slice of slicesOf(queue)) {
+    for (let merged = false; !merged; ) {
+      const unsettled = await withNotebook(services.db, userId, async notebook => {
+        if (notebook.row.unsettled.length > 0) return notebook.row.unsettled;
+        const cursor = since === undefined ? undefined : await latestCursor(notebook.tx, userId);
+        if (cursor && since !== formatCursor(cursor)) {
+          throw createHttpError(412, 'The notebook has changed. Fetch the changes, then send again.');
+        }
+        const merge = await mergeSlice(notebook, slice, services.clock.now());
+        for (const sent of slice) standing.set(sent.id, merge.recordOf(sent.id) ?? sent);
+        since = cursor && formatCursor({ ...cursor, revision: notebook.row.revision });
+        merged = true;
+        return notebook.row.unsettled;
+      });
+      if (unsettled.length === 0) continue;
+      await settleRuns(services, userId, unsettled);
+      // Settling has moved the cursor on.
+      if (merged && since) since = formatCursor(await latestCursor(services.db, userId));
     }
-    const now = clock.now();
-    const read = (...conditions: SQL[]): Promise<Version[]> =>
-      tx
-        .select({
-          record: notebookRecords.record,
-          clampedVersions: notebookRecords.clampedVersions,
-        })
-        .from(notebookRecords)
-        .where(and(eq(notebookRecords.userId, userId), ...conditions));
+  }
+  return byKind([...events, ...runs].map(({ id }) => standing.get(id)!));
+}
 
-    const merge = new Merge();
-    const touched = [...sent.map(({ id }) => id), ...runs.map(run => run.notebookEventId)];
-    merge.hold(await read(inArray(notebookRecords.id, touched)));
-    const unknown = sent.filter(({ id }) => !merge.recordOf(id));
-    const skipped = await withoutRoom(tx, userId, unknown);
-    for (const record of sent) if (!skipped.includes(record)) merge.offer(record, now.getTime());
+async function mergeSlice(notebook: HeldNotebook, sent: NotebookRecord[], now: Date): Promise<Merge> {
+  const { row } = notebook;
+  const merge = new Merge();
+  const touched = sent.flatMap(record => [record.id, parentIdOf(record) ?? record.id]);
+  const stored = await notebook.read(inArray(notebookRecords.id, touched));
+  merge.hold(stored);
 
-    const unsettled = merge.unsettledEvents().map(event => event.id);
-    if (unsettled.length > 0) {
-      merge.hold(await read(inArray(notebookRecords.parentId, unsettled)));
+  // A full notebook refuses new records. Deleting one that it refused succeeds, and stores nothing.
+  const unknown = sent.filter(({ id }) => !merge.recordOf(id));
+  const tooMany = row.recordCount + unknown.length > MOST_NOTEBOOK_RECORDS;
+  if (tooMany && unknown.some(record => !record.deleted)) {
+    throw noRoom(`${MOST_NOTEBOOK_RECORDS.toLocaleString('en-US')} events and runs`);
+  }
+  const bytesBefore = row.textBytes;
+  const bytesWith = unknown.reduce((bytes, record) => bytes + textBytesOf(record), bytesBefore);
+  const isFull = tooMany || bytesWith > MOST_TEXT_BYTES;
+  for (const record of sent) {
+    if (!(isFull && record.deleted && unknown.includes(record))) merge.offer(record, now.getTime());
+  }
+
+  const eventIds = merge.unsettledEvents().map(event => event.id);
+  if (eventIds.length > 0) {
+    const runs = await notebook.read(inArray(notebookRecords.parentId, eventIds), SLICE + 1);
+    if (runs.length <= SLICE) {
+      merge.hold(runs);
       merge.settleRuns();
+    } else {
+      const before = (id: string): NotebookRecord | undefined =>
+        stored.find(({ record }) => record.id === id)?.record;
+      row.unsettled = eventIds.map(id => ({ id, before: before(id) ?? null }));
     }
+  }
 
-    await store(tx, userId, [...merge.changed.values()], revision, now);
-    return byKind(sent.map(record => merge.recordOf(record.id) ?? record));
-  });
-}
-
-async function lockNotebook(tx: Database, userId: number): Promise<number> {
-  const [notebook] = await tx
-    .insert(notebooks)
-    .values({ userId })
-    .onConflictDoUpdate({ target: notebooks.userId, set: { userId } })
-    .returning({ revision: notebooks.revision });
-  return notebook!.revision;
-}
-
-/** A full notebook refuses new records. Deleting one that it refused succeeds, and stores nothing. */
-async function withoutRoom(
-  tx: Database,
-  userId: number,
-  unknown: NotebookRecord[],
-): Promise<NotebookRecord[]> {
-  if (unknown.length === 0) return [];
-  const count = await tx.$count(notebookRecords, eq(notebookRecords.userId, userId));
-  if (count + unknown.length <= MOST_NOTEBOOK_RECORDS) return [];
-  if (unknown.every(record => record.deleted)) return unknown;
-  const most = MOST_NOTEBOOK_RECORDS.toLocaleString('en-US');
-  throw createHttpError(
-    409,
-    `A notebook holds ${most} events and runs. Deleted ones make room after 30 days.`,
-  );
-}
-
-async function store(
-  tx: Database,
-  userId: number,
-  versions: Version[],
-  lastRevision: number,
-  now: Date,
-): Promise<void> {
-  if (versions.length === 0) return;
-  // Following the clock keeps revisions ahead of cursors even if PostgreSQL's own tools rewind it.
-  const first = Math.max(lastRevision + 1, now.getTime());
-  const rows = versions.map(({ record, clampedVersions }, offset) => ({
-    userId,
-    id: record.id,
-    parentId: parentIdOf(record),
-    record,
-    revision: first + offset,
-    deletedAt: record.deleted ? now : null,
-    clampedVersions,
-  }));
-  await tx
-    .insert(notebookRecords)
-    .select(bulkRows(notebookRecords, rows))
-    .onConflictDoUpdate({
-      target: [notebookRecords.userId, notebookRecords.id],
-      set: {
-        parentId: sql`excluded.parent_id`,
-        record: sql`excluded.record`,
-        revision: sql`excluded.revision`,
-        deletedAt: sql`excluded.deleted_at`,
-        clampedVersions: sql`excluded.clamped_versions`,
-      },
-    });
-  const revision = first + rows.length - 1;
-  await tx.update(notebooks).set({ revision }).where(eq(notebooks.userId, userId));
+  await notebook.store([...merge.changed.values()], now);
+  if (row.textBytes > Math.max(bytesBefore, MOST_TEXT_BYTES)) {
+    throw noRoom(`${MOST_TEXT_BYTES / 2 ** 20} MB of text in its events and runs`);
+  }
+  return merge;
 }

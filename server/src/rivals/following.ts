@@ -1,12 +1,11 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import createHttpError from 'http-errors';
-import { noAccount } from '../accounts/no-account';
+import { holdUser } from '../accounts/hold-user';
 import type { User } from '../accounts/sessions';
 import type { Archive } from '../archive/archive';
 import type { Driver } from '../sport/driver';
 import type { Database } from '../db/database';
 import { rivals } from '../db/schema/rivals';
-import { users } from '../db/schema/users';
 import { requireDriver } from '../drivers/require-driver';
 import type { Services } from '../services';
 
@@ -40,8 +39,7 @@ export async function follow(services: Services, userId: number, driverId: numbe
   const driver = requireDriver(archive, driverId);
   await services.db.transaction(async tx => {
     // Holding the user's row makes racing follows take turns at the limit.
-    const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
-    if (!user) throw noAccount();
+    const user = await holdUser(tx, userId, 'no key update');
     if (driver === archive.driver(user.driverId ?? 0))
       throw createHttpError(400, 'You cannot follow yourself.');
     const followed = await followedDrivers(tx, archive, user);

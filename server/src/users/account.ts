@@ -5,6 +5,8 @@ import { requireDriver } from '../drivers/require-driver';
 import { unfollow } from '../rivals/following';
 import type { Services } from '../services';
 import { noteDeletedAccount } from '../accounts/deleted-accounts';
+import { purgeRecords } from '../notebook/purge';
+import { holdUser } from '../accounts/hold-user';
 import { voidLinks } from '../accounts/magic-links';
 import { noAccount } from '../accounts/no-account';
 import type { User } from '../accounts/sessions';
@@ -32,9 +34,11 @@ export async function claimDriver(
   return claimed;
 }
 
-/** Everything else of the user's goes with their row, by its foreign key. */
+/** The notebook can be large, so it goes first, in slices. The rest goes with the user's row. */
 export async function deleteAccount({ db }: Services, user: User): Promise<void> {
+  await purgeRecords(db, user.id);
   await db.transaction(async tx => {
+    await holdUser(tx, user.id, 'update');
     await noteChangedPlayer(tx, user.id);
     await voidLinks(tx, user.email);
     await noteDeletedAccount(tx, user);
