@@ -1,9 +1,9 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { type Clock, systemClock } from './clock';
 import { databaseName, type FolderLock, operatorToken } from './data-folder';
 import type { Connection } from './db/database';
-import { httpServer } from './site/http-server';
 import { scheduleJobs } from './jobs/schedule';
 import { createLog, type Log } from './log';
 import { openDatabase } from './open-database';
@@ -51,18 +51,21 @@ export async function startServer(
   try {
     const token = operatorToken(settings.dataDir);
     // Most of the code is loaded while the database starts.
-    const [connection, { ServicesKeeper }, { createApp }, { jobs }] = await Promise.all([
-      options.connection ?? openDatabase(settings, log),
-      import('./services-keeper'),
-      import('./site/app'),
-      import('./jobs/jobs'),
-    ]);
+    const [connection, { ServicesKeeper }, { createApp }, { HEADER_TIMEOUTS }, { jobs }] =
+      await Promise.all([
+        options.connection ?? openDatabase(settings, log),
+        import('./services-keeper'),
+        import('./site/app'),
+        import('./http/slow-callers'),
+        import('./jobs/jobs'),
+      ]);
     cleanUps.push(() => connection.close());
     const keeper = await ServicesKeeper.open(connection, { clock, log, settings });
     cleanUps.push(() => keeper.close());
     await options.prepare?.(keeper.latest);
 
-    const http = httpServer(createApp(keeper, token)).listen(settings.port, settings.host);
+    const http = createServer(HEADER_TIMEOUTS, createApp(keeper, token));
+    http.listen(settings.port, settings.host);
     await once(http, 'listening');
     cleanUps.push(async () => {
       const deadline = setTimeout(() => http.closeAllConnections(), GRACE_MS);

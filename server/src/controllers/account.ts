@@ -30,7 +30,9 @@ export const putMyDriver = userEndpoints.build({
     userReply(services, { session, user: await claimDriver(services, user, input.driverId) }),
 });
 
-export const getMyData = userDownloads(z.looseObject({ version: z.number(), account: userSchema })).build({
+export const getMyData = userDownloads(
+  z.looseObject({ version: z.number(), account: userSchema }),
+).build({
   shortDescription: 'Everything stored about the user',
   output: downloadSchema,
   handler: async ({ ctx }) => ({ file: await personalData(ctx.services, ctx) }),

@@ -30,37 +30,26 @@ const plainResults = new ResultHandler({
 
 export const downloadSchema = z.object({ file: z.custom<Readable>() });
 
-function downloadResults(schema: z.ZodType, mimeType: string): Replying['results'] {
+function downloadResults(schema: z.ZodType, mimeType: string): Results {
   return new ResultHandler({
-  positive: { schema, mimeType },
-  negative: refusal,
-  handler: async ({ error, output, request, response }) => {
-    if (error) return refuse(error, request, response);
-    const { file } = downloadSchema.parse(output);
-    try {
-      // Until the first byte, a failure can still be answered with its message.
-      await once(file, 'readable');
-      await pipeline(file, response.type(mimeType));
-    } catch (failure) {
-      const hungUp = (failure as NodeJS.ErrnoException).code === 'ERR_STREAM_PREMATURE_CLOSE';
-      if (!hungUp) refuse(failure, request, response);
-    }
-  },
-});
+    positive: { schema, mimeType },
+    negative: refusal,
+    handler: async ({ error, output, request, response }) => {
+      if (error) return refuse(error, request, response);
+      const { file } = downloadSchema.parse(output);
+      try {
+        // Until the first byte, a failure can still be answered with its message.
+        await once(file, 'readable');
+        await pipeline(file, response.type(mimeType));
+      } catch (failure) {
+        const hungUp = (failure as NodeJS.ErrnoException).code === 'ERR_STREAM_PREMATURE_CLOSE';
+        if (!hungUp) refuse(failure, request, response);
+      }
+    },
+  });
 }
 
-interface Replying {
-  results?: ConstructorParameters<typeof EndpointsFactory>[0];
-  /** Checking a reply against its schema also strips fields that the schema does not name. */
-  checked?: boolean;
-}
-
-/** Zod compiles only synchronous checks, which are several times faster. */
-function withCheck<Schema extends z.ZodType>(output: Schema, checked: boolean): Schema {
-  const parseAsync = async (reply: unknown): Promise<unknown> =>
-    checked ? output.parse(reply) : reply;
-  return Object.assign(output, { parseAsync });
-}
+type Results = ConstructorParameters<typeof EndpointsFactory>[0];
 
 function bodyFor(access: Access, input: z.ZodType | undefined): RequestHandler {
   if (access !== 'operator') return jsonBody(FORM_BYTES);
@@ -77,7 +66,7 @@ class Endpoints<Context extends FlatObject> extends EndpointsFactory<
     access: Access,
     caching: string,
     admit: (request: Request) => Promise<Context>,
-    { results = plainResults, checked = true }: Replying = {},
+    results: Results = plainResults,
   ) {
     super(results);
     this.middlewares.push(
@@ -91,7 +80,7 @@ class Endpoints<Context extends FlatObject> extends EndpointsFactory<
     );
     const build = this.build.bind(this);
     this.build = props =>
-      setGate(build({ ...props, tag: access, output: withCheck(props.output, checked) }), {
+      setGate(build({ ...props, tag: access }), {
         admit,
         readBody: bodyFor(access, props.input),
       });
@@ -103,11 +92,8 @@ const PERSONAL = 'private, no-store';
 /** For anyone, with the same reply for everyone. */
 export const guestEndpoints = new Endpoints('guest', PUBLIC, async () => ({}));
 
-/**
- * For anyone, from the archive alone. These replies are long and hold nothing private, so their
- * shape is checked by tests, and not at a tenth of the cost of every request.
- */
-export const archiveEndpoints = new Endpoints('guest', PUBLIC, readingOf, { checked: false });
+/** For anyone, from the archive alone, so that a reply can be kept. */
+export const archiveEndpoints = new Endpoints('guest', PUBLIC, readingOf);
 
 /** For anyone, with more for a signed-in user. A token that is sent must be a live one. */
 export const viewerEndpoints = new Endpoints<{ user: User | null }>(
@@ -116,13 +102,14 @@ export const viewerEndpoints = new Endpoints<{ user: User | null }>(
   async request => ({ user: bearerToken(request) ? (await requireUser(request)).user : null }),
 );
 
-const admitUser = async (request: Request): Promise<Pick<SignedIn, 'user' | 'session'>> => requireUser(request);
+const admitUser = async (request: Request): Promise<Pick<SignedIn, 'user' | 'session'>> =>
+  requireUser(request);
 
 export const userEndpoints = new Endpoints('user', PERSONAL, admitUser);
 
 /** Replies with a `downloadSchema` of JSON that is too long to hold whole. */
 export const userDownloads = (json: z.ZodType): typeof userEndpoints =>
-  new Endpoints('user', PERSONAL, admitUser, { results: downloadResults(json, 'application/json') });
+  new Endpoints('user', PERSONAL, admitUser, downloadResults(json, 'application/json'));
 
 async function admitOperator(request: Request): Promise<Record<never, never>> {
   requireOperator(request);
@@ -138,6 +125,9 @@ export const operatorUploads = new Endpoints('operator', PERSONAL, async request
 });
 
 /** Replies with the bytes of a `downloadSchema`. */
-export const operatorDownloads = new Endpoints('operator', PERSONAL, admitOperator, {
-  results: downloadResults(ez.buffer(), 'application/octet-stream'),
-});
+export const operatorDownloads = new Endpoints(
+  'operator',
+  PERSONAL,
+  admitOperator,
+  downloadResults(ez.buffer(), 'application/octet-stream'),
+);

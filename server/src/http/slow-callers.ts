@@ -4,6 +4,9 @@ import { isOperator } from './access';
 /** The app gives a request up after 15 s. */
 export const PATIENCE_MS = 20_000;
 
+/** For `createServer`: no handler runs until the headers are in. */
+export const HEADER_TIMEOUTS = { headersTimeout: PATIENCE_MS, connectionsCheckingInterval: 5_000 };
+
 /** Hangs up on a caller who does not finish sending, or stops reading. A slow reply is not their fault. */
 export function dropSlowCallers(patienceMs: number): RequestHandler {
   return (request, response, next) => {

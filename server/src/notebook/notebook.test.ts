@@ -142,7 +142,10 @@ test('text is counted as it is stored, replaced and purged, and refused past its
   await setTotals(user, { textBytes: 2 * MOST_TEXT_BYTES });
   const refused = aRun(event, { notes: 'One more' });
   expect((await push(user, { runs: [refused] })).body.message).toMatch(/8 MB of text/);
-  const edits = [{ ...run, updatedAt: stamp() }, { ...refused, deleted: true }];
+  const edits = [
+    { ...run, updatedAt: stamp() },
+    { ...refused, deleted: true },
+  ];
   expect((await push(user, { runs: edits })).body.runs).toEqual(edits);
 });
 
@@ -202,7 +205,12 @@ test('deleting an account during its syncs never deadlocks', async () => {
     const user = await server.newUser();
     await push(user, { events: [anEvent()] });
     const sync = () => push(user, { events: [anEvent()] });
-    const [deletion, ...syncs] = await Promise.all([user.delete('/account'), sync(), sync(), sync()]);
+    const [deletion, ...syncs] = await Promise.all([
+      user.delete('/account'),
+      sync(),
+      sync(),
+      sync(),
+    ]);
     expect(deletion.status).toBe(200);
     for (const { status } of syncs) expect([200, 401, 404]).toContain(status);
   }

@@ -28,12 +28,15 @@ export async function syncNotebook(
   // An event arrives before its runs, and is deleted after them.
   const queue = [...events.filter(e => !e.deleted), ...runs, ...events.filter(e => e.deleted)];
   for (const slice of slicesOf(queue)) {
-    for (let merged = false; !merged; ) {
+    for (let merged = false; !merged;) {
       const unsettled = await withNotebook(services.db, userId, async notebook => {
         if (notebook.row.unsettled.length > 0) return notebook.row.unsettled;
         const cursor = since === undefined ? undefined : await latestCursor(notebook.tx, userId);
         if (cursor && since !== formatCursor(cursor)) {
-          throw createHttpError(412, 'The notebook has changed. Fetch the changes, then send again.');
+          throw createHttpError(
+            412,
+            'The notebook has changed. Fetch the changes, then send again.',
+          );
         }
         const merge = await mergeSlice(notebook, slice, services.clock.now());
         for (const sent of slice) standing.set(sent.id, merge.recordOf(sent.id) ?? sent);
@@ -50,7 +53,11 @@ export async function syncNotebook(
   return byKind([...events, ...runs].map(({ id }) => standing.get(id)!));
 }
 
-async function mergeSlice(notebook: HeldNotebook, sent: NotebookRecord[], now: Date): Promise<Merge> {
+async function mergeSlice(
+  notebook: HeldNotebook,
+  sent: NotebookRecord[],
+  now: Date,
+): Promise<Merge> {
   const { row } = notebook;
   const merge = new Merge();
   const touched = sent.flatMap(record => [record.id, parentIdOf(record) ?? record.id]);
