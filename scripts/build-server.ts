@@ -25,6 +25,7 @@ await build({
   target: 'node20',
   // These find WebAssembly, native code or a thread's script beside their own files.
   external: [
+    '@resvg/resvg-js',
     '@electric-sql/pglite',
     '@node-rs/argon2',
     'fs-native-extensions',

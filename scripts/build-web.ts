@@ -3,12 +3,15 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { buildPrerender } from './build-prerender';
 import { APP_DIR, expo } from './expo';
 
 const SCRIPT_BUDGET = 600_000;
 const dist = join(APP_DIR, 'dist');
 
 expo('export', '--platform', 'web', '--output-dir', dist);
+
+await buildPrerender(dist);
 
 const { warnings } = await generateSW({
   globDirectory: dist,
@@ -18,7 +21,7 @@ const { warnings } = await generateSW({
   maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/api\//],
+  navigateFallbackDenylist: [/^\/(api|operator)\b/, /\.(png|xml|txt)$/],
   swDest: join(dist, 'service-worker.js'),
   inlineWorkboxRuntime: true,
   sourcemap: false,

@@ -36,6 +36,15 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   page: async ({ page }, provide) => {
     const crashes: Error[] = [];
     page.on('pageerror', error => crashes.push(error));
+    // The page that the server drew has the same text as the app, and nothing to press.
+    for (const method of ['goto', 'reload'] as const) {
+      const load = page[method].bind(page) as (...args: unknown[]) => ReturnType<Page['goto']>;
+      page[method] = async (...args: unknown[]) => {
+        const reply = await load(...args);
+        await page.locator('#drawn-page').waitFor({ state: 'detached' });
+        return reply;
+      };
+    }
     await provide(page);
     expect(crashes).toEqual([]);
   },

@@ -51,20 +51,29 @@ export async function startServer(
   try {
     const token = operatorToken(settings.dataDir);
     // Most of the code is loaded while the database starts.
-    const [connection, { ServicesKeeper }, { createApp }, { HEADER_TIMEOUTS }, { jobs }] =
-      await Promise.all([
-        options.connection ?? openDatabase(settings, log),
-        import('./services-keeper'),
-        import('./site/app'),
-        import('./http/slow-callers'),
-        import('./jobs/jobs'),
-      ]);
+    const [
+      connection,
+      { ServicesKeeper },
+      { createApp },
+      { PageDrawer },
+      { HEADER_TIMEOUTS },
+      { jobs },
+    ] = await Promise.all([
+      options.connection ?? openDatabase(settings, log),
+      import('./services-keeper'),
+      import('./site/app'),
+      import('./pages/page-drawer'),
+      import('./http/slow-callers'),
+      import('./jobs/jobs'),
+    ]);
     cleanUps.push(() => connection.close());
     const keeper = await ServicesKeeper.open(connection, { clock, log, settings });
     cleanUps.push(() => keeper.close());
     await options.prepare?.(keeper.latest);
 
-    const http = createServer(HEADER_TIMEOUTS, createApp(keeper, token));
+    const drawer = new PageDrawer(settings.webDir);
+    cleanUps.push(() => drawer.close());
+    const http = createServer(HEADER_TIMEOUTS, createApp(keeper, token, drawer));
     http.listen(settings.port, settings.host);
     await once(http, 'listening');
     cleanUps.push(async () => {
@@ -78,6 +87,7 @@ export async function startServer(
 
     if (!transient) {
       settings.publicUrl ??= url;
+      drawer.start(url);
       cleanUps.push(scheduleJobs(jobs, keeper));
       lock?.announce({ url, pid: process.pid, database: databaseName(settings.databaseUrl) });
     }

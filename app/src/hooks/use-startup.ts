@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { afterPaint } from '~/lib/after-paint';
+import { replaceDrawnPage, takeDrawnReplies } from '~/lib/drawn-page';
 import { keepAppForOffline } from '~/lib/open-offline';
 import { watchConnection } from '~/lib/query/connection';
 import { keepCacheStored, restoreCache } from '~/lib/query/stored-cache';
@@ -18,12 +19,13 @@ export function useStartup(): boolean {
   useEffect(() => {
     void Promise.resolve(useSessionStore.persist.rehydrate())
       .then(restoreCache)
+      .then(takeDrawnReplies)
       .then(() => setRestored(true));
   }, []);
 
   useEffect(() => {
     if (!restored) return;
-    const stops = [keepCacheStored(), watchConnection()];
+    const stops = [replaceDrawnPage(), keepCacheStored(), watchConnection()];
     stops.push(
       // These are slow to start, and the first screen shows without them.
       afterPaint(() => {

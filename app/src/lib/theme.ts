@@ -60,9 +60,10 @@ const fallback = isWeb ? ', system-ui, sans-serif' : '';
 export const fonts = { regular: `Inter-Regular${fallback}`, bold: `Inter-SemiBold${fallback}` };
 
 /** Phones enlarge text by themselves. In a browser we follow the reader's font size setting. */
-export const browserTextScale = isWeb
-  ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
-  : 1;
+export const browserTextScale =
+  isWeb && typeof document !== 'undefined'
+    ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
+    : 1;
 
 /** The font of `Text`, for what cannot be one, such as an input. */
 export function typeStyle(size: TextSize, bold = false): TextStyle {

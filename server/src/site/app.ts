@@ -12,6 +12,7 @@ import { type OpenApiDocument, openApiDocument } from './openapi';
 import { notebookLimits, requestLimit, signInLimits } from '../http/rate-limits';
 import { refuse } from '../http/refusals';
 import { dropSlowCallers, PATIENCE_MS } from '../http/slow-callers';
+import type { PageDrawer } from '../pages/page-drawer';
 import { routing } from './routing';
 import { webApp } from './web-app';
 
@@ -28,7 +29,11 @@ const awaitServices: RequestHandler = async (request, _response, next) => {
 const onError: ErrorRequestHandler = (error, request, response, _next) =>
   refuse(error, request, response);
 
-export function createApp(keeper: ServicesKeeper, operatorToken: string): Express {
+export function createApp(
+  keeper: ServicesKeeper,
+  operatorToken: string,
+  drawer: PageDrawer,
+): Express {
   const { settings } = keeper.latest;
   const app = express();
   const locals: AppLocals = { keeper, operatorTokenHash: hashToken(operatorToken) };
@@ -66,6 +71,6 @@ export function createApp(keeper: ServicesKeeper, operatorToken: string): Expres
     routing,
   );
   app.use('/api', api, notFound);
-  app.use(webApp(settings.webDir), notFound, onError);
+  app.use(webApp(settings.webDir, drawer), notFound, onError);
   return app;
 }

@@ -1,29 +1,15 @@
-import { readFile } from 'node:fs/promises';
-import { join, sep } from 'node:path';
-import escapeHtml from 'escape-html';
-import express, { type Response, Router } from 'express';
-import createHttpError from 'http-errors';
-import { currentServices } from '../http/access';
-import { pageTitles } from './page-titles';
+import { sep } from 'node:path';
+import express, { Router } from 'express';
+import { linkPages } from '../pages/link-pages';
+import type { PageDrawer } from '../pages/page-drawer';
+import { sendPage } from '../pages/send-page';
+import { sitemap } from '../pages/sitemap';
 
 /** The export names these files by a hash of their content. */
 const HASHED = /[.-][0-9a-f]{32}[.@]/;
 
-function withTitle(page: string, title: string): string {
-  const text = escapeHtml(title);
-  const tags = `<title>${text}</title><meta property="og:title" content="${text}">`;
-  return page.replace(/<title>.*?<\/title>/s, () => tags);
-}
-
 /** The web build's files, and its one page for every other address. */
-export function webApp(webDir: string): Router {
-  async function sendPage(response: Response, title?: string): Promise<void> {
-    const page = await readFile(join(webDir, 'index.html'), 'utf8').catch(() => {
-      throw createHttpError(404, 'This server has no web app. Its API is under /api.');
-    });
-    response.set('Cache-Control', 'no-cache').send(title ? withTitle(page, title) : page);
-  }
-
+export function webApp(webDir: string, drawer: PageDrawer): Router {
   const router = Router();
   router.use(
     express.static(webDir, {
@@ -35,13 +21,8 @@ export function webApp(webDir: string): Router {
       },
     }),
   );
-  for (const { path, title } of pageTitles) {
-    router.get(path, async (request, response) => {
-      const services = await currentServices(request);
-      await sendPage(response, await title(request.params as Record<string, string>, services));
-    });
-  }
+  router.use(linkPages(drawer), sitemap());
   // A missing script or font is a 404, not the page.
-  router.get(/^(?!\/_expo\/|\/assets\/)/, (_request, response) => sendPage(response));
+  router.get(/^(?!\/_expo\/|\/assets\/)/, (request, response) => sendPage(request, response));
   return router;
 }

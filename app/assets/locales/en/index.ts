@@ -1,6 +1,7 @@
 // One file a feature. Its name is the first part of a key: t('common.retry').
 export { default as common } from './common.json';
 export { default as titles } from './titles.json';
+export { default as linkPreview } from './link-preview.json';
 
 // Accounts and Home
 export { default as account } from './account.json';

@@ -1,0 +1,2 @@
+/** The server draws a screen once, whole. */
+export const usePainted = (): boolean => true;

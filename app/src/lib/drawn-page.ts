@@ -1,0 +1,6 @@
+// Only a browser opens on a page that the server drew.
+export function takeDrawnReplies(): void {}
+
+export function replaceDrawnPage(): () => void {
+  return () => {};
+}
