@@ -35,6 +35,9 @@ export function printPair({ drivers, resemblance, shared, against }: PairView): 
     against === 'same day' ? 'events far apart on one day' : 'different member numbers';
   print(`${resemblance}; ${evidence}${against ? `; but ${objection}` : ''}`);
   printTable(drivers.map(driver => ['', ...driverRow(driver)]));
+  if (drivers.every(({ hidden }) => hidden)) {
+    print('  Both names are withheld. If only one asked for that, merge them or keep them apart.');
+  }
   print();
 }
 

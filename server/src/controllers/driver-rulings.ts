@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { doubtfulPairs } from '../identity/doubtful-pairs';
 import { makeRuling, undoRuling, type Outcome } from '../rulings/make-ruling';
 import * as view from '../rulings/operator-view';
+import { reviewList } from '../rulings/review-list';
 import { requireRecord } from '../identity/records';
 import { readRulings } from '../identity/stored-rulings';
 import { operatorEndpoints } from '../http/endpoints';
@@ -42,15 +42,15 @@ export const getDossiers = operatorEndpoints.build({
 });
 
 export const getDoubtfulPairs = operatorEndpoints.build({
-  shortDescription: 'Pairs of drivers who may be one person, the likeliest first',
-  input: z.object({ limit }),
+  shortDescription: 'Pairs of drivers who may be one person, ranked and recent drivers first',
+  input: z.object({
+    club: z.string().max(200).optional().describe("Either driver ran one of this club's events."),
+    season: z.coerce.number().int().optional(),
+    offset: z.coerce.number().int().min(0).default(0),
+    limit,
+  }),
   output: listOf(view.pairSchema).extend({ total: z.number() }),
-  handler: ({ input, ctx: { services } }) =>
-    services.publisher.withEvidence(async evidence => {
-      const pairs = await doubtfulPairs(evidence, await readRulings(services.db));
-      const items = pairs.slice(0, input.limit).map(pair => view.pairView(evidence, pair));
-      return { items, total: pairs.length };
-    }),
+  handler: ({ input, ctx }) => reviewList(ctx.services, input),
 });
 
 export const getDossier = operatorEndpoints.build({

@@ -3,6 +3,7 @@ import { isIndex, paxMs } from '@autocross/rules/pax';
 import { bestRuns, type Run, sumMs } from '@autocross/rules/run';
 import { likenessOf } from '../identity/likeness';
 import { parseName } from '../identity/name';
+import { namesNobody } from '../sport/driver';
 import type { ParsedEntry } from '../sport/parsed-event';
 import type { ResultChange, RunChange } from '../sport/result-edit';
 
@@ -53,7 +54,8 @@ function retimed(entry: ParsedEntry, change: ResultChange): Partial<ParsedEntry>
 /** The town and member number go with the name, unless it is only spelled better. */
 function renamed(entry: ParsedEntry, name: string): Partial<ParsedEntry> {
   const [was, is] = [parseName(entry.name), parseName(name)];
-  const isSamePerson = !entry.name || was.key === is.key || likenessOf(was, is) !== null;
+  const isSamePerson =
+    namesNobody(entry.name) || was.key === is.key || likenessOf(was, is) !== null;
   return isSamePerson ? { name } : { name, town: null, region: null, memberNumber: null };
 }
 

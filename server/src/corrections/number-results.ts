@@ -2,6 +2,7 @@ import { groupBy } from '@autocross/rules/group-by';
 import { placeOf, townsDiffer } from '../identity/clues';
 import { isCloseEnoughToJoin, likenessOf } from '../identity/likeness';
 import { type Name, parseName } from '../identity/name';
+import { namesNobody } from '../sport/driver';
 import { hasTimes, type ParsedClass, type ParsedEntry } from '../sport/parsed-event';
 import type { EventSheets, NumberedEntry, NumberedSheet, Sheet } from '../store/class-sheets';
 
@@ -33,10 +34,11 @@ const MATCHES: Record<string, Match> = {
   'same times': { key: of => !!of.times && [of.name.key, of.times] },
   'same car number': { key: of => !!of.entry.number && [of.name.key, of.code, of.entry.number] },
   renumbered: { key: of => [of.name.key, of.code], fits: mayBeOnePerson },
-  reclassed: { key: of => !!of.name.key && [of.name.key], fits: mayBeOnePerson },
+  reclassed: { key: of => !namesNobody(of.entry.name) && [of.name.key], fits: mayBeOnePerson },
   'respelled, with the same times': {
     key: of => !!of.times && [of.times],
-    fits: (now, before) => !before.name.key || likenessOf(now.name, before.name) !== null,
+    fits: (now, before) =>
+      namesNobody(before.entry.name) || likenessOf(now.name, before.name) !== null,
   },
   'respelled, with the same car number': {
     key: of => !!of.entry.number && [of.code, of.entry.number],

@@ -60,7 +60,8 @@ export function bestSpelling(weights: ReadonlyMap<Name, number>): {
     // A suffix tells a son from his father, and a known given name is seldom the slip.
     const hasSuffix = group.some(({ name }) => name.suffix !== '');
     const isKnown = group.some(({ name }) => isKnownGiven(name.givens[0] ?? ''));
-    return weight * (hasSuffix ? 8 : 1) * (isKnown ? 2 : 1);
+    const hasStrayDigit = group.some(({ name }) => name.strayDigit !== '');
+    return hasStrayDigit ? 0 : weight * (hasSuffix ? 8 : 1) * (isKnown ? 2 : 1);
   });
   const finest = (group: typeof uses): string =>
     best(group, use => care(use.name) + use.weight / (use.weight + 1))?.shown ?? '';

@@ -1,3 +1,4 @@
+import { COLOURS } from '@autocross/rules/colours';
 import { foldedWords } from '@autocross/rules/fold';
 import { overlap } from './collections';
 import type { NamedResult } from './evidence';
@@ -77,12 +78,23 @@ export function ownRegionOf(result: NamedResult): string {
   return new RegExp(`^${[...region].join('.*')}`, 'i').test(host) ? regionName(host) : region;
 }
 
-const NOT_MODELS = new Set(
+const MAKES = new Set(
   `acura alfa romeo audi bmw cadillac chevrolet chevy chrysler datsun dodge eagle fiat ford honda
   hyundai infiniti jaguar kia lexus lotus mazda mercedes benz mercedesbenz mercury mitsubishi
   nissan plymouth pontiac porsche saab saturn scion subaru suzuki tesla toyota triumph volkswagen
-  volvo vw black blue gold gray green grey orange purple red silver white yellow`.split(/\s+/),
+  volvo vw`.split(/\s+/),
 );
+const MAKE_NAMES = new Map([
+  ['chevy', 'chevrolet'],
+  ['vw', 'volkswagen'],
+]);
+
+/** Empty where the car has none that is well known. */
+export const makeOf = remembering((car): string => {
+  const make = foldedWords(car).find(word => MAKES.has(word)) ?? '';
+  return MAKE_NAMES.get(make) ?? make;
+});
+
 const MODEL_NAMES = new Map([
   ['mx5', 'miata'],
   ['vette', 'corvette'],
@@ -93,7 +105,8 @@ const MODEL_NAMES = new Map([
 export const modelOf = remembering((car): string => {
   const words = foldedWords(car.replace(/(?<=\p{L})[-/]/gu, ''));
   const model = words.find(
-    (word, at) => !NOT_MODELS.has(word) && !(at === 0 && /^(19|20)?\d\d$/.test(word)),
+    (word, at) =>
+      !MAKES.has(word) && !COLOURS.has(word) && !(at === 0 && /^(19|20)?\d\d$/.test(word)),
   );
   return unlessNothing(MODEL_NAMES.get(model ?? '') ?? model ?? '');
 });

@@ -28,3 +28,8 @@ export function best<Value>(
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
+
+/** Empty text is unknown, and differs from nothing. */
+export function differ(a: string, b: string): boolean {
+  return a !== '' && b !== '' && a !== b;
+}

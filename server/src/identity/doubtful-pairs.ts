@@ -1,16 +1,14 @@
 import { pacer } from '../pacer';
 import { Person, type Context } from './person';
 import { CLUE_KINDS, SUPPORT, type ClueKind } from './clues';
-import { addTo } from './collections';
-import { isCloseEnoughToJoin, type Likeness } from './likeness';
-import { nameIndexOf, type NameIndex, type Spelling } from './name-index';
+import { isCloseEnoughToJoin } from './likeness';
+import { lookalikes, pairsAmong, type Resemblance } from './lookalikes';
+import { nameIndexOf } from './name-index';
 import { objectionTo, type Objection } from './objections';
 import { resultsOfDriver } from './records';
 import type { Evidence } from './evidence';
 import type { DriverRecord } from '../sport/driver';
 import { effectsOf, rulingsBySpelling, type Ruling } from './ruling';
-
-type Resemblance = Likeness | 'same name' | 'same member number';
 
 /** Two drivers who may be one person. */
 export interface DoubtfulPair {
@@ -23,35 +21,6 @@ export interface DoubtfulPair {
 
 /** These settle that two drivers are two people. A member number or a date can be mistyped. */
 const CONCLUSIVE: readonly (Objection | null)[] = ['ruling', 'name', 'same event'];
-
-/** Each group of drivers with the groups that resemble it. */
-async function* lookalikes(
-  evidence: Evidence,
-  index: NameIndex,
-  pace: () => Promise<void> | undefined,
-): AsyncGenerator<[DriverRecord[], [DriverRecord[], Resemblance][]]> {
-  const bySpelling = new Map<Spelling | undefined, DriverRecord[]>();
-  const byMember = new Map<string | undefined, DriverRecord[]>();
-  for (const driver of evidence.drivers) {
-    if (!driver || driver.mergedInto !== null) continue;
-    const spellings = driver.signatureIds.map(id => index.spellingOf(id));
-    for (const spelling of new Set(spellings)) addTo(bySpelling, spelling, driver);
-    const numbers = driver.signatureIds.map(id => index.signature(id)?.memberNumber);
-    for (const number of new Set(numbers)) addTo(byMember, number, driver);
-    await pace();
-  }
-  for (const [spelling, drivers] of bySpelling) {
-    const near = spelling ? [...index.looselyNear(spelling)] : [];
-    const others = near.map(([other, likeness]): [DriverRecord[], Resemblance] => [
-      bySpelling.get(other) ?? [],
-      likeness,
-    ]);
-    yield [drivers, [[drivers, 'same name'], ...others]];
-  }
-  for (const [number, drivers] of byMember) {
-    if (/[1-8]/.test(number ?? '')) yield [drivers, [[drivers, 'same member number']]];
-  }
-}
 
 function isWorthALook(resemblance: Resemblance, shared: ClueKind[]): boolean {
   if (resemblance === 'same member number') return shared.includes('member number');
@@ -70,31 +39,45 @@ export async function doubtfulPairs(
   const seen = new Set<string>();
   const rulingsOf = rulingsBySpelling(rulings, index);
 
-  const compare = (one: DriverRecord, other: DriverRecord, resemblance: Resemblance): void => {
-    const [ours, theirs] = [resultsOfDriver(evidence, one), resultsOfDriver(evidence, other)];
-    if (ours.length === 0 || theirs.length === 0) return;
-    const bearing = one.signatureIds.flatMap(id => rulingsOf.get(index.spellingOf(id)) ?? []);
-    const effects = effectsOf([...new Set(bearing)], [...ours, ...theirs], index);
-    const context: Context = { index, effects };
-    const [a, b] = [new Person(ours, context), new Person(theirs, context)];
-    const against = objectionTo(a, b, context);
-    if (CONCLUSIVE.includes(against)) return;
-    const shared = CLUE_KINDS.filter(kind => a.shares(kind, b));
-    if (!isWorthALook(resemblance, shared)) return;
-    pairs.push({ drivers: [one, other], resemblance, shared, against, weight: a.evidenceWith(b) });
-  };
+  for await (const group of lookalikes(evidence, index, pace)) {
+    const drivers = [...new Set([...group.drivers, ...group.others])];
+    const results = drivers.map(driver => resultsOfDriver(evidence, driver));
+    const bearing = drivers.flatMap(({ signatureIds }) =>
+      signatureIds.flatMap(id => rulingsOf.get(index.spellingOf(id)) ?? []),
+    );
+    const context: Context = {
+      index,
+      effects: effectsOf([...new Set(bearing)], results.flat(), index),
+    };
+    const people = new Map(
+      drivers.map((driver, at) => [driver, new Person(results[at]!, context)]),
+    );
+    // Namesakes share the name itself, so that each is in some pair.
+    const cluesOf = (driver: DriverRecord): string[] => [
+      'name',
+      ...SUPPORT.flatMap(kind =>
+        [...people.get(driver)!.clues[kind]].map(clue => `${kind} ${clue}`),
+      ),
+    ];
 
-  for await (const [drivers, groups] of lookalikes(evidence, index, pace)) {
-    for (const [others, resemblance] of groups) {
-      for (const one of drivers) {
-        for (const other of others) {
-          const key = one.id < other.id ? `${one.id} ${other.id}` : `${other.id} ${one.id}`;
-          if (one === other || seen.has(key)) continue;
-          seen.add(key);
-          compare(one, other, resemblance);
-          await pace();
-        }
-      }
+    for (const [one, other] of pairsAmong(group, cluesOf)) {
+      await pace();
+      const key = one.id < other.id ? `${one.id} ${other.id}` : `${other.id} ${one.id}`;
+      const [a, b] = [people.get(one)!, people.get(other)!];
+      if (a === b || seen.has(key) || !a.results.length || !b.results.length) continue;
+      seen.add(key);
+      const objection = objectionTo(a, b, context);
+      const shared = CLUE_KINDS.filter(kind => a.shares(kind, b));
+      if (CONCLUSIVE.includes(objection) || !isWorthALook(group.resemblance, shared)) continue;
+      const against = objection === 'left out of a merge' ? null : objection;
+      const { resemblance } = group;
+      pairs.push({
+        drivers: [one, other],
+        resemblance,
+        shared,
+        against,
+        weight: a.evidenceWith(b),
+      });
     }
     await pace();
   }

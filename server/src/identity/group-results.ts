@@ -1,9 +1,11 @@
 import { groupBy } from '@autocross/rules/group-by';
 import { Person, type Context } from './person';
 import type { NameGroup } from './name-groups';
-import { hostOf, modelOf, SUPPORT } from './clues';
+import { hostOf, modelOf, regionKey, SUPPORT } from './clues';
 import { compareText } from './collections';
+import { joinByHabit } from './join-by-habit';
 import { joinPeople, type Joining } from './join-people';
+import { isPartial } from './name';
 import { mayBeSeveral, objectionTo } from './objections';
 import type { NamedResult } from './evidence';
 import type { Signature } from '../sport/driver';
@@ -31,7 +33,7 @@ function lotOf(result: NamedResult, { effects }: Context): string {
   const effect = effects.of.get(result);
   if (effect?.boundBy) return `ruling ${effect.boundBy}`;
   const circumstances = isBare(signature) ? `${hostOf(result)} ${modelOf(result.car)}` : '';
-  return `${signature.id} ${circumstances}`;
+  return `${signature.id} ${circumstances} ${[...(effect?.parties ?? [])]}`;
 }
 
 /** The usual case, in which a long person need not be read to know that it cannot be divided. */
@@ -52,13 +54,21 @@ async function divideAmongNamesakes(
 ): Promise<Person[]> {
   const whole = new Person(results, context);
   if (isOneLot(results, context)) return [whole];
-  if (whole.sides.size === 0 && !mayBeSeveral(whole, context)) return [whole];
+  if (!mayBeSeveral(whole, context)) return [whole];
   const lots = [...groupBy(results, result => lotOf(result, context)).values()];
   const people = await joinPeople(inFixedOrder(lots.map(lot => new Person(lot, context))), joining);
   const shared = people.some(one =>
     people.some(other => one !== other && joining.opposed(one, other)),
   );
-  return shared ? people : [whole];
+  return shared ? joinByHabit(people, joining) : [whole];
+}
+
+/** Where a partial name is taken for one person's: at one club, or with no club known in one car. */
+function reachOf(result: NamedResult): string {
+  const { event, classCode, car } = result;
+  return (
+    regionKey(hostOf(result)) || `${event.locationName} ${classCode} ${modelOf(car) || event.id}`
+  );
 }
 
 function joinBound(people: Person[], { effects }: Context): Person[] {
@@ -83,10 +93,13 @@ export async function groupResults(
 ): Promise<Person[]> {
   const opposed = (a: Person, b: Person): boolean => objectionTo(a, b, context) !== null;
   let people: Person[] = [];
+  const joining = { eligible: () => true, opposed, pace };
   for (const results of nameGroup.results.values()) {
     if (results.length === 0) continue;
-    const joining = { eligible: () => true, opposed, pace };
-    people = people.concat(await divideAmongNamesakes(results, context, joining));
+    const isShort = results.every(({ signature }) => isPartial(context.index.nameOf(signature)));
+    for (const part of isShort ? groupBy(results, reachOf).values() : [results]) {
+      people = people.concat(await divideAmongNamesakes(part, context, joining));
+    }
   }
   if (context.effects.of.size > 0) people = joinBound(people, context);
   if (people.length === 1) return people;
@@ -102,5 +115,9 @@ export async function groupResults(
     );
   const eligible = (a: Person, b: Person): boolean =>
     SUPPORT.some(kind => a.shares(kind, b)) && areKin(a, b);
-  return joinPeople(inFixedOrder(people), { eligible, opposed, pace });
+  // Two spellings of a Sr. go together first, before a bare name can lay claim to either.
+  const suffixed = people.filter(({ names }) => [...names].some(({ suffix }) => suffix));
+  await joinPeople(inFixedOrder(suffixed), { eligible, opposed, pace });
+  const left = people.filter(person => person.current === person);
+  return joinPeople(inFixedOrder(left), { eligible, opposed, pace });
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { MemoryEvidence } from '../../test/memory-evidence';
+import { doubtfulPairs } from './doubtful-pairs';
 
 const TULSA = { town: 'Tulsa, OK', region: 'Northeast Oklahoma Region (#54)' };
 const MEMPHIS = { town: 'Memphis, TN', region: 'Mid South Region (#66)' };
@@ -97,23 +98,98 @@ describe('one name', () => {
   });
 });
 
-describe('another spelling', () => {
-  describe.each(['Samuel Reed', 'Sam T. Reed', 'Sam Reeed'])('such as %s', name => {
-    it.each([TULSA, { memberNumber: '123456' }, { car: 'Miata' }])('joins with %o', async clue => {
-      expect(await who(at('Club', [sam(clue)]), at('Club', [{ name, ...clue }]))).toBe('a a');
-    });
+describe('a result with no town, under a shared name,', () => {
+  const regular = car => [sam({ ...TULSA, classCode: 'DSP', car })];
+  const career = [[...regular('BMW M3'), sam(MEMPHIS)], regular('BMW 325'), regular('BMW 330')];
 
-    it('stays apart on a club or a car alone', async () => {
-      expect(await who(at('Club', [sam()]), at('Club', [{ name }]))).toBe('a b');
-      const car = 'Miata';
-      expect(await who(at('Club', [sam({ car })]), at('Other', [{ name, car }]))).toBe('a b');
-    });
-
-    it('comes apart when both spellings run one event', async () => {
-      const other = { name, ...TULSA };
-      expect(await who([sam(TULSA)], [other], [sam(TULSA), other])).toBe('a b ab');
-    });
+  it.each([
+    ['DSP', '2000 BMW 328ic', 'a'],
+    ['DSP', '', 'a'],
+    ['DSP', 'Honda Prelude', 'c'],
+    ['STX', 'BMW 128i', 'c'],
+  ])('in %s with "%s" goes to %s', async (classCode, car, driver) => {
+    expect(await who(...career, [sam({ classCode, car })])).toBe(`ab a a ${driver}`);
   });
+});
+
+describe('a first name and an initial', () => {
+  const tom = (more = {}) => ({ name: 'Tom R', car: 'Miata', ...more });
+
+  it('are one driver within a club, and across clubs only with support', async () => {
+    expect(
+      await who(at('Tulsa', [tom()]), at('Boise', [tom()]), at('Tulsa', [tom({ car: 'Civic' })])),
+    ).toBe('a b a');
+    expect(await who(at('Tulsa', [tom(TULSA)]), at('Boise', [tom(TULSA)]))).toBe('a a');
+  });
+
+  it('need the same class and car where no club is known', async () => {
+    expect(await who([tom()], [tom()], [tom({ car: 'Civic' })])).toBe('a a b');
+  });
+
+  it('are two drivers in two cars at one event', async () => {
+    expect(await who(at('Tulsa', [tom(), tom({ car: 'Civic' })]), at('Tulsa', [tom()]))).toBe(
+      'ab a',
+    );
+  });
+
+  it('go on the review list beside a full name, and are not joined to it', async () => {
+    const evidence = await evidenceOf(
+      at('Tulsa', [tom()]),
+      at('Tulsa', [tom({ name: 'Tom Reed' })]),
+    );
+    expect(pattern(evidence)).toBe('a b');
+    expect(await doubtfulPairs(evidence, [])).toMatchObject([{ resemblance: 'initial' }]);
+  });
+});
+
+it('lists a few pairs for each of very many namesakes', async () => {
+  const evidence = await evidenceOf(
+    Array.from({ length: 300 }, (_, at) => sam({ memberNumber: String(100_000 + at) })),
+  );
+  const pairs = await doubtfulPairs(evidence, []);
+  expect(new Set(pairs.flatMap(pair => pair.drivers)).size).toBe(300);
+  expect(pairs.length).toBeLessThan(900);
+});
+
+describe('another spelling', () => {
+  it('joins two forms of a Sr., though a bare name fits one of them better', async () => {
+    const reed = (name, car) => ({ name, car, ...TULSA });
+    expect(
+      await who(
+        [reed('Bill Reed, Sr.', 'Ralt'), reed('William Reed', 'Swift')],
+        [reed('William Reed, Sr.', 'Swift')],
+      ),
+    ).toBe('ab a');
+  });
+
+  it('is shown without its stray digit, and two digits are two people', async () => {
+    const named = (...names) => evidenceOf(...names.map(name => [{ name, ...TULSA }]));
+    expect((await named('Sam Reed', 'Sam Reed 0', 'Sam Reed 0')).drivers[1].name).toBe('Sam Reed');
+    expect(pattern(await named('Sam1 Reed', 'Sam2 Reed'))).toBe('a b');
+  });
+
+  describe.each(['Samuel Reed', 'Sam T. Reed', 'Sam Reeed', 'Sam2 Reed', 'Sam Reed 0'])(
+    'such as %s',
+    name => {
+      it.each([TULSA, { memberNumber: '123456' }, { car: 'Miata' }])(
+        'joins with %o',
+        async clue => {
+          expect(await who(at('Club', [sam(clue)]), at('Club', [{ name, ...clue }]))).toBe('a a');
+        },
+      );
+
+      it('stays apart on a club or a car alone', async () => {
+        expect(await who(at('Club', [sam()]), at('Club', [{ name }]))).toBe('a b');
+        const car = 'Miata';
+        expect(await who(at('Club', [sam({ car })]), at('Other', [{ name, car }]))).toBe('a b');
+      });
+
+      it('comes apart when both spellings run one event', async () => {
+        const other = { name, ...TULSA };
+        expect(await who([sam(TULSA)], [other], [sam(TULSA), other])).toBe('a b ab');
+      });
+    },
+  );
 
   it.each([
     ['Sam Reed Jr', 'Sam Reed Sr', 'Sam Reed'],

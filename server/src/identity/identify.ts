@@ -8,6 +8,7 @@ import { nameIndexOf } from './name-index';
 import type { Identification, Evidence } from './evidence';
 import type { DriverRecord } from '../sport/driver';
 import { effectsOf, type Ruling } from './ruling';
+import { withheldAmong } from './withhold';
 
 export const HIDDEN_NAME = 'Name withheld';
 
@@ -66,15 +67,16 @@ export async function identify(
 
   for await (const nameGroup of nameGroups.all(pace)) {
     const ruled = nameGroup.rulings.size > 0 ? [...nameGroup.results.values()].flat() : [];
-    const effects = effectsOf([...nameGroup.rulings], ruled, index);
-    const people = await groupResults(nameGroup, { index, effects }, pace);
+    const context = { index, effects: effectsOf([...nameGroup.rulings], ruled, index) };
+    const people = await groupResults(nameGroup, context, pace);
     const { recordOf, heirOf } = keepIds(people, nameGroup, index);
     const ids = new Map(people.map(person => [person, recordOf.get(person)?.id ?? ++lastId]));
+    const hidden = withheldAmong(ids, nameGroup.rulings, context);
 
-    for (const [{ results }, id] of ids) {
+    for (const [person, id] of ids) {
+      const { results } = person;
       const driver = { id, ...describeDriver(results, index), hidden: false, mergedInto: null };
-      const isHidden = ruled.length > 0 && results.some(result => effects.of.get(result)?.hidden);
-      decided.set(id, isHidden ? withheld(driver) : driver);
+      decided.set(id, hidden.has(person) ? withheld(driver) : driver);
       for (const { event, row, driverId } of results) {
         if (driverId !== id) assignments.push({ eventId: event.id, row, driverId: id });
       }

@@ -6,6 +6,7 @@ const entrant = fc.record({
   name: fc.constantFrom(
     ...['Sam Reed', 'REED, SAM', 'Samuel Reed', 'Samantha Reed', 'Sam Reed Jr', 'Sam Reed Sr'],
     ...['Sam Red', 'Sam A Reed', 'Sam Reed', 'Sam Reed', 'Ann Lee', 'Anne Lee'],
+    ...['Sam R', 'Sam2 Reed'],
   ),
   town: fc.constantFrom('', '', 'Tulsa, OK', 'Norman, OK', 'Memphis, TN'),
   region: fc.constantFrom('', '', 'Oklahoma Region', 'Mid South Region'),

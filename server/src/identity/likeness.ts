@@ -1,4 +1,5 @@
 import { otherFormsOf } from '@autocross/rules/nicknames';
+import { differ } from './collections';
 import type { Name } from './name';
 
 /** Given names with no other form that lie one letter from another name, as Dana does from Dan. */
@@ -12,18 +13,27 @@ const DISTINCT_GIVENS = new Set(
   sherry shane tara todd toni tracy trent troy vance wade wayne`.split(/\s+/),
 );
 
-/** How two different spellings may be one person's. The last two are too loose to act on. */
+/** How two different spellings may be one person's. The last three are too loose to act on. */
 export type Likeness =
   | 'suffix'
   | 'middle name'
+  | 'stray digit'
   | 'nickname'
   | 'slip'
   | 'name order'
   | 'similar given name'
+  | 'initial'
   | 'added surname';
 
+const TOO_LOOSE: readonly (Likeness | null)[] = [
+  null,
+  'similar given name',
+  'initial',
+  'added surname',
+];
+
 export function isCloseEnoughToJoin(likeness: Likeness | null): boolean {
-  return likeness !== null && likeness !== 'similar given name' && likeness !== 'added surname';
+  return !TOO_LOOSE.includes(likeness);
 }
 
 /** One wrong, missing or extra letter, or two swapped. Digits are never slips. */
@@ -81,8 +91,9 @@ function middlesDiffer(a: Name, b: Name): boolean {
   return !few.every(one => inSurname(one) || many.some(other => agree(one, other)));
 }
 
+/** A digit counts as one, since Guest1 Lee and Guest2 Lee were numbered to tell them apart. */
 function suffixesDiffer(a: Name, b: Name): boolean {
-  return a.suffix !== '' && b.suffix !== '' && a.suffix !== b.suffix;
+  return differ(a.suffix, b.suffix) || differ(a.strayDigit, b.strayDigit);
 }
 
 /** True where no third spelling can make these one person: Jr. and Sr., Patrick and Patricia. */
@@ -108,6 +119,7 @@ export function likenessOf(a: Name, b: Name): Likeness | null {
   if (givens === null || suffixesDiffer(a, b) || middlesDiffer(a, b)) return null;
   if (slippedSurname) return givens === 'same' || givens === 'nickname' ? 'slip' : null;
   if (givens !== 'same') return givens;
+  if (a.strayDigit !== b.strayDigit) return 'stray digit';
   return a.suffix === b.suffix ? 'middle name' : 'suffix';
 }
 
@@ -115,5 +127,8 @@ function likenessAcrossSurnames(a: Name, b: Name): Likeness | null {
   if (suffixesDiffer(a, b)) return null;
   if (a.givens[0] === b.surnames[0] && b.givens[0] === a.surnames[0]) return 'name order';
   const extend = (one: Name, other: Name): boolean => one.middles.includes(other.surnames[0] ?? '');
-  return a.givens[0] === b.givens[0] && (extend(a, b) || extend(b, a)) ? 'added surname' : null;
+  if (a.givens[0] !== b.givens[0]) return null;
+  const [ours = '', theirs = ''] = [a.surnames[0], b.surnames[0]];
+  if (ours === theirs.charAt(0) || theirs === ours.charAt(0)) return 'initial';
+  return extend(a, b) || extend(b, a) ? 'added surname' : null;
 }

@@ -5,7 +5,7 @@ import { isCloseEnoughToJoin, likenessOf } from './likeness';
 import type { NameIndex, Spelling } from './name-index';
 import type { NamedResult, Evidence } from './evidence';
 import type { DriverRecord } from '../sport/driver';
-import { resultsNamedIn, rulingsBySpelling, type Ruling } from './ruling';
+import { resultsUnder, rulingsBySpelling, type Ruling } from './ruling';
 
 /** Names that have to be decided together, with everything that bears on them. */
 export interface NameGroup {
@@ -69,7 +69,7 @@ export class NameGroups {
       for (const ruling of this.rulingsOf.get(spelling) ?? []) {
         if (nameGroup.rulings.has(ruling)) continue;
         nameGroup.rulings.add(ruling);
-        for (const mark of resultsNamedIn(ruling.decision))
+        for (const mark of resultsUnder(ruling.decision))
           include(this.index.spellingOf(mark.signatureId));
       }
       const isSupportedBy = supportFor(results);
@@ -80,6 +80,8 @@ export class NameGroups {
         if (supported && this.areKin(results, theirs)) {
           addTo(nameGroup.kin, spelling.key, near.key);
           addTo(nameGroup.kin, near.key, spelling.key);
+          include(near);
+        } else if (this.isWithheld(spelling) || this.isWithheld(near)) {
           include(near);
         } else if (this.isTouched(spelling)) {
           // A corrected file may have mended the spelling, and the ID should follow.
@@ -102,6 +104,14 @@ export class NameGroups {
       ...new Set(list.map(result => this.index.nameOf(result.signature))),
     ]);
     return !!ours?.some(one => others?.some(other => isCloseEnoughToJoin(likenessOf(one, other))));
+  }
+
+  /** A name like a hidden driver's may be theirs, so the two are decided together. */
+  private isWithheld(spelling: Spelling): boolean {
+    return (
+      !!this.rulingsOf.get(spelling)?.some(({ decision }) => decision.kind === 'hide') ||
+      [...this.holders.of(spelling)].some(({ hidden }) => hidden)
+    );
   }
 
   private hasOtherTies(spelling: Spelling): boolean {

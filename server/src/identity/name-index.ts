@@ -57,6 +57,7 @@ export class NameIndex {
       const found = this.closeTo(name);
       const [given = '', surname = ''] = [name.givens[0], name.surnames[0]];
       this.bySurname.collectLonger(surname, given, found);
+      if (surname.length === 1) this.byGiven.collectLonger(given, surname, found);
       for (const middle of name.middles) this.byGiven.collectNear(given, middle, found);
       return found;
     });

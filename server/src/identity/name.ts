@@ -11,6 +11,8 @@ export interface Name {
   surnames: string[];
   /** jr, sr, ii, iii, iv or empty. */
   suffix: string;
+  /** A lone digit that was typed into the name, as in Pat2 Lee. Only `key` holds it too. */
+  strayDigit: string;
   /** Given name first, without the title and the suffix. */
   printedWords: string[];
 }
@@ -75,14 +77,33 @@ function givensOf(forenames: string[]): { givens: string[]; middles: string[] } 
   };
 }
 
+/** "Driver 2" keeps its number, since too little would be left. */
+function withoutStrayDigit(words: string[]): { plain: string[]; strayDigit: string } {
+  const [strayDigit = '', ...more] = words.join('').match(/\d/g) ?? [];
+  const plain = strayDigit
+    ? words.map(word => word.replace(strayDigit, '')).filter(Boolean)
+    : words;
+  return more.length > 0 || plain.length < 2
+    ? { plain: words, strayDigit: '' }
+    : { plain, strayDigit };
+}
+
+/** "Tom R" or "Tom": too many people could have been printed so. */
+export function isPartial({ givens, surnames }: Name): boolean {
+  return (
+    /^[a-z]$/.test(surnames[0] ?? '') || (givens.length === 0 && /^[a-z]+$/.test(surnames[0] ?? ''))
+  );
+}
+
 export function parseName(printed: string): Name {
   const { words: printedWords, suffix } = inSpokenOrder(printed);
   const spoken = printedWords.join(' ');
   const withoutAsides = foldedWords(spoken.replace(ASIDE, ' '));
   const hasAside = withoutAsides.length > 1 && spoken.search(ASIDE) >= 0;
   const words = withoutAsides.length > 1 ? withoutAsides : foldedWords(spoken);
-  const { givens, middles } = givensOf(words.slice(0, -1));
-  const last = words.at(-1) ?? '';
+  const { plain, strayDigit } = withoutStrayDigit(words);
+  const { givens, middles } = givensOf(plain.slice(0, -1));
+  const last = plain.at(-1) ?? '';
   const surnames = middles.length > 0 ? [last, middles.join('') + last] : [last];
   const nicknames = hasAside
     ? (spoken.match(ASIDE) ?? []).map(aside => foldedWords(aside).join(''))
@@ -94,6 +115,7 @@ export function parseName(printed: string): Name {
     middles,
     surnames,
     suffix,
+    strayDigit,
     printedWords: printedWords.length > 0 ? printedWords : [printed],
   };
 }

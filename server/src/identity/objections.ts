@@ -9,26 +9,28 @@ import {
   townsDiffer,
   type MemberNumber,
 } from './clues';
+import { differ, overlap } from './collections';
 import { contradict } from './likeness';
+import { isPartial } from './name';
 import type { NamedResult } from './evidence';
 
 /** Why two people are not one person's. */
-export type Objection = 'ruling' | 'name' | 'same event' | 'member number' | 'same day';
+export type Objection =
+  'ruling' | 'name' | 'same event' | 'member number' | 'same day' | 'left out of a merge';
 
 /** At a longer event each class runs on only some of the days. */
 const LONGEST_WEEKEND = 3;
 
-const differ = (a: string, b: string): boolean => a !== '' && b !== '' && a !== b;
-
 /** The same name twice in an event is a second entry, unless something printed says otherwise. */
 function areTwoEntrants(a: NamedResult, b: NamedResult, { index, effects }: Context): boolean {
   const [one, other] = [a.signature, b.signature];
-  if (one === other || effects.merged.some(ids => ids.has(one.id) && ids.has(other.id)))
-    return false;
+  if (effects.merged.some(ids => ids.has(one.id) && ids.has(other.id))) return false;
+  if (isPartial(index.nameOf(one)) && differ(modelOf(a.car), modelOf(b.car))) return true;
   return (
-    index.nameOf(one).key !== index.nameOf(other).key ||
-    townsDiffer(placeOf(one.town), placeOf(other.town)) ||
-    differ(regionKey(one.region), regionKey(other.region))
+    one !== other &&
+    (index.nameOf(one).key !== index.nameOf(other).key ||
+      townsDiffer(placeOf(one.town), placeOf(other.town)) ||
+      differ(regionKey(one.region), regionKey(other.region)))
   );
 }
 
@@ -84,6 +86,14 @@ function clashBetween(a: Person, b: Person, context: Context): 'same event' | 's
   return found;
 }
 
+function sharesCarInClass(a: Person, b: Person): boolean {
+  const carsOf = ({ results }: Person): Set<string> =>
+    new Set(
+      results.flatMap(({ classCode, car }) => (modelOf(car) ? `${classCode} ${modelOf(car)}` : [])),
+    );
+  return overlap(carsOf(a), carsOf(b));
+}
+
 /** The firmest objection, if there is one. */
 export function objectionTo(a: Person, b: Person, context: Context): Objection | null {
   for (const side of a.sides) if (b.sides.has(-side)) return 'ruling';
@@ -92,11 +102,18 @@ export function objectionTo(a: Person, b: Person, context: Context): Objection |
   if (met === 'same event') return met;
   if (holdOtherNumbers(a, b)) return 'member number';
   // Files carry wrong dates, so anything that would join two spellings outweighs the calendar.
-  return met && !SUPPORT.some(kind => a.shares(kind, b)) ? met : null;
+  if (met && !SUPPORT.some(kind => a.shares(kind, b)) && !sharesCarInClass(a, b)) return met;
+  for (const [merge, parties] of a.parties) {
+    const theirs = b.parties.get(merge);
+    if (theirs && !overlap(parties, theirs)) return 'left out of a merge';
+  }
+  return null;
 }
 
 /** False for the usual name, whose results give no sign of a second person. */
 export function mayBeSeveral(person: Person, context: Context): boolean {
+  if (person.sides.size > 0 || [...person.parties.values()].some(({ size }) => size > 1))
+    return true;
   const members = [...person.members.values()];
   if (members.some(one => members.some(other => areOtherMembers(one, other)))) return true;
   for (const results of person.days.values()) {

@@ -23,6 +23,8 @@ export class Person {
   readonly members = new Map<string, MemberNumber>();
   /** See `RulingEffect.sides`. */
   readonly sides = new Set<number>();
+  /** See `RulingEffect.parties`. */
+  readonly parties = new Map<number, Set<number>>();
 
   constructor(results: readonly NamedResult[], { index, effects }: Context) {
     for (const result of results) {
@@ -31,8 +33,14 @@ export class Person {
       if (isNew) this.names.add(index.nameOf(result.signature));
       const member = result.signature.memberNumber && memberNumberOf(result);
       if (member) this.members.set(`${member.series} ${member.number} ${member.relative}`, member);
-      if (effects.of.size > 0) effects.of.get(result)?.sides.forEach(side => this.sides.add(side));
+      const effect = effects.of.size > 0 ? effects.of.get(result) : undefined;
+      effect?.sides.forEach(side => this.sides.add(side));
+      effect?.parties.forEach((party, merge) => this.noteParty(merge, party));
     }
+  }
+
+  private noteParty(merge: number, party: number): void {
+    this.parties.set(merge, (this.parties.get(merge) ?? new Set<number>()).add(party));
   }
 
   /** This person, or the one that it has become part of. */
@@ -55,6 +63,8 @@ export class Person {
     for (const name of other.names) this.names.add(name);
     for (const [key, member] of other.members) this.members.set(key, member);
     for (const side of other.sides) this.sides.add(side);
+    for (const [merge, parties] of other.parties)
+      parties.forEach(party => this.noteParty(merge, party));
     if (this.knownDays) addDays(this.knownDays, other.results);
     for (const kind of this.knownClues ? CLUE_KINDS : []) {
       for (const clue of other.clues[kind]) this.clues[kind].add(clue);

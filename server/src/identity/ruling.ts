@@ -22,6 +22,14 @@ export function resultsNamedIn(decision: Decision): Mark[] {
   return decision.kind === 'split' ? [...decision.results, ...decision.others] : decision.results;
 }
 
+const bystandersIn = (decision: Decision): Mark[][] =>
+  (decision.kind === 'merge' && decision.bystanders) || [];
+
+/** Every result that a ruling bears on, named or not. */
+export function resultsUnder(decision: Decision): Mark[] {
+  return [...resultsNamedIn(decision), ...bystandersIn(decision).flat()];
+}
+
 function resemblance(mark: Mark, result: NamedResult, index: NameIndex): number {
   const title = (name: string): string => foldedWords(name).join('');
   const sameEvent =
@@ -69,7 +77,8 @@ export interface RulingEffect {
   boundBy: number;
   /** A split's ID for the results that left, and its negative for those that stayed. */
   sides: number[];
-  hidden: boolean;
+  /** By a merge's ID: 0 for the merged, and a number of their own for each bystander. */
+  parties: Map<number, number>;
 }
 
 export interface RulingEffects {
@@ -85,15 +94,23 @@ export function effectsOf(
 ): RulingEffects {
   const effects: RulingEffects = { of: new Map(), merged: [] };
   for (const { id, decision } of [...rulings].sort((a, b) => a.id - b.id)) {
+    if (decision.kind === 'hide') continue;
     const marks = resultsNamedIn(decision);
+    const partyOf = new Map(
+      bystandersIn(decision).flatMap((own, at) => own.map(mark => [mark, at + 1] as const)),
+    );
     const stayed = new Set(decision.kind === 'split' ? decision.others : []);
     if (decision.kind === 'merge')
       effects.merged.push(new Set(marks.map(mark => mark.signatureId)));
-    for (const [mark, result] of findMarked(marks, results, index)) {
-      const effect = effects.of.get(result) ?? { boundBy: 0, sides: [], hidden: false };
+    for (const [mark, result] of findMarked(resultsUnder(decision), results, index)) {
+      const effect: RulingEffect = effects.of.get(result) ?? {
+        boundBy: 0,
+        sides: [],
+        parties: new Map(),
+      };
       effects.of.set(result, effect);
-      if (decision.kind === 'hide') effect.hidden = true;
-      else effect.boundBy = stayed.has(mark) ? -id : id;
+      if (partyOf.size > 0) effect.parties.set(id, partyOf.get(mark) ?? 0);
+      if (!partyOf.has(mark)) effect.boundBy = stayed.has(mark) ? -id : id;
       if (decision.kind === 'split') effect.sides.push(effect.boundBy);
     }
   }
@@ -112,9 +129,7 @@ export function rulingsBySpelling(
 ): Map<Spelling | undefined, Ruling[]> {
   const found = new Map<Spelling | undefined, Ruling[]>();
   for (const ruling of rulings) {
-    const spellings = resultsNamedIn(ruling.decision).map(mark =>
-      index.spellingOf(mark.signatureId),
-    );
+    const spellings = resultsUnder(ruling.decision).map(mark => index.spellingOf(mark.signatureId));
     for (const spelling of new Set(spellings)) addTo(found, spelling, ruling);
   }
   return found;

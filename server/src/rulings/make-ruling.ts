@@ -6,10 +6,11 @@ import type { Services } from '../services';
 import { currentRecord, requireRecord, resultsOfDriver } from '../identity/records';
 import type { NamedResult, Evidence } from '../identity/evidence';
 import type { DriverRecord } from '../sport/driver';
-import { findMarked, markOf, resultsNamedIn, type Ruling } from '../identity/ruling';
+import { findMarked, markOf, resultsNamedIn, resultsUnder, type Ruling } from '../identity/ruling';
 import type { Decision, Mark } from '../sport/decision';
 import { nameIndexOf } from '../identity/name-index';
-import type { StoredRuling } from '../identity/stored-rulings';
+import { readRulings, type StoredRuling } from '../identity/stored-rulings';
+import { bystandersOf } from './bystanders';
 
 export type Request =
   | { kind: 'merge' | 'keep-apart'; driverId: number; otherId: number }
@@ -82,7 +83,10 @@ function draft(evidence: Evidence, request: Request): Draft {
     case 'hide': {
       if (driver.hidden) throw createHttpError(409, `Driver ${driver.id} is hidden already.`);
       const results = resultsOfDriver(evidence, driver).map(markOf);
-      return { driverIds: [driver.id], decision: { kind: 'hide', results } };
+      return {
+        driverIds: [driver.id],
+        decision: { kind: 'hide', results, lastDriverId: evidence.lastDriverId },
+      };
     }
   }
 }
@@ -90,7 +94,7 @@ function draft(evidence: Evidence, request: Request): Draft {
 function signaturesUnder(evidence: Evidence, { driverIds, decision }: Draft): Set<number> {
   return new Set([
     ...driverIds.flatMap(id => currentRecord(evidence, id)?.signatureIds ?? []),
-    ...resultsNamedIn(decision).map(mark => mark.signatureId),
+    ...resultsUnder(decision).map(mark => mark.signatureId),
   ]);
 }
 
@@ -109,6 +113,15 @@ export async function makeRuling({ publisher, clock }: Needs, request: Request):
   let ruling!: StoredRuling;
   await publisher.amend(async (tx, evidence) => {
     const row = { ...draft(evidence, request), createdAt: clock.now() };
+    const { decision, driverIds } = row;
+    if (decision.kind === 'merge') {
+      decision.bystanders = await bystandersOf(
+        evidence,
+        await readRulings(tx),
+        driverIds,
+        decision.results,
+      );
+    }
     [ruling] = (await tx.insert(driverRulings).values(row).returning()) as [StoredRuling];
     return signaturesUnder(evidence, row);
   });

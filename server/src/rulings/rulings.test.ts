@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { importEvent, resultsOf } from '../../test/results';
+import { importEvent, resultsOf, upload } from '../../test/results';
 import { sharedTestServer } from '../../test/server';
 
 const server = sharedTestServer();
@@ -55,6 +55,74 @@ describe('a merge', () => {
     expect(await profile(birch)).toMatchObject({ name: 'Ann Birch', events: 1, rating: apart });
     expect(await profile(elm)).toMatchObject({ id: elm, name: 'Ann Elm', events: 2 });
   });
+});
+
+it('merges two of four namesakes, and leaves the others as they were', async () => {
+  const sheet = (...towns) =>
+    [
+      'Class,Driver,Hometown,Time',
+      ...towns.map((town, at) => `AS,Jo Teak,"${town}",${40 + towns.length + at}.5`),
+    ].join('\n');
+  const driversAt = async (date, ...towns) => {
+    const { eventId } = (await upload(server, `${date}.csv`, sheet(...towns), { status: 'final' }))
+      .body;
+    return async () => (await resultsOf(server, eventId)).map(result => result.driverId);
+  };
+  const events = [
+    await driversAt('2025-04-01', 'Avon, OH', 'Kent, WA'),
+    await driversAt('2025-05-01', 'Troy, NY'),
+    await driversAt('2025-06-01', 'Reno, NV'),
+  ];
+  const drivers = async () => (await Promise.all(events.map(ids => ids()))).flat();
+  const [avon, kent, troy, reno] = await drivers();
+  expect(new Set([avon, kent, troy, reno]).size).toBe(4);
+
+  const first = await rule({ kind: 'merge', driverId: avon, otherId: kent });
+  events.push(await driversAt('2025-07-01', 'Kent, WA'), await driversAt('2025-08-01', 'Troy, NY'));
+  expect(await drivers()).toEqual([avon, avon, troy, reno, avon, troy]);
+  const second = await rule({ kind: 'merge', driverId: avon, otherId: troy });
+  expect(await drivers()).toEqual([avon, avon, avon, reno, avon, avon]);
+  await undo(second);
+  await undo(first);
+  expect(await drivers()).toEqual([avon, kent, troy, reno, kent, troy]);
+});
+
+it('withholds a newcomer who may be a hidden driver, until the operator says', async () => {
+  const elsewhere = async (name, region) => {
+    const event = {
+      name: region,
+      date: `2025-09-0${(++days % 9) + 1}`,
+      region,
+      classes: { AS: [[name, 70 + days]] },
+    };
+    return (await resultsOf(server, (await importEvent(server, event)).eventId))[0].driverId;
+  };
+  const [driverId, stranger] = [
+    await elsewhere('Robert Sumac', 'North'),
+    await elsewhere('Rob Sumac', 'South'),
+  ];
+  const hide = await rule({ kind: 'hide', driverId });
+  const [bob, bobby] = [
+    await elsewhere('Bob Sumac', 'East'),
+    await elsewhere('Bobby Sumac', 'West'),
+  ];
+  const names = async () =>
+    Promise.all([stranger, bob, bobby].map(async id => (await profile(id)).name));
+  expect(await names()).toEqual(['Rob Sumac', 'Name withheld', 'Name withheld']);
+  const review = async query =>
+    (await server.operator.get(`/operator/drivers/doubtful?${query}`)).body;
+  expect((await review('')).items[0].drivers).toMatchObject([{ hidden: true }, { hidden: true }]);
+  expect((await review('club=south&season=2025')).total).toBe(3);
+  expect((await review('club=south&season=2026')).total).toBe(0);
+
+  await rule({ kind: 'keep-apart', driverId, otherId: bob });
+  expect(await names()).toEqual(['Rob Sumac', 'Bob Sumac', 'Name withheld']);
+  await undo(hide);
+  expect(await names()).toEqual(['Rob Sumac', 'Bob Sumac', 'Bobby Sumac']);
+});
+
+it('makes no driver of a placeholder', async () => {
+  expect(await (await hold('Unknown Driver', 'Unknown D')).ids()).toEqual([null, null]);
 });
 
 describe('a split', () => {

@@ -13,7 +13,17 @@ export interface Mark {
 
 /** What the operator decided. Later rulings override earlier ones. */
 export type Decision =
-  | { kind: 'merge'; results: Mark[] }
+  | {
+      kind: 'merge';
+      results: Mark[];
+      /** The results of each other driver whom the merge would have taken in. They stay apart. */
+      bystanders?: Mark[][];
+    }
   | { kind: 'split'; results: Mark[]; others: Mark[] }
-  | { kind: 'hide'; results: Mark[] }
+  | {
+      kind: 'hide';
+      results: Mark[];
+      /** Drivers with a like name and a later ID may be the hidden one come back. */
+      lastDriverId?: number;
+    }
   | { kind: 'rename'; name: string };

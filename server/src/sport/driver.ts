@@ -28,3 +28,10 @@ export interface DriverRecord extends Driver {
    */
   signatureIds: readonly number[];
 }
+
+const PLACEHOLDER = /^((unknown|unregistered|unnamed)( (d\.?|driver))?|no name|tb[ad])$/i;
+
+/** True for a blank, and for what timing programs print for a car that nobody registered. */
+export function namesNobody(printed: string): boolean {
+  return printed === '' || PLACEHOLDER.test(printed);
+}

@@ -5,6 +5,7 @@ import { classSheets } from '../db/schema/class-sheets';
 import { events } from '../db/schema/events';
 import { labels } from '../db/schema/labels';
 import { signatures } from '../db/schema/signatures';
+import { namesNobody } from '../sport/driver';
 import type { ScoredClass } from '../sport/scored-event';
 import { packSheet, type SheetEntry } from './class-sheets';
 import { type ResultStore, NO_SIGNATURE } from './result-store';
@@ -44,7 +45,7 @@ export async function storeEvent(
     label: newLabels.idOf,
     signature: ({ name, town, region, memberNumber }) =>
       newSignatures.idOf(
-        name
+        !namesNobody(name)
           ? {
               id: 0,
               name,

@@ -35,16 +35,20 @@ subcommand('find <words...>', 'list drivers by printed name, with their IDs')
   );
 
 subcommand('review', 'list pairs who may be one person, with the evidence')
+  .option('--club <club>', "only drivers who ran this club's events")
+  .option('--season <year>', 'only drivers who ran in this season')
   .option('--limit <n>', 'the most to list', '50')
-  .action((options: ListOptions) =>
+  .action((options: ListOptions & { club?: string; season?: string }) =>
     withOperator(options, async operator => {
       const { items, total } = await operator.get<{ items: PairView[]; total: number }>(
         '/operator/drivers/doubtful',
-        { limit: options.limit },
+        { club: options.club, season: options.season, limit: options.limit },
       );
       items.forEach(printPair);
       print(
-        total > 0 ? `Showing ${items.length} of ${total}, likeliest first.` : 'No doubtful pairs.',
+        total > 0
+          ? `Showing ${items.length} of ${total}, ranked and recent drivers first.`
+          : 'No doubtful pairs.',
       );
     }),
   );
