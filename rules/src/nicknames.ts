@@ -205,3 +205,7 @@ for (const line of FAMILIES.trim().split('\n')) {
 export function otherFormsOf(givenName: string): readonly string[] {
   return FORMS.get(givenName) ?? [];
 }
+
+export function givenNamesWithForms(): string[] {
+  return [...FORMS.keys()];
+}

@@ -11,16 +11,29 @@ export const COST = {
   unfinished: 6,
   /** A space missing, added or misplaced. */
   respaced: 6,
+  /** A title before one word, as in `dr reed`. Before more, it is simply left out. */
+  title: 7,
   nickname: 8,
   /** The word is a class, a region or a car, and no part of the name. */
   detail: 10,
   slip: 13,
   /** An initial or a suffix was typed that the name lacks. */
   dropped: 13,
+  /** Just over a slip, since White and Gray are names too. */
+  colour: 14,
   unfinishedDetail: 15,
+  /** Only the end of a word was typed: `donald` for McDonald. */
+  ending: 16,
   unfinishedSlip: 20,
+  /** A middle name was typed that the name lacks. */
+  extraMiddle: 20,
+  /** A slip in another form of the given name: `micheal` for Mike. */
+  slippedNickname: 21,
+  unfinishedColour: 21,
   /** Two letters of a detail: dear enough that `reed DS` leaves out the Reeds in DSP. */
   barelyBegunDetail: 24,
+  /** A first or last word that fits nothing, as the middle name of `reed sam taylor`. */
+  extraWord: 24,
 } as const;
 
 /** A match that is more than one slip worse than the best is noise. */

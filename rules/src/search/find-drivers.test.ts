@@ -64,6 +64,14 @@ describe('forgiving thumbs', () => {
     ['tj weir', 'T.J. Weir'],
     ['tjweir', 'T.J. Weir'],
     ['pat lund', 'Pat Lund Jr.'],
+    ['Dr. Jerome Roy', 'Jérôme Roy'],
+    ['mrs quist', 'Al Quist'],
+    ['william henry hale', 'William Hale'],
+    ['William Henry James Hale III', 'William Hale'],
+    ['hale, william henry', 'William Hale'],
+    ['wiliam voss', 'Billy Voss'],
+    ['kit dell', "Kit O'Dell"],
+    ['uist', 'Al Quist'],
   ])('%s finds %s', (query, name) => {
     expect(search(query).names[0]).toBe(name);
   });
@@ -120,6 +128,11 @@ describe('the order', () => {
       'Samantha Reed',
       'Sam Reid',
     ]);
+  });
+
+  it("puts a slip in a name above a car's colour", () => {
+    const search = searchAmong([{ name: 'Sam Reed', details: ['Miata White'] }, 'Sam Whyte']);
+    expect(search('sam white').names).toEqual(['Sam Whyte', 'Sam Reed']);
   });
 
   it('leaves out matches far worse than the best', () => {

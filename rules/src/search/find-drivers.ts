@@ -76,7 +76,7 @@ export function findDrivers(grid: NameGrid, query: string, limit: number): Findi
   for (const budget of typed.length === 1 ? ONE_WORD_BUDGETS : BUDGETS) {
     // Names alone go first: once they fill the list, the dearer attempts end before they start.
     for (const reading of readings) tryReading(reading, false, budget);
-    for (const reading of readings) tryReading(reading, true, budget);
+    for (const reading of readings) if (!reading.namesOnly) tryReading(reading, true, budget);
     if (shortlist.ceiling <= budget) break;
   }
   const best = shortlist.best();

@@ -9,6 +9,7 @@ const MOST_READINGS = 24;
 /** "johndelacruz" is four words. */
 const MOST_PIECES = 4;
 const INITIAL_OR_SUFFIX = /^(.|jr|sr|ii|iii|iv)$/;
+const TITLE = /^(dr|doctor|mr|mrs|ms|miss|prof|professor|rev|sir|capt|sgt|lt)$/;
 
 /** The folded words to search for: none if there are too few letters, and only the first eight. */
 export function queryWords(query: string): string[] {
@@ -20,6 +21,8 @@ export function queryWords(query: string): string[] {
 export interface Reading {
   words: string[];
   cost: number;
+  /** Set where a word was left out, which might have been the very detail that was meant. */
+  namesOnly?: boolean;
 }
 
 export interface Known {
@@ -29,14 +32,17 @@ export interface Known {
 }
 
 /** The query as typed, then with spaces moved: "o dell" as odell, "patlee" as pat lee. */
-export function readingsOf(typed: string[], known: Known): Reading[] {
-  const readings = new Map([[typed.join(' '), { words: typed, cost: 0 }]]);
+export function readingsOf(query: string[], known: Known): Reading[] {
+  const hasTitle = query.length > 1 && TITLE.test(query[0]!);
+  const typed = hasTitle && query.length > 2 ? query.slice(1) : query;
+  const readings = new Map<string, Reading>([[typed.join(' '), { words: typed, cost: 0 }]]);
   const add = (words: string[], cost: number): void => {
     const key = words.join(' ');
     const fits = readings.size < MOST_READINGS && words.length <= MOST_WORDS;
     if (fits && !readings.has(key)) readings.set(key, { words, cost });
   };
 
+  if (hasTitle && typed === query) add(query.slice(1), COST.title);
   const plain = typed.filter(word => !INITIAL_OR_SUFFIX.test(word));
   if (plain.length >= 2) add(plain, COST.dropped);
 
@@ -49,7 +55,19 @@ export function readingsOf(typed: string[], known: Known): Reading[] {
       }
     }
   }
-  return [...readings.values()];
+  return [...readings.values(), ...withoutAWord(plain)];
+}
+
+/** Each way to leave out one word, and the first and the last word alone. */
+function withoutAWord(words: string[]): Reading[] {
+  if (words.length < 3) return [];
+  const last = words.length - 1;
+  const readings = words.map((_, left) => ({
+    words: words.filter((_word, at) => at !== left),
+    cost: left > 0 && left < last ? COST.extraMiddle : COST.extraWord,
+  }));
+  if (last > 2) readings.push({ words: [words[0]!, words[last]!], cost: COST.extraWord });
+  return readings.map(reading => ({ ...reading, namesOnly: true }));
 }
 
 /** The ways to cut letters into whole words and a last piece, fewest pieces first. */

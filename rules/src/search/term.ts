@@ -1,12 +1,27 @@
-import { otherFormsOf } from '../nicknames';
+import { COLOURS } from '../colours';
+import { givenNamesWithForms, otherFormsOf } from '../nicknames';
 import { COST, NO_MATCH } from './costs';
-import type { WordIndex } from './word-index';
+import { WordIndex } from './word-index';
 
 /** Shorter words are one slip away from too many others. */
 const SLIP_ALONE_FROM = 3;
 const UNFINISHED_SLIP_FROM = 4;
 const BROAD_FROM = 100;
 const MOST_KEPT = 400;
+
+let givenNames: WordIndex | undefined;
+
+/** The other forms of every given name that is one slip from what was typed. */
+function formsOfSlips(typed: string): string[] {
+  if (!givenNames) {
+    givenNames = new WordIndex();
+    for (const name of givenNamesWithForms()) givenNames.add(name);
+  }
+  const { words } = givenNames;
+  const forms: string[] = [];
+  givenNames.eachSlip(typed, false, word => forms.push(...otherFormsOf(words[word]!)));
+  return forms;
+}
 
 /** One typed word, with what it costs to take it for each word of a name. */
 export interface Term {
@@ -40,6 +55,10 @@ function termOf(typed: string, names: WordIndex, alone: boolean, most: number): 
       const isInitial = names.lengths[word] === 1;
       if (!isInitial) offer(word, whole ? COST.slip : COST.unfinishedSlip);
     });
+    if (most >= COST.ending) names.eachEnding(typed, word => offer(word, COST.ending));
+    if (most >= COST.slippedNickname) {
+      for (const form of formsOfSlips(typed)) offerWord(form, COST.slippedNickname);
+    }
   }
   return term;
 }
@@ -72,7 +91,9 @@ export function detailCostsOf(typed: string, details: WordIndex, most: number): 
     typed.length > 2 ? COST.unfinishedDetail : typed.length > 1 ? COST.barelyBegunDetail : NO_MATCH;
   let costs: Uint8Array | null = null;
   details.eachCompletion(typed, (word, whole) => {
-    const cost = whole ? COST.detail : unfinished;
+    const asColour = whole ? COST.colour : COST.unfinishedColour;
+    const least = COLOURS.has(details.words[word]!) ? asColour : 0;
+    const cost = Math.max(whole ? COST.detail : unfinished, least);
     if (cost > most) return;
     costs ??= new Uint8Array(details.texts.length).fill(NO_MATCH);
     for (const text of details.textsWith[word]!) if (cost < costs[text]!) costs[text] = cost;

@@ -4,6 +4,8 @@ const ROOT = 0;
 const NONE = -1;
 /** Words past this many in one text are not indexed, which bounds the work of matching it. */
 const MOST_WORDS = 8;
+/** A shorter ending fits too many words. */
+const SHORTEST_ENDING = 3;
 
 /** `whole` is false where the word goes on after the letters typed. */
 export type VisitWord = (word: number, whole: boolean) => void;
@@ -25,6 +27,7 @@ export class WordIndex {
 
   private readonly numbers = new Map<string, number>();
   private readonly wordNumbers = new Map<string, number>();
+  private readonly byEnding = new Map<string, number[]>();
   // One slot a node, in flat arrays: objects would take five times the memory.
   private readonly letter = [0];
   private readonly firstChild = [NONE];
@@ -59,6 +62,13 @@ export class WordIndex {
   /** Visits the words that start with `typed`. */
   eachCompletion(typed: string, visit: VisitWord): void {
     this.visitFrom(this.follow(ROOT, typed, 0), true, visit);
+  }
+
+  /** Visits the longer words that end in `typed`. */
+  eachEnding(typed: string, visit: (word: number) => void): void {
+    for (const word of this.byEnding.get(typed.slice(-SHORTEST_ENDING)) ?? []) {
+      if (this.lengths[word]! > typed.length && this.words[word]!.endsWith(typed)) visit(word);
+    }
   }
 
   /**
@@ -121,6 +131,8 @@ export class WordIndex {
     }
     const word = (this.wordAt[node] = this.words.push(spelled) - 1);
     this.wordNumbers.set(spelled, word);
+    const ending = spelled.slice(-SHORTEST_ENDING);
+    if (!this.byEnding.get(ending)?.push(word)) this.byEnding.set(ending, [word]);
     this.textsWith.push([]);
     this.lengths.push(spelled.length);
     return word;

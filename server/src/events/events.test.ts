@@ -53,6 +53,7 @@ describe('the event list', () => {
   it.each([
     ['q=COTE', ['Côte Cup']],
     ['q=round+2', ['Round 2']],
+    ['q=round02', ['Round 2']],
     ['q=hill+rou', ['Round 12']],
     ['year=2025', ['Round 12']],
     ['region=hill+region&year=2026', []],

@@ -22,6 +22,13 @@ interface Listing {
   text: string;
 }
 
+/** Letters and numbers are words of their own, so "Mowog3", "mowog 3" and "MOWOG 03" are alike. */
+function wordsOf(text: string): string[] {
+  return foldedWords(text)
+    .flatMap(word => word.match(/\d+|\D+/g) ?? [])
+    .map(word => word.replace(/^0+(?=\d)/, ''));
+}
+
 const listings = new WeakMap<ArchivedEvent, Listing>();
 
 function listingOf(event: ArchivedEvent): Listing {
@@ -29,7 +36,7 @@ function listingOf(event: ArchivedEvent): Listing {
   if (!listing) {
     const { name, locationName, region, date } = event;
     const season = seasonOf(date);
-    const text = ['', ...foldedWords(`${name} ${locationName} ${region} ${season}`), ''].join(' ');
+    const text = ['', ...wordsOf(`${name} ${locationName} ${region} ${season}`), ''].join(' ');
     listing = { event, season, region: region.toLowerCase(), text };
     listings.set(event, listing);
   }
@@ -52,7 +59,7 @@ export function findEvents(
   archive: Archive,
   { q = '', year, region }: EventQuery,
 ): ArchivedEvent[] {
-  const words = [...new Set(foldedWords(q))].map(word =>
+  const words = [...new Set(wordsOf(q))].map(word =>
     /^\d+$/.test(word) ? ` ${word} ` : ` ${word}`,
   );
   const fullNames = fullClubNames(archive);

@@ -95,6 +95,10 @@ describe('one name', () => {
     const on = (region, entrant) => at(region, [sam(entrant)], { date: '2024-05-19' });
     expect(await who(on('Tulsa', TULSA), on('Boise', TULSA))).toBe('a a');
     expect(await who(on('Tulsa', { car: 'Miata' }), on('Boise', { car: 'Miata' }))).toBe('a a');
+    const usual = at('Tulsa', [sam({ car: 'Chevy Corvette' })]);
+    expect(
+      await who(usual, on('Tulsa', { car: 'Civic' }), on('Boise', { car: 'Chevrolet Z06' })),
+    ).toBe('a a a');
   });
 });
 

@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Person, Context } from './person';
 import {
   hostOf,
+  makeOf,
   modelOf,
   placeOf,
   regionKey,
@@ -86,12 +87,12 @@ function clashBetween(a: Person, b: Person, context: Context): 'same event' | 's
   return found;
 }
 
-function sharesCarInClass(a: Person, b: Person): boolean {
-  const carsOf = ({ results }: Person): Set<string> =>
+function sharesMakeInClass(a: Person, b: Person): boolean {
+  const makesOf = ({ results }: Person): Set<string> =>
     new Set(
-      results.flatMap(({ classCode, car }) => (modelOf(car) ? `${classCode} ${modelOf(car)}` : [])),
+      results.flatMap(({ classCode, car }) => (makeOf(car) ? `${classCode} ${makeOf(car)}` : [])),
     );
-  return overlap(carsOf(a), carsOf(b));
+  return overlap(makesOf(a), makesOf(b));
 }
 
 /** The firmest objection, if there is one. */
@@ -101,8 +102,8 @@ export function objectionTo(a: Person, b: Person, context: Context): Objection |
   const met = clashBetween(a, b, context);
   if (met === 'same event') return met;
   if (holdOtherNumbers(a, b)) return 'member number';
-  // Files carry wrong dates, so anything that would join two spellings outweighs the calendar.
-  if (met && !SUPPORT.some(kind => a.shares(kind, b)) && !sharesCarInClass(a, b)) return met;
+  // Files carry wrong dates, so support, or one make in one class, outweighs the calendar.
+  if (met && !SUPPORT.some(kind => a.shares(kind, b)) && !sharesMakeInClass(a, b)) return met;
   for (const [merge, parties] of a.parties) {
     const theirs = b.parties.get(merge);
     if (theirs && !overlap(parties, theirs)) return 'left out of a merge';

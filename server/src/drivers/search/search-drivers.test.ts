@@ -58,3 +58,29 @@ it('knows nicknames and other spellings, and forgets a driver who is hidden', as
   const hidden = await archiveOf(events, { 'William Hale': { name: 'Driver 1', hidden: true } });
   for (const query of ['hale', 'wim', 'driver', 'miata']) expect(search(hidden, query)).toEqual([]);
 });
+
+it('tells apart namesakes whose careers look alike', async () => {
+  const namesake = { name: 'Al Reed' };
+  const archive = await archiveOf(
+    [
+      {
+        date: '2026-05-01',
+        classes: {
+          AS: [
+            ['A', 50],
+            ['B', 51],
+          ],
+          BS: [['Al Reed', 52]],
+        },
+      },
+      { date: '2026-06-01', classes: { AS: [['C', 50]] } },
+    ],
+    { A: namesake, B: namesake, C: namesake },
+  );
+  expect(search(archive, 'al reed').map(row => row.lastEvent)).toEqual([
+    'Event 2',
+    'Event 1 (#1)',
+    'Event 1 (#2)',
+    undefined,
+  ]);
+});

@@ -1,3 +1,4 @@
+import { groupBy } from '@autocross/rules/group-by';
 import { findDrivers } from '@autocross/rules/search/find-drivers';
 import { NameGrid } from '@autocross/rules/search/name-grid';
 import { z } from 'zod';
@@ -15,11 +16,14 @@ export const foundDriverSchema = driverSummarySchema
       details: z.array(z.string()).describe('The classes, regions and cars that narrowed it.'),
       marks: z.array(z.string()).describe('The matched beginnings of words, without accents.'),
     }),
+    lastEvent: z.string().optional().describe('Given to namesakes whose rows would look alike.'),
   })
   .meta({ id: 'FoundDriver' });
 
+type FoundDriver = z.infer<typeof foundDriverSchema>;
+
 export interface Search {
-  items: z.infer<typeof foundDriverSchema>[];
+  items: FoundDriver[];
   /** More drivers match than the limit allows. */
   more: boolean;
 }
@@ -37,6 +41,28 @@ function gridOn(archive: Archive, today: string): NameGrid {
   return grids.get(rankings)!;
 }
 
+/** Adds the last event to rows that would look alike, and the driver's ID where that is alike too. */
+function tellApart(archive: Archive, items: FoundDriver[]): void {
+  const alike = (rows: FoundDriver[], keyOf: (row: FoundDriver) => string): FoundDriver[] =>
+    [...groupBy(rows, keyOf).values()].filter(group => group.length > 1).flat();
+  const factsOf = (row: FoundDriver): string =>
+    [
+      row.name,
+      row.region,
+      row.usualClass,
+      row.events,
+      row.firstSeason,
+      row.lastSeason,
+      row.lastEvent,
+    ].join();
+  const twins = alike(
+    alike(items, row => row.name),
+    factsOf,
+  );
+  for (const row of twins) row.lastEvent = archive.entriesOf(Number(row.id)).at(-1)!.event.name;
+  for (const row of alike(twins, factsOf)) row.lastEvent += ` (#${row.id})`;
+}
+
 /** Better matches first, then by standing. */
 export function searchDrivers(
   archive: Archive,
@@ -45,12 +71,11 @@ export function searchDrivers(
   today: string,
 ): Search {
   const { found, more } = findDrivers(gridOn(archive, today), query, limit);
-  return {
-    items: found.map(({ driver, match }) =>
-      Object.assign(driverSummary(archive, archive.driver(driver)!, today), { match }),
-    ),
-    more,
-  };
+  const items = found.map(({ driver, match }) =>
+    Object.assign(driverSummary(archive, archive.driver(driver)!, today), { match }),
+  );
+  tellApart(archive, items);
+  return { items, more };
 }
 
 /** Builds what search and the rankings read, so that no request waits for it. */
