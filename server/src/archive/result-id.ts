@@ -10,9 +10,13 @@ export function formatResultId(eventId: number, resultNumber: number): string {
   return `${eventId}-${resultNumber}`;
 }
 
+export function resultNumberOf({ event, row }: EventRow): number {
+  return event.resultNumbers?.[row] ?? row;
+}
+
 /** It stays with the result when a corrected file or a live page moves the row. */
 export function resultId({ event, row }: EventRow): string {
-  return formatResultId(event.id, event.resultNumbers?.[row] ?? row);
+  return formatResultId(event.id, resultNumberOf({ event, row }));
 }
 
 /** Text that is no ID gives event 0, which there never is. */

@@ -1,7 +1,6 @@
 import { toSeconds } from '@autocross/rules/time';
 import { z } from 'zod';
 import type { Entry } from '../archive/archive';
-import { perArchive } from '../archive/per-archive';
 import { published } from '../ratings/published';
 import type { Services } from '../services';
 import {
@@ -11,7 +10,7 @@ import {
   contestSummarySchema,
   requireContest,
 } from './contest';
-import { named, namedDriver, pickOf, pickSchema, type PickView } from './pick-view';
+import { named, namedDriver, pickOf, pickSchema } from './pick-view';
 import { picksOf } from './picks';
 import { type Pool, poolOf } from './pool';
 import { type Standing, standingsOf } from './standings';
@@ -28,7 +27,7 @@ export const contestViewSchema = z
         entrants: z
           .array(z.object({ ...namedDriver, car: z.string(), rating: z.number() }))
           .describe('While open. Best rated first.'),
-        leaders: z.array(z.object({ ...namedDriver, time: z.number().nullable() })),
+        leaders: z.array(z.object({ ...namedDriver, time: z.number().nullable() })).describe('`name` is empty where the file gave none.'),
       }),
     ),
     picks: z.array(pickSchema).describe("The user's own. Nobody else's are ever shown."),
@@ -71,19 +70,15 @@ async function beforeResults(
       entrants: status === 'open' ? entrantsOf(archive.entriesIn(event, eventClass)) : [],
       leaders: [],
     })),
-    picks: own.map(({ classCode, driverId }) => pickOf(contest, classCode, driverId)),
+    picks: own.map(pick => pickOf(contest, pick)),
     score: null,
     playerCount: null,
     standings: [],
   };
 }
 
-/** Thousands of players pick the same few drivers. */
-const knownPicks = perArchive(() => new Map<string, PickView>());
-
 function withResults(contest: Contest, pool: Pool, userId = 0): ContestView {
-  const { archive, event } = contest;
-  const known = knownPicks(archive);
+  const { event } = contest;
   const { leaders, players } = standingsOf(contest, pool);
   const own = players.get(userId);
   const shown = new Set<Standing>();
@@ -100,14 +95,9 @@ function withResults(contest: Contest, pool: Pool, userId = 0): ContestView {
         time: toSeconds(classMs),
       })),
     })),
-    picks: [...pool.picks].flatMap(([classCode, made]) => {
-      const driverId = made.get(userId);
-      if (!driverId) return [];
-      const key = `${event.id} ${driverId} ${classCode}`;
-      if (!known.has(key))
-        known.set(key, pickOf(contest, classCode, driverId, leaders.get(classCode)));
-      return known.get(key)!;
-    }),
+    picks: [...pool.picks.values()]
+      .flatMap(made => made.get(userId) ?? [])
+      .map(choice => pickOf(contest, choice)),
     score: own ? { points: own.points, correct: own.points, rank: own.rank } : null,
     playerCount: players.size,
     standings: [...shown].map(({ rank, name, points, userId: id }) => ({

@@ -1,6 +1,7 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import createHttpError from 'http-errors';
 import { holdUser } from '../accounts/hold-user';
+import { resultNumberOf } from '../archive/result-id';
 import type { Database } from '../db/database';
 import { contests } from '../db/schema/contests';
 import { picks } from '../db/schema/picks';
@@ -10,9 +11,9 @@ import { contestClasses, requireContest } from './contest';
 export type Pick = Omit<typeof picks.$inferSelect, 'userId'>;
 
 export function picksOf(db: Database, userId: number, contestId?: number): Promise<Pick[]> {
-  const { classCode, driverId, updatedAt } = picks;
+  const { classCode, driverId, resultNumber, updatedAt } = picks;
   return db
-    .select({ contestId: picks.contestId, classCode, driverId, updatedAt })
+    .select({ contestId: picks.contestId, classCode, driverId, resultNumber, updatedAt })
     .from(picks)
     .where(and(eq(picks.userId, userId), contestId ? eq(picks.contestId, contestId) : undefined));
 }
@@ -20,7 +21,7 @@ export function picksOf(db: Database, userId: number, contestId?: number): Promi
 export async function savePick(
   services: Services,
   userId: number,
-  wanted: Omit<Pick, 'updatedAt'>,
+  wanted: Omit<Pick, 'resultNumber' | 'updatedAt'>,
 ): Promise<Pick> {
   const locked = createHttpError(423, 'Picks locked');
   const { id, archive, event, status } = await requireContest(services, wanted.contestId);
@@ -30,7 +31,8 @@ export async function savePick(
   );
   if (!eventClass) throw createHttpError(404, 'The contest has no such class.');
   const driver = archive.driver(wanted.driverId);
-  if (!driver || !event.driverIds.subarray(eventClass.start, eventClass.end).includes(driver.id)) {
+  const row = driver ? event.driverIds.indexOf(driver.id, eventClass.start) : -1;
+  if (!driver || row < 0 || row >= eventClass.end) {
     throw createHttpError(400, `That driver is not entered in ${eventClass.code}.`);
   }
 
@@ -46,6 +48,7 @@ export async function savePick(
       contestId: id,
       classCode: eventClass.code,
       driverId: driver.id,
+      resultNumber: resultNumberOf({ event, row }),
       updatedAt: services.clock.now(),
     };
     if (!contest || pick.updatedAt >= contest.lockAt) throw locked;

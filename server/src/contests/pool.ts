@@ -5,12 +5,13 @@ import type { Database } from '../db/database';
 import { picks } from '../db/schema/picks';
 import { users } from '../db/schema/users';
 import type { Contest } from './contest';
+import type { Choice } from './pick-view';
 
 const POOLS_KEPT = 16;
 const PLAYERS_PER_PAGE = 500;
 
-/** By class, the driver that each user picked. */
-type PicksByClass = Map<string, Map<number, number>>;
+/** By class, what each user picked. */
+type PicksByClass = Map<string, Map<number, Choice>>;
 
 /** Everybody's picks in one contest. */
 export interface Pool {
@@ -29,17 +30,17 @@ async function readPicks(db: Database, contest: Contest): Promise<PicksByClass> 
       .select({ code: sql`min(${picks.classCode})` })
       .from(picks)
       .where(and(inContest, gt(picks.classCode, after)));
-    const [row] = await db
-      .select({
-        code: picks.classCode,
-        made: sql<[number, number][]>`json_agg(array[${picks.userId}, ${picks.driverId}])`,
-      })
+    const { classCode, driverId, resultNumber } = picks;
+    const choices = await db
+      .select({ classCode, driverId, resultNumber, by: sql<number[]>`json_agg(${picks.userId})` })
       .from(picks)
       .where(and(inContest, eq(picks.classCode, next)))
-      .groupBy(picks.classCode);
-    if (!row) return byClass;
-    byClass.set(row.code, new Map(row.made));
-    after = row.code;
+      .groupBy(classCode, driverId, resultNumber);
+    if (!choices[0]) return byClass;
+    after = choices[0].classCode;
+    const made = new Map<number, Choice>();
+    for (const { by, ...choice } of choices) for (const userId of by) made.set(userId, choice);
+    byClass.set(after, made);
   }
 }
 

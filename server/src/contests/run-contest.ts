@@ -1,6 +1,8 @@
-import { and, eq, not } from 'drizzle-orm';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { and, eq, max, not } from 'drizzle-orm';
 import createHttpError from 'http-errors';
 import { contests } from '../db/schema/contests';
+import { picks } from '../db/schema/picks';
 import { requireEvent } from '../events/event-summary';
 import type { Services } from '../services';
 import {
@@ -33,11 +35,17 @@ export async function openContest(
   return requireContest(services, opened.id);
 }
 
-/** With no time given, it locks now unless it has locked already. */
+/** With no time given, it locks now unless it has locked already. It never locks before a pick. */
 export async function moveLock(services: Services, id: number, to?: Date): Promise<Contest> {
   const contest = await requireContest(services, id);
-  const lockAt = to ?? (contest.status === 'open' ? services.clock.now() : contest.lockAt);
-  await services.db.update(contests).set({ lockAt }).where(eq(contests.id, id));
+  await services.db.transaction(async tx => {
+    // A pick holds this row too, so none comes between the last one and the lock.
+    await tx.select().from(contests).where(eq(contests.id, id)).for('no key update');
+    const [last] = await tx.select({ at: max(picks.updatedAt) }).from(picks).where(eq(picks.contestId, id));
+    const wanted = to ?? (contest.status === 'open' ? services.clock.now() : contest.lockAt);
+    const lockAt = last?.at && last.at >= wanted ? addMilliseconds(last.at, 1) : wanted;
+    await tx.update(contests).set({ lockAt }).where(eq(contests.id, id));
+  });
   return requireContest(services, id);
 }
 

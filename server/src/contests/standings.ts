@@ -1,8 +1,9 @@
+import { winsClass } from '@autocross/rules/finish';
 import { placesOf } from '@autocross/rules/places';
 import type { Entry } from '../archive/archive';
-import type { EventClass } from '../sport/event';
 import { perArchive } from '../archive/per-archive';
 import { type Contest, contestClasses } from './contest';
+import { pickOf } from './pick-view';
 import type { Pool } from './pool';
 
 export interface Standing {
@@ -19,30 +20,21 @@ export interface Standings {
   players: Map<number, Standing>;
 }
 
-/** Whoever is first, with anyone on the same time. */
-function leadersOf({ archive, event }: Contest, eventClass: EventClass): Entry[] {
-  const finishers = archive
-    .entriesIn(event, eventClass)
-    .filter(({ status, position }) => status === 'finished' && position);
-  const [first] = finishers;
-  return finishers.filter(
-    ({ position, classMs }) =>
-      position === first?.position || (classMs && classMs === first?.classMs),
-  );
-}
-
 function score(contest: Contest, pool: Pool): Standings {
   const { archive, event } = contest;
   const leaders = new Map(
-    contestClasses(event).map(eventClass => [eventClass.code, leadersOf(contest, eventClass)]),
+    contestClasses(event).map(eventClass => [
+      eventClass.code,
+      archive.entriesIn(event, eventClass).filter(winsClass),
+    ]),
   );
   const points = new Map<number, number>();
-  for (const [classCode, made] of pool.picks) {
-    const leading = new Set(
-      leaders.get(classCode)?.map(({ driverId }) => archive.driver(driverId)),
+  for (const made of pool.picks.values()) {
+    const winning = new Set(
+      [...new Set(made.values())].filter(choice => pickOf(contest, choice).state === 'first'),
     );
-    made.forEach((driverId, userId) => {
-      if (leading.has(archive.driver(driverId))) points.set(userId, (points.get(userId) ?? 0) + 1);
+    made.forEach((choice, userId) => {
+      if (winning.has(choice)) points.set(userId, (points.get(userId) ?? 0) + 1);
     });
   }
   const table = [...pool.claims]

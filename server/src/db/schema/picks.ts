@@ -15,6 +15,8 @@ export const picks = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     /** As picked. Read it through `archive.driver`, which follows merges. */
     driverId: integer().notNull(),
+    /** Their place on the entry list, which lasts into the results. Null in picks from before 0.2. */
+    resultNumber: integer(),
     updatedAt: instant().notNull(),
   },
   table => [

@@ -63,6 +63,22 @@ test.each([
   expect(await screen.findByText(after)).toBeOnTheScreen();
 });
 
+test('a locked contest stays on Home', async () => {
+  serve({ 'GET /contests': { items: [{ ...open, status: 'locked' }] } });
+  await renderApp('/');
+  expect(await screen.findByText('Fall Open')).toBeOnTheScreen();
+  expect(screen.getByText('Locked')).toBeOnTheScreen();
+});
+
+test('a winner with no name is still a winner', async () => {
+  const leaders = [{ driverId: '0', name: '', time: 49.5 }];
+  serve({ 'GET /contests/3': { ...open, status: 'final', fields: [{ ...field, leaders }] } });
+  await renderApp('/contests/3', { user });
+  const row = await screen.findByTestId('class-AS');
+  expect(row).toHaveTextContent(/name.*49\.500/i);
+  expect(row).not.toHaveTextContent(/No winner/);
+});
+
 test('a live contest has leaders, the score and the standings', async () => {
   serve({
     'GET /contests/3': {

@@ -35,7 +35,7 @@ export function LeaderRow({ contest, contestClass }: Props): ReactElement {
       subtitle={
         <>
           <Text bold={leaders.length > 0}>
-            {leaders.map(({ name }) => name).join(', ') || nobody}
+            {leaders.map(({ name }) => name || t('eventResults.unnamed')).join(', ') || nobody}
           </Text>
           {contest.score && (
             <Text size={14} color="quiet">

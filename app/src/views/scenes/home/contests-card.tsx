@@ -6,12 +6,12 @@ import { Card } from '~/views/components/card';
 import { ContestRow } from '~/views/components/contest-row';
 import { LinkRow } from '~/views/components/link-row';
 
-/** The next contest to lock, and one that is live. */
+/** The next contest to lock, one that waits for its first times, and one that is live. */
 export function ContestsCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contests = useContests().data?.items ?? [];
-  const shown = ['open', 'live'].flatMap(
+  const shown = ['open', 'locked', 'live'].flatMap(
     wanted => contests.find(({ status }) => status === wanted) ?? [],
   );
   return (
