@@ -27,7 +27,9 @@ export const contestViewSchema = z
         entrants: z
           .array(z.object({ ...namedDriver, car: z.string(), rating: z.number() }))
           .describe('While open. Best rated first.'),
-        leaders: z.array(z.object({ ...namedDriver, time: z.number().nullable() })).describe('`name` is empty where the file gave none.'),
+        leaders: z
+          .array(z.object({ ...namedDriver, time: z.number().nullable() }))
+          .describe('`name` is empty where the file gave none.'),
       }),
     ),
     picks: z.array(pickSchema).describe("The user's own. Nobody else's are ever shown."),

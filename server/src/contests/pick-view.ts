@@ -30,7 +30,7 @@ export type Choice = Pick<typeof picks.$inferSelect, 'classCode' | 'driverId' | 
 function entriesPicked({ archive, event }: Contest, { driverId, resultNumber }: Choice): Entry[] {
   const id = archive.driver(driverId)?.id ?? driverId;
   const entries: Entry[] = [];
-  for (let row = -1; (row = event.driverIds.indexOf(id, row + 1)) >= 0; ) {
+  for (let row = -1; (row = event.driverIds.indexOf(id, row + 1)) >= 0;) {
     entries.push(archive.entry(event, row));
   }
   if (entries.length > 0 || resultNumber === null) return entries;
@@ -51,7 +51,11 @@ function describe(contest: Contest, choice: Choice): PickView {
     // A live page may list only those who have run.
     return status === 'live' ? 'entered' : 'withdrew';
   };
-  return { ...named(contest, entries[0]?.driverId || choice.driverId), classCode, state: stateOf() };
+  return {
+    ...named(contest, entries[0]?.driverId || choice.driverId),
+    classCode,
+    state: stateOf(),
+  };
 }
 
 /** Thousands of players make the same few choices, each of which is one object in their pool. */

@@ -83,11 +83,14 @@ test('a tie that the results broke has one winner, as on a profile', async () =>
   expect(await jo.outcome()).toEqual(['Jo Shaw', 'entered', 0]);
 });
 
-test.each([{}, { lockAt: '2026-09-01T00:00:00Z' }])('a lock of %j comes after the last pick', async to => {
-  const { id, player } = await contestOn(['BS,3,Gus,Vale,Supra,']);
-  const { updatedAt } = await player('BS', 'Gus Vale');
-  const { lockAt } = await ok(server.operator.patch(`/operator/contests/${id}`, to));
-  expect(Date.parse(lockAt) - Date.parse(updatedAt)).toBe(1);
-  server.clock.advance(1);
-  expect((await ok(server.guest.get(`/contests/${id}`))).status).toBe('locked');
-});
+test.each([{}, { lockAt: '2026-09-01T00:00:00Z' }])(
+  'a lock of %j comes after the last pick',
+  async to => {
+    const { id, player } = await contestOn(['BS,3,Gus,Vale,Supra,']);
+    const { updatedAt } = await player('BS', 'Gus Vale');
+    const { lockAt } = await ok(server.operator.patch(`/operator/contests/${id}`, to));
+    expect(Date.parse(lockAt) - Date.parse(updatedAt)).toBe(1);
+    server.clock.advance(1);
+    expect((await ok(server.guest.get(`/contests/${id}`))).status).toBe('locked');
+  },
+);

@@ -41,7 +41,10 @@ export async function moveLock(services: Services, id: number, to?: Date): Promi
   await services.db.transaction(async tx => {
     // A pick holds this row too, so none comes between the last one and the lock.
     await tx.select().from(contests).where(eq(contests.id, id)).for('no key update');
-    const [last] = await tx.select({ at: max(picks.updatedAt) }).from(picks).where(eq(picks.contestId, id));
+    const [last] = await tx
+      .select({ at: max(picks.updatedAt) })
+      .from(picks)
+      .where(eq(picks.contestId, id));
     const wanted = to ?? (contest.status === 'open' ? services.clock.now() : contest.lockAt);
     const lockAt = last?.at && last.at >= wanted ? addMilliseconds(last.at, 1) : wanted;
     await tx.update(contests).set({ lockAt }).where(eq(contests.id, id));
