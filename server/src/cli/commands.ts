@@ -7,6 +7,8 @@ import { contestsCommand } from './commands/contests';
 import { eventsCommand } from './commands/events';
 import { importCommand } from './commands/import';
 import { resultsCommand } from './commands/results';
+import { originalsCommand } from './commands/originals';
+import { rereadCommand } from './commands/reread';
 import { ratingsCommand } from './commands/ratings';
 import { accountsCommand } from './commands/accounts';
 import { backupCommand } from './commands/backup';
@@ -20,6 +22,8 @@ export const commands: Command[] = [
   demoCommand,
   inspectCommand,
   importCommand,
+  originalsCommand,
+  rereadCommand,
   eventsCommand,
   resultsCommand,
   classIndexCommand,

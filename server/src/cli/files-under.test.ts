@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { filesUnder } from './files-under';
 
-it('lists a correction after the file that it corrects, and no hidden file', async () => {
+it('lists files as people count them, and no hidden file', async () => {
   const folder = await mkdtemp(join(tmpdir(), 'autocross-'));
   onTestFinished(() => rm(folder, { recursive: true }));
   const names = ['e1.csv', 'e1-v2.csv', 'e1-v10.csv', 'e2.csv', 'e2 (1).csv', 'e10.csv'];

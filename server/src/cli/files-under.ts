@@ -1,12 +1,10 @@
 import { readdir, stat } from 'node:fs/promises';
-import { join, relative, sep } from 'node:path';
-
-/** What macOS, Windows and an open Excel leave in a folder. */
-const HIDDEN = /^(\.|~\$|(thumbs\.db|desktop\.ini)$)/i;
+import { join, relative } from 'node:path';
+import { isClutter } from '../import/clutter';
 
 const collator = new Intl.Collator('en', { numeric: true });
 
-/** "opener" before "opener-v2" before "opener-v10", so that a correction goes in last. */
+/** "opener" before "opener-v2" before "opener-v10". */
 function byStem(a: string, b: string): number {
   const stem = (file: string): string => file.replace(/\.[a-z]+$/i, '');
   return collator.compare(stem(a), stem(b)) || collator.compare(a, b);
@@ -22,12 +20,7 @@ export async function filesUnder(paths: readonly string[]): Promise<string[]> {
     const files = inside
       ?.filter(entry => !entry.isDirectory())
       .map(entry => join(entry.parentPath, entry.name))
-      .filter(
-        file =>
-          !relative(path, file)
-            .split(sep)
-            .some(part => HIDDEN.test(part)),
-      );
+      .filter(file => !isClutter(relative(path, file)));
     found.push(files?.sort(byStem) ?? [path]);
   }
   return found.flat();

@@ -1,67 +1,96 @@
-import { basename } from 'node:path';
+import type { FilePlan } from '../import/plan/file-plan';
 import type { GivenDetails } from '../sport/given-details';
-import type { ImportReport } from '../import/import-file';
 import { FileRefusal } from '../sport/refusal';
-import { ImportLog } from './import-log';
+import { answersOf, ask, atTerminal, type GivenAnswer } from './answers';
+import { ImportLog, type LogOptions } from './import-log';
 import { type OperatorClient, ServerRefusal } from './operator-client';
 import { readResultFile } from './read-result-file';
 
-export interface ImportOptions {
+export interface ImportOptions extends LogOptions {
   given: GivenDetails;
   replace?: string;
-  verbose?: boolean;
+  event?: string;
+  answer?: GivenAnswer[];
 }
 
-/** A fault of one file, as against one of the options or the server, which would fail them all. */
-function isRefusal(error: unknown): error is Error {
-  return error instanceof FileRefusal || (error instanceof ServerRefusal && error.status === 422);
+interface Plan {
+  items: FilePlan[];
+  newDrivers?: number;
 }
 
-/**
- * Carries on past a bad file, and rates once at the end. Returns whether every file went in.
- *
- * Of two versions of one event, the later file stands. So a file that would replace an event is held
- * until the end, and left out if a later file proves to be the version that is stored already.
- */
+type Send = (step: 'plan' | 'publish') => Promise<Plan>;
+
+/** Sends files until the server's import is full, and returns those that are left. */
+async function upload(
+  operator: OperatorClient,
+  batch: string,
+  files: readonly string[],
+  log: ImportLog,
+): Promise<readonly string[]> {
+  for (const [at, file] of files.entries()) {
+    try {
+      await operator.upload(`${batch}/files`, await readResultFile(file), { file });
+    } catch (error) {
+      if (at > 0 && error instanceof ServerRefusal && error.status === 413) return files.slice(at);
+      if (!(error instanceof FileRefusal)) throw error;
+      log.refused(file, error.message);
+    }
+  }
+  return [];
+}
+
+/** Asks each of the plan's questions once, dates together and last, until none is left to ask. */
+async function interview(send: Send, answers: GivenAnswer[]): Promise<void> {
+  const passed = new Set<string>();
+  for (;;) {
+    const open = (await send('plan')).items.flatMap(({ file, questions }) =>
+      questions.map(question => {
+        // A question about a header is one question, however many files have that header.
+        return { file, question, key: `${question.headerKey ?? file} ${question.id}` };
+      }),
+    );
+    const unasked = open.filter(({ key }) => !passed.has(key));
+    const others = unasked.filter(({ question }) => question.code !== 'date');
+    const round = others.length ? others : unasked;
+    if (!round.length) return;
+    for (const key of new Set(round.map(doubt => doubt.key))) {
+      const alike = round.filter(doubt => doubt.key === key);
+      const { file, question } = alike[0]!;
+      const about = alike.length > 1 ? `${file} and ${alike.length - 1} more` : file;
+      const answer = await ask(about, question);
+      if (answer === undefined) passed.add(key);
+      else answers.push(...alike.map(doubt => ({ file: doubt.file, id: question.id, answer })));
+    }
+  }
+}
+
+/** Shows the server's plan for the files and, but for a dry run, publishes it. */
 export async function importFiles(
   operator: OperatorClient,
   files: readonly string[],
-  { given, replace, verbose }: ImportOptions,
+  { given, replace, event, answer = [], ...options }: ImportOptions,
 ): Promise<boolean> {
-  const publish = (): Promise<{ drivers: number }> => operator.post('/operator/publish');
-  const before = await publish();
-  const log = new ImportLog(files, verbose);
-  const held = new Map<number, ImportReport>();
-
-  async function send(at: number, hold: boolean): Promise<ImportReport | null> {
-    const file = files[at]!;
-    const query = { ...given, replace, hold, file: basename(file), defer: true };
+  const log = new ImportLog(options);
+  const answers = [...answer];
+  for (let left = files; left.length;) {
+    const { id } = await operator.post<{ id: string }>('/operator/imports');
+    const batch = `/operator/imports/${id}`;
+    const send: Send = step => {
+      const named = new Set(answers.flatMap(({ file }) => file ?? []));
+      const own = [...named].map(file => [file, { answers: answersOf(answers, file) }]);
+      const said = { ...given, replace, event, answers: answersOf(answers) };
+      return operator.post(`${batch}/${step}`, { ...said, files: Object.fromEntries(own) });
+    };
     try {
-      return await operator.upload('/operator/events', await readResultFile(file), query);
-    } catch (error) {
-      if (!isRefusal(error)) throw error;
-      log.refused(at, error.message);
-      return null;
+      left = await upload(operator, batch, left, log);
+      if (atTerminal()) await interview(send, answers);
+      const { items, newDrivers } = await send(options.dryRun ? 'plan' : 'publish');
+      log.planned(items, newDrivers);
+    } finally {
+      // It lapses by itself if the server cannot be told.
+      await operator.delete(batch).catch(() => {});
     }
   }
-
-  for (const at of files.keys()) {
-    const report = await send(at, files.length > 1);
-    if (report?.outcome === 'held') held.set(at, report);
-    else if (report) {
-      for (const [earlier, version] of held) {
-        if (version.eventId !== report.eventId) continue;
-        log.superseded(earlier, version, at);
-        held.delete(earlier);
-      }
-      log.imported(at, report);
-    }
-  }
-  for (const at of held.keys()) {
-    const report = await send(at, false);
-    if (report) log.imported(at, report);
-  }
-
-  log.summary(Math.max(0, (await publish()).drivers - before.drivers));
+  log.summary();
   return log.complete;
 }

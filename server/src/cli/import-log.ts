@@ -1,71 +1,114 @@
-import type { ImportReport } from '../import/import-file';
+import type { FilePlan } from '../import/plan/file-plan';
+import { howToAnswer } from '../import/question-text';
+import type { Question } from '../sport/question';
 import { print, printError } from './terminal';
 
-const WARNINGS_SHOWN = 5;
+const LINES_SHOWN = 5;
 
-function counted(count: number, thing: string): string {
+export interface LogOptions {
+  verbose?: boolean;
+  dryRun?: boolean;
+}
+
+export function counted(count: number, thing: string): string {
   return `${count.toLocaleString('en-US')} ${thing}${count === 1 ? '' : 's'}`;
 }
 
-/** Prints what became of each file of one import, and the totals. Files go by their place in the list. */
-export class ImportLog {
-  private readonly outcomes = { added: 0, replaced: 0, unchanged: 0, held: 0, refused: 0 };
-  private readonly totals = { results: 0, warnings: 0 };
-  private readonly fileOfEvent = new Map<ImportReport['eventId'], string | undefined>();
+export function printNotes(
+  { changes, warnings }: Pick<FilePlan, 'changes' | 'warnings'>,
+  verbose = false,
+): void {
+  const list = (lines: string[], label: string, show: (line: string) => void): void => {
+    const shown = verbose ? lines : lines.slice(0, LINES_SHOWN);
+    for (const line of shown) show(`  ${label}: ${line}`);
+    if (lines.length > shown.length) {
+      show(`  and ${lines.length - shown.length} more: --verbose shows them`);
+    }
+  };
+  list(changes, 'change', print);
+  list(warnings, 'warning', printError);
+}
 
-  constructor(
-    private readonly files: readonly string[],
-    private readonly verbose = false,
-  ) {}
+export function printQuestions(questions: readonly Question[], eventId?: string | null): void {
+  for (const question of questions) {
+    printError(`  question: ${question.message}`);
+    if (question.samples?.length) printError(`    For example: ${question.samples.join(' | ')}`);
+    printError(`    ${howToAnswer(question, eventId)}`);
+  }
+}
+
+/** Prints what became of each file of one import, and the totals. */
+export class ImportLog {
+  private readonly events = { added: new Set(), replaced: new Set() };
+  private readonly totals = { unchanged: 0, refused: 0, results: 0, warnings: 0, newDrivers: 0 };
+
+  constructor(private readonly options: LogOptions) {}
 
   get complete(): boolean {
-    return this.outcomes.refused === 0;
+    return this.totals.refused === 0;
   }
 
-  imported(at: number, report: ImportReport): void {
-    const { outcome, eventId, name, date, status, results } = report;
-    const live = status === 'live' ? '; live, so not rated until final' : '';
+  refused(file: string, cause: string): void {
+    printError(`${file}: refused. ${cause}`);
+    this.totals.refused++;
+  }
+
+  planned(plans: readonly FilePlan[], newDrivers = 0): void {
+    this.totals.newDrivers += newDrivers;
+    const undated = plans.filter(({ questions }) => questions[0]?.code === 'date');
+    const together = new Set(undated.length > 1 ? undated : []);
+    plans.forEach((plan, at) => {
+      if (!together.has(plan)) this.printPlan(`[${at + 1}/${plans.length}] ${plan.file}`, plan);
+    });
+    if (together.size) this.printUndated(undated);
+  }
+
+  summary(): void {
+    const { unchanged, refused, results, warnings, newDrivers } = this.totals;
+    const { added, replaced } = this.events;
+    const { dryRun } = this.options;
     print(
-      `${this.progress(at)}: ${outcome} event ${eventId}, ${name}, ${date}, ${counted(results, 'result')}${live}`,
-    );
-    const earlier = outcome === 'replaced' && this.fileOfEvent.get(eventId);
-    this.fileOfEvent.set(eventId, this.files[at]);
-    const twin = earlier ? [`${earlier} is the same event. This file takes its place.`] : [];
-    this.warn([...twin, ...report.warnings]);
-    this.outcomes[outcome]++;
-    if (outcome !== 'unchanged') this.totals.results += results;
-  }
-
-  superseded(at: number, report: ImportReport, by: number): void {
-    const warnings = [`${this.files[by]} is the same event. This file is left out.`];
-    this.imported(at, { ...report, outcome: 'unchanged', warnings });
-    this.fileOfEvent.delete(report.eventId);
-  }
-
-  refused(at: number, cause: string): void {
-    printError(`${this.progress(at)}: refused. ${cause}`);
-    this.outcomes.refused++;
-  }
-
-  summary(newDrivers: number): void {
-    const { added, replaced, unchanged, refused } = this.outcomes;
-    const { results, warnings } = this.totals;
-    print(
-      `${counted(added, 'event')} added, ${replaced} replaced, ${unchanged} unchanged; ` +
-        `${counted(results, 'result')}, ${counted(newDrivers, 'new driver')}, ` +
+      `${dryRun ? 'Nothing was changed. The plan: ' : ''}` +
+        `${counted(added.size, 'event')} added, ${replaced.size} replaced, ${unchanged} unchanged; ` +
+        `${counted(results, 'result')}, ${dryRun ? '' : `${counted(newDrivers, 'new driver')}, `}` +
         `${counted(warnings, 'warning')}, ${counted(refused, 'file')} refused.`,
     );
   }
 
-  private progress(at: number): string {
-    return `[${at + 1}/${this.files.length}] ${this.files[at]}`;
+  private printPlan(heading: string, plan: FilePlan): void {
+    const { outcome, eventId, event, results, questions } = plan;
+    if (outcome === 'refused') return this.refused(heading, plan.message!);
+    if (outcome === 'waiting') {
+      this.refused(heading, questions.length ? 'It needs an answer.' : plan.message!);
+      return printQuestions(questions, eventId);
+    }
+    const { name, date, status } = event!;
+    const would = { added: 'would add', replaced: 'would replace', unchanged: 'unchanged' };
+    const done = this.options.dryRun ? would[outcome] : outcome;
+    const live = status === 'live' ? '; live, so not rated until final' : '';
+    print(
+      `${heading}: ${done} event ${eventId}, ${name}, ${date}, ${counted(results, 'result')}${live}`,
+    );
+    printNotes(plan, this.options.verbose);
+    this.totals.warnings += plan.warnings.length;
+    if (outcome === 'unchanged') return void this.totals.unchanged++;
+    this.events[outcome].add(eventId);
+    this.totals.results += results;
   }
 
-  private warn(warnings: readonly string[]): void {
-    const shown = this.verbose ? warnings : warnings.slice(0, WARNINGS_SHOWN);
-    for (const warning of shown) printError(`  warning: ${warning}`);
-    const hidden = warnings.length - shown.length;
-    if (hidden > 0) printError(`  and ${hidden} more: --verbose shows them`);
-    this.totals.warnings += warnings.length;
+  private printUndated(plans: readonly FilePlan[]): void {
+    for (const message of new Set(plans.map(plan => plan.message))) {
+      const alike = plans.filter(plan => plan.message === message);
+      printError(`${counted(alike.length, 'file')} refused for want of a date. ${message}`);
+      for (const { file, questions } of alike) {
+        const dates = questions[0]!.choices.map(({ answer }) => answer);
+        printError(`  ${file}${dates.length ? ` (${dates.join(' or ')}?)` : ''}`);
+      }
+    }
+    printError(
+      "Run this at a terminal to be asked, give --answer 'FILE#date=2026-05-17' for each, or put " +
+        "the date in each file's name. --date is for the files of one event.",
+    );
+    this.totals.refused += plans.length;
   }
 }

@@ -2,17 +2,23 @@ import { EVENT_STATUSES } from '@autocross/rules/event';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
 import { operatorEndpoints } from '../http/endpoints';
-import { idInput } from '../http/schemas';
 import { givenDetails } from '../sport/given-details';
 import { IMPORT_OUTCOMES, importFile } from '../import/import-file';
+import { eventChoice, filePath } from './import-batches';
+
+const answerText = z.string().max(1200).includes('=');
 
 export const postEventFile = operatorEndpoints.build({
-  shortDescription: 'Imports a result file or entry list',
+  shortDescription: 'Imports one event at once, or refuses with its questions',
   input: ez.raw({
     ...givenDetails.shape,
     rated: z.stringbool().optional(),
-    file: z.string().min(1).max(1000).describe("The file's name."),
-    replace: idInput.optional().describe('The event that the file is for.'),
+    file: filePath,
+    ...eventChoice,
+    answer: z
+      .union([answerText, z.array(answerText)])
+      .optional()
+      .describe("A question's ID, `=` and its answer. It can be repeated."),
     hold: z
       .stringbool()
       .optional()
@@ -28,8 +34,9 @@ export const postEventFile = operatorEndpoints.build({
     results: z.int(),
     warnings: z.array(z.string()),
   }),
-  handler: async ({ input: { raw, file, replace, hold, defer, ...given }, ctx: { services } }) => {
-    const report = await importFile(services, { fileName: file, bytes: raw, given, replace, hold });
+  handler: async ({ input: { raw, file, answer = [], defer, ...said }, ctx: { services } }) => {
+    const answers = Object.fromEntries([answer].flat().map(text => text.split(/=(.*)/s, 2)));
+    const report = await importFile(services, { ...said, fileName: file, bytes: raw, answers });
     if (!defer) await services.publisher.publish();
     return { ...report, eventId: String(report.eventId) };
   },

@@ -5,6 +5,7 @@ import { giveWay } from '../pacer';
 import { missingIndexes } from '../scoring/missing-indexes';
 import { scoreEvent } from '../scoring/score-event';
 import type { ParsedClass } from '../sport/parsed-event';
+import type { ScoredEvent } from '../sport/scored-event';
 import type { ResultEdit } from '../sport/result-edit';
 import {
   type EventSheets,
@@ -28,28 +29,63 @@ export interface Revision {
   edits: readonly ResultEdit[];
 }
 
-async function scoreAndStore(
-  store: ResultStore,
-  record: EventRecord,
+async function scored(
+  db: Database,
+  { date }: EventRecord,
   classes: readonly ParsedClass[],
-  alsoWrite?: AlsoWrite,
-): Promise<string[]> {
-  const season = seasonOf(record.date);
-  const scored = scoreEvent(classes, await indexLookup(store.db, season));
-  await storeEvent(store, record, scored.classes, alsoWrite);
-  return [...scored.warnings, ...missingIndexes(scored.classes, season)];
+): Promise<ScoredEvent> {
+  const season = seasonOf(date);
+  const event = scoreEvent(classes, await indexLookup(db, season));
+  return { ...event, warnings: [...event.warnings, ...missingIndexes(event.classes, season)] };
+}
+
+async function scoredWithEdits(
+  db: Database,
+  record: EventRecord,
+  { printed, edits }: Revision,
+): Promise<ScoredEvent> {
+  const edited = applyEdits(printed, edits);
+  const shown = placeAgain(edited, printed, await indexLookup(db, seasonOf(record.date)));
+  const { classes, warnings } = await scored(db, record, shown);
+  const lost = [
+    ...new Set(edited.unused.map(edit => formatResultId(record.id, edit.resultNumber))),
+  ];
+  const notices = lost.map(id => `Result ${id} was corrected, but is no longer in the event.`);
+  return { classes, warnings: [...notices, ...warnings] };
+}
+
+/** New classes against an edition that is stored, or null where there is none. */
+async function revisionOf(
+  db: Database,
+  stored: EventRecord,
+  classes: readonly ParsedClass[],
+): Promise<Revision | null> {
+  const before = stored.edition > 0 && (await readEventSheets(db, stored));
+  if (!before || !before.printed.length) return null;
+  await giveWay();
+  return { before, printed: numberResults(classes, before), edits: await readEdits(db, stored.id) };
+}
+
+/** What saving these classes over the edition in `stored` would show. It writes nothing. */
+export async function previewEvent(
+  db: Database,
+  stored: EventRecord,
+  classes: readonly ParsedClass[],
+): Promise<ScoredEvent> {
+  const revision = await revisionOf(db, stored, classes);
+  return revision ? scoredWithEdits(db, stored, revision) : scored(db, stored, classes);
 }
 
 /** Stores a later edition of an event: what was printed, with the edits laid over it. */
 export async function saveRevision(
   store: ResultStore,
   record: EventRecord,
-  { before, printed, edits }: Revision,
+  revision: Revision,
   alsoWrite?: AlsoWrite,
 ): Promise<string[]> {
-  const edited = applyEdits(printed, edits);
-  const shown = placeAgain(edited, printed, await indexLookup(store.db, seasonOf(record.date)));
-  const warnings = await scoreAndStore(store, record, shown, async tx => {
+  const { before, printed, edits } = revision;
+  const { classes, warnings } = await scoredWithEdits(store.db, record, revision);
+  await storeEvent(store, record, classes, async tx => {
     await writeUnshown(
       tx,
       record.id,
@@ -58,11 +94,7 @@ export async function saveRevision(
     );
     await alsoWrite?.(tx);
   });
-  const lost = new Set(edited.unused.map(edit => formatResultId(record.id, edit.resultNumber)));
-  return [
-    ...[...lost].map(id => `Result ${id} was corrected, but is no longer in the event.`),
-    ...warnings,
-  ];
+  return warnings;
 }
 
 /**
@@ -75,12 +107,9 @@ export async function saveEvent(
   classes: readonly ParsedClass[],
   alsoWrite?: AlsoWrite,
 ): Promise<string[]> {
-  const before =
-    record.edition > 1 &&
-    (await readEventSheets(store.db, { ...record, edition: record.edition - 1 }));
-  if (!before || !before.printed.length) return scoreAndStore(store, record, classes, alsoWrite);
-  await giveWay();
-  const printed = numberResults(classes, before);
-  const edits = await readEdits(store.db, record.id);
-  return saveRevision(store, record, { before, printed, edits }, alsoWrite);
+  const revision = await revisionOf(store.db, { ...record, edition: record.edition - 1 }, classes);
+  if (revision) return saveRevision(store, record, revision, alsoWrite);
+  const first = await scored(store.db, record, classes);
+  await storeEvent(store, record, first.classes, alsoWrite);
+  return first.warnings;
 }

@@ -20,11 +20,7 @@ export function eventDetails(
   known?: EventDetails,
 ): EventDetails {
   const date = dateOfFile(parsed, fileName) ?? known?.date ?? given.date;
-  if (!date) {
-    throw new FileRefusal(
-      'The file has no date. Give one with --date, or put it in the file name, like 2026-05-17.',
-    );
-  }
+  if (!date) throw new FileRefusal('The file has no date.');
   const name = parsed.name ?? known?.name ?? nameInFileName(fileName);
   return withGiven(
     {

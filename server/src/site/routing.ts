@@ -12,6 +12,8 @@ import * as contests from '../controllers/contests';
 import { deleteRival, getRivals, postRival } from '../controllers/rivals';
 import { getEvent, getEventFilters, listEvents } from '../controllers/events';
 import * as eventEdits from '../controllers/event-edits';
+import * as batches from '../controllers/import-batches';
+import { getOriginal, getOriginals, postReread } from '../controllers/originals';
 import { postEventFile, postPublish } from '../controllers/imports';
 import * as resultEdits from '../controllers/result-edits';
 import { getComparison, getProfile } from '../controllers/profiles';
@@ -69,6 +71,16 @@ export const routing: Routing = {
 
   // Operator: results
   'post /operator/events': postEventFile,
+  'post /operator/imports': batches.postImport,
+  'get /operator/imports/:id': batches.getImport,
+  'delete /operator/imports/:id': batches.deleteImport,
+  'post /operator/imports/:id/files': batches.postImportFile,
+  'post /operator/imports/:id/plan': batches.postPlan,
+  'get /operator/imports/:id/results': batches.getPreview,
+  'post /operator/imports/:id/publish': batches.postImportPublish,
+  'get /operator/originals': getOriginals,
+  'get /operator/originals/:id': getOriginal,
+  'post /operator/events/:id/reread': postReread,
   'post /operator/publish': postPublish,
   'post /operator/class-index': postClassIndex,
 

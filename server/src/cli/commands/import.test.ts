@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { axrFile } from '../../../../e2e/support/events';
@@ -47,25 +47,32 @@ test('a folder import carries on past a bad file, and its events can be correcte
   });
 });
 
-test('the later of two versions in a folder stands, and importing it again changes nothing', async () => {
+test('a folder is planned, asked about, kept and read again', async () => {
   const home = await newHome();
   await cli.serve(home);
-  const version = (time, status = 'final') =>
-    `Event,Opener\nDate,2026-04-12\nStatus,${status}\nClass,Driver,Run 1\nAS,Ann Lee,50.1\nAS,Bo Diaz,${time}`;
+  const sheet = (time, title = 'Event,Opener\nDate,2026-04-12\n') =>
+    `${title}Class,Driver,Run 1\nAS,Ann Lee,50.1\nAS,Bo Diaz,${time}`;
   const folder = folderOf({
-    'a.csv': version(51),
-    'b.csv': version(52),
-    'c.csv': version('', 'live'),
+    'final.csv': sheet(49),
+    'prelim.csv': sheet(52),
+    'june.csv': sheet(53, ''),
+    'july.csv': sheet(54, ''),
   });
-  const outcomes = async (path = folder) => (await cli.run(home, 'import', path)).stdout;
 
-  expect(await outcomes()).toContain('1 event added, 1 replaced, 1 unchanged');
-  expect(await outcomes()).toContain('0 events added, 0 replaced, 3 unchanged');
-  writeFileSync(join(folder, 'b-v2.csv'), version(53));
-  expect(await outcomes()).toContain('0 events added, 1 replaced, 3 unchanged');
-  expect(await outcomes(join(folder, 'b-v2.csv'))).toContain('0 replaced, 1 unchanged');
-  expect(await outcomes(join(folder, 'a.csv'))).toContain('1 replaced');
+  const asked = await cli.run(home, 'import', folder);
+  expect(asked.code).toBe(1);
+  expect(asked.stderr).toMatch(/Which stands\?\n.*--answer version=/);
+  expect(asked.stderr).toMatch(/2 files refused for want of a date.*\n.*july.csv\n.*june.csv/);
 
-  const edited = await cli.run(home, 'events', 'edit', '1', '--status', 'live');
-  expect(edited.stdout).toMatch(/Opener .* live/);
+  const answers = ['version=final.csv', 'june.csv#date=2026-06-07', 'july.csv#date=2026-07-05'];
+  const answered = ['import', folder, ...answers.flatMap(answer => ['--answer', answer])];
+  expect((await cli.run(home, ...answered, '--dry-run')).stdout).toContain('would add event 1');
+  expect((await cli.run(home, ...answered)).stdout).toContain('3 events added, 0 replaced, 1 unch');
+  const again = await cli.run(home, 'import', folder);
+  expect(again).toMatchObject({ code: 0, stdout: expect.stringContaining('4 unchanged') });
+
+  const copy = join(folder, 'copy');
+  await cli.run(home, 'originals', 'save', '1', copy);
+  expect(readFileSync(copy, 'utf8')).toBe(sheet(49));
+  expect((await cli.run(home, 'reread')).stdout).toContain('0 events would change, 3 unchanged');
 });

@@ -1,28 +1,59 @@
 import { Command } from 'commander';
 import type { Inspection } from '../../import/inspect-file';
-import { FileRefusal } from '../../sport/refusal';
+
+import type { NamedBytes } from '../../import/unzip';
+import type { Question } from '../../sport/question';
+import { asRefusal, FileRefusal } from '../../sport/refusal';
+import { answerOption, type AnswerOptions, answersOf, withAnswers } from '../answers';
+import { filesUnder } from '../files-under';
+import { printQuestions } from '../import-log';
 import { readResultFile } from '../read-result-file';
 import { print, printError, printTable } from '../terminal';
 
+type Options = AnswerOptions & { json?: boolean };
+type Refusal = FileRefusal & { questions?: readonly Question[] };
+
 export const inspectCommand = new Command('inspect')
   .description('show what files would import as, without importing them')
-  .argument('<file...>')
+  .argument('<paths...>', 'files, folders or zips')
   .option('--json', 'print one line of JSON a file')
-  .action(async (files: string[], { json }: { json?: boolean }) => {
-    const { inspectFile } = await import('../../import/inspect-file');
-    for (const file of files) {
-      try {
-        const inspection = await inspectFile(file, await readResultFile(file));
-        if (json) print(JSON.stringify({ file, ...inspection }));
-        else printInspection(file, inspection);
-      } catch (error) {
-        if (!(error instanceof FileRefusal)) throw error;
-        if (json) print(JSON.stringify({ file, error: error.message }));
-        else printError(`${file}: ${error.message}`);
-        process.exitCode = 1;
-      }
+  .addOption(answerOption())
+  .action(async (paths: string[], options: Options) => {
+    const { unzipped } = await import('../../import/unzip');
+    for (const path of await filesUnder(paths)) {
+      const files = await readResultFile(path)
+        .then(bytes => unzipped({ path, bytes }))
+        .catch(asRefusal);
+      if (files instanceof FileRefusal) report(path, files, options);
+      else for (const file of files) report(file.path, await inspect(file, options), options);
     }
   });
+
+async function inspect(
+  { path, bytes }: NamedBytes,
+  options: Options,
+): Promise<Inspection | Refusal> {
+  const { inspectFile } = await import('../../import/inspect-file');
+  const { isNamedBy } = await import('../../import/file-name');
+  const given = (options.answer ?? []).filter(({ file }) => !file || isNamedBy(path, file));
+  return withAnswers<Inspection | Refusal>(
+    path,
+    answersOf(given.map(({ id, answer }) => ({ id, answer }))),
+    answers => inspectFile(path, bytes, answers).catch(asRefusal),
+    outcome => (!options.json && outcome instanceof FileRefusal && outcome.questions) || [],
+  );
+}
+
+function report(file: string, outcome: Inspection | Refusal, { json }: Options): void {
+  if (!(outcome instanceof FileRefusal)) {
+    return json ? print(JSON.stringify({ file, ...outcome })) : printInspection(file, outcome);
+  }
+  const { message, questions } = outcome;
+  process.exitCode = 1;
+  if (json) return print(JSON.stringify({ file, error: message, questions }));
+  printError(`${file}: ${questions ? 'It needs an answer.' : message}`);
+  printQuestions(questions ?? []);
+}
 
 function printInspection(file: string, { event, results, warnings }: Inspection): void {
   const { name, date, region, locationName, format, status } = event;

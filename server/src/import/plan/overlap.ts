@@ -1,20 +1,22 @@
 import { hash } from 'node:crypto';
 import { foldedWords } from '@autocross/rules/fold';
 import { isTimed } from '@autocross/rules/run';
-import type { ParsedClass, ParsedEntry } from '../sport/parsed-event';
+import type { ParsedClass, ParsedEntry } from '../../sport/parsed-event';
 
 /** How much two files have in common. Shares are of the one that has less. */
-export interface Likeness {
+export interface Overlap {
   entrantShare: number;
+  classShare: number;
   /**
    * Of times set by the same person, or of entries whose times all agree under any name. One time to
    * the hundredth says nothing without its name: two large fields share a third of those by chance.
    */
   timeShare: number;
   /** Times that the same person set in both. Chance gives hardly any. */
-  sharedRuns: number;
+  sharedTimes: number;
+  /** Runs of the same person that have a time in both, whether or not it is the same time. */
+  comparedRuns: number;
   /** How many each file has, in the order given. */
-  entrants: [number, number];
   times: [number, number];
   /** Cones and DNFs on the same run of the same person, which a second event does not repeat. */
   sharedPenalties: number;
@@ -28,50 +30,63 @@ export function fingerprintOf(classes: readonly ParsedClass[]): string {
   return hash('sha256', JSON.stringify(classes), 'base64url');
 }
 
-export function sameWords(a: string | null, b: string | null): boolean {
-  return a !== null && b !== null && foldedWords(a).join('') === foldedWords(b).join('');
+export function entriesOf(classes: readonly ParsedClass[]): ParsedEntry[] {
+  return classes.flatMap(({ entries }) => entries);
 }
 
-function timesOf({ runs, timeMs, paxMs }: ParsedEntry): number[] {
+/** The same for "Lee, Ann" and "ANN LEE". */
+export function entrantKey({ name }: Pick<ParsedEntry, 'name'>): string {
+  return foldedWords(name).sort().join(' ');
+}
+
+export function timesOf({ runs, timeMs, paxMs }: ParsedEntry): number[] {
   return (runs.length ? runs.map(run => run.rawMs) : [timeMs ?? paxMs]).filter(ms => ms !== null);
 }
 
-type Kind = 'entrants' | 'timeCards' | 'runs' | 'penalties';
-/** What a file is compared by. */
-export type Marks = Record<Kind, Set<string>> & {
+type Kind = 'classes' | 'entrants' | 'timeCards' | 'times' | 'penalties';
+type OverlapKeys = Record<Kind, Set<string>> & {
   /** By entrant and run number. */
   timeOfRun: Map<string, number>;
 };
 
-export function marksOf(classes: readonly ParsedClass[]): Marks {
-  const marks: Marks = {
+const keysOfClasses = new WeakMap<readonly ParsedClass[], OverlapKeys>();
+
+function overlapKeys(classes: readonly ParsedClass[]): OverlapKeys {
+  const known = keysOfClasses.get(classes);
+  if (known) return known;
+  const keys: OverlapKeys = {
+    classes: new Set(classes.map(({ code }) => code)),
     entrants: new Set(),
     timeCards: new Set(),
-    runs: new Set(),
+    times: new Set(),
     penalties: new Set(),
     timeOfRun: new Map(),
   };
-  for (const entry of classes.flatMap(({ entries }) => entries)) {
-    const entrant = foldedWords(entry.name).sort().join(' ');
+  for (const entry of entriesOf(classes)) {
+    const entrant = entrantKey(entry);
     const times = timesOf(entry);
-    marks.entrants.add(entrant);
+    keys.entrants.add(entrant);
     // Someone who stayed at home, or whose car broke, has the same blank runs in both sessions.
     if (times.length === 0) continue;
     const telling = times.length > 1 || times.some(ms => ms % 10 !== 0);
-    if (telling) marks.timeCards.add(times.join(' '));
-    times.forEach((ms, at) => marks.timeOfRun.set(`${entrant} ${at}`, ms));
-    for (const ms of [...times, entry.timeMs]) if (ms) marks.runs.add(`${entrant} ${ms}`);
+    if (telling) keys.timeCards.add(times.join(' '));
+    times.forEach((ms, at) => keys.timeOfRun.set(`${entrant} ${at}`, ms));
+    for (const ms of [...times, entry.timeMs, entry.paxMs]) {
+      if (ms) keys.times.add(`${entrant} ${ms}`);
+    }
     entry.runs.forEach((run, at) => {
       const penalised = run.cones > 0 || (!isTimed(run) && run.status !== 'dns');
-      if (penalised) marks.penalties.add(`${entrant} ${at} ${run.cones}`);
+      if (penalised) keys.penalties.add(`${entrant} ${at} ${run.cones}`);
     });
   }
-  return marks;
+  keysOfClasses.set(classes, keys);
+  return keys;
 }
 
-export function likenessOf(ours: Marks, theirs: Marks): Likeness {
+export function overlapOf(a: readonly ParsedClass[], b: readonly ParsedClass[]): Overlap {
+  const [ours, theirs] = [overlapKeys(a), overlapKeys(b)];
   const shared = (kind: Kind): number =>
-    [...ours[kind]].filter(mark => theirs[kind].has(mark)).length;
+    [...ours[kind]].filter(key => theirs[kind].has(key)).length;
   const share = (kind: Kind): number =>
     shared(kind) / Math.max(1, Math.min(ours[kind].size, theirs[kind].size));
   const sharedPenalties = shared('penalties');
@@ -80,12 +95,25 @@ export function likenessOf(ours: Marks, theirs: Marks): Likeness {
   );
   return {
     entrantShare: share('entrants'),
-    timeShare: Math.max(share('runs'), share('timeCards')),
-    sharedRuns: shared('runs'),
-    entrants: [ours.entrants.size, theirs.entrants.size],
+    classShare: share('classes'),
+    timeShare: Math.max(share('times'), share('timeCards')),
+    sharedTimes: shared('times'),
+    comparedRuns: shifts.length,
     times: [ours.timeOfRun.size, theirs.timeOfRun.size],
     sharedPenalties,
     penaltiesAgree: sharedPenalties * 2 >= Math.max(ours.penalties.size, theirs.penalties.size),
     shifted: shifts.length > 1 && new Set(shifts).size === 1,
   };
+}
+
+/** Whether two printings hold the same entries, in any order. */
+export function sameResults(a: readonly ParsedClass[], b: readonly ParsedClass[]): boolean {
+  const lines = (classes: readonly ParsedClass[]): string =>
+    classes
+      .flatMap(({ entries, code, name, counted, indexed }) =>
+        entries.map(entry => JSON.stringify([code, name, counted, indexed, entry])),
+      )
+      .sort()
+      .join();
+  return lines(a) === lines(b);
 }

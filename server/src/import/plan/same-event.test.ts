@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { deleteEveryEvent, resultsOf, upload } from '../../test/results';
-import { sharedTestServer } from '../../test/server';
-import { Chance } from '../demo/chance';
+import { deleteEveryEvent, resultsOf, upload } from '../../../test/results';
+import { sharedTestServer } from '../../../test/server';
+import { Chance } from '../../demo/chance';
 
 const server = sharedTestServer();
 beforeEach(() => deleteEveryEvent(server));
@@ -29,11 +29,15 @@ function sheet({ title = TITLE, drivers = 10, pace = 0.137, shift = 0, coned = 0
   });
   return `${title}Class,Driver,Run 1,Run 2\n${rows.join('\n')}`;
 }
+const lettered = n => `O${[...`${n}`].map(digit => 'bcdfghjklm'[digit]).join('a')}on`;
 /** 360 runs fall within five seconds, so any two such files share many times. */
 function crowd(seed, runsEach = 6) {
   const chance = new Chance(seed);
   const runs = () => Array.from({ length: runsEach }, () => chance.between(50, 55).toFixed(2));
-  const rows = Array.from({ length: 360 / runsEach }, (_, at) => `AS,Driver ${at},${runs()}`);
+  const rows = Array.from(
+    { length: 360 / runsEach },
+    (_, at) => `AS,Pat ${lettered(at)},${runs()}`,
+  );
   return `${TITLE}Class,Driver,R1,R2,R3,R4,R5,R6\n${rows.join('\n')}`;
 }
 const list = (title, names = NAMES) =>
@@ -95,13 +99,6 @@ describe('a corrected file replaces its event', () => {
 describe('another event never overwrites one', () => {
   const other = { pace: 0.211, coned: 2 };
   it.each([
-    ['the afternoon under one title', ['am.csv', sheet({ coned: 1 })], ['pm.csv', sheet(other)]],
-    ['the same with no cones', ['am.csv', sheet()], ['pm.csv', sheet({ pace: 0.211 })]],
-    [
-      'the same while the morning is live',
-      ['am.csv', sheet({ title: live })],
-      ['pm.csv', sheet(other)],
-    ],
     [
       'a stale title with a date given',
       ['a.csv', sheet()],
@@ -138,14 +135,15 @@ describe('another event never overwrites one', () => {
     ['other times and no cones', sheet(), afternoon],
     ['other times and one cone alike', oneCone(sheet()), oneCone(afternoon)],
     ['other times and the same absentees', blank(sheet()), blank(afternoon)],
+    ['other times while the morning is live', sheet({ title: live }), sheet(other)],
     ['another lone run', oneRun(50), oneRun(51)],
     ['a large field timed to the hundredth', crowd(1), crowd(2)],
     ['the same with one run each', crowd(1, 1), crowd(2, 1)],
     ['a live page that has started again', sheet({ title: live }), early],
-  ])('and asks about %s under one title and file name', async (_case, first, second) => {
+  ])('and asks about %s under one title', async (_case, first, second) => {
     const { eventId } = await send('a.csv', first);
     const before = await resultsOf(server, eventId);
-    expect((await send('a.csv', second)).message).toMatch(
+    expect((await send('b.csv', second)).message).toMatch(
       new RegExp(`second session.*--replace ${eventId}.*--name`),
     );
     expect(await send('a.csv', second, { name: 'Afternoon' })).toMatchObject({ outcome: 'added' });

@@ -1,0 +1,69 @@
+import { addDays, parseISO } from 'date-fns';
+import { checkGivenStatus, type GivenDetails } from '../../sport/given-details';
+import { printable } from '../../sport/printable';
+import type { Answers } from '../../sport/question';
+import type { EventRecord } from '../../store/store-event';
+import { dateOfFile, eventDetails } from '../event-details';
+import { baseName, datesInFileName } from '../file-name';
+import type { Reading, Upload } from '../upload';
+import { answerTo, noDate, sharedDate, unfinished } from './doubts';
+import type { Arrival } from './draft';
+import { fingerprintOf } from './overlap';
+import { signOfUnfinished } from './unfinished';
+
+/** The server's day and the event's can differ by one. */
+const DAYS_UNDER_WAY = 2;
+
+export interface Circumstances {
+  told: GivenDetails;
+  answers: Answers;
+  /** The event that the file is known to be for, or that it was imported as before. */
+  known?: EventRecord;
+  /** `told.date` was given for a batch that holds several events. */
+  dateInDoubt: boolean;
+  /** The days of the events that have an entry list or live results. */
+  awaitedDays: ReadonlySet<string>;
+  now: Date;
+}
+
+function toldDate(path: string, own: string | null, facts: Circumstances): string | undefined {
+  const { told, answers, known, dateInDoubt } = facts;
+  if (told.date && dateInDoubt && told.date !== own) {
+    return answerTo(sharedDate(told.date, own), answers);
+  }
+  if (own || told.date || (known && !answers.date)) return told.date;
+  const [file = '', folder = ''] = path.split(/[\\/]/).reverse();
+  return answerTo(noDate([file, folder].flatMap(datesInFileName)), answers);
+}
+
+/** Settles a file's date and status. Throws `FileRefusal` or `OpenQuestions`. */
+export function arrive(upload: Upload, reading: Reading, facts: Circumstances): Arrival {
+  const { parsed, lessons } = reading;
+  const answers = { ...facts.answers, ...reading.answers };
+  const sourceFile = printable(baseName(upload.path));
+  checkGivenStatus(facts.told, parsed.classes);
+  const own = dateOfFile(parsed, sourceFile);
+  const date = toldDate(upload.path, own, facts);
+  const told = { ...facts.told, ...(date && { date }) };
+  const title = {
+    ...eventDetails(parsed, sourceFile, own || date ? told : { ...told, date: facts.known!.date }),
+    sourceFile,
+    sourceFormat: parsed.format,
+    sourceName: parsed.name,
+    sourceDate: parsed.date,
+    fingerprint: fingerprintOf(parsed.classes),
+  };
+
+  const warnings = [...parsed.warnings];
+  const underWay = facts.now < addDays(parseISO(title.endDate), DAYS_UNDER_WAY);
+  const awaited = underWay || facts.awaitedDays.has(title.date);
+  const sign = told.status ? null : signOfUnfinished(parsed, awaited);
+  if (sign && underWay && !answers.status) {
+    title.status = 'live';
+    warnings.push(`${sign}, so it is taken as live. Give --status final if the event is over.`);
+  } else if (sign) {
+    title.status = answerTo(unfinished(sign), answers) === 'live' ? 'live' : 'final';
+  }
+  const taken = { ...parsed, status: title.status };
+  return { upload, parsed: taken, title, told, answers, lessons, warnings };
+}

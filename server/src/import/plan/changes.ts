@@ -1,0 +1,76 @@
+import { formatTime } from '@autocross/rules/time';
+import type { EventDetails } from '../../sport/event';
+import type { ScoredClass, ScoredResult } from '../../sport/scored-event';
+import { entrantKey } from './overlap';
+
+const MOST_CHANGES = 200;
+
+const DETAILS: Record<keyof EventDetails, string> = {
+  name: 'Name',
+  date: 'Date',
+  endDate: 'Last day',
+  locationName: 'Location',
+  region: 'Region',
+  level: 'Level',
+  rated: 'Rated',
+  status: 'Status',
+};
+
+interface ShownEvent {
+  record: EventDetails;
+  classes: readonly ScoredClass[];
+}
+
+interface Row {
+  who: string;
+  result: ScoredResult;
+}
+
+function rowsOf(classes: readonly ScoredClass[]): Map<string, Row> {
+  const rows = new Map<string, Row>();
+  for (const { code, results } of classes) {
+    for (const result of results) {
+      let key = `${code} ${entrantKey(result.printed)}`;
+      while (rows.has(key)) key += '+';
+      rows.set(key, { who: `Class ${code}, ${result.printed.name}`, result });
+    }
+  }
+  return rows;
+}
+
+function standingOf({ status, position, timeMs, paxMs, trophy }: ScoredResult): string {
+  const ms = timeMs ?? paxMs;
+  const time = ms === null ? status.toUpperCase() : formatTime(ms);
+  return `${position === null ? '' : `place ${position}, `}${time}${trophy ? ', trophy' : ''}`;
+}
+
+function changeOf(before: ScoredResult | undefined, after: ScoredResult): string | null {
+  if (!before) return `added (${standingOf(after)})`;
+  const [was, is] = [standingOf(before), standingOf(after)];
+  if (was !== is) return `${was} becomes ${is}`;
+  const differs = (key: keyof ScoredResult['printed']): boolean =>
+    JSON.stringify(before.printed[key]) !== JSON.stringify(after.printed[key]);
+  if (differs('runs')) return 'other runs';
+  if (before.paxMs !== after.paxMs) return 'another PAX time';
+  return (['name', 'car', 'number', 'carClass', 'town', 'region', 'memberNumber'] as const).some(
+    differs,
+  )
+    ? 'other details of the driver or car'
+    : null;
+}
+
+/** What differs between two editions of an event, a line each. */
+export function changesBetween(before: ShownEvent, after: ShownEvent): string[] {
+  const changes = Object.entries(DETAILS).flatMap(([key, label]) => {
+    const [was, is] = [before, after].map(({ record }) => record[key as keyof EventDetails]);
+    return was === is ? [] : `${label}: ${was === '' ? 'none' : was} becomes ${is}`;
+  });
+  const [had, has] = [rowsOf(before.classes), rowsOf(after.classes)];
+  for (const [key, { who, result }] of has) {
+    const change = changeOf(had.get(key)?.result, result);
+    if (change) changes.push(`${who}: ${change}`);
+  }
+  for (const [key, { who }] of had) if (!has.has(key)) changes.push(`${who}: removed`);
+  const more = changes.length - MOST_CHANGES;
+  return more > 0 ? [...changes.slice(0, MOST_CHANGES), `${more} more changes`] : changes;
+}

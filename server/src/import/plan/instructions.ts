@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { givenDetails } from '../../sport/given-details';
+import type { Answers } from '../../sport/question';
+import { isNamedBy } from '../file-name';
+
+export const answersSchema = z
+  .record(z.string().max(200), z.string().max(1000))
+  .describe('By question ID.');
+
+const wordSchema = givenDetails.extend({ answers: answersSchema.optional() });
+
+/** What the operator says of a batch. It is sent whole with every plan. */
+export const instructionsSchema = wordSchema.extend({
+  files: z
+    .record(z.string().max(1000), wordSchema)
+    .optional()
+    .describe("What holds for one file only, by its path or its path's last parts."),
+});
+
+export type Instructions = z.infer<typeof instructionsSchema> & {
+  /** The event whose results these files replace, whatever their age. */
+  replace?: number;
+  /** The event that these files are for. An older page still gives way to a newer. */
+  event?: number;
+};
+
+export type Word = z.infer<typeof wordSchema> & { answers: Answers };
+
+/** What was said of every file, and what of this one alone. */
+export function wordsFor(
+  path: string,
+  { files = {}, replace, event, ...forAll }: Instructions,
+): { forAll: Word; own: Word } {
+  const own = Object.entries(files)
+    .filter(([name]) => isNamedBy(path, name))
+    .reduce<Word>(
+      (said, [, word]) => ({ ...said, ...word, answers: { ...said.answers, ...word.answers } }),
+      { answers: {} },
+    );
+  return { forAll: { ...forAll, answers: forAll.answers ?? {} }, own };
+}

@@ -1,0 +1,160 @@
+import { inArray } from 'drizzle-orm';
+import { originals } from '../../db/schema/originals';
+import { pacer } from '../../pacer';
+import { asRefusal, FileRefusal } from '../../sport/refusal';
+import { readEventRecord } from '../../store/event-record';
+import type { ResultStore } from '../../store/result-store';
+import type { Services } from '../../services';
+import type { Batch } from '../batch';
+import { isNamedBy } from '../file-name';
+import { listOriginals, type Original, stands } from '../originals';
+import { type Reading, Upload } from '../upload';
+import { arrive } from './arrive';
+import { Calendar } from './calendar';
+import type { Arrival, Draft } from './draft';
+import { type Instructions, type Word, wordsFor } from './instructions';
+import { EventDoubt, placeFile, type Placing } from './place-file';
+
+/** A file's part in a plan: its place in an event, or what stops it. */
+export type Step = { path: string } & (
+  | ({ arrival: Arrival; stopped?: never } & Placing)
+  | { arrival?: Arrival; stopped: FileRefusal; draft?: never }
+);
+
+interface ReadFile {
+  upload: Upload;
+  reading: Reading;
+  forAll: Word;
+  own: Word;
+  /** The same bytes, as they were last imported. */
+  earlier?: Original;
+}
+
+export type ReadBatch = Map<string, ReadFile | FileRefusal>;
+
+/** Reads every file, which needs no lock. The answers given for a file before still hold. */
+export async function readBatch(
+  { db }: Pick<Services, 'db'>,
+  batch: Batch,
+  instructions: Instructions,
+): Promise<ReadBatch> {
+  const digests = [...batch.files.values()].flatMap(file =>
+    file instanceof Upload ? file.digest : [],
+  );
+  const kept = await listOriginals(db, inArray(originals.digest, digests));
+  const keptByDigest = new Map(kept.map(original => [original.digest, original]));
+  const files: ReadBatch = new Map();
+  for (const [path, upload] of batch.files) {
+    batch.progress.read = files.size;
+    if (upload instanceof FileRefusal) {
+      files.set(path, upload);
+      continue;
+    }
+    const words = wordsFor(path, instructions);
+    const earlier = keptByDigest.get(upload.digest);
+    const answers = { ...earlier?.answers, ...words.forAll.answers, ...words.own.answers };
+    files.set(
+      path,
+      await upload
+        .read(db, answers)
+        .then(reading => ({ upload, reading, earlier, ...words }), asRefusal),
+    );
+  }
+  batch.progress.read = files.size;
+  return files;
+}
+
+async function placeAll(
+  store: ResultStore,
+  files: ReadBatch,
+  { replace, event }: Instructions,
+  { now, dateInDoubt }: { now: Date; dateInDoubt: boolean },
+): Promise<Step[]> {
+  const calendar = new Calendar(store);
+  const pin = replace ?? event;
+  const read = [...files.values()].filter(file => 'upload' in file);
+  const terms = {
+    calendar,
+    pinned: pin === undefined ? undefined : await calendar.event(pin),
+    order: replace === undefined ? undefined : ('replace' as const),
+    batch: { digests: new Set(read.map(file => file.upload.digest)), paths: new Set(files.keys()) },
+  };
+  const awaited = [...store.events.values()].filter(({ status }) => status !== 'final');
+  const awaitedDays = new Set(awaited.map(({ date }) => date));
+  const pause = pacer();
+  const steps: Step[] = [];
+  for (const [path, file] of files) {
+    if (file instanceof FileRefusal) {
+      steps.push({ path, stopped: file });
+      continue;
+    }
+    const { upload, reading, forAll, own, earlier } = file;
+    const { answers: said, ...told } = { ...forAll, ...own };
+    const { status } = earlier?.answers ?? {};
+    const answers: Record<string, string> = {
+      ...(status && { status }),
+      ...forAll.answers,
+      ...said,
+    };
+    if (answers.version) {
+      answers.version = [...files.keys()].find(other => isNamedBy(other, answers.version!)) ?? '';
+    }
+    const known =
+      terms.pinned?.record ??
+      (earlier && store.events.has(earlier.eventId)
+        ? await readEventRecord(store.db, earlier.eventId)
+        : undefined);
+    let arrival;
+    try {
+      const facts = {
+        told,
+        answers,
+        known,
+        now,
+        awaitedDays,
+        dateInDoubt: dateInDoubt && !own.date,
+      };
+      arrival = arrive(upload, reading, facts);
+      steps.push({ path, arrival, ...(await placeFile(arrival, terms)) });
+    } catch (error) {
+      steps.push({ path, arrival, stopped: asRefusal(error) });
+    }
+    await pause();
+  }
+  return steps;
+}
+
+function holdsSeveralEvents(steps: readonly Step[]): boolean {
+  const mayBeAnother = steps.some(
+    ({ stopped }) => stopped instanceof EventDoubt && stopped.questions[0]?.code === 'same-event',
+  );
+  return draftsOf(steps).length + Number(mayBeAnother) > 1;
+}
+
+export function draftsOf(steps: readonly Step[]): Draft[] {
+  return [...new Set(steps.flatMap(({ draft }) => draft ?? []))];
+}
+
+/** Works out what becomes of each file, and writes nothing. */
+export async function planBatch(
+  store: ResultStore,
+  files: ReadBatch,
+  instructions: Instructions,
+  now: Date,
+): Promise<Step[]> {
+  const place = (dateInDoubt: boolean): Promise<Step[]> =>
+    placeAll(store, files, instructions, { now, dateInDoubt });
+  let steps = await place(false);
+  if (instructions.date && holdsSeveralEvents(steps)) steps = await place(true);
+
+  for (const { stopped } of steps) {
+    const doubted = stopped instanceof EventDoubt ? stopped.draft : undefined;
+    // Otherwise whichever file came first would be published while the question is open.
+    if (doubted?.sources.some(source => stands(source) && !source.id)) doubted.waiting = true;
+  }
+  let lastId = store.lastEventId;
+  for (const draft of draftsOf(steps)) {
+    if (!draft.record.id && !draft.waiting) draft.record.id = ++lastId;
+  }
+  return steps;
+}

@@ -1,0 +1,81 @@
+import { hash } from 'node:crypto';
+import { Semaphore } from 'async-mutex';
+import { inArray } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { headerAnswers } from '../db/schema/header-answers';
+import type { CheckedEvent } from '../sport/finding';
+import { type Answers, OpenQuestions } from '../sport/question';
+import { packOriginal } from './originals';
+import { readEvent } from './read-event';
+
+export type HeaderAnswer = typeof headerAnswers.$inferSelect;
+
+export interface Reading {
+  parsed: CheckedEvent;
+  /** Those that the reader was given. */
+  answers: Answers;
+  /** Those of them that hold for every file with its header. */
+  lessons: HeaderAnswer[];
+}
+
+/** Enough to keep the readers busy, and few enough that another import soon gets its turn. */
+const turns = new Semaphore(3);
+
+/** A file that is sent to be imported. It is read and packed while the next ones arrive. */
+export class Upload {
+  readonly digest: string;
+  readonly packed: Promise<string>;
+  private readonly readings = new Map<string, Promise<CheckedEvent>>();
+
+  constructor(
+    readonly path: string,
+    readonly bytes: Buffer,
+  ) {
+    this.digest = hash('sha256', bytes, 'base64url');
+    this.packed = packOriginal(bytes);
+    // A refusal is reported when the file is planned.
+    this.parse({}).catch(() => {});
+  }
+
+  /**
+   * Reads it with the answers given, then with those remembered for its header, for as long as
+   * they settle something. Throws `FileRefusal`, or `OpenQuestions` with the ones that are left.
+   */
+  async read(db: Database, given: Answers): Promise<Reading> {
+    const lessons: HeaderAnswer[] = [];
+    for (let answers: Answers = {}; ;) {
+      try {
+        return { parsed: await this.parse(answers), answers, lessons };
+      } catch (error) {
+        if (!(error instanceof OpenQuestions)) throw error;
+        const asked = error.questions.filter(({ id }) => !Object.hasOwn(answers, id));
+        const headers = asked.flatMap(({ headerKey }) => headerKey ?? []);
+        const remembered = await rememberedFor(db, headers);
+        const more: Record<string, string> = {};
+        for (const { id, headerKey } of asked) {
+          const answer =
+            given[id] ??
+            remembered.find(row => row.headerKey === headerKey && row.questionId === id)?.answer;
+          if (answer === undefined) continue;
+          more[id] = answer;
+          if (headerKey) lessons.push({ headerKey, questionId: id, answer });
+        }
+        if (!Object.keys(more).length) throw error;
+        answers = { ...answers, ...more };
+      }
+    }
+  }
+
+  private parse(answers: Answers): Promise<CheckedEvent> {
+    const key = JSON.stringify(answers);
+    const reading =
+      this.readings.get(key) ?? turns.runExclusive(() => readEvent(this.bytes, answers));
+    this.readings.set(key, reading);
+    return reading;
+  }
+}
+
+async function rememberedFor(db: Database, headers: string[]): Promise<HeaderAnswer[]> {
+  if (!headers.length) return [];
+  return db.select().from(headerAnswers).where(inArray(headerAnswers.headerKey, headers));
+}
