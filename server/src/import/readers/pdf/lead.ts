@@ -5,9 +5,12 @@ export const LEAD_LABELS = ['Pos', 'Class', '#', 'Driver'];
 /** An unplaced entry has no place, and a novice may have no class. */
 const LEAD = /^(?:(\d{1,4}T?m?) )?(?:([a-z][\w-]*) )?(\d{1,4}[a-z]?) (?=\p{L})/iu;
 
+const CLASS_ALONE = /^()([A-Z][A-Z\d-]*) (?=\p{L})/u;
+
 /** Takes the cells of `LEAD_LABELS` off the front of a line, which may run them together. */
 export function leadOf({ spans, text }: Line): { lead: string[]; rest: Span[] } {
-  const [printed, place = '', classCode = '', number = ''] = LEAD.exec(text) ?? [];
+  const [printed, place = '', classCode = '', number = ''] =
+    LEAD.exec(text) ?? (spans[0]!.text.includes(' ') ? null : CLASS_ALONE.exec(text)) ?? [];
   if (!printed || !(place || classCode)) return { lead: LEAD_LABELS.map(() => ''), rest: spans };
 
   const after = spans
