@@ -17,11 +17,16 @@ test.describe('a shared link', () => {
   let [eventId, driverId, hiddenId] = ['', '', ''];
 
   test.beforeAll(async ({ site }) => {
-    const field = [[NAME, 50], ['Sam Reed', 51], ['Kit Private', 52]];
+    const field = [
+      [NAME, 50],
+      ['Sam Reed', 51],
+      ['Kit Private', 52],
+    ];
     for (const daysAgo of [30, 20, 10]) {
       const date = new Date(Date.now() - daysAgo * 86_400_000).toISOString().slice(0, 10);
       const classes = { AS: field.map(([name, time]) => [name, Number(time) + daysAgo]) };
-      eventId = (await site.importEvent({ name: `Round ${daysAgo}`, date, classes } as TestEvent)).id;
+      eventId = (await site.importEvent({ name: `Round ${daysAgo}`, date, classes } as TestEvent))
+        .id;
     }
     [driverId, hiddenId] = [await site.driverId('Ann'), await site.driverId('Kit Private')];
     await site.cli('drivers', 'hide', hiddenId);
@@ -33,7 +38,9 @@ test.describe('a shared link', () => {
     const meta = (name: string) => page.locator(`meta[property="og:${name}"]`);
 
     await page.goto(`/drivers/${driverId}`);
-    await expect(shown).toContainText(/National rank1 of \d.*Win rate100%.*Latest results.*Round 10/);
+    await expect(shown).toContainText(
+      /National rank1 of \d.*Win rate100%.*Latest results.*Round 10/,
+    );
     await expect(page).toHaveTitle(/^Ann <\/script><b>Lee · Autocross$/i);
     await expect(page.locator('b')).toHaveCount(0);
     await expect(meta('description')).toHaveAttribute('content', /^Ranked 1st of \d · Rating 15/);
@@ -59,7 +66,9 @@ test.describe('a shared link', () => {
     await page.getByText('Latest results').waitFor();
     await page.evaluate(() => Promise.all([...document.fonts].map(font => font.load())));
     const places = () =>
-      Promise.all(['Win rate', 'Overview', 'Latest results'].map(text => seen(page, text).boundingBox()));
+      Promise.all(
+        ['Win rate', 'Overview', 'Latest results'].map(text => seen(page, text).boundingBox()),
+      );
     const before = await places();
 
     release();

@@ -12,7 +12,11 @@ afterAll(() => rmSync(webDir, { recursive: true }));
 const server = sharedTestServer({ settings: { webDir, demo: true } });
 
 test('the demo stays out of search engines', async () => {
-  await importEvent(server, { name: 'Open', date: '2026-05-01', classes: { AS: [['Ann Lee', 50]] } });
+  await importEvent(server, {
+    name: 'Open',
+    date: '2026-05-01',
+    classes: { AS: [['Ann Lee', 50]] },
+  });
   const get = path => fetch(server.url + path);
   expect(await (await get('/robots.txt')).text()).toBe('User-agent: *\nDisallow: /\n');
   expect(await (await get('/sitemap.xml')).text()).not.toContain('<loc>');

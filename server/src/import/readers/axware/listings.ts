@@ -59,12 +59,13 @@ function fieldText(columns: Columns, row: Cells, field: Field): string {
   return row[columns.fields[field] ?? -1]?.lines.find(Boolean) ?? '';
 }
 
-/** An entry wraps over further rows, which have no place and no car number. */
+/** An entry wraps over further rows, which have no place, class or car number. */
 function entryRows(columns: Columns, rows: Cells[]): Cells[][] {
   const entries: Cells[][] = [];
   for (const row of rows) {
     const text = (field: Field): string => fieldText(columns, row, field);
-    const starts = readPosition(text('position')) || (/^\d/.test(text('number')) && text('name'));
+    const namesCar = /^\d/.test(text('number')) || text('classCode') !== '';
+    const starts = readPosition(text('position')) || (namesCar && text('name'));
     if (starts) entries.push([row]);
     else entries.at(-1)?.push(row);
   }
