@@ -1,4 +1,3 @@
-import type { TestEvent } from './support/events';
 import { expect, expectAccessible, seen, test } from './support/test';
 
 test.use({ siteName: 'links' });
@@ -17,16 +16,11 @@ test.describe('a shared link', () => {
   let [eventId, driverId, hiddenId] = ['', '', ''];
 
   test.beforeAll(async ({ site }) => {
-    const field = [
-      [NAME, 50],
-      ['Sam Reed', 51],
-      ['Kit Private', 52],
-    ];
+    const names = [NAME, 'Sam Reed', 'Kit Private'];
     for (const daysAgo of [30, 20, 10]) {
       const date = new Date(Date.now() - daysAgo * 86_400_000).toISOString().slice(0, 10);
-      const classes = { AS: field.map(([name, time]) => [name, Number(time) + daysAgo]) };
-      eventId = (await site.importEvent({ name: `Round ${daysAgo}`, date, classes } as TestEvent))
-        .id;
+      const classes = { AS: names.map((name, at): [string, number] => [name, 50 + at + daysAgo]) };
+      eventId = (await site.importEvent({ name: `Round ${daysAgo}`, date, classes })).id;
     }
     [driverId, hiddenId] = [await site.driverId('Ann'), await site.driverId('Kit Private')];
     await site.cli('drivers', 'hide', hiddenId);
