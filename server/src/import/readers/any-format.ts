@@ -4,7 +4,7 @@ import type { Answers } from '../../sport/question';
 import { FileRefusal } from '../../sport/refusal';
 import { decode } from './decode';
 import type { Reader } from './reader';
-import { readSheetText, readSheetWorkbook } from './sheet/read-sheet';
+import { readSheetPage, readSheetText, readSheetWorkbook } from './sheet/sources';
 import { TEXT_READERS } from './text-readers';
 
 const INSTEAD =
@@ -19,11 +19,12 @@ export async function readAnyFormat(bytes: Buffer, answers: Answers): Promise<Pa
   // A page that was pasted into a website can hold a stray control character.
   if (/^%PDF|^(?!\s*<)[^]*\0/.test(text.slice(0, 64))) return readBinary(bytes, answers);
   if (/^\s*[{[]/.test(text) || !/<(html|body|table|pre)\b/i.test(text)) {
-    return claimed(TEXT_READERS, text, answers) ?? readSheetText(text);
+    return claimed(TEXT_READERS, text, answers) ?? readSheetText(text, answers);
   }
   const { readPage } = await import('./page');
   const { PAGE_READERS } = await import('./page-readers');
-  return claimed(PAGE_READERS, readPage(text), answers) ?? readSheetText(text);
+  const page = readPage(text);
+  return claimed(PAGE_READERS, page, answers) ?? readSheetPage(page, answers);
 }
 
 function claimed<Source>(
@@ -36,7 +37,7 @@ function claimed<Source>(
 
 async function readBinary(bytes: Buffer, answers: Answers): Promise<ParsedEvent> {
   const { ext = '', mime = '' } = (await fileTypeFromBuffer(bytes).catch(() => null)) ?? {};
-  if (ext === 'xlsx' || ext === 'xlsm') return readSheetWorkbook(bytes);
+  if (ext === 'xlsx' || ext === 'xlsm') return readSheetWorkbook(bytes, answers);
   if (ext === 'pdf') return (await import('./pdf/read-pdf')).readPdf(bytes, answers);
   if (mime.startsWith('image/')) throw new FileRefusal(`This is a picture. ${INSTEAD}`);
   if (ext === 'cfb' || ext === 'ods') {

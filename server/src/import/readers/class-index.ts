@@ -6,7 +6,8 @@ import { FileRefusal } from '../../sport/refusal';
 import { isNationalClass, plainClassCode } from '../../sport/class-codes';
 import { decode } from './decode';
 import { readCsv } from './table/csv';
-import { type Row, labelOf, refusalAt } from './table/table';
+import { labelOf } from './labels';
+import { type Row, refusalAt } from './table/table';
 
 export interface ClassIndexRow {
   /** Null where neither the file nor the operator says. */

@@ -1,7 +1,7 @@
 import { totalMs } from '@autocross/rules/run';
 import type { ParsedClass, ParsedEntry } from '../../sport/parsed-event';
 
-const GROUP_NAME = /\b(bump|index(ed)?|pax|pro|novice|road tire)\b|^ladies( class)?$/i;
+export const GROUP_NAME = /\b(bump|index(ed)?|pax|pro|novice|road tire)\b|^ladies( class)?$/i;
 
 /** With only totals to go on: the share of a typical class winner's time that shows an index. */
 const INDEXED_BELOW = {

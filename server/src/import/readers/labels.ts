@@ -8,6 +8,8 @@ const LABELS = {
   classCode: 'class classcode cls shortname',
   className: 'classname',
   carClass: 'carclass paxclass baseclass indexclass',
+  /** Pro, Novice and the like, if the places show that it is scored. */
+  group: 'group category cat division classindex subclass',
   number: 'carnumber carno carnum number no num nbr vehicleno vehiclenumber',
   car: 'car vehicle carmodel model makemodel yearmakemodel',
   carYear: 'caryear vehicleyear',
@@ -23,13 +25,14 @@ const LABELS = {
   status: 'status',
   session: 'day course session side',
   total: 'total totaltime best besttime bestrun finaltime fastest fastesttime bestlap result',
-  time: 'time rawtime raw bestraw',
+  time: 'time rawtime raw bestraw bestrawtime rawbest rawtotal',
   cones: 'cones cone pen penalty penalties',
   runNumber: 'run runno runnumber',
   paxTime: 'paxtime bestindexed indexedtime indextime bestpax paxtotal indexed',
   index: 'index paxindex factor paxfactor',
   /** An index, a PAX time or the car's class, as its cells show. */
   pax: 'pax',
+  gapToFirst: 'from1st fromfirst toleader',
   firstDayRuns: 'runsday1',
   runTriples: 'runstimeconespenalty',
   eventName: 'event eventname',
@@ -61,6 +64,17 @@ export function labelOf(cell: string): string {
 
 export function fieldOf(label: string): Field | undefined {
   return FIELDS.get(label)?.field;
+}
+
+const IDLE = new RegExp(
+  '(pos|position|rank|place|points|pts|score|heat|id|year|colou?r)$|' +
+    '^(diff|gap|behind|margin|fromprev|age|grid|amnt|amount|paid|fee|price|barcode|sponsor|' +
+    'tire|tyre|work|member|rookie|gender|classcategory|class2|codriver|email|phone|zip)',
+);
+
+/** Whether a label names something that results do not keep, such as points or a payment. */
+export function isIdleLabel(label: string): boolean {
+  return IDLE.test(label);
 }
 
 /** The column of each field that the labels name. */

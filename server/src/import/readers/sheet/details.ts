@@ -2,7 +2,8 @@ import { EVENT_LEVELS, EVENT_STATUSES, type EventStatus } from '@autocross/rules
 import type { ParsedEvent } from '../../../sport/parsed-event';
 import { quoted } from '../../../sport/printable';
 import { datesIn } from '../dates';
-import { type Row, labelOf, refusalAt } from '../table/table';
+import { labelOf } from '../labels';
+import { type Row, refusalAt } from '../table/table';
 import { type Columns, cellAt } from './columns';
 
 type Details = Pick<ParsedEvent, 'name' | 'date' | 'endDate' | 'locationName' | 'region' | 'level'>;
@@ -40,6 +41,24 @@ export function readDetails(
     status: oneOf(EVENT_STATUSES, stated('status')),
   };
 }
+
+/** A page or a printout has its event's name and date in its titles. */
+export function readTitles(above: readonly Row[]): Pick<Details, 'name' | 'date' | 'endDate'> {
+  const titles = above
+    .map(({ cells }) => cells.filter(Boolean).join(' '))
+    .filter(text => !/\b(printed|generated|updated|created|copyright)\b|©/i.test(text));
+  const days = titles.map(datesIn).filter(dates => dates.length > 0);
+  // A club's web page may show other events' dates too.
+  const [date = null, last = null] = new Set(days.map(([first]) => first)).size === 1 ? days[0]! : [];
+  const name = titles.find(text => /result|event|#|\bround\b/i.test(text) && !BARE_TITLE.test(text));
+  return {
+    name: (name ?? titles[0])?.replace(/[\s,:–-]*((final|official) )?results$/i, '') || null,
+    date,
+    endDate: date && last && last > date ? last : null,
+  };
+}
+
+const BARE_TITLE = /^((final|official|class|live) )*(results|events)( by class)?$/i;
 
 function labelled(row: Row): Stated & { label: string } {
   const [first = '', ...others] = row.cells.filter(Boolean);

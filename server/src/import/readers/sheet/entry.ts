@@ -1,14 +1,16 @@
 import { parseDecimal } from '@autocross/rules/decimal';
-import { parseTime } from '@autocross/rules/time';
+import { penalisedMs } from '@autocross/rules/run';
 import type { ParsedEntry } from '../../../sport/parsed-event';
 import { quoted } from '../../../sport/printable';
-import { resultStatusOf, runStatusOf } from '../run-text';
+import type { Field } from '../labels';
+import { readRun, resultStatusOf, runStatusOf } from '../run-text';
 import { type Row, refusalAt } from '../table/table';
-import { type Columns, type Field, cellAt } from './columns';
-import { plainTime, readRuns } from './runs';
+import { type Columns, cellAt } from './columns';
+import { readRuns } from './runs';
+import { PLACE } from './shapes';
 
 const YES = /^(t|x|y|yes|true|-?1|\*|✓|trophy|dsq|dq)$/i;
-const PLACE = /^(t?) ?(\d+)(?:st|nd|rd|th|[.,]0*)? ?(t?)m?$/i;
+const NUMBER_AFTER_NAME = / #(\d\w*)$/;
 /** Under this, a number in a "PAX" column is an index. */
 const LEAST_PAX_SECONDS = 5;
 
@@ -18,49 +20,65 @@ export function readEntry(row: Row, columns: Columns): ParsedEntry {
   const digits = (field: Field): string => cell(field).replace(/[.,]0$/, '');
   const runs = readRuns(row, columns);
   const paxIsIndex = (parseDecimal(cell('pax')) ?? Infinity) < LEAST_PAX_SECONDS;
-  const paxText = cell('paxTime') || (paxIsIndex ? '' : cell('pax'));
   const [, before, place, after] = PLACE.exec(cell('position')) ?? [];
-  const said = [cell('status'), cell('total'), cell('position')].find(runStatusOf) ?? '';
+  const scored = cell('total') || cell('time');
+  const said = [cell('status'), scored, cell('position')].find(runStatusOf) ?? '';
   const hasTrophyColumn = columns.fields.trophy !== undefined;
+  const name = nameOf(row, columns);
+  const totalMs = msIn(scored);
+  const [timeMs, indexedMs] = columns.indexedRuns
+    ? [null, totalMs]
+    : isScoredOnIndex(row, columns)
+      ? [msIn(cell('time')), totalMs]
+      : [totalMs, null];
+  const oddMark = readRun(scored, 1)?.oddMark;
   return {
-    name: nameOf(row, columns),
+    name: name.replace(NUMBER_AFTER_NAME, ''),
     town: cell('town') || null,
     memberNumber: /[1-9]/.test(cell('memberNumber')) ? digits('memberNumber') : null,
     // Pronto's region is free text, and some registrars type a 0 or a 1 there.
     region: /\p{L}{2}/u.test(cell('region')) ? cell('region') : null,
     car: [digits('carYear'), cell('carMake'), cell('car')].filter(Boolean).join(' '),
-    number: digits('number'),
+    number: digits('number') || (NUMBER_AFTER_NAME.exec(name)?.[1] ?? ''),
     carClass: cell('carClass') || null,
     position: place ? Number(place) : null,
     trophy: before || after ? true : hasTrophyColumn ? YES.test(digits('trophy')) : null,
     status: YES.test(digits('disqualified')) ? 'dsq' : resultStatusOf(said, runs),
-    timeMs: readTime(row, cell('total')),
-    paxMs: readTime(row, paxText),
+    timeMs,
+    paxMs: indexedMs ?? msIn(cell('paxTime') || (paxIsIndex ? '' : cell('pax'))),
     index: readIndex(row, cell('index') || (paxIsIndex ? cell('pax') : '')),
     runs,
+    ...(oddMark && { oddMark }),
   };
+}
+
+/** A total below the raw time beside it has the index in it. */
+export function isScoredOnIndex(row: Row, { fields }: Columns): boolean {
+  const [time, total] = [fields.time, fields.total].map(at => msIn(cellAt(row, at)));
+  return !!time && !!total && total < time - 1;
 }
 
 function nameOf({ cells }: Row, { fields }: Columns): string {
   const { firstName, lastName, name } = fields;
   // Not through `cellAt`: Na, Nan and Null are names.
-  const parts = lastName === undefined ? [name] : [firstName ?? name, lastName];
+  const parts = lastName === undefined ? [name ?? firstName] : [firstName ?? name, lastName];
   return parts
     .map(at => cells[at ?? -1] ?? '')
     .join(' ')
     .trim();
 }
 
-function readTime(row: Row, text: string): number | null {
-  if (!text || runStatusOf(text)) return null;
-  const ms = parseTime(plainTime(text));
-  if (ms === null) throw refusalAt(row, `${quoted(text)} is not a time. Write 50.123 or DNF.`);
-  return ms || null;
+/** A total of `50.1+1` has its cone still to add, and one of `52.1 (1)` has it in. */
+function msIn(text: string): number | null {
+  const run = readRun(text, 1);
+  if (!run?.rawMs || run.status !== 'timed') return null;
+  return text.includes('+') ? penalisedMs(run.rawMs, run.cones) : run.rawMs;
 }
 
 function readIndex(row: Row, text: string): number | null {
   const index = parseDecimal(text.replace(/^\*/, ''));
-  if (text && index === null)
+  if (text && index === null) {
     throw refusalAt(row, `${quoted(text)} is not an index, such as 0.825.`);
+  }
   return index;
 }

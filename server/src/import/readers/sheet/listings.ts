@@ -1,66 +1,106 @@
 import { hasTimes, type ParsedEntry } from '../../../sport/parsed-event';
 import { quoted } from '../../../sport/printable';
-import { type Row, labelOf, refusalAt } from '../table/table';
+import { labelOf } from '../labels';
+import type { Row } from '../table/table';
 import { type Columns, cellAt } from './columns';
-import { readEntry } from './entry';
+import { isScoredOnIndex, readEntry } from './entry';
+import type { Layout } from './layouts';
 
-/** An entry under its class as printed. */
+/** An entry, with all that its sheet says of where it is scored. */
 export interface Listing {
   row: Row;
+  entry: ParsedEntry;
+  heading: string;
+  /** Empty where the heading is all that names the class. */
   classText: string;
   className: string;
-  entry: ParsedEntry;
+  groupText: string;
+  scoredOnIndex: boolean;
+  /** Whether the gap to first place is nil. Null where the sheet prints none. */
+  leads: boolean | null;
 }
 
 const SUMMARY = /^((grand|sub)?totals?|sum|average|mean|count)$/;
 const NOT_COMING = /^(cancel|wait|withdr)/i;
 
-/** The entries under a header. A class may be a column, filled or merged downwards, or a heading. */
-export function readListings(rows: Row[], columns: Columns, warnings: string[]): Listing[] {
-  const { fields, header } = columns;
+/** The entries of a layout. A class may be a column, filled or merged downwards, or a heading. */
+export function readListings({ lines }: Layout, columns: Columns, warnings: string[]): Listing[] {
+  const { fields } = columns;
   const listings: Listing[] = [];
-  const hasClassColumn = (fields.classCode ?? fields.className) !== undefined;
-  let classText = '';
-  for (const row of rows) {
-    const [first = '', ...others] = row.cells.filter(Boolean);
-    if (others.length === 0 && !hasClassColumn) classText = first;
-    if (row.line <= header.line || repeatsHeader(row, header)) continue;
-    if (others.length === 0 || SUMMARY.test(labelOf(first))) {
-      if (hasClassColumn) warnings.push(`Line ${row.line}, ${quoted(first)}, is not an entry.`);
+  let [classText, lastHeading] = ['', ''];
+  for (const { row, heading } of lines) {
+    const first = row.cells.find(Boolean)!;
+    if (SUMMARY.test(labelOf(first))) {
+      warnings.push(`Line ${row.line}, ${quoted(first)}, is not an entry.`);
       continue;
-    }
-    if (row.cells.length > header.cells.length && fields.runTriples === undefined) {
-      throw refusalAt(row, 'the row has more cells than the header. Is a comma outside quotes?');
     }
     const entry = readEntry(row, columns);
     const className = cellAt(row, fields.className);
+    if (heading !== lastHeading) [classText, lastHeading] = ['', heading];
     classText = cellAt(row, fields.classCode) || className || classText;
+    const above = listings.at(-1)?.entry;
     const entered = entry.name !== '' && !NOT_COMING.test(cellAt(row, fields.status));
-    if (entered || hasTimes(entry)) listings.push({ row, classText, className, entry });
+    if (above && !entry.name && !entry.number && !entry.position && entry.runs.length > 0) {
+      continueEntry(above, entry, columns);
+    } else if (entered || hasTimes(entry)) {
+      const gap = cellAt(row, fields.gapToFirst);
+      listings.push({
+        row,
+        entry,
+        heading,
+        classText,
+        className,
+        groupText: cellAt(row, fields.group),
+        scoredOnIndex: isScoredOnIndex(row, columns),
+        leads: fields.gapToFirst === undefined ? null : !/[1-9]/.test(gap) && entry.timeMs !== null,
+      });
+    }
   }
-  return dropIdleTwins(fields.runNumber === undefined ? listings : joinRuns(listings));
+  const hasRowsOfRuns = (fields.runNumber ?? fields.session) !== undefined;
+  return hasRowsOfRuns ? joinRows(listings, columns) : listings;
 }
 
-function repeatsHeader({ cells }: Row, header: Row): boolean {
-  return cells.every((cell, at) => cell.toLowerCase() === header.cells[at]?.toLowerCase());
+/** A row with no driver goes on from the one above. A total shows later if it is another course. */
+function continueEntry(entry: ParsedEntry, more: ParsedEntry, { fields }: Columns): void {
+  entry.timeMs ??= more.timeMs;
+  entry.paxMs ??= more.paxMs;
+  const mayBeCourse = fields.session !== undefined || (entry.timeMs !== null && !fields.runNumber);
+  const earlier = mayBeCourse ? (entry.runs.at(-1)?.course ?? 1) : 0;
+  entry.runs.push(...more.runs.map(run => ({ ...run, course: run.course + earlier })));
 }
 
-/** For a sheet with a row for each run. */
-function joinRuns(listings: Listing[]): Listing[] {
+/** For a sheet with a row for each run, or for each day. */
+function joinRows(listings: readonly Listing[], { fields }: Columns): Listing[] {
+  const keyOf = ({ heading, classText, entry }: Listing): string =>
+    [heading, classText.toUpperCase(), entry.number, labelOf(entry.name)].join('\n');
+  const sessionOf = ({ row }: Listing): string => cellAt(row, fields.session);
+  const drivers = new Set(listings.map(keyOf)).size;
+  const outings = new Set(listings.map(listing => keyOf(listing) + sessionOf(listing))).size;
+  // Where each driver has one session, it is a heat and not a course.
+  const sessions = outings > drivers * 1.2 ? [...new Set(listings.map(sessionOf))] : [];
+  if (sessions.length === 0 && fields.runNumber === undefined) return [...listings];
+
   const joined = new Map<string, Listing>();
   for (const listing of listings) {
-    const { classText, entry } = listing;
-    const key = [classText.toUpperCase(), entry.number, labelOf(entry.name)].join('\n');
-    // A PAX time on such a row is one run's, not the entry's.
-    const first = joined.get(key) ?? { ...listing, entry: { ...entry, paxMs: null, runs: [] } };
-    first.entry.runs.push(...entry.runs);
-    joined.set(key, first);
+    const { entry } = listing;
+    const course = Math.max(1, sessions.indexOf(sessionOf(listing)) + 1);
+    const runs = entry.runs.map(run => ({ ...run, course }));
+    if (runs.length === 0 && entry.timeMs) {
+      runs.push({ course, rawMs: entry.timeMs, cones: 0, status: 'timed' });
+    }
+    const first = joined.get(keyOf(listing))?.entry;
+    // A PAX time or a total that differs between a driver's rows is one row's, not the entry's.
+    if (!first) joined.set(keyOf(listing), { ...listing, entry: { ...entry, paxMs: null, runs } });
+    else {
+      first.runs.push(...runs);
+      if (first.timeMs !== (entry.timeMs ?? first.timeMs)) first.timeMs = null;
+    }
   }
   return [...joined.values()];
 }
 
 /** A driver who changed class on the day is still listed, with no times, in the class they left. */
-function dropIdleTwins(listings: Listing[]): Listing[] {
+export function dropIdleTwins(listings: readonly Listing[]): Listing[] {
   const ran = new Set(
     listings.flatMap(({ entry }) => (hasTimes(entry) ? labelOf(entry.name) : [])),
   );

@@ -1,105 +1,111 @@
 import { hasTimes, type ParsedEvent } from '../../../sport/parsed-event';
-import { quoted } from '../../../sport/printable';
-import type { Answers } from '../../../sport/question';
+import { type Answers, Interview } from '../../../sport/question';
 import { FileRefusal } from '../../../sport/refusal';
 import { settleGroups } from '../indexed-groups';
+import { fieldColumns, runLabelOf } from '../labels';
 import { settleRunScoring } from '../run-scoring';
-import { readCsv } from '../table/csv';
 import { type Row, refusalAt } from '../table/table';
-import { readWorkbook } from '../table/workbook';
-import { classesOf } from './classes';
-import { type Columns, findColumns, headerMerit } from './columns';
-import { readDetails } from './details';
-import { type Listing, readListings } from './listings';
+import { classesOf, dropOverallPlaces } from './classes';
+import { cellAt, columnsOf } from './columns';
+import { readDetails, readTitles } from './details';
+import { type Layout, splitLayouts } from './layouts';
+import { dropIdleTwins, readListings } from './listings';
+import { settleRoles } from './settle-roles';
 
 const NO_HEADER =
-  'The file is not AXR or AXWare results, and has no header row with a Driver column and a Class ' +
-  'or time column. Export the results by class from the timing software, or use the spreadsheet ' +
-  'template.';
+  'The file has no header row with a Driver column and a Class or time column. Export the ' +
+  'results by class from the timing software, or use the spreadsheet template.';
 const POINTS_LABEL = /points|pts/;
 const EVENT_LABEL = /^(event|evt|round|rd|e)(no)?\d+/;
-
-/** Reads AXti.me and Pronto exports, MotorsportReg entry lists and plain spreadsheets. */
-export function readSheetText(text: string): ParsedEvent {
-  return readSheet(readCsv(text, headerMerit));
-}
-
-export async function readSheetWorkbook(bytes: Buffer): Promise<ParsedEvent> {
-  const [first, ...others] = (await readWorkbook(bytes)).filter(({ rows }) => findColumns(rows));
-  const event = readSheet(first?.rows ?? []);
-  for (const { name } of others) {
-    event.warnings.push(`Only the first sheet of entries is read. ${quoted(name)} is left out.`);
-  }
-  return event;
-}
+const RANKING_TITLE = /\b(pax|raw|index(ed)?)\b/i;
+const LIVE_TITLE = /\b(live|unofficial|provisional) (results|timing|standings)\b/i;
 
 export interface TableOptions {
-  /** As people call it. A plain sheet's is told from its header. */
+  /** As people call it. Given for a page or a printout, whose titles name its event. */
   format?: string;
   answers?: Answers;
 }
 
 /** Reads any table: titles, a header that may be repeated, class headings and entries. */
-export function readTable(rows: Row[], { format }: TableOptions = {}): ParsedEvent {
-  const event = readSheet(rows);
-  return { ...event, format: format ?? event.format };
-}
+export function readTable(rows: Row[], { format, answers = {} }: TableOptions = {}): ParsedEvent {
+  const interview = new Interview(answers);
+  const { above, layouts } = splitLayouts(rows, interview);
+  if (layouts.length === 0) throw new FileRefusal(NO_HEADER);
+  layouts.forEach(refusePointsTable);
+  const tables = layouts
+    .map((layout, before) => ({ layout, columns: columnsOf(settleRoles(layout, before + 1, interview)) }))
+    .filter(({ columns: { fields } }) => (fields.name ?? fields.lastName ?? fields.firstName) !== undefined);
+  interview.close();
+  const [first] = tables;
+  if (!first) throw new FileRefusal(NO_HEADER);
 
-function readSheet(rows: Row[]): ParsedEvent {
-  const columns = findColumns(rows);
-  if (!columns) throw new FileRefusal(NO_HEADER);
-  refusePointsTable(columns);
-  const warnings: string[] = [];
-  const listings = readListings(rows, columns, warnings);
-  if (listings.length > 0 && listings.every(({ classText }) => !classText)) {
-    throw refusalAt(columns.header, 'there is no Class column. Results are imported by class.');
+  const warnings = layouts
+    .filter(layout => !tables.some(table => table.layout === layout))
+    .map(({ header }) => `The table at line ${header.line} has no drivers, and is left out.`);
+  if (tables.some(({ columns }) => columns.indexedRuns)) {
+    warnings.push('Runs that are printed with the index in them are left out. The totals stand.');
+  }
+  const listings = dropIdleTwins(
+    tables.flatMap(({ layout, columns }) => readListings(layout, columns, warnings)),
+  );
+  const { header } = first.layout;
+  if (listings.length > 0 && listings.every(({ classText, heading }) => !classText && !heading)) {
+    throw refusalAt(header, 'there is no Class column. Results are imported by class.');
   }
   const started = listings.some(({ entry }) => hasTimes(entry));
-  if (!started) refuseUnreadResults(listings, columns);
+  if (!started && listings.some(({ entry }) => entry.position !== null)) {
+    throw refusalAt(header, 'there are places but no times. Add a Total column, or Run columns.');
+  }
 
-  const classes = classesOf(listings);
+  const classes = classesOf(listings, interview);
+  interview.close();
+  const titles = format ? above.map(({ cells }) => cells.join(' ')).join('\n') : '';
+  if (dropOverallPlaces(classes) && RANKING_TITLE.test(titles)) {
+    throw new FileRefusal('This is a ranking of the whole event. Import the results by class.');
+  }
   const entries = classes.flatMap(parsed => parsed.entries);
   if (entries.some(({ trophy }) => trophy)) for (const entry of entries) entry.trophy ??= false;
   else for (const entry of entries) entry.trophy = null;
   settleRunScoring(entries);
   settleGroups(classes);
 
-  const above = rows.filter(({ line }) => line < columns.header.line);
-  const entryRows = listings.map(({ row }) => row);
-  const details = readDetails(above, entryRows, columns);
-  const status = started ? (details.status ?? 'final') : 'scheduled';
-  return { format: formatOf(columns, started), ...details, status, classes, warnings };
+  const firstRows = new Set(first.layout.lines.map(({ row }) => row));
+  const entryRows = listings.map(({ row }) => row).filter(row => firstRows.has(row));
+  const details = readDetails(above, entryRows, first.columns);
+  const titled = readTitles(format ? above : []);
+  const named = format ?? formatOf(first.layout, started);
+  const blank = first.columns.runs.filter(({ time }) => !entryRows.some(row => cellAt(row, time)));
+  return {
+    format: named,
+    ...details,
+    name: details.name ?? titled.name,
+    ...(details.date === null && { date: titled.date, endDate: titled.endDate }),
+    status: started ? (details.status ?? (LIVE_TITLE.test(titles) ? 'live' : 'final')) : 'scheduled',
+    ...(details.status === 'final' && { saysFinal: true }),
+    // Timing programs print more run columns than an event uses.
+    ...(named === 'Spreadsheet' && blank.length > 0 && { blankRunColumns: blank.length }),
+    classes,
+    warnings,
+  };
 }
 
-function formatOf({ labels, fields }: Columns, started: boolean): string {
-  if (fields.runTriples !== undefined) return 'Pronto';
+function formatOf({ labels }: Layout, started: boolean): string {
+  if (fieldColumns(labels).runTriples !== undefined) return 'Pronto';
   if (labels.includes('bestindexed') && labels.includes('classrank')) return 'AXti.me';
-  return started ? 'Spreadsheet' : 'Entry list';
+  if (!started) return 'Entry list';
+  return labels.includes('rawpos') && labels.includes('pen1') ? 'AXWare export' : 'Spreadsheet';
 }
 
 /** Its Total is points, which would read as times. A points column beside real times is harmless. */
-function refusePointsTable({ labels, fields, runs }: Columns): void {
-  const hasRuns = runs.length > 0 || fields.runTriples !== undefined;
-  const namesTimes = labels.some(label => /time|^best(run|raw|lap)?$/.test(label));
+function refusePointsTable({ labels }: Layout): void {
+  const namesTimes = labels.some(label => /time|^best(run|raw|lap)?$/.test(label) || runLabelOf(label));
+  const { total, time } = fieldColumns(labels);
   const hasPoints =
     labels.some(label => EVENT_LABEL.test(label)) ||
-    (fields.total === undefined && labels.some(label => POINTS_LABEL.test(label)));
-  if (hasPoints && !hasRuns && !namesTimes) {
+    ((total ?? time) === undefined && labels.some(label => POINTS_LABEL.test(label)));
+  if (hasPoints && !namesTimes) {
     throw new FileRefusal(
       "This is a season points table. Import each event's results by class instead.",
     );
-  }
-}
-
-/** Results whose times were not found must not pass for an entry list. */
-function refuseUnreadResults(listings: readonly Listing[], { header }: Columns): void {
-  const looksTimed = (at: number): boolean =>
-    listings.some(({ row }) => /^[\d:]{2,5}[.,]\d{3}\b/.test(row.cells[at] ?? ''));
-  const unread = header.cells.find((_, at) => looksTimed(at));
-  if (unread !== undefined) {
-    throw refusalAt(header, `name the column ${quoted(unread)} Total, or Run 1, Run 2 and so on.`);
-  }
-  if (listings.some(({ entry }) => entry.position !== null)) {
-    throw refusalAt(header, 'there are places but no times. Add a Total column, or Run columns.');
   }
 }

@@ -1,18 +1,23 @@
-import type { Run } from '@autocross/rules/run';
-import { quoted } from '../../../sport/printable';
-import { parseRun } from '../run-text';
-import { type Row, refusalAt } from '../table/table';
+import { CONE_MS } from '@autocross/rules/run';
+import type { ParsedRun } from '../../../sport/parsed-event';
+import { readRun } from '../run-text';
+import type { Row } from '../table/table';
 import { type Columns, type RunColumns, cellAt } from './columns';
+import { countIn } from './shapes';
 
-/** What a spreadsheet makes of a time: 0:01:02.345, or 50.123 s. */
-export function plainTime(text: string): string {
-  return text.replace(/^0?0:(?=\d\d:)/, '').replace(/(?<=\d) ?s(ec)?$/i, '');
-}
+const BETWEEN_RUNS = /\s*;\s*|,\s+|\s{2,}(?![\s+(])/;
+const BETWEEN_SPACED_RUNS = /(?<!\+) (?=[[(]?\d+[.,:]\d\d|(?:dn[fs]|off|rrn)\b)/i;
 
-export function readRuns(row: Row, columns: Columns): Run[] {
+export function readRuns(row: Row, columns: Columns): ParsedRun[] {
   const { runTriples } = columns.fields;
   const runs = runTriples === undefined ? columns.runs : triples(row, columns, runTriples);
-  return runs.flatMap(run => readRun(row, run) ?? []);
+  return runs.flatMap(run => {
+    const cell = cellAt(row, run.time);
+    const isList = /\d[.,]\d\d.*[ ;]\d+[.,:]\d\d|;/.test(cell);
+    if (!isList) return withPenalties(cell, row, run) ?? [];
+    const texts = cell.split(BETWEEN_RUNS.test(cell) ? BETWEEN_RUNS : BETWEEN_SPACED_RUNS);
+    return texts.flatMap(text => readRun(text, run.course) ?? []);
+  });
 }
 
 /** Pronto has one header cell, and under it any number of time, cones and penalty triples. */
@@ -20,30 +25,24 @@ function triples(row: Row, { fields }: Columns, start: number): RunColumns[] {
   const firstDay = Number(cellAt(row, fields.firstDayRuns) || Infinity);
   return Array.from({ length: Math.ceil((row.cells.length - start) / 3) }, (_, earlier) => {
     const time = start + earlier * 3;
-    return { course: earlier < firstDay ? 1 : 2, time, penalties: [time + 1, time + 2] };
+    const penalties = [time + 1, time + 2].map(at => ({ at, role: 'penalty' as const }));
+    return { course: earlier < firstDay ? 1 : 2, number: earlier + 1, time, penalties };
   });
 }
 
-function readRun(row: Row, { course, time, penalties }: RunColumns): Run | null {
-  const isZero = (text: string): boolean => /^[0.,]*$/.test(text);
-  const printed = plainTime(cellAt(row, time));
-  const marks = penalties
-    .map(at => cellAt(row, at).replace(/^\+|[.,]0+$/g, ''))
-    .filter(mark => !isZero(mark) && !/^(ok|clean)$/i.test(mark));
-  const words = marks.filter(mark => !/^\d+$/.test(mark));
-  if (isZero(printed) && words.length === 0) return null;
-
-  const run = isZero(printed)
-    ? { course, rawMs: null, cones: 0, status: 'timed' as const }
-    : parseRun(printed, course);
-  if (!run) throw refusalAt(row, `${quoted(printed)} is not a run. Write 50.123, 50.123+1 or DNF.`);
-  for (const mark of marks) {
-    const penalty = parseRun(`1+${mark}`, course);
-    if (!penalty) {
-      throw refusalAt(row, `${quoted(mark)} is not a penalty. Write a count of cones, or DNF.`);
-    }
-    run.cones = Math.max(run.cones, penalty.cones);
-    if (penalty.status !== 'timed') run.status = penalty.status;
-  }
+function withPenalties(cell: string, row: Row, { course, penalties }: RunColumns): ParsedRun | null {
+  let addedMs = 0;
+  const marks = penalties.map(({ at, role }) => {
+    const mark = cellAt(row, at);
+    const count = countIn(mark);
+    if (count === null) return mark;
+    const penaltyMs = count * (role === 'penalty' || role === 'conesIncluded' ? CONE_MS : 1000);
+    // A second that makes no whole cone stays in the time.
+    const cones = Math.floor(penaltyMs / CONE_MS);
+    addedMs += (role.endsWith('Included') ? 0 : penaltyMs) - cones * CONE_MS;
+    return String(cones);
+  });
+  const run = readRun(cell, course, ...marks);
+  if (run?.rawMs) run.rawMs += addedMs;
   return run;
 }

@@ -1,4 +1,3 @@
-import { foldedWords } from '@autocross/rules/fold';
 import { clipped, LIMITS, refuseOver } from '../../../sport/limits';
 import { FileRefusal } from '../../../sport/refusal';
 
@@ -7,6 +6,8 @@ export interface Row {
   /** From 1, as an editor or a spreadsheet numbers it. */
   line: number;
   cells: string[];
+  /** How many cells were printed, with the blank ones at its end. */
+  width: number;
 }
 
 /** `5.1204E+01`. A car's number, such as 1E2, has neither the point nor the sign. */
@@ -26,12 +27,13 @@ export function toRow(line: number, printed: readonly string[]): Row | null {
   const cells = printed.map(cellOf);
   cells.length = cells.findLastIndex(Boolean) + 1;
   refuseOver(LIMITS.columns, cells.length, `columns on line ${line}`);
-  return cells.length > 0 ? { line, cells } : null;
+  return cells.length > 0 ? { line, cells, width: printed.length } : null;
 }
 
-/** A label without case, spacing or punctuation: "Member #" is "memberno". */
-export function labelOf(cell: string): string {
-  return foldedWords(cell.slice(0, 80).replace(/#/g, ' no ')).join('');
+export function linesOf(text: string): string[] {
+  const lines = text.trimEnd().split(/\r{0,2}\n|\r/, LIMITS.rows + 1);
+  refuseOver(LIMITS.rows, lines.length, 'rows');
+  return lines;
 }
 
 export function refusalAt({ line }: Row, cause: string): FileRefusal {
