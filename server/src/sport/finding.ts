@@ -8,6 +8,8 @@ export type FindingCode =
   | 'two-winners'
   /** A PAX time that its time and index do not give. */
   | 'pax-against-index'
+  /** A PAX time whose index is not that of the other cars of its class. */
+  | 'index-within-class'
   | 'odd-name';
 
 /** Where a file contradicts itself. It stands as printed. */

@@ -12,7 +12,7 @@ export function looksLikeCar(text: string): boolean {
 export function looksLikeName(text: string): boolean {
   return (
     /\p{L}/u.test(text) &&
-    !/(^|[\s#])\d+([.,]\d+)?($|\s)|\d\d/.test(text) &&
+    !/^\d|#\d|\d[.,]\d|\S \S+ \d+$/.test(text) &&
     !looksLikeCar(text) &&
     !(text.length < 6 && text.length > 1 && isNationalClass(text))
   );

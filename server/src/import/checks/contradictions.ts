@@ -10,6 +10,8 @@ import type { Check, Tested } from './run-check';
 const INDEX_WITHIN = 0.001;
 /** With the factors that clubs add for tyres and novices. */
 const IMPLIED_INDEX = { least: 0.6, most: 1.05 };
+/** Some clubs multiply a group's index, to keep it out of the overall ranking. */
+const HANDICAP = 2;
 
 export const CHECKS: readonly Check[] = [
   {
@@ -31,6 +33,12 @@ export const CHECKS: readonly Check[] = [
     remedy: 'Check the labels of the time, index and PAX time columns.',
   },
   {
+    code: 'index-within-class',
+    test: testOneIndex,
+    failure: "the PAX time has another index than the rest of the car's class",
+    remedy: 'Check that every run and its cones are labelled, and that the classes are right.',
+  },
+  {
     code: 'two-winners',
     test: testWinners,
     failure: 'first place is shared by different times',
@@ -45,9 +53,10 @@ export const CHECKS: readonly Check[] = [
 ];
 
 function testNames({ entries }: ParsedClass): Tested[] {
-  return entries
-    .filter(({ name }) => name)
-    .map(entry => ({ entry, fault: looksLikeName(entry.name) ? null : 'this is hardly a name' }));
+  return entries.map(entry => {
+    if (looksLikeName(entry.name)) return { entry, fault: null };
+    return { entry, fault: entry.name ? 'this is hardly a name' : 'the name is blank' };
+  });
 }
 
 function testTotals({ entries }: ParsedClass): Tested[] {
@@ -63,14 +72,14 @@ function testTotals({ entries }: ParsedClass): Tested[] {
 
 const timeOf = ({ timeMs, runs }: ParsedEntry): number | null => timeMs ?? totalMs(runs);
 
-function testPaxTimes({ entries, counted }: ParsedClass): Tested[] {
+function testPaxTimes({ entries, counted, indexed }: ParsedClass): Tested[] {
   return entries.flatMap(entry => {
     const { timeMs, paxMs, index, runs } = entry;
     const time = paxMs === null ? null : timeOf(entry);
     if (!counted || paxMs === null || time === null) return [];
     const gives = (ms: number): boolean =>
       index === null
-        ? paxMs >= ms * IMPLIED_INDEX.least && paxMs <= ms * IMPLIED_INDEX.most
+        ? paxMs >= ms * IMPLIED_INDEX.least && (paxMs <= ms * IMPLIED_INDEX.most || (indexed && paxMs > ms * HANDICAP))
         : // Some programs index the time alone, and add the cones afterwards.
           [0, ...runs.map(({ cones }) => cones * CONE_MS)].some(
             added => Math.abs((paxMs - added) / (ms - added) - index) < INDEX_WITHIN,
@@ -80,6 +89,26 @@ function testPaxTimes({ entries, counted }: ParsedClass): Tested[] {
     if (fits) return { entry, fault: null };
     const factor = index === null ? 'any index' : formatIndex(index);
     return { entry, fault: `${formatTime(time)} at ${factor} is not ${formatTime(paxMs)}` };
+  });
+}
+
+/** Where no index is printed, cars of one class must still imply the same one. */
+function testOneIndex({ entries, counted, indexed }: ParsedClass): Tested[] {
+  const byCarClass = new Map<string | null, { entry: ParsedEntry; implied: number }[]>();
+  for (const entry of counted ? entries : []) {
+    const { carClass, index, paxMs, status } = entry;
+    const time = paxMs === null || index !== null ? null : timeOf(entry);
+    if (!paxMs || !time || (indexed && !carClass) || (status ?? 'finished') !== 'finished') continue;
+    const one = { entry, implied: paxMs / time };
+    if (one.implied < IMPLIED_INDEX.most && !byCarClass.get(carClass)?.push(one)) byCarClass.set(carClass, [one]);
+  }
+  return [...byCarClass.values()].flatMap(cars => {
+    const usual = cars.map(({ implied }) => implied).sort((a, b) => a - b)[cars.length >> 1]!;
+    return cars.slice(cars.length > 1 ? 0 : 1).map(({ entry, implied }) => {
+      const differs = Math.abs(implied - usual) > INDEX_WITHIN;
+      const both = `the index works out at ${implied.toFixed(3)}, and others' at ${usual.toFixed(3)}`;
+      return { entry, fault: differs ? both : null };
+    });
   });
 }
 

@@ -30,8 +30,8 @@ export function runCheck(
 ): Finding[] {
   const outcomes = classes.map(parsed => {
     const tested = test(parsed);
-    const findings = tested.flatMap(({ entry: { name }, fault }): Finding[] => {
-      const message = `Class ${parsed.code}, ${name}: ${fault}.`;
+    const findings = tested.flatMap(({ entry: { name, number }, fault }): Finding[] => {
+      const message = `Class ${parsed.code}, ${name || `car ${number}`}: ${fault}.`;
       return fault === null ? [] : [{ code, classCode: parsed.code, name, message }];
     });
     return { findings, tested: tested.length, where: ` of class ${parsed.code}` };

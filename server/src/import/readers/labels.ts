@@ -50,7 +50,7 @@ const UNIT = /(?<=time|total|best|raw|\d)(sec|secs|seconds)$|(?<=total|best|raw|
 const COURSE = '(?:(?:day|d|course|c|session|heat|set)([1-9]))?';
 const RUN = new RegExp(`^${COURSE}(?:runs?|r|times?|t|heat|lap)(?:no)?(\\d+)(?:time|raw)?$`);
 const ORDINAL_RUN = new RegExp(`^${COURSE}(\\d+)(?:st|nd|rd|th)run$`);
-const RUNS = new RegExp(`^${COURSE}(?:runs|times|runtimes)$`);
+const RUNS = new RegExp(`^${COURSE}(?:runs|times|runtimes|rawtimes)$`);
 const PENALTY = '(?:pen|penalty|penalties|cones?|status)';
 const PENALTY_AFTER = new RegExp(`^${COURSE}(?:run|r)(?:no)?(\\d+)${PENALTY}$`);
 const PENALTY_BEFORE = new RegExp(`^${COURSE}${PENALTY}(?:run|r)?(\\d*)$`);

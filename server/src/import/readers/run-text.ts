@@ -56,7 +56,10 @@ export function readRun(text: string, course: number, ...penalties: string[]): P
     cones: 0,
     status: 'timed',
   };
-  if (hasTime && run.rawMs === null) run.oddMark = cell;
+  // A slip inside the time itself, as in 5O.123, leaves no time to trust.
+  if (hasTime && (run.rawMs === null || /^[^\s+(]*[.,:]\d|^[a-z]+\d+$/i.test(rest) && !/\.\d{3}$/.test(time))) {
+    return { ...run, rawMs: null, oddMark: cell };
+  }
 
   for (const mark of [rest, ...penalties].flatMap(marksIn)) {
     const [, cones, gates] = CONES.exec(mark) ?? [];

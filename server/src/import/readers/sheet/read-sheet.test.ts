@@ -107,14 +107,32 @@ it("reads a workbook's first sheet of entries, with Excel's dates and times", as
   expect(warnings).toEqual(['Only the first sheet of entries is read. "Raw" is left out.']);
 });
 
+it('reads a workbook with empty formatted rows, and a note beside the table', async () => {
+  const row = (line: number, ...texts: string[]) => {
+    const cells = texts.map((text, at) => `<c r="${'ABCD'[at]}${line}" t="str"><v>${text}</v></c>`);
+    return `<row r="${line}">${cells.join('') || `<c r="A${line}" s="1"/>`}</row>`;
+  };
+  const rows = [row(1, 'Class', 'Driver', 'Total'), row(2, 'V', 'Ann Lee', '50.1', 'see steward')];
+  const Results = [...rows, row(3), row(30_000), row(1_048_576)].join('');
+  expect(await standings(workbook({ Results }))).toEqual([
+    ['V', 1, 'Ann Lee', 50.1, null],
+  ]);
+});
+
+it('takes a space after a closing quote for nothing', async () => {
+  expect(await standings('Class,Driver,Total\nV,"Lee, Ann" ,50')).toEqual([
+    ['V', 1, 'Lee, Ann', 50, null],
+  ]);
+});
+
 it.each([
-  ['Class,Driver,Run 1\r\r\n\r\r\nAS,Ann Lee,5O.1', 'Line 3: "5O.1" is not a run.'],
-  ['Class,Driver,Total\nAS,Ann Lee,#REF!', 'Line 2: "#REF!" is not a time.'],
-  ['Class,Driver,Run 1,Cones\nAS,Ann Lee,50,lots', 'Line 2: "lots" is not a penalty.'],
+  ['Class,Driver,Run 1\r\r\n\r\r\nAS,Ann Lee,5O.1', '"5O.1" is not a time or a known penalty (Class AS, Ann Lee)'],
+  ['Class,Driver,Total\nAS,Ann Lee,#REF!', '"#REF!" is not a time'],
+  ['Class,Driver,Run 1,Cones\nAS,Ann Lee,50,lots', '"lots" is not a time or a known penalty'],
   ['Class,Driver,Total\nAS,Ann Lee,50,123', 'Line 2: the row has more cells than the header.'],
   ['Class,Driver,Total\nAS,"Ann Lee,50\nAS,Bo,51', 'Line 2: a quotation mark'],
   ['Driver,Total\nAnn Lee,50', 'Line 1: there is no Class column.'],
-  ['Class,Driver,Zeit\nAS,Ann Lee,50.123', 'name the column "Zeit" Total'],
+  ['Class,Driver,Zeit\nAS,Ann Lee,50.123', 'Line 1: what is column 3 ("Zeit"), with "50.123"?'],
   ['Pos,Class,Driver\n1,AS,Ann Lee', 'places but no times'],
   ['Date,05/06/2026\nClass,Driver,Total\nAS,A,50', 'Line 1: the day, month and year'],
   ['Level,galactic\nClass,Driver,Total\nAS,A,50', 'should be one of local, regional'],

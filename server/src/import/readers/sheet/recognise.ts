@@ -4,7 +4,7 @@ import { looksLikeCar, looksLikeName } from '../../../sport/looks-like';
 import { fieldOf, runLabelOf } from '../labels';
 import { isBlank, readRun, runStatusOf } from '../run-text';
 import { type Column, isPenaltyRole, type Role, runBefore, withRole } from './roles';
-import { countIn, fitsTimes, isClass, isGroupWord, isPenalty, isTime, mostly, PLACE } from './shapes';
+import { countIn, fitsTimes, isClass, isGroupWord, isPenalty, isTime, mostly, PLACE, TIME_ONLY } from './shapes';
 
 /** What a column's cells suggest. Unless it is sure, the operator is asked. */
 export interface Guess {
@@ -143,11 +143,20 @@ const recogniseGroup: Recogniser = (column, columns) => {
   if (!withRole(columns, 'run', 'time', 'total')) return namesGroups ? perhaps('group') : null;
   if (!isLabelled && !namesGroups) return null;
 
-  const places = withRole(columns, 'position')?.texts.map(text => placeIn(text)) ?? [];
-  const winners = classes.texts.filter((_, line) => places[line] === 1);
-  if (winners.length < 2) return perhaps('group');
-  const placed = new Set(classes.texts.filter((_, line) => places[line]));
-  const oneWinnerEach = winners.length === placed.size && new Set(winners).size === placed.size;
-  if (oneWinnerEach) return column.filled.some(text => /^(to|time ?only)$/i.test(text)) ? perhaps('group') : null;
-  return { role: 'group', sure: isLabelled };
+  const places = withRole(columns, 'position')?.texts.map(text => placeIn(text)) ?? placesByGap(columns);
+  const wins = new Map<string, number>();
+  classes.texts.forEach((code, line) => {
+    if (places[line]) wins.set(code, (wins.get(code) ?? 0) + Number(places[line] === 1));
+  });
+  const winners = places.filter(place => place === 1).length;
+  const broken = [...wins.values()].filter(count => count !== 1).length;
+  if (winners < 2 || (broken === 0 && values.some(text => TIME_ONLY.test(text)))) return perhaps('group');
+  return broken === 0 ? null : { role: 'group', sure: isLabelled && broken > 1 };
 };
+
+/** With no places printed, a gap to first still tells a winner from the rest. */
+function placesByGap(columns: readonly Column[]): number[] {
+  const total = withRole(columns, 'total', 'time');
+  const gaps = withRole(columns, 'gapToFirst')?.texts ?? [];
+  return gaps.map((gap, line) => (msAt(total, line) ? (/[1-9]/.test(gap) ? 2 : 1) : 0));
+}
