@@ -5,11 +5,19 @@ import { readEvent } from './read-event';
 const NAMES = 'Ann Bo Cy Dee Eli Flo Gus Hal Ida Jo'.split(' ').map(first => `${first} Lee`);
 /** Ten entries of one class. `row` gives the cells after the class and the name. */
 const sheet = (labels: string, row: (time: number, at: number) => unknown[]) =>
-  [`Class,Driver,${labels}`, ...NAMES.map((name, at) => `AS,${name},${row(50.5 + at, at)}`)].join('\n');
+  [`Class,Driver,${labels}`, ...NAMES.map((name, at) => `AS,${name},${row(50.5 + at, at)}`)].join(
+    '\n',
+  );
 
 describe.each<[string, (isWrong: (at: number) => boolean) => string]>([
-  ['total-against-runs', bad => sheet('Run 1,Total', (time, at) => [time, time + (bad(at) ? 0.3 : 0)])],
-  ['place-against-time', bad => sheet('Pos,Total', (time, at) => [at + 1, bad(at) ? time - 1.2 : time])],
+  [
+    'total-against-runs',
+    bad => sheet('Run 1,Total', (time, at) => [time, time + (bad(at) ? 0.3 : 0)]),
+  ],
+  [
+    'place-against-time',
+    bad => sheet('Pos,Total', (time, at) => [at + 1, bad(at) ? time - 1.2 : time]),
+  ],
   ['two-winners', bad => sheet('Pos,Total', (time, at) => [bad(at) ? 1 : at + 1, time])],
   [
     'pax-against-index',
@@ -21,7 +29,11 @@ describe.each<[string, (isWrong: (at: number) => boolean) => string]>([
   ],
   [
     'odd-name',
-    bad => NAMES.reduce((text, name, at) => (bad(at) ? text.replace(name, '') : text), sheet('Total', time => [time])),
+    bad =>
+      NAMES.reduce(
+        (text, name, at) => (bad(at) ? text.replace(name, '') : text),
+        sheet('Total', time => [time]),
+      ),
   ],
 ])('%s', (code, damaged) => {
   it('stands with a warning in one entry', async () => {
@@ -64,7 +76,13 @@ describe('an unknown mark', () => {
   it('is one question, however often it is printed', async () => {
     expect(await questionsOf(file)).toMatchObject([{ id: 'mark-g', guess: 'dnf' }]);
     expect((await standings(file, { 'mark-g': 'dnf' }))[0]).toEqual(['V', 1, 'Bo Diaz', 51, null]);
-    expect((await standings(file, { 'mark-g': 'nothing' }))[0]).toEqual(['V', 1, 'Ann Lee', 49.1, null]);
+    expect((await standings(file, { 'mark-g': 'nothing' }))[0]).toEqual([
+      'V',
+      1,
+      'Ann Lee',
+      49.1,
+      null,
+    ]);
   });
 
   it('is settled by a printed total', async () => {

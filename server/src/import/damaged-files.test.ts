@@ -25,7 +25,10 @@ const SCORED = /^(Run \d|Cones \d|Total|PAX time)$/;
 function goodSheet(seed: number, [places, totals, pax, conesApart]: boolean[]): Column[] {
   const roll = randomInt.source(randomLcg(seed));
   const entries = CLASSES.map((code, at) => {
-    const runs = [1, 2, 3].map(() => ({ ms: roll(45_000, 55_000)(), cones: [0, 0, 0, 1, 1, 2][roll(6)()]! }));
+    const runs = [1, 2, 3].map(() => ({
+      ms: roll(45_000, 55_000)(),
+      cones: [0, 0, 0, 1, 1, 2][roll(6)()]!,
+    }));
     const ms = Math.min(...runs.map(run => run.ms + run.cones * 2000));
     const indexed = paxMs(ms, INDEXES.get(code.slice(-2))!);
     const [group, score] = code.includes('-') ? ['N', indexed] : [code, ms];
@@ -37,7 +40,11 @@ function goodSheet(seed: number, [places, totals, pax, conesApart]: boolean[]): 
   });
   return [
     places &&
-      column('Pos', own => entries.filter(other => other.group === own.group && other.score < own.score).length + 1),
+      column(
+        'Pos',
+        own =>
+          entries.filter(other => other.group === own.group && other.score < own.score).length + 1,
+      ),
     column('Class', ({ code }) => code),
     column('Number', ({ at }) => 7 + at * 11),
     column('Driver', ({ at }) => `${FIRST[at % 8]} ${LAST[at >> 3]}`),
@@ -93,18 +100,24 @@ const DAMAGES: Record<string, (columns: Column[], a: number, b: number) => void>
     const classes = named(columns, 'Class')!;
     const cells = classes.cells.map(code => (code.includes('-') ? 'N' : b % 2 ? 'Open' : ''));
     classes.cells = classes.cells.map(code => code.slice(-2));
-    columns.splice(a % columns.length, 0, { label: ['Group', 'Category', 'Series'][b % 3]!, cells });
+    columns.splice(a % columns.length, 0, {
+      label: ['Group', 'Category', 'Series'][b % 3]!,
+      cells,
+    });
   },
   indexedTotals(columns, _, b) {
     const [total, classes] = [named(columns, 'Total'), named(columns, 'Class')!];
     total?.cells.forEach((text, at) => {
       const code = classes.cells[at]!;
       if (b % 2 && !code.includes('-')) return;
-      total.cells[at] = formatTime(paxMs(Math.round(Number(text) * 1000), INDEXES.get(code.slice(-2))!));
+      total.cells[at] = formatTime(
+        paxMs(Math.round(Number(text) * 1000), INDEXES.get(code.slice(-2))!),
+      );
     });
   },
   doubledRow(columns, a) {
-    for (const { cells } of columns) cells.splice(a % CLASSES.length, 0, cells[a % CLASSES.length]!);
+    for (const { cells } of columns)
+      cells.splice(a % CLASSES.length, 0, cells[a % CLASSES.length]!);
   },
 };
 
@@ -115,12 +128,19 @@ function rowsOf(columns: Column[]) {
 
 const PRINTERS: Record<string, (columns: Column[]) => string> = {
   csv: columns => rowsOf(columns).join('\n'),
-  html: columns => `<table>${rowsOf(columns).map(row => `<tr><td>${row.join('<td>')}`).join('')}`,
+  html: columns =>
+    `<table>${rowsOf(columns)
+      .map(row => `<tr><td>${row.join('<td>')}`)
+      .join('')}`,
   text(columns) {
-    const widths = columns.map(({ label, cells }) => Math.max(...[label, ...cells].map(text => text.length)));
+    const widths = columns.map(({ label, cells }) =>
+      Math.max(...[label, ...cells].map(text => text.length)),
+    );
     const padded = (text: string, at: number) =>
       SCORED.test(columns[at]!.label) ? text.padStart(widths[at]!) : text.padEnd(widths[at]!);
-    return rowsOf(columns).map(row => row.map(padded).join('  ')).join('\n');
+    return rowsOf(columns)
+      .map(row => row.map(padded).join('  '))
+      .join('\n');
   },
 };
 
@@ -138,17 +158,28 @@ it.each(Object.keys(DAMAGES))('a sheet gives the same results or a question: %s'
   const pick = fc.noBias(fc.nat(999));
   const flags = fc.array(fc.noBias(fc.boolean()), { minLength: 4, maxLength: 4 });
   const printer = fc.constantFrom(...Object.keys(PRINTERS));
-  const property = fc.asyncProperty(pick, flags, printer, pick, pick, async (seed, has, format, a, b) => {
-    const columns = goodSheet(seed, has);
-    const expected = await resultsOf(PRINTERS[format]!(columns));
-    expect(expected).toHaveLength(CLASSES.length);
-    DAMAGES[damage]!(columns, a, b);
-    const file = PRINTERS[format]!(columns);
-    const read = await resultsOf(file).catch(error => {
-      if (error instanceof FileRefusal) return expected;
-      throw error;
-    });
-    expect(read, file).toEqual(expected);
+  const property = fc.asyncProperty(
+    pick,
+    flags,
+    printer,
+    pick,
+    pick,
+    async (seed, has, format, a, b) => {
+      const columns = goodSheet(seed, has);
+      const expected = await resultsOf(PRINTERS[format]!(columns));
+      expect(expected).toHaveLength(CLASSES.length);
+      DAMAGES[damage]!(columns, a, b);
+      const file = PRINTERS[format]!(columns);
+      const read = await resultsOf(file).catch(error => {
+        if (error instanceof FileRefusal) return expected;
+        throw error;
+      });
+      expect(read, file).toEqual(expected);
+    },
+  );
+  await fc.assert(property, {
+    seed: 13,
+    numRuns: Number(process.env.FUZZ_RUNS ?? 40),
+    endOnFailure: true,
   });
-  await fc.assert(property, { seed: 13, numRuns: Number(process.env.FUZZ_RUNS ?? 40), endOnFailure: true });
 });

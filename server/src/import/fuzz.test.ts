@@ -74,7 +74,12 @@ it.each([
   ['entry list', Buffer.from(sample('entry-list.csv'))],
   ['spreadsheet', Buffer.from(TEMPLATE)],
   ['fixed-width', Buffer.from(sample('plain-table.txt'))],
-  ['HTML table', Buffer.from(`<table><tr><td>${TEMPLATE.replaceAll('\n', '<tr><td>').replace(/,(?! )/g, '<td>')}`)],
+  [
+    'HTML table',
+    Buffer.from(
+      `<table><tr><td>${TEMPLATE.replaceAll('\n', '<tr><td>').replace(/,(?! )/g, '<td>')}`,
+    ),
+  ],
   ['workbook', workbook({ Results: SHEET_XML })],
 ])('reads or refuses a damaged %s file', (_, bytes) => fuzz(bytes, readAndScore));
 

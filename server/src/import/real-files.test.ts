@@ -35,7 +35,9 @@ describe.runIf(existsSync(KEY))("clubs' own files", () => {
 
   it('keeps every entry of every national event', async () => {
     // One file prints four classes twice.
-    for (const file of readdirSync(join(REAL_RESULTS, 'national')).filter(name => !/^1998-SCCA/.test(name))) {
+    for (const file of readdirSync(join(REAL_RESULTS, 'national')).filter(
+      name => !/^1998-SCCA/.test(name),
+    )) {
       const bytes = read('national', file);
       const { results } = await inspect(bytes);
       expect(results.length, file).toBe(`${bytes}`.match(/"carNumber"/g)?.length);
@@ -55,32 +57,38 @@ interface Printed {
   runs: [number, number][] | null;
 }
 
-describe.runIf(existsSync(CLUB_KEY))("clubs' own sheets, with each guess taken as the answer", () => {
-  const key = existsSync(CLUB_KEY) ? JSON.parse(readFileSync(CLUB_KEY, 'utf8')) : {};
-  const letters = (name: string) => name.toLowerCase().replace(/\P{L}/gu, '');
+describe.runIf(existsSync(CLUB_KEY))(
+  "clubs' own sheets, with each guess taken as the answer",
+  () => {
+    const key = existsSync(CLUB_KEY) ? JSON.parse(readFileSync(CLUB_KEY, 'utf8')) : {};
+    const letters = (name: string) => name.toLowerCase().replace(/\P{L}/gu, '');
 
-  it.each(Object.keys(key).filter(name => /^(arizona|minnesota|small)/.test(name)))('%s', async file => {
-    const bytes = readFileSync(join(CLUB_FILES, file));
-    const answers: Record<string, string> = {};
-    for (let open; (open = await questionsOf(bytes, answers)).length > 0; ) {
-      for (const { id, guess, message } of open) answers[id] = guess ?? expect.fail(message);
-    }
-    const { results } = await inspect(bytes, answers);
-    const pairs = new Set<string>();
-    const printed: Printed[] = key[file].readOrRefuse ?? key[file];
-    for (const { name, group, position, time, paxTime, runs } of printed) {
-      const found = results.find(
-        result =>
-          letters(result.name) === letters(name) &&
-          (paxTime ? result.paxTime === paxTime : result.time === (time ?? result.time)),
-      );
-      expect(found, name).toMatchObject(position ? { position } : {});
-      const timed = found!.runs.flatMap(({ raw, cones, dnf }) => (dnf ? [] : [[raw, cones]]));
-      if (runs) expect(timed.sort(), name).toEqual(runs.toSorted());
-      pairs.add(`${group} as ${found!.classCode}`);
-    }
-    const groups = new Set(printed.map(({ group }) => group));
-    const codes = new Set([...pairs].map(pair => pair.split(' as ')[1]));
-    expect([pairs.size, codes.size], [...pairs].join()).toEqual([groups.size, groups.size]);
-  });
-});
+    it.each(Object.keys(key).filter(name => /^(arizona|minnesota|small)/.test(name)))(
+      '%s',
+      async file => {
+        const bytes = readFileSync(join(CLUB_FILES, file));
+        const answers: Record<string, string> = {};
+        for (let open; (open = await questionsOf(bytes, answers)).length > 0;) {
+          for (const { id, guess, message } of open) answers[id] = guess ?? expect.fail(message);
+        }
+        const { results } = await inspect(bytes, answers);
+        const pairs = new Set<string>();
+        const printed: Printed[] = key[file].readOrRefuse ?? key[file];
+        for (const { name, group, position, time, paxTime, runs } of printed) {
+          const found = results.find(
+            result =>
+              letters(result.name) === letters(name) &&
+              (paxTime ? result.paxTime === paxTime : result.time === (time ?? result.time)),
+          );
+          expect(found, name).toMatchObject(position ? { position } : {});
+          const timed = found!.runs.flatMap(({ raw, cones, dnf }) => (dnf ? [] : [[raw, cones]]));
+          if (runs) expect(timed.sort(), name).toEqual(runs.toSorted());
+          pairs.add(`${group} as ${found!.classCode}`);
+        }
+        const groups = new Set(printed.map(({ group }) => group));
+        const codes = new Set([...pairs].map(pair => pair.split(' as ')[1]));
+        expect([pairs.size, codes.size], [...pairs].join()).toEqual([groups.size, groups.size]);
+      },
+    );
+  },
+);

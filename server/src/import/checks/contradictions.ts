@@ -19,6 +19,7 @@ export const CHECKS: readonly Check[] = [
     test: testNames,
     failure: "the driver's column does not hold a name",
     remedy: 'Label the column of names Driver, and keep numbers and cars out of it.',
+    byFileOnly: true,
   },
   {
     code: 'total-against-runs',
@@ -79,7 +80,8 @@ function testPaxTimes({ entries, counted, indexed }: ParsedClass): Tested[] {
     if (!counted || paxMs === null || time === null) return [];
     const gives = (ms: number): boolean =>
       index === null
-        ? paxMs >= ms * IMPLIED_INDEX.least && (paxMs <= ms * IMPLIED_INDEX.most || (indexed && paxMs > ms * HANDICAP))
+        ? paxMs >= ms * IMPLIED_INDEX.least &&
+          (paxMs <= ms * IMPLIED_INDEX.most || (indexed && paxMs > ms * HANDICAP))
         : // Some programs index the time alone, and add the cones afterwards.
           [0, ...runs.map(({ cones }) => cones * CONE_MS)].some(
             added => Math.abs((paxMs - added) / (ms - added) - index) < INDEX_WITHIN,
@@ -98,9 +100,11 @@ function testOneIndex({ entries, counted, indexed }: ParsedClass): Tested[] {
   for (const entry of counted ? entries : []) {
     const { carClass, index, paxMs, status } = entry;
     const time = paxMs === null || index !== null ? null : timeOf(entry);
-    if (!paxMs || !time || (indexed && !carClass) || (status ?? 'finished') !== 'finished') continue;
+    if (!paxMs || !time || (indexed && !carClass) || (status ?? 'finished') !== 'finished')
+      continue;
     const one = { entry, implied: paxMs / time };
-    if (one.implied < IMPLIED_INDEX.most && !byCarClass.get(carClass)?.push(one)) byCarClass.set(carClass, [one]);
+    if (one.implied < IMPLIED_INDEX.most && !byCarClass.get(carClass)?.push(one))
+      byCarClass.set(carClass, [one]);
   }
   return [...byCarClass.values()].flatMap(cars => {
     const usual = cars.map(({ implied }) => implied).sort((a, b) => a - b)[cars.length >> 1]!;

@@ -14,6 +14,8 @@ export interface Check {
   /** Reads after "In 12 of 40 entries". */
   failure: string;
   remedy: string;
+  /** Set where one class can fail through the club's own doing. */
+  byFileOnly?: boolean;
 }
 
 /** More faults than a club's misprints explain, in a whole file and in one class. */
@@ -24,7 +26,7 @@ const failsClass = (faults: number, tested: number): boolean =>
 
 /** A check's findings. Where it fails widely, the file was probably misread, so it asks. */
 export function runCheck(
-  { code, test, failure, remedy }: Check,
+  { code, test, failure, remedy, byFileOnly }: Check,
   classes: readonly ParsedClass[],
   interview: Interview,
 ): Finding[] {
@@ -43,7 +45,7 @@ export function runCheck(
   };
   const failed = failsFile(whole.findings.length, whole.tested)
     ? whole
-    : outcomes.find(({ findings, tested }) => failsClass(findings.length, tested));
+    : outcomes.find(({ findings, tested }) => !byFileOnly && failsClass(findings.length, tested));
   if (failed) {
     const samples = failed.findings.slice(0, 5).map(({ message }) => message);
     const count = `${failed.findings.length} of ${failed.tested} entries${failed.where}`;

@@ -1,4 +1,5 @@
 import { totalMs } from '@autocross/rules/run';
+import { isNationalClass } from '../../sport/class-codes';
 import type { ParsedClass, ParsedEntry } from '../../sport/parsed-event';
 
 export const GROUP_NAME = /\b(bump|index(ed)?|pax|pro|novice|road tire)\b|^ladies( class)?$/i;
@@ -31,7 +32,10 @@ export function settleGroups(classes: readonly ParsedClass[]): void {
       parsed.indexed = true;
       for (const entry of entries) [entry.paxMs, entry.timeMs] = [entry.timeMs, null];
     } else if (entries.some(({ paxMs }) => paxMs !== null)) {
-      parsed.indexed ||= placedBy(entries, 'paxMs') && (isMarked(parsed) || mixesIndexes(entries));
+      // One misprinted PAX time does not make a group of a national class.
+      const mayBeGroup = !isNationalClass(parsed.code) || !placedBy(entries, 'timeMs');
+      parsed.indexed ||=
+        placedBy(entries, 'paxMs') && (isMarked(parsed) || (mayBeGroup && mixesIndexes(entries)));
     }
   }
 }

@@ -24,11 +24,22 @@ export function settleRunScoring(entries: readonly ParsedEntry[]): void {
   const checkable = entries.filter(({ timeMs, runs }) => timeMs !== null && runs.length > 0);
   let best = { reading: asPrinted, agreeing: 0 };
   for (const reading of READINGS) {
-    const agreeing = checkable.filter(
-      ({ timeMs, runs }) => totalMs(runs.map(reading)) === timeMs,
-    ).length;
+    const agreeing = countAgreeing(checkable, reading);
     if (agreeing > best.agreeing) best = { reading, agreeing };
     if (agreeing === checkable.length) break;
   }
   for (const entry of entries) entry.runs = entry.runs.map(best.reading);
+}
+
+/** Whether the totals tell a time that has its cones in it from one that does not. */
+export function totalsShowCones(entries: readonly ParsedEntry[]): boolean {
+  const [added = 0, included = 0, addedInOne = 0, includedInOne = 0] = READINGS.map(reading =>
+    countAgreeing(entries, reading),
+  );
+  return Math.max(added, addedInOne) !== Math.max(included, includedInOne);
+}
+
+function countAgreeing(entries: readonly ParsedEntry[], reading: Reading): number {
+  return entries.filter(({ timeMs, runs }) => timeMs && totalMs(runs.map(reading)) === timeMs)
+    .length;
 }

@@ -57,7 +57,10 @@ export function readRun(text: string, course: number, ...penalties: string[]): P
     status: 'timed',
   };
   // A slip inside the time itself, as in 5O.123, leaves no time to trust.
-  if (hasTime && (run.rawMs === null || /^[^\s+(]*[.,:]\d|^[a-z]+\d+$/i.test(rest) && !/\.\d{3}$/.test(time))) {
+  if (
+    hasTime &&
+    (run.rawMs === null || (/^[^\s+(]*[.,:]\d|^[a-z]+\d+$/i.test(rest) && !/\.\d{3}$/.test(time)))
+  ) {
     return { ...run, rawMs: null, oddMark: cell };
   }
 

@@ -43,7 +43,8 @@ describe('an unknown column', () => {
   });
 
   it('is not asked about if it is points, a gap or a payment', async () => {
-    const file = 'Class,Driver,Total,Diff,Series,Paid\nV,Ann Lee,50.1,,100,35.25\nV,Bo Diaz,62.4,12.3,80.288,35.25';
+    const file =
+      'Class,Driver,Total,Diff,Series,Paid\nV,Ann Lee,50.1,,100,35.25\nV,Bo Diaz,62.4,12.3,80.288,35.25';
     expect(await questionsOf(file)).toEqual([]);
   });
 
@@ -84,7 +85,8 @@ describe('groups', () => {
   });
 
   it('leave time-only runs out of every class', async () => {
-    const file = 'Pos,Class,Driver,Run 1\nOpen\n1,AS,Ann Lee,50.1\nTime only runs\n1,AS,Ann Lee,49.1';
+    const file =
+      'Pos,Class,Driver,Run 1\nOpen\n1,AS,Ann Lee,50.1\nTime only runs\n1,AS,Ann Lee,49.1';
     expect(await places(file)).toEqual(['AS 1 Ann Lee', 'TO null Ann Lee']);
   });
 
@@ -108,7 +110,10 @@ describe('groups', () => {
 
 describe("AXWare's export", () => {
   const tabbed = (...rows: string[]) =>
-    ['Class,First Name,Last Name,Raw Time,Raw Pos.,Total,From 1st,Pax Time,Best Run,Run 1,Pen 1,Run 2,Pen 2', ...rows]
+    [
+      'Class,First Name,Last Name,Raw Time,Raw Pos.,Total,From 1st,Pax Time,Best Run,Run 1,Pen 1,Run 2,Pen 2',
+      ...rows,
+    ]
       .join('\n')
       .replaceAll(',', '\t');
 
@@ -125,7 +130,10 @@ describe("AXWare's export", () => {
   });
 
   it("keeps a club's own classes apart, and drops a PAX time that has no index", async () => {
-    const file = tabbed('NAS,Ann,Lee,50,1,50,-,48,1,48,1,,', 'NAM,Bo,Diaz,51,2,51,-,51,1,51,,,,extra');
+    const file = tabbed(
+      'NAS,Ann,Lee,50,1,50,-,48,1,48,1,,',
+      'NAM,Bo,Diaz,51,2,51,-,51,1,51,,,,extra',
+    );
     expect(await standings(file)).toEqual([
       ['NAS', 1, 'Ann Lee', 50, null],
       ['NAM', 1, 'Bo Diaz', 51, null],
@@ -133,8 +141,20 @@ describe("AXWare's export", () => {
   });
 });
 
+it('asks whether a time has its bracketed cones in it, unless the totals show', async () => {
+  const file = 'Class,Driver,Run 1,Run 2\nV,Ann Lee,50.1 (1),51';
+  expect(await questionsOf(file)).toMatchObject([{ id: 'cones-in-brackets' }]);
+  expect((await standings(file, { 'cones-in-brackets': 'included' }))[0]?.[3]).toBe(50.1);
+  expect((await standings(file, { 'cones-in-brackets': 'added' }))[0]?.[3]).toBe(51);
+  expect(await questionsOf(`${file.replace('Run 2', 'Run 2,Total')},51`)).toEqual([]);
+});
+
 it('asks whether a lone name is a class or a driver', async () => {
   const file = 'Driver,Best\nA Street\nAnn Lee,50.1\nBo Diaz\nCy Orr,51.1';
   expect(await questionsOf(file)).toMatchObject([{ id: 'line-4' }]);
-  expect(await places(file, { 'line-4': 'driver' })).toEqual(['AS 1 Ann Lee', 'AS 2 Cy Orr', 'AS null Bo Diaz']);
+  expect(await places(file, { 'line-4': 'driver' })).toEqual([
+    'AS 1 Ann Lee',
+    'AS 2 Cy Orr',
+    'AS null Bo Diaz',
+  ]);
 });

@@ -22,7 +22,13 @@ export interface Columns {
 export function columnsOf(columns: readonly Column[]): Columns {
   const fields: Columns['fields'] = {};
   for (const { role, at } of columns) {
-    if (role && !isPenaltyRole(role) && role !== 'run' && role !== 'indexedRun' && role !== 'nothing') {
+    if (
+      role &&
+      !isPenaltyRole(role) &&
+      role !== 'run' &&
+      role !== 'indexedRun' &&
+      role !== 'nothing'
+    ) {
       fields[role] ??= at;
     }
   }
@@ -67,7 +73,12 @@ function runColumnsOf(columns: readonly Column[]): RunColumns[] {
     }
     const stated = named?.course ?? (Number(COURSE_TIME.exec(label)?.[1]) || null);
     const course = stated ?? (named ? repeats + 1 : (last?.course ?? 1));
-    runs.push({ course, number: named?.number ?? (last?.number ?? 0) + 1, time: at, penalties: [] });
+    runs.push({
+      course,
+      number: named?.number ?? (last?.number ?? 0) + 1,
+      time: at,
+      penalties: [],
+    });
   }
   return runs;
 }

@@ -49,8 +49,11 @@ export function readTitles(above: readonly Row[]): Pick<Details, 'name' | 'date'
     .filter(text => !/\b(printed|generated|updated|created|copyright)\b|©/i.test(text));
   const days = titles.map(datesIn).filter(dates => dates.length > 0);
   // A club's web page may show other events' dates too.
-  const [date = null, last = null] = new Set(days.map(([first]) => first)).size === 1 ? days[0]! : [];
-  const name = titles.find(text => /result|event|#|\bround\b/i.test(text) && !BARE_TITLE.test(text));
+  const [date = null, last = null] =
+    new Set(days.map(([first]) => first)).size === 1 ? days[0]! : [];
+  const name = titles.find(
+    text => /result|event|#|\bround\b/i.test(text) && !BARE_TITLE.test(text),
+  );
   return {
     name: (name ?? titles[0])?.replace(/[\s,:–-]*((final|official) )?results$/i, '') || null,
     date,

@@ -28,7 +28,10 @@ interface Member {
 const INDEXED_BELOW_RUNS = 0.97;
 
 /** Where each listing is scored. Places decide first, then totals, and only then the words. */
-export function placementsOf(listings: readonly Listing[], interview: Interview): Map<Listing, Placement> {
+export function placementsOf(
+  listings: readonly Listing[],
+  interview: Interview,
+): Map<Listing, Placement> {
   const placements = new Map<Listing, Placement>();
   const groups = new Map<string, Member[]>();
   const memberOf = memberFinder(listings);
@@ -58,7 +61,9 @@ export function placementsOf(listings: readonly Listing[], interview: Interview)
 function memberFinder(listings: readonly Listing[]): (listing: Listing) => Member | null {
   const texts = [...new Set(listings.map(({ classText }) => cleaned(classText).toUpperCase()))];
   const split = (text: string): string[] => /^(\w+)-(\S+)$/.exec(text)?.slice(1) ?? [];
-  const prefixes = new Set(texts.flatMap(text => (isNationalClass(split(text)[1] ?? '') ? split(text)[0] : [])));
+  const prefixes = new Set(
+    texts.flatMap(text => (isNationalClass(split(text)[1] ?? '') ? split(text)[0] : [])),
+  );
   const joined = joinedCodes(new Set(texts.filter(text => /^[\w-]+$/.test(text)).map(bareCode)));
   // One heading over everything is a title.
   const hasHeadings = new Set(listings.map(({ heading }) => heading)).size > 1;
@@ -75,12 +80,16 @@ function memberFinder(listings: readonly Listing[]): (listing: Listing) => Membe
     const text = cleaned(classText).toUpperCase();
     const [prefix = '', own = ''] = split(text);
     const join = joined.get(bareCode(text));
-    if (hasHeadings && TIME_ONLY.test(heading)) return member(heading, classText, classText, 'stated');
+    if (hasHeadings && TIME_ONLY.test(heading))
+      return member(heading, classText, classText, 'stated');
     if (groupText) return member(groupText, classText, classText, 'stated');
     if (prefixes.has(prefix)) return member(prefix, own, classText, 'stated');
     if (entry.carClass) return member(classText || heading, '', entry.carClass, 'stated');
-    if (join) return member(join.prefix, join.own, classText, join.likely ? 'likely-joined' : 'joined');
-    return hasHeadings && heading && classText ? member(heading, classText, classText, 'heading') : null;
+    if (join)
+      return member(join.prefix, join.own, classText, join.likely ? 'likely-joined' : 'joined');
+    return hasHeadings && heading && classText
+      ? member(heading, classText, classText, 'heading')
+      : null;
   };
 }
 
@@ -92,7 +101,9 @@ function isScoredAsOne(
 ): boolean {
   const [{ group, basis, own }] = members as [Member];
   if (TIME_ONLY.test(group)) return true;
-  const byPlaces = numbering(members, ({ entry }) => (entry.position === null ? null : entry.position === 1));
+  const byPlaces = numbering(members, ({ entry }) =>
+    entry.position === null ? null : entry.position === 1,
+  );
   if (byPlaces) return byPlaces === 'through';
   if (OPEN.test(group)) return false;
   if (basis === 'stated') return true;
@@ -134,11 +145,16 @@ function numbering(
 ): 'through' | 'by-class' | null {
   const placed = members.filter(({ listing }) => wins(listing) !== null);
   const won = placed.filter(({ listing }) => wins(listing));
-  const classesOf = (some: readonly Member[]): number => new Set(some.map(({ own }) => codeOf(own))).size;
+  const classesOf = (some: readonly Member[]): number =>
+    new Set(some.map(({ own }) => codeOf(own))).size;
   const classes = classesOf(placed);
   if (classes < 2) return null;
-  const times = new Set(won.map(({ listing: { entry } }) => entry.timeMs ?? totalMs(entry.runs) ?? entry));
+  const times = new Set(
+    won.map(({ listing: { entry } }) => entry.timeMs ?? totalMs(entry.runs) ?? entry),
+  );
   if (times.size > 1) return classesOf(won) >= classes * 0.8 ? 'by-class' : null;
-  const isUnbroken = placed.every(({ listing }) => (listing.entry.position ?? 0) <= members.length + 2);
+  const isUnbroken = placed.every(
+    ({ listing }) => (listing.entry.position ?? 0) <= members.length + 2,
+  );
   return times.size === 1 && isUnbroken ? 'through' : null;
 }

@@ -14,10 +14,14 @@ export interface JoinedCode {
 export function joinedCodes(codes: ReadonlySet<string>): Map<string, JoinedCode> {
   const local = [...codes].filter(code => !isNationalClass(code));
   const prefixesOf = (code: string): string[] =>
-    Array.from({ length: Math.min(LONGEST_PREFIX, code.length - 1) }, (_, at) => code.slice(0, at + 1));
+    Array.from({ length: Math.min(LONGEST_PREFIX, code.length - 1) }, (_, at) =>
+      code.slice(0, at + 1),
+    );
   const classesAfter = new Map<string, number>();
   for (const code of local) {
-    for (const prefix of prefixesOf(code).filter(({ length }) => isNationalClass(code.slice(length)))) {
+    for (const prefix of prefixesOf(code).filter(({ length }) =>
+      isNationalClass(code.slice(length)),
+    )) {
       classesAfter.set(prefix, (classesAfter.get(prefix) ?? 0) + 1);
     }
   }
@@ -34,7 +38,8 @@ export function joinedCodes(codes: ReadonlySet<string>): Map<string, JoinedCode>
       })
       .sort((a, b) => support(b) - support(a));
     if (!prefix) continue;
-    const likely = support(prefix) > (usesNationalClasses ? (USUAL_PREFIX.test(prefix) ? 0 : 1) : 2);
+    const likely =
+      support(prefix) > (usesNationalClasses ? (USUAL_PREFIX.test(prefix) ? 0 : 1) : 2);
     joined.set(code, { prefix, own: code.slice(prefix.length), likely });
   }
   return joined;

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { classCodeOf, isNationalClass } from '../../../sport/class-codes';
 import { looksLikeName } from '../../../sport/looks-like';
 import { quoted } from '../../../sport/printable';
@@ -17,6 +18,8 @@ export interface Line {
 export interface Layout {
   header: Row;
   labels: string[];
+  /** The same for every file with these labels. */
+  key: string;
   lines: Line[];
 }
 
@@ -28,9 +31,16 @@ interface Block {
 
 const NAMES: readonly (Field | undefined)[] = ['name', 'firstName', 'lastName'];
 const RESULTS: readonly (Field | undefined)[] = ['classCode', 'className', 'total', 'time'];
-const LEADING: readonly (Field | undefined)[] = [...NAMES, ...RESULTS, 'position', 'trophy', 'number'];
+const LEADING: readonly (Field | undefined)[] = [
+  ...NAMES,
+  ...RESULTS,
+  'position',
+  'trophy',
+  'number',
+];
 const RANKING = /\b(overall|top|ranking|fastest|(raw|pax|index) (times?|results))\b/i;
-const CLASS_WORD = /\b(class(es)?|street|stock|modified|prepared|touring|spec|kart|open|tire|runs)\b/i;
+const CLASS_WORD =
+  /\b(class(es)?|street|stock|modified|prepared|touring|spec|kart|open|tire|runs)\b/i;
 
 const isRunLabel = (label: string): boolean => label === 'paxtimes' || runLabelOf(label) !== null;
 
@@ -63,8 +73,9 @@ export function splitLayouts(
       const header = withoutHeading(row);
       if (header !== row) heading = filled[0]!;
       const labels = header.cells.map(labelOf);
-      const layout = layouts.get(labels.join()) ?? { header, labels, lines: [] };
-      layouts.set(labels.join(), layout);
+      const key = createHash('sha256').update(labels.join()).digest('hex').slice(0, 16);
+      const layout = layouts.get(key) ?? { header, labels, key, lines: [] };
+      layouts.set(key, layout);
       blocks.push({ layout, heading, rows: [] });
     } else if (!block) {
       above.push(row);
@@ -126,7 +137,8 @@ function isHeading(row: Row, block: Block, next: Row | undefined, interview: Int
 /** Overall, raw and PAX rankings list again the drivers that the classes have. */
 function withoutRankings(blocks: readonly Block[]): Block[] {
   const hasRuns = ({ layout }: Block): boolean => layout.labels.some(isRunLabel);
-  const doubt = (block: Block): number => Number(!hasRuns(block)) + Number(RANKING.test(block.heading));
+  const doubt = (block: Block): number =>
+    Number(!hasRuns(block)) + Number(RANKING.test(block.heading));
   const filled = blocks.filter(({ rows }) => rows.length > 0);
   if (filled.length < 2) return filled;
   const kept = new Set<Block>();
@@ -140,7 +152,11 @@ function withoutRankings(blocks: readonly Block[]): Block[] {
     const isSummary = !hasRuns(block) && !layouts.has(layout);
     const isReprint =
       (RANKING.test(heading) || rows.length * 2 > rowCount) &&
-      mostly(rows.flatMap(({ cells }) => cells.filter(isTime)), time => seen.has(time), 0.8);
+      mostly(
+        rows.flatMap(({ cells }) => cells.filter(isTime)),
+        time => seen.has(time),
+        0.8,
+      );
     const repeats = mostly(names, text => seen.has(text), 0.8) && (isSummary || isReprint);
     if (repeats && !TIME_ONLY.test(heading)) continue;
     kept.add(block);

@@ -3,7 +3,10 @@ import { inspect, sample, standings } from '../../../../test/inspect';
 
 const TEXT = sample('plain-table.txt');
 const table = (rows: string) =>
-  `<table>${rows.replace(/^/gm, '<tr><td>').replaceAll('|', '<td>').replace(/<td>(\d)\*/g, '<td colspan=$1>')}</table>`;
+  `<table>${rows
+    .replace(/^/gm, '<tr><td>')
+    .replaceAll('|', '<td>')
+    .replace(/<td>(\d)\*/g, '<td colspan=$1>')}</table>`;
 const page = (...tables: string[]) =>
   `<html><h1>Lakeside Event 3 Results</h1><p>Sunday, May 17, 2026</p>${tables.map(table).join('')}`;
 
@@ -40,11 +43,26 @@ it.each([
   expect(event).toMatchObject({ name: 'Lakeside Event 3', date: '2026-05-17', status: 'final' });
   expect(warnings).toEqual([]);
   expect(results).toMatchObject([
-    { classCode: 'AS', name: 'Ann Lee', number: '11', car: 'Chevrolet Corvette', trophy: true, time: 50.188 },
-    { classCode: 'AS', name: 'Bo Diaz', position: 2, trophy: false, runs: [{ dnf: true }, { raw: 51.25 }] },
+    {
+      classCode: 'AS',
+      name: 'Ann Lee',
+      number: '11',
+      car: 'Chevrolet Corvette',
+      trophy: true,
+      time: 50.188,
+    },
+    {
+      classCode: 'AS',
+      name: 'Bo Diaz',
+      position: 2,
+      trophy: false,
+      runs: [{ dnf: true }, { raw: 51.25 }],
+    },
     { classCode: 'ES', name: 'Maximilian van der Berghe-Smith', car: 'Mazda Miata', position: 1 },
   ]);
-  expect(results.map(({ runs }) => runs.map(run => `${run.course} ${run.raw}+${run.cones}`))).toEqual([
+  expect(
+    results.map(({ runs }) => runs.map(run => `${run.course} ${run.raw}+${run.cones}`)),
+  ).toEqual([
     ['1 48.188+1', '1 50.5+0'],
     ['1 null+0', '1 51.25+0'],
     ['1 54.012+0', '1 55.1+2'],
@@ -62,10 +80,13 @@ it('takes a total beside indexed runs for a PAX time', async () => {
 });
 
 it("adds a driver's rows for two days", async () => {
-  const file = 'Class,Driver,Day,Run 1,Run 2\nV,A,Sat,25,27\nV,A,Sun,28,26\nV,B,Sat,30,\nV,B,Sun,,20';
+  const file =
+    'Class,Driver,Day,Run 1,Run 2\nV,A,Sat,25,27\nV,A,Sun,28,26\nV,B,Sat,30,\nV,B,Sun,,20';
   expect((await standings(file)).map(row => row[3])).toEqual([50, 51]);
 });
 
 it('refuses a ranking of the whole event', async () => {
-  await expect(inspect(`<h1>PAX standings</h1>${table(RANKING)}`)).rejects.toThrow('results by class');
+  await expect(inspect(`<h1>PAX standings</h1>${table(RANKING)}`)).rejects.toThrow(
+    'results by class',
+  );
 });

@@ -114,9 +114,7 @@ it('reads a workbook with empty formatted rows, and a note beside the table', as
   };
   const rows = [row(1, 'Class', 'Driver', 'Total'), row(2, 'V', 'Ann Lee', '50.1', 'see steward')];
   const Results = [...rows, row(3), row(30_000), row(1_048_576)].join('');
-  expect(await standings(workbook({ Results }))).toEqual([
-    ['V', 1, 'Ann Lee', 50.1, null],
-  ]);
+  expect(await standings(workbook({ Results }))).toEqual([['V', 1, 'Ann Lee', 50.1, null]]);
 });
 
 it('takes a space after a closing quote for nothing', async () => {
@@ -126,7 +124,10 @@ it('takes a space after a closing quote for nothing', async () => {
 });
 
 it.each([
-  ['Class,Driver,Run 1\r\r\n\r\r\nAS,Ann Lee,5O.1', '"5O.1" is not a time or a known penalty (Class AS, Ann Lee)'],
+  [
+    'Class,Driver,Run 1\r\r\n\r\r\nAS,Ann Lee,5O.1',
+    '"5O.1" is not a time or a known penalty (Class AS, Ann Lee)',
+  ],
   ['Class,Driver,Total\nAS,Ann Lee,#REF!', '"#REF!" is not a time'],
   ['Class,Driver,Run 1,Cones\nAS,Ann Lee,50,lots', '"lots" is not a time or a known penalty'],
   ['Class,Driver,Total\nAS,Ann Lee,50,123', 'Line 2: the row has more cells than the header.'],

@@ -5,6 +5,7 @@ import { settleGroups } from '../indexed-groups';
 import { fieldColumns, runLabelOf } from '../labels';
 import { settleRunScoring } from '../run-scoring';
 import { type Row, refusalAt } from '../table/table';
+import { settleBracketedCones } from './bracketed-cones';
 import { classesOf, dropOverallPlaces } from './classes';
 import { cellAt, columnsOf } from './columns';
 import { readDetails, readTitles } from './details';
@@ -33,8 +34,14 @@ export function readTable(rows: Row[], { format, answers = {} }: TableOptions = 
   if (layouts.length === 0) throw new FileRefusal(NO_HEADER);
   layouts.forEach(refusePointsTable);
   const tables = layouts
-    .map((layout, before) => ({ layout, columns: columnsOf(settleRoles(layout, before + 1, interview)) }))
-    .filter(({ columns: { fields } }) => (fields.name ?? fields.lastName ?? fields.firstName) !== undefined);
+    .map((layout, before) => ({
+      layout,
+      columns: columnsOf(settleRoles(layout, before + 1, interview)),
+    }))
+    .filter(
+      ({ columns: { fields } }) =>
+        (fields.name ?? fields.lastName ?? fields.firstName) !== undefined,
+    );
   interview.close();
   const [first] = tables;
   if (!first) throw new FileRefusal(NO_HEADER);
@@ -57,6 +64,7 @@ export function readTable(rows: Row[], { format, answers = {} }: TableOptions = 
     throw refusalAt(header, 'there are places but no times. Add a Total column, or Run columns.');
   }
 
+  settleBracketedCones(tables, listings, interview);
   const classes = classesOf(listings, interview);
   interview.close();
   const titles = format ? above.map(({ cells }) => cells.join(' ')).join('\n') : '';
@@ -80,7 +88,9 @@ export function readTable(rows: Row[], { format, answers = {} }: TableOptions = 
     ...details,
     name: details.name ?? titled.name,
     ...(details.date === null && { date: titled.date, endDate: titled.endDate }),
-    status: started ? (details.status ?? (LIVE_TITLE.test(titles) ? 'live' : 'final')) : 'scheduled',
+    status: started
+      ? (details.status ?? (LIVE_TITLE.test(titles) ? 'live' : 'final'))
+      : 'scheduled',
     ...(details.status === 'final' && { saysFinal: true }),
     // Timing programs print more run columns than an event uses.
     ...(named === 'Spreadsheet' && blank.length > 0 && { blankRunColumns: blank.length }),
@@ -98,7 +108,9 @@ function formatOf({ labels }: Layout, started: boolean): string {
 
 /** Its Total is points, which would read as times. A points column beside real times is harmless. */
 function refusePointsTable({ labels }: Layout): void {
-  const namesTimes = labels.some(label => /time|^best(run|raw|lap)?$/.test(label) || runLabelOf(label));
+  const namesTimes = labels.some(
+    label => /time|^best(run|raw|lap)?$/.test(label) || runLabelOf(label),
+  );
   const { total, time } = fieldColumns(labels);
   const hasPoints =
     labels.some(label => EVENT_LABEL.test(label)) ||

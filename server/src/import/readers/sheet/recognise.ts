@@ -4,7 +4,17 @@ import { looksLikeCar, looksLikeName } from '../../../sport/looks-like';
 import { fieldOf, runLabelOf } from '../labels';
 import { isBlank, readRun, runStatusOf } from '../run-text';
 import { type Column, isPenaltyRole, type Role, runBefore, withRole } from './roles';
-import { countIn, fitsTimes, isClass, isGroupWord, isPenalty, isTime, mostly, PLACE, TIME_ONLY } from './shapes';
+import {
+  countIn,
+  fitsTimes,
+  isClass,
+  isGroupWord,
+  isPenalty,
+  isTime,
+  mostly,
+  PLACE,
+  TIME_ONLY,
+} from './shapes';
 
 /** What a column's cells suggest. Unless it is sure, the operator is asked. */
 export interface Guess {
@@ -20,7 +30,10 @@ const msAt = (column: Column | undefined, line: number): number | null =>
   readRun(column?.texts[line] ?? '', 1)?.rawMs ?? null;
 const placeIn = (text = ''): number => Number(PLACE.exec(text)?.[2] ?? 0);
 const holdsTimes = ({ filled }: Column): boolean =>
-  mostly(filled.filter(text => !runStatusOf(text)), isTime) && mostly(filled, fitsTimes);
+  mostly(
+    filled.filter(text => !runStatusOf(text)),
+    isTime,
+  ) && mostly(filled, fitsTimes);
 const holdsNames = ({ filled }: Column): boolean =>
   mostly(filled, text => /\S[ ,]+\S/.test(text) && looksLikeName(text), 0.8);
 
@@ -29,9 +42,17 @@ export const recogniseEntrant: Recogniser = (column, columns) => {
   const { label, filled, at } = column;
   const lacks = (...roles: Role[]): boolean => !withRole(columns, ...roles);
   const before = columns.findLast(other => other.at < at && (other.label || other.role));
-  if (!label && before && coversRuns(before) && mostly(filled, fitsTimes)) return sure(before.role!);
+  if (!label && before && coversRuns(before) && mostly(filled, fitsTimes))
+    return sure(before.role!);
   if (lacks('trophy') && filled.every(text => /^t$/i.test(text))) return sure('trophy');
-  if (lacks('position') && countsUp(filled) && (!label || filled.some(text => /\dt/i.test(text)))) {
+  const leadsTimes = !columns.some(other => other.at < at && holdsTimes(other));
+  const mayBePlaces = label ? filled.some(text => /\dt/i.test(text)) : leadsTimes;
+  if (
+    lacks('position') &&
+    mayBePlaces &&
+    filled.length * 2 > column.texts.length &&
+    countsUp(filled)
+  ) {
     return sure('position');
   }
   if (mostly(filled, isClass)) {
@@ -48,7 +69,6 @@ export const recogniseEntrant: Recogniser = (column, columns) => {
     if (Math.abs(half.at - at) === 1) return perhaps(lacks('lastName') ? 'lastName' : 'firstName');
   }
   if (lacks('car') && mostly(filled, looksLikeCar)) return sure('car');
-  const leadsTimes = !columns.some(other => other.at < at && holdsTimes(other));
   const holdsNumbers = mostly(filled, text => /^\d{1,4}[a-z]?$/i.test(text), 0.9);
   const isVaried = new Set(filled).size * 2 > column.texts.length;
   if (lacks('number') && leadsTimes && holdsNumbers && isVaried) {
@@ -137,21 +157,25 @@ export function penaltyUnit(penalties: readonly Column[], columns: readonly Colu
 const recogniseGroup: Recogniser = (column, columns) => {
   const values = [...new Set(column.filled.map(text => text.toLowerCase()))];
   const isLabelled = fieldOf(column.label) === 'group';
-  const namesGroups = mostly(values, isGroupWord) && values.join().length > 1;
+  // An X alone is a tick, and an N on every row is a no.
+  const isFlag = values.join() === 'x' || (values.length === 1 && !column.texts.includes(''));
+  const namesGroups = mostly(values, isGroupWord) && !isFlag;
   const classes = withRole(columns, 'classCode', 'className');
   if (!classes) return isLabelled ? perhaps('classCode') : null;
   if (!withRole(columns, 'run', 'time', 'total')) return namesGroups ? perhaps('group') : null;
   if (!isLabelled && !namesGroups) return null;
 
-  const places = withRole(columns, 'position')?.texts.map(text => placeIn(text)) ?? placesByGap(columns);
+  const places =
+    withRole(columns, 'position')?.texts.map(text => placeIn(text)) ?? placesByGap(columns);
   const wins = new Map<string, number>();
   classes.texts.forEach((code, line) => {
     if (places[line]) wins.set(code, (wins.get(code) ?? 0) + Number(places[line] === 1));
   });
   const winners = places.filter(place => place === 1).length;
   const broken = [...wins.values()].filter(count => count !== 1).length;
-  if (winners < 2 || (broken === 0 && values.some(text => TIME_ONLY.test(text)))) return perhaps('group');
-  return broken === 0 ? null : { role: 'group', sure: isLabelled && broken > 1 };
+  if (winners < 2 || (broken === 0 && values.some(text => TIME_ONLY.test(text))))
+    return perhaps('group');
+  return broken === 0 ? null : { role: 'group', sure: isLabelled && (namesGroups || broken > 1) };
 };
 
 /** With no places printed, a gap to first still tells a winner from the rest. */

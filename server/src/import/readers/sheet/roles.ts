@@ -1,9 +1,16 @@
 import { parseDecimal } from '@autocross/rules/decimal';
 import { looksLikeCar, looksLikeName } from '../../../sport/looks-like';
-import { type Field, fieldColumns, fieldOf, isIdleLabel, penaltyLabelOf, runLabelOf } from '../labels';
+import {
+  type Field,
+  fieldColumns,
+  fieldOf,
+  isIdleLabel,
+  penaltyLabelOf,
+  runLabelOf,
+} from '../labels';
 import { isBlank } from '../run-text';
 import type { Layout } from './layouts';
-import { countIn, fitsTimes, isClass, isPenalty, isTime, mostly } from './shapes';
+import { countIn, fitsTimes, isClass, isTime, mostly } from './shapes';
 
 /** A run's penalty is a count of cones or of seconds, which its time may already include. */
 export const PENALTIES = ['penalty', 'conesIncluded', 'seconds', 'secondsIncluded'] as const;
@@ -25,6 +32,8 @@ export interface Column {
 export const COURSE_TIME = /^(?:day|d|course|session)([1-9])(?:best|time|total)?$/;
 /** Fewer odd cells are misprints, and say nothing of their column. */
 const LEAST_TO_JUDGE = 3;
+/** In cones or in seconds. */
+const USUAL_PENALTY = 25;
 
 const isClassText = (text: string): boolean =>
   !isTime(text) && !looksLikeCar(text) && !/^\d{2,}$/.test(text);
@@ -34,7 +43,7 @@ const FITS: Partial<Record<Role, (text: string) => boolean>> = {
   time: fitsTimes,
   total: fitsTimes,
   paxTime: fitsTimes,
-  penalty: text => !isTime(text) && (isPenalty(text) || !/\d\d/.test(text)),
+  penalty: text => (countIn(text) ?? (/\d\d/.test(text) ? Infinity : 0)) <= USUAL_PENALTY,
   index: text => (parseDecimal(text.replace(/^\*/, '')) ?? Infinity) < 5,
   number: text => !isTime(text) && !looksLikeCar(text) && /\d|^\W|^tb[ad]$/i.test(text),
   position: text => !isTime(text) && !isClass(text) && !looksLikeCar(text),

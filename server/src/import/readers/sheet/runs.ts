@@ -30,7 +30,11 @@ function triples(row: Row, { fields }: Columns, start: number): RunColumns[] {
   });
 }
 
-function withPenalties(cell: string, row: Row, { course, penalties }: RunColumns): ParsedRun | null {
+function withPenalties(
+  cell: string,
+  row: Row,
+  { course, penalties }: RunColumns,
+): ParsedRun | null {
   let addedMs = 0;
   const marks = penalties.map(({ at, role }) => {
     const mark = cellAt(row, at);

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { printable, quoted } from '../../../sport/printable';
 import type { Interview, Question } from '../../../sport/question';
 import type { Layout } from './layouts';
@@ -40,7 +39,9 @@ export function settleRoles(layout: Layout, table: number, interview: Interview)
       if (guess && (!guess.sure || column.misfits)) doubted.push(column);
     }
   }
-  const penalties = columns.filter(column => column.role === 'penalty' && !doubted.includes(column));
+  const penalties = columns.filter(
+    column => column.role === 'penalty' && !doubted.includes(column),
+  );
   const sayCones = penalties.some(({ label }) => label.includes('cone'));
   const saySeconds = penalties.some(({ at }) => /sec|\(s\)/i.test(layout.header.cells[at] ?? ''));
   if (saySeconds || (!sayCones && penaltyUnit(penalties, columns) !== 'penalty')) {
@@ -58,8 +59,11 @@ export function settleRoles(layout: Layout, table: number, interview: Interview)
 
 function lastResort(column: Column, columns: readonly Column[], { lines }: Layout): Guess | null {
   if (column.misfits) return { role: 'nothing', sure: false };
-  const hasClasses = withRole(columns, 'classCode', 'className') ?? lines.some(line => line.heading);
-  const couldBeClass = column.filled.every(text => /^[a-z][\w -]{0,11}$/i.test(text) && !isTime(text));
+  const hasClasses =
+    withRole(columns, 'classCode', 'className') ?? lines.some(line => line.heading);
+  const couldBeClass = column.filled.every(
+    text => /^[a-z][\w -]{0,11}$/i.test(text) && !isTime(text),
+  );
   return !hasClasses && couldBeClass ? { role: 'classCode', sure: false } : null;
 }
 
@@ -75,7 +79,12 @@ function sameKinds(columns: readonly Column[]): Column[][] {
   return [...kinds.values()];
 }
 
-function questionOf(alike: Column[], guess: Role, { header, labels }: Layout, table: number): Question {
+function questionOf(
+  alike: Column[],
+  guess: Role,
+  { header, key }: Layout,
+  table: number,
+): Question {
   const names = alike.map(({ at }) => {
     const printed = header.cells[at];
     return `${at + 1} (${printed ? quoted(printed) : 'no label'})`;
@@ -89,6 +98,6 @@ function questionOf(alike: Column[], guess: Role, { header, labels }: Layout, ta
     samples: samples.map(text => printable(text, 40)),
     choices: CHOICES.map(([answer, , label]) => ({ answer, label })),
     guess: CHOICES.find(([, role]) => role === guess)?.[0] ?? 'nothing',
-    headerKey: createHash('sha256').update(labels.join()).digest('hex').slice(0, 16),
+    headerKey: key,
   };
 }

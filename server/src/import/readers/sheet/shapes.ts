@@ -16,7 +16,8 @@ export function mostly(cells: readonly string[], shape: Shape, share = 0.5): boo
 }
 
 /** With decimals, so that no count, year or price is taken for one. */
-export const isTime: Shape = text => /^[[(]?(\d+:)*\d{2,3}[.,](?!00?\b)\d+(?![\d./-]*[/.-]\d\d)/.test(text);
+export const isTime: Shape = text =>
+  /^[[(]?(\d+:)*\d{2,3}[.,](?!00?\b)\d+(?![\d./-]*[/.-]\d\d)/.test(text);
 
 /** Anything that a column of times may hold. */
 export const fitsTimes: Shape = text => {

@@ -47,7 +47,9 @@ export async function readSheetWorkbook(bytes: Buffer, answers: Answers): Promis
 
 /** Reads a page's tables or, if none has a header, its preformatted text. */
 export function readSheetPage({ $, rows: printed }: Page, answers: Answers): ParsedEvent {
-  const rows = printed.flatMap(({ cells }, above) => toRow(above + 1, cells.flatMap(textsOf)) ?? []);
+  const rows = printed.flatMap(
+    ({ cells }, above) => toRow(above + 1, cells.flatMap(textsOf)) ?? [],
+  );
   if (rows.some(isHeader)) return readTable(withoutMenus(rows), { format: 'HTML table', answers });
   const text = $('h1, h2, h3, h4, pre')
     .map((_, element) => $(element).text())

@@ -72,7 +72,7 @@ function columnStarts(header: string, entries: readonly Line[]): number[] {
     const continuesLabel = followsLabel && /^(\d|name|model|time|no\b)/i.test(label);
     const isBare = !label || !inked.slice(start, end).some(Boolean);
     const joins = label ? continuesLabel || (followsLabel && isBare) : lastLabel !== '';
-    if (!(joins && start - lastEnd <= (label ? 1 : 2))) {
+    if (!(joins && start - lastEnd === 1)) {
       starts.push(start);
       lastLabel = label;
     }
@@ -83,7 +83,9 @@ function columnStarts(header: string, entries: readonly Line[]): number[] {
 
 /** Each word goes to the column that holds its middle, unless a long cell has pushed the line along. */
 function cut({ text, chunks }: Line, starts: readonly number[]): string[] {
-  const overflows = starts.some(start => start > 0 && /^\S\S$/.test(text.slice(start - 1, start + 1)));
+  const overflows = starts.some(
+    start => start > 0 && /^\S\S$/.test(text.slice(start - 1, start + 1)),
+  );
   if (overflows && chunks.length === starts.length) return chunks;
   const cells = starts.map(() => '');
   let column = 0;
