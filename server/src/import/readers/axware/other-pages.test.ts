@@ -35,6 +35,7 @@ describe('a live page with no header', () => {
       '51.000|50.000|50.000|*0.830|41.500',
       '52.000|53.000|52.000|*0.830|43.160',
     ],
+    ['a PAX time first', '41.500|1|51.000|50.000|50.000', '43.160|2|52.000|53.000|52.000'],
     ['a gap with no sign', '51.000|50.000|50.000|2.000', '52.000|53.000|52.000|2.000'],
   ])('may have %s, and no headings', async (_, ann, bo) => {
     const { results } = await inspect(live(`1|as|5|Ann Ames|${ann}\n2|as|6|Bo Best|${bo}`));

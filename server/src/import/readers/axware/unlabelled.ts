@@ -108,14 +108,13 @@ function likeliestTotal(
   return isClear ? candidates[support.lastIndexOf(most)] : candidates.at(-1);
 }
 
-/** Whether a column after the total is nearly always the smaller, as a PAX time is. */
+/** Whether a column is always a little below the total, as a PAX time is and no run can be. */
 function isBelow(entries: Cells[][], column: number, total: number): boolean {
   const shares = entries.flatMap(entry => {
     const [ms, totalMs] = [totalAt(entry, column), totalAt(entry, total)];
     return ms && totalMs ? ms / totalMs : [];
   });
   return (
-    column > total &&
     shares.length > 0 &&
     shares.every(share => share > 0.65 && share <= 1) &&
     shares.some(share => share < 1)
