@@ -7,7 +7,7 @@ import { classCodeOf, isCountedClass, plainClassCode } from '../../../sport/clas
 import { datesIn } from '../dates';
 import { settleGroups } from '../indexed-groups';
 import { oneCourse, settleRunScoring } from '../run-scoring';
-import { readRun, resultStatusOf } from '../run-text';
+import { isBlank, readRun, resultStatusOf } from '../run-text';
 import { type AxrClass, type AxrDriver, parseDocument } from './document';
 import { indexedClasses, withIndexedScore } from './indexed-classes';
 
@@ -80,7 +80,7 @@ function readDriver(driver: AxrDriver, trophies: number | null): ParsedEntry {
   const runs = readRuns(driver);
   const total = driver.totalTime ?? (runs.length === 0 ? driver.bestTime : null) ?? null;
   const timeMs = typeof total === 'string' ? parseTime(total) : toMs(total);
-  const word = typeof total === 'string' && timeMs === null ? total.trim() : '';
+  const word = typeof total === 'string' && timeMs === null && !isBlank(total) ? total.trim() : '';
   const status = word ? resultStatusOf(word, runs) : null;
   const position = driver.position ?? null;
   return {

@@ -44,7 +44,8 @@ function cellsOf(line: string, labels: Label[], lineNumber: number): string[] {
   const words = [...line.matchAll(/\S+/g)];
   const after = words.slice(words.length - trailing);
   const end = after[0]?.index ?? line.length;
-  if (before.length !== leading || end < (free.at(-1)?.start ?? 0)) {
+  const cutsWord = free.some(({ start }) => /\S\S/.test(line.slice(start - 1, start + 1)));
+  if (cutsWord || before.length !== leading || end < (free.at(-1)?.start ?? 0)) {
     throw new FileRefusal(`Line ${lineNumber}: the row does not fit the columns of its header.`);
   }
   const texts = free.map(({ start }, at) => line.slice(start, free[at + 1]?.start ?? end).trim());

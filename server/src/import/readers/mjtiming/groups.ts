@@ -56,7 +56,7 @@ function classOf({ code: printed, name, drivers }: Group, hasTotals: boolean): P
     const carClass = plainClassCode(cell('classCode'));
     return {
       ...UNSAID_ENTRY,
-      name: `${cell('firstName')} ${cell('lastName')}`.trim() || cell('name'),
+      name: cell('lastName') ? `${cell('firstName')} ${cell('lastName')}`.trim() : cell('name'),
       number: cell('number'),
       car: cell('car'),
       carClass: carClass && carClass !== code ? carClass : null,

@@ -54,6 +54,7 @@ it.each([
     'no "Overall ranking by group"',
   ],
   [TEXT.replace(/^T {2}1 +/m, 'T 1 '), 'does not fit the columns'],
+  [TEXT.replace(/^(T .*?)ton/m, '$1ton-Smythe-Lee'), 'does not fit the columns'],
 ])('refuses a report that does not settle the groups (%#)', async (file, message) => {
   await expect(inspect(file)).rejects.toThrow(message);
 });

@@ -1,14 +1,8 @@
-import type { EventLevel } from '@autocross/rules/event';
 import type { ParsedEvent } from '../../../sport/parsed-event';
+import { levelNamedIn } from '../named-level';
 import { usDatesIn } from '../us-dates';
 
 type Title = Pick<ParsedEvent, 'name' | 'date' | 'endDate' | 'locationName' | 'region' | 'level'>;
-
-const LEVELS: readonly (readonly [RegExp, EventLevel])[] = [
-  [/\bpro ?solo\b/i, 'prosolo'],
-  [/\b(national|champ|championship|match) tour\b/i, 'national-tour'],
-  [/\bsolo national(s| championships?)\b(?!.*(warm|test|practice))/i, 'national-championship'],
-];
 
 const REPORT = /^.*\bresults\b(?: (?:from|for|of)(?: the)?)?/i;
 const FROM_DATE =
@@ -27,6 +21,6 @@ export function readTitle(lines: readonly string[]): Title {
     endDate: endDate === date ? null : endDate,
     locationName: null,
     region: null,
-    level: LEVELS.find(([pattern]) => pattern.test(name ?? ''))?.[1] ?? null,
+    level: levelNamedIn(name ?? ''),
   };
 }

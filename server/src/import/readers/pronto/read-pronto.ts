@@ -3,6 +3,7 @@ import { LIMITS, refuseOver } from '../../../sport/limits';
 import type { ParsedClass, ParsedEvent } from '../../../sport/parsed-event';
 import { FileRefusal } from '../../../sport/refusal';
 import { settleGroups } from '../indexed-groups';
+import { levelNamedIn } from '../named-level';
 import { byColumn, type Page } from '../page';
 import { printedStatus } from '../printed-status';
 import { UNSAID_ENTRY, UNSAID_EVENT } from '../unsaid';
@@ -57,7 +58,7 @@ export function readProntoPage(page: Page): ParsedEvent {
     name,
     date,
     endDate,
-    level: /\bpro ?solo\b/i.test(name ?? '') ? 'prosolo' : null,
+    level: levelNamedIn(name ?? ''),
     status: saysFinal ? 'final' : 'live',
     saysFinal,
     writtenAt: day ? stampOf(day, HEADING.exec(lines[starts[0]!]!)?.[3] ?? '') : undefined,
