@@ -3,7 +3,7 @@ import type { ParsedRun } from '../../../sport/parsed-event';
 import { FileRefusal } from '../../../sport/refusal';
 import { readRun } from '../run-text';
 
-const LABEL = /(?:raw|pax) (?:time|#)|\S+/gi;
+const LABEL = /(?:raw|pax)\s(?:time|#)|\S+/gi;
 /** These hold spaces and start under their labels. Every other cell is one word. */
 const FREE_TEXT = /^(driver|car|sponsor)$/i;
 const RANKED = /^ *(T *)?\d/;

@@ -49,6 +49,7 @@ it('reads data saved halfway as live, and keeps unregistered cars out of the cla
 
 it.each([
   [page('T1|5|HS|Ann A|Hatch|DNS|.786|DNS|100.000'), 'no times yet'],
+  [TEXT.replace(/^Rank.*/m, ''), 'no header row above it'],
   [
     TEXT.replace('Overall ranking by group and class', 'Overall ranking by PAX'),
     'no "Overall ranking by group"',

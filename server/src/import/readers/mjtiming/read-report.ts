@@ -1,4 +1,5 @@
 import { hasTimes, type ParsedEvent, type ParsedRun } from '../../../sport/parsed-event';
+import { quoted } from '../../../sport/printable';
 import { FileRefusal } from '../../../sport/refusal';
 import type { Page } from '../page';
 import { usDatesIn } from '../us-dates';
@@ -62,6 +63,9 @@ function groupsIn(rows: string[][], runs: Map<string, ParsedRun[]>): Group[] {
   const groups: Group[] = [];
   let cellsOf: ((row: string[]) => CellOf) | undefined;
   for (const row of rows) {
+    if (row.length === 1 && /^(T *)?\d+ +\d+ /.test(row[0]!)) {
+      throw new FileRefusal(`The row ${quoted(row[0]!)} has no header row above it.`);
+    }
     const [, code, name = null] = (row.length === 1 && GROUP_HEADING.exec(row[0]!)) || [];
     if (code) groups.push({ code, name, drivers: [] });
     else if (row[0] === 'Rank') cellsOf = cellsUnder(row);
@@ -69,7 +73,7 @@ function groupsIn(rows: string[][], runs: Map<string, ParsedRun[]>): Group[] {
       const cell = cellsOf(row);
       if (groups.length === 0 || !/\d$/.test(cell('position'))) {
         throw new FileRefusal(
-          `The row "${row.join(' ').slice(0, 60)}" has no group or no rank. Import the scores as text instead.`,
+          `The row ${quoted(row.join(' '))} has no group or no rank. Import the scores as text instead.`,
         );
       }
       groups.at(-1)!.drivers.push({ cell, runs: runs.get(cell('number')) ?? [] });
