@@ -2,7 +2,6 @@ import { addDays } from 'date-fns/addDays';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { endOfYear } from 'date-fns/endOfYear';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { startOfYear } from 'date-fns/startOfYear';
 import { subYears } from 'date-fns/subYears';
 
@@ -16,7 +15,8 @@ export interface TimeWindow {
 }
 
 export function timeOf(date: string): number {
-  return parseISO(date).getTime();
+  // Local midnight. Several times quicker than parseISO, and a chart reads hundreds.
+  return new Date(+date.slice(0, 4), +date.slice(5, 7) - 1, +date.slice(8, 10)).getTime();
 }
 
 /** Ranges count back from the latest result, not today, so that none is empty over the winter. */

@@ -1,9 +1,8 @@
 import type { HistoryFilter } from '@autocross/rules/history';
 import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTappedDriver } from '~/hooks/use-driver-link';
 import { keepProfile, useDriverProfile } from '~/hooks/use-driver-profile';
-import { usePainted } from '~/hooks/use-painted';
+import { Later, usePainted } from '~/hooks/use-painted';
 import { statusOf } from '~/lib/api/error';
 import type { ScreenProps } from '~/lib/nav/routes';
 import { rememberDriver } from '~/store/recent-drivers';
@@ -11,7 +10,6 @@ import { DriverNotFound } from '~/views/components/driver-not-found';
 import { ErrorState } from '~/views/components/error-state';
 import { SavedCopyBanner } from '~/views/components/query-state';
 import { ResultSheet } from '~/views/components/result-sheet';
-import { ShareButton } from '~/views/components/share-button';
 import { ListSkeleton } from '~/views/components/skeleton';
 import { Actions } from './actions';
 import { Header } from './header';
@@ -20,15 +18,16 @@ import { ProfileList } from './profile-list';
 import { filterIn, paramsOf } from './results/filter';
 import { SectionTabs } from './section-tabs';
 import { type Section, SECTIONS } from './sections';
+import { TopBar } from './top-bar';
 
 export function DriverProfileScreen({
   route,
   navigation,
 }: ScreenProps<'DriverProfile'>): ReactElement {
-  const { t } = useTranslation();
   const { driverId } = route.params;
   const section = SECTIONS.find(name => name === route.params.show) ?? 'overview';
   const filter = useMemo(() => filterIn(route.params), [route.params]);
+  const [isNameHidden, setNameHidden] = useState(false);
   const [resultId, openResult] = useState<string | null>(null);
 
   const query = useDriverProfile(driverId);
@@ -37,7 +36,7 @@ export function DriverProfileScreen({
   const profile = isGone ? undefined : query.data;
   const driver = isGone ? undefined : (profile ?? tapped);
 
-  // The header goes on screen first, and everything else a frame later: the list is slow to mount.
+  // The header goes on screen first, the section a frame later, and the rest after that.
   const isPainted = usePainted();
 
   useEffect(() => {
@@ -63,39 +62,33 @@ export function DriverProfileScreen({
     [profile, isPainted, section, filter, showResults],
   );
 
-  if (isGone) return <DriverNotFound />;
-  const header = (
-    <Header
-      testID={driver && 'profile-header'}
-      driver={driver}
-      ranks={profile?.ranks}
-      actions={driver && <Actions driver={driver} />}
-      show={show}
-      showResults={showResults}
-    />
+  const ranks = profile?.ranks;
+  const header = useMemo(
+    () => (
+      <Header
+        testID={driver && 'profile-header'}
+        driver={driver}
+        ranks={ranks}
+        actions={driver && <Actions driver={driver} />}
+        show={show}
+        showResults={showResults}
+      />
+    ),
+    [driver, ranks, show, showResults],
   );
-  const tabs = <SectionTabs value={section} onChange={show} />;
-  if (!isPainted) {
-    return (
-      <>
-        <SavedCopyBanner query={query} />
-        {header}
-        {tabs}
-      </>
-    );
-  }
+  const tabs = useMemo(() => <SectionTabs value={section} onChange={show} />, [section, show]);
+
+  if (isGone) return <DriverNotFound />;
   return (
     <>
-      {driver && (
-        <ShareButton
-          title={driver.name}
-          label={t('profile.share')}
-          path={`/drivers/${driver.id}`}
-        />
+      {driver && isPainted && (
+        <Later>
+          <TopBar driver={driver} showsName={isNameHidden} />
+        </Later>
       )}
       <SavedCopyBanner query={query} />
       <ProfileList
-        name={driver?.name}
+        onNameHidden={setNameHidden}
         header={header}
         tabs={tabs}
         items={items}
@@ -104,9 +97,11 @@ export function DriverProfileScreen({
         empty={
           query.error && !profile ? (
             <ErrorState error={query.error} onRetry={query.refetch} />
-          ) : (
-            <ListSkeleton rows={6} badge />
-          )
+          ) : isPainted ? (
+            <Later>
+              <ListSkeleton rows={6} badge />
+            </Later>
+          ) : null
         }
       />
       <ResultSheet resultId={resultId} onClose={() => openResult(null)} />

@@ -1,15 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import {
-  type ReactElement,
-  type ReactNode,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
-import { usePageTitle } from '~/hooks/use-page-title';
 import { space } from '~/lib/theme';
 import { List } from '~/views/components/list';
 import type { Item } from './sections';
@@ -18,7 +9,6 @@ import type { Item } from './sections';
 const NAME_HEIGHT = 40;
 
 interface Props {
-  name: string | undefined;
   header: ReactElement;
   tabs: ReactNode;
   items: Item[];
@@ -26,6 +16,7 @@ interface Props {
   page: string;
   empty: ReactElement | null;
   onRefresh: () => unknown;
+  onNameHidden: (isHidden: boolean) => void;
 }
 
 const renderItem = ({ item }: { item: Item }): ReactElement => item.element;
@@ -34,16 +25,9 @@ const kindOf = (item: Item): string => (item.kind === 'block' ? item.key : item.
 
 /** The header, the tabs and the chosen section, scrolling as one. */
 export function ProfileList(props: Props): ReactElement {
-  const { name, header, tabs, items, page, empty, onRefresh } = props;
-  const navigation = useNavigation();
+  const { header, tabs, items, page, empty, onRefresh, onNameHidden } = props;
   const list = useRef<FlashListRef<Item>>(null);
   const scrolled = useRef({ page, offset: 0, tabsAt: 0 });
-  const [isNameHidden, setNameHidden] = useState(false);
-
-  usePageTitle(name);
-  useLayoutEffect(() => {
-    navigation.setOptions({ headerTitle: isNameHidden ? name : '' });
-  }, [navigation, name, isNameHidden]);
 
   useLayoutEffect(() => {
     // Layout effects also run again when a covered screen comes back.
@@ -71,7 +55,7 @@ export function ProfileList(props: Props): ReactElement {
       onRefresh={onRefresh}
       onScroll={({ nativeEvent: { contentOffset } }) => {
         scrolled.current.offset = contentOffset.y;
-        setNameHidden(contentOffset.y > NAME_HEIGHT);
+        onNameHidden(contentOffset.y > NAME_HEIGHT);
       }}
       ListEmptyComponent={empty}
       ListHeaderComponent={

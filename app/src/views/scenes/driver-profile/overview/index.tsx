@@ -1,6 +1,7 @@
 import { seasonOf } from '@autocross/rules/event';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Later } from '~/hooks/use-painted';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { LinkRow } from '~/views/components/link-row';
@@ -27,21 +28,23 @@ export function Overview(props: SectionProps): ReactElement {
       <Card title={t('profile.ratingHistory')} padded>
         <RatingChart lines={lines} onOpen={openResult} />
       </Card>
-      {results.length > 0 && (
-        <Card title={t('profile.latestResults')}>
-          {results.slice(0, LATEST).map(result => (
-            <ResultRow key={result.id} result={result} withYear onOpen={openResult} />
-          ))}
-          {results.length > LATEST && (
-            <LinkRow
-              label={t('profile.allResults', { count: results.length })}
-              onPress={() => showResults({})}
-            />
-          )}
-        </Card>
-      )}
-      <RankCard {...props} />
-      <WinCard {...props} />
+      <Later>
+        {results.length > 0 && (
+          <Card title={t('profile.latestResults')}>
+            {results.slice(0, LATEST).map(result => (
+              <ResultRow key={result.id} result={result} withYear onOpen={openResult} />
+            ))}
+            {results.length > LATEST && (
+              <LinkRow
+                label={t('profile.allResults', { count: results.length })}
+                onPress={() => showResults({})}
+              />
+            )}
+          </Card>
+        )}
+        <RankCard {...props} />
+        <WinCard {...props} />
+      </Later>
     </Cards>
   );
 }
