@@ -1,12 +1,11 @@
 import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { afterAll, beforeAll, onTestFinished, vi } from 'vitest';
+import { beforeAll, onTestFinished, vi } from 'vitest';
 import { operatorToken } from '../src/data-folder';
 import { caller } from './caller';
 import { createPostgresDatabase, POSTGRES_URL } from './database';
@@ -46,17 +45,25 @@ async function stop(child: ChildProcess, signal: NodeJS.Signals): Promise<number
   return child.exitCode;
 }
 
-/** Bundles the CLI once for a test file, to run as real processes that end with their test. */
+// Inside the checkout, where the bundle finds the packages that it leaves out.
+const outdir = join(
+  ROOT,
+  '.cache',
+  `cli-${POSTGRES_URL ? 'pg' : 'own'}-${process.env.VITEST_POOL_ID}`,
+);
+let built = false;
+
+function buildOnce() {
+  const args = ['--import', 'tsx', 'scripts/build-server.ts', outdir];
+  if (!built) execFileSync(process.execPath, args, { cwd: ROOT });
+  built = true;
+}
+
+/** The bundled CLI, to run as real processes that end with their test. */
 export function builtCli() {
   // A test may start half a dozen processes, one after another.
   vi.setConfig({ testTimeout: 300_000 });
-  // Inside the checkout, where the bundle finds the packages that it leaves out.
-  const outdir = join(ROOT, '.cache', `cli-${randomUUID()}`);
-  beforeAll(() => {
-    const args = ['--import', 'tsx', 'scripts/build-server.ts', outdir];
-    execFileSync(process.execPath, args, { cwd: ROOT });
-  });
-  afterAll(() => rmSync(outdir, { recursive: true, force: true }));
+  beforeAll(buildOnce);
 
   function start({ dataDir, env }: Partial<Home>, ...args: string[]) {
     const command = [

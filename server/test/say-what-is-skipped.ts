@@ -1,0 +1,14 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { POSTGRES_BIN } from './postgres-cluster';
+
+let said = false;
+
+export default function sayWhatIsSkipped() {
+  if (said) return;
+  said = true;
+  const realFiles = resolve(import.meta.dirname, '../../../shared');
+  if (!existsSync(realFiles))
+    console.warn(`Skipping the tests on clubs' real files: there is no ${realFiles}.`);
+  if (!POSTGRES_BIN) console.warn('Skipping the tests that start PostgreSQL: there is no initdb.');
+}
