@@ -1,5 +1,12 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withGradleProperties,
+} from 'expo/config-plugins';
 
 const APP_ID = process.env.APP_ID ?? 'org.autocrossresults.tracker';
 const ORANGE = '#C2410C';
@@ -48,11 +55,38 @@ const config: ExpoConfig = {
 };
 
 // Android caps all of AsyncStorage at 6 MB unless told otherwise, and a long notebook needs more.
-export default withGradleProperties(config, gradle => {
-  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-    gradle.modResults,
-    'AsyncStorage_db_size_in_MB',
-    '200',
-  );
-  return gradle;
-});
+function withRoomyStorage(app: ExpoConfig): ExpoConfig {
+  return withGradleProperties(app, gradle => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '200',
+    );
+    return gradle;
+  });
+}
+
+// From Android 12, `allowBackup` no longer stops a transfer to a new phone. Only these rules do.
+function withoutTransfer(app: ExpoConfig): ExpoConfig {
+  const everything = ['root', 'file', 'database', 'sharedpref', 'external']
+    .map(domain => `<exclude domain="${domain}" path="." />`)
+    .join('');
+  const rules = ['cloud-backup', 'device-transfer'].map(way => `<${way}>${everything}</${way}>`);
+  const named = withAndroidManifest(app, manifest => {
+    const { $ } = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    $['android:dataExtractionRules'] = '@xml/no_transfer';
+    return manifest;
+  });
+  return withDangerousMod(named, [
+    'android',
+    project => {
+      const folder = join(project.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+      mkdirSync(folder, { recursive: true });
+      const xml = `<data-extraction-rules>${rules.join('')}</data-extraction-rules>\n`;
+      writeFileSync(join(folder, 'no_transfer.xml'), xml);
+      return project;
+    },
+  ]);
+}
+
+export default withoutTransfer(withRoomyStorage(config));

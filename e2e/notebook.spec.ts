@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { PLAIN_HOST } from './support/chromium';
 import {
   field,
   FRONT_LEFT,
@@ -6,6 +8,7 @@ import {
   runRow,
   startRun,
   storedText,
+  submitCredentials,
   type,
 } from './support/steps';
 import { expect, expectAccessible, seen, test } from './support/test';
@@ -144,4 +147,77 @@ test('signing out warns of pending entries, and keeps them', async ({ page, site
   await press(page, 'Sign out anyway');
   await expect.poll(() => storedText(page)).toMatch(/token\W+null/);
   expect(await storedText(page)).toContain('Points 1');
+});
+
+test('an editor shows what another device saved, and what is typed over is offered back', async ({
+  page,
+  context,
+  site,
+  openAs,
+}) => {
+  const account = await site.signUp();
+  const savedRun = async () => (await site.notebookOf(account)).runs[0];
+  async function editElsewhere(fields: object) {
+    const run = { ...(await savedRun()), ...fields, updatedAt: new Date().toISOString() };
+    await site.call('POST', '/me/notebook/sync', { runs: [run] }, account.token);
+  }
+  await openAs(account, '/notebook');
+  await logRun(page);
+  await expect(seen(page, 'pending sync')).toBeHidden();
+  await editElsewhere({ notes: 'Pushes' });
+  await runRow(page).click();
+  await expect(field(page, 'Notes')).toHaveValue('Pushes');
+
+  await context.setOffline(true);
+  await editElsewhere({ notes: 'Pushes in the sweeper', trackTemp: 95 });
+  await type(page, 'Cones', '2');
+  await press(page, 'Save run');
+  await context.setOffline(false);
+  await press(page, 'Review');
+  await expect(seen(page, 'Notes: Pushes in the sweeper (now Pushes)')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Restore');
+  await expect
+    .poll(savedRun)
+    .toMatchObject({ cones: 2, notes: 'Pushes in the sweeper', trackTemp: 95 });
+});
+
+test('the year 0027 is refused, and a saved run comes into view', async ({
+  page,
+  site,
+  openAs,
+}) => {
+  const account = await site.signUp();
+  await openAs(account, '/notebook');
+  await logRun(page);
+  await press(page, 'Edit event');
+  await page.getByLabel('Date').fill('0027-05-01');
+  await press(page, 'Save event');
+  await expect(seen(page, /Choose a date from 1950/)).toBeVisible();
+  await page.getByLabel('Date').fill('2026-05-01');
+  await press(page, 'Save event');
+
+  await expect(seen(page, 'pending sync')).toBeHidden();
+  const [first] = (await site.notebookOf(account)).runs;
+  const runs = Array.from({ length: 25 }, (_, n) => ({
+    ...first,
+    id: randomUUID(),
+    runNumber: n + 1,
+  }));
+  await site.call('POST', '/me/notebook/sync', { runs }, account.token);
+  await page.reload();
+  await expect(seen(page, 'Another run is also number 1.')).toBeVisible();
+  await press(page, 'Add run');
+  await press(page, 'Save run');
+  await expect(runRow(page, 26)).toBeInViewport({ ratio: 1 });
+});
+
+test('the notebook works over plain HTTP, which is no secure context', async ({ page, site }) => {
+  const account = await site.signUp();
+  await page.goto(`${site.url.replace('127.0.0.1', PLAIN_HOST)}/notebook`);
+  expect(await page.evaluate(() => isSecureContext)).toBe(false);
+  await press(page, 'Sign in');
+  await submitCredentials(page, account);
+  await logRun(page);
+  await expect.poll(async () => (await site.notebookOf(account)).runs).toHaveLength(1);
 });

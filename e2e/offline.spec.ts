@@ -42,6 +42,23 @@ test.describe('with the app kept by the browser', () => {
     await expect(page.getByRole('radio', { name: 'psi' })).toBeChecked();
     await expect(seen(page, 'You’re offline')).toBeHidden();
   });
+
+  test('a release runs on the first visit after it, and the kept app when the server is down', async ({
+    page,
+    context,
+  }) => {
+    await page.goto('/');
+    await expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
+    await context.route('/', route =>
+      route.fulfill({ contentType: 'text/html', body: 'Next release' }),
+    );
+    await page.reload();
+    await expect(seen(page, 'Next release')).toBeVisible();
+
+    await context.route('/', route => route.fulfill({ status: 502 }));
+    await page.reload();
+    await expect(page.getByRole('tab', { name: 'Tools' })).toBeVisible();
+  });
 });
 
 test('Home shows its saved copy before any reply, and gives up on one after 15 s', async ({

@@ -9,7 +9,7 @@ import { APP_DIR, expo } from './expo';
 const SCRIPT_BUDGET = 600_000;
 const dist = join(APP_DIR, 'dist');
 
-expo('export', '--platform', 'web', '--output-dir', dist);
+expo(['export', '--platform', 'web', '--output-dir', dist]);
 
 await buildPrerender(dist);
 
@@ -20,8 +20,33 @@ const { warnings } = await generateSW({
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
-  navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/(api|operator)\b/, /\.(png|xml|txt)$/],
+  // A page is asked of the server first, so that a release runs on the very next visit.
+  directoryIndex: null,
+  runtimeCaching: [
+    {
+      urlPattern: ({ request, url }) =>
+        request.mode === 'navigate' && !/^\/(api|operator)\b|\.(png|xml|txt)$/.test(url.pathname),
+      handler: 'NetworkOnly',
+      options: {
+        precacheFallback: { fallbackURL: '/index.html' },
+        plugins: [
+          {
+            // These are copied into the worker as text, so they can use no name from this file.
+            requestWillFetch: async ({ request, state }) => {
+              const waiting = new AbortController();
+              state!.timer = setTimeout(() => waiting.abort(), 1500);
+              return new Request(request, { signal: waiting.signal });
+            },
+            fetchDidSucceed: async ({ response, state }) => {
+              clearTimeout(state!.timer);
+              if (response.status >= 500) throw new Error('The server is down');
+              return response;
+            },
+          },
+        ],
+      },
+    },
+  ],
   swDest: join(dist, 'service-worker.js'),
   inlineWorkboxRuntime: true,
   sourcemap: false,

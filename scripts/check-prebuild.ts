@@ -10,7 +10,7 @@ rmSync(copy, { recursive: true, force: true });
 for (const name of ['app.config.ts', 'package.json', 'assets']) {
   cpSync(join(APP_DIR, name), join(copy, name), { recursive: true });
 }
-expo('prebuild', copy, '--no-install');
+expo(['prebuild', copy, '--no-install']);
 
 const read = (file: string): string => readFileSync(join(copy, file), 'utf8');
 const manifest = read('android/app/src/main/AndroidManifest.xml');
@@ -19,6 +19,11 @@ const permissions = [...manifest.matchAll(/<uses-permission [^>]*?\.(\w+)"[^>]*>
   .map(([, name]) => name);
 assert.deepEqual(permissions, ['INTERNET']);
 assert.match(manifest, /android:allowBackup="false"/);
+assert.match(manifest, /android:dataExtractionRules="@xml\/no_transfer"/);
+assert.match(
+  read('android/app/src/main/res/xml/no_transfer.xml'),
+  /<device-transfer>.*<exclude domain="database"/,
+);
 assert.match(manifest, /android:scheme="autocross"/);
 
 const info = read('ios/Autocross/Info.plist');

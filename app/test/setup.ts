@@ -13,7 +13,7 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 

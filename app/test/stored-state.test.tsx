@@ -40,6 +40,9 @@ test('the state that 0.1.0 stored, and a draft beside it, open whole, with no si
   const sync = calls.find(call => call.route === 'POST /me/notebook/sync');
   expect(sync).toMatchObject({ token: 'fictional-token', body: { runs: [{ rawTime: 50.987 }] } });
 
+  const session = JSON.parse((await AsyncStorage.getItem('autocross.session'))!);
+  expect([session.version, Object.keys(session.state)]).toEqual([2, ['token', 'user']]);
+
   fireEvent.press(screen.getByLabelText('Add run'));
   expect(await screen.findByDisplayValue('Half written')).toBeOnTheScreen();
   expect(screen.getByLabelText('Hot pressures (bar), Front left')).toHaveDisplayValue('2.4');

@@ -11,7 +11,10 @@ export function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH || candidates.find(file => existsSync(file));
 }
 
+/** A name for 127.0.0.1 that the browser, unlike `localhost`, does not take for a secure origin. */
+export const PLAIN_HOST = 'paddock.test';
+
 export const launchOptions: LaunchOptions = {
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
+  args: ['--disable-gpu', '--disable-quic', `--host-resolver-rules=MAP ${PLAIN_HOST} 127.0.0.1`],
 };

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { deleteRecord, restoreOffer } from '../../app/src/lib/notebook/edits';
 import { startSession } from '../../server/src/accounts/sessions';
-import { wholeNotebook } from '../../server/src/notebook/changes';
+import { changesSince } from '../../server/src/notebook/changes';
 import { purgeNotebooks } from '../../server/src/notebook/purge';
 import { caller } from '../../server/test/caller';
 import { sharedTestServer } from '../../server/test/server';
@@ -116,7 +116,7 @@ async function play(skews, steps) {
     server.clock.advance(1000);
     await sync(phone);
   }
-  const { events, runs } = await wholeNotebook(server.services.db, user.id);
+  const { events, runs } = await changesSince(server.services.db, user.id);
   const standing = [...events, ...runs].filter(record => !record.deleted).sort(byId);
   return { phones, history, values, standing };
 }

@@ -1,5 +1,6 @@
 import {
   useMutation,
+  type UseMutationOptions,
   type UseMutationResult,
   useQuery,
   type UseQueryResult,
@@ -8,6 +9,7 @@ import { client } from '~/lib/api/client';
 import { saveDataFile } from '~/lib/data-file';
 import { queryClient } from '~/lib/query/query-client';
 import { type Units, updateUser, type User, useUser } from '~/store/session';
+import { type Action, useAction } from './use-action';
 
 const queryKey = ['get', '/me'];
 
@@ -24,10 +26,10 @@ export function useAccountRefresh(): UseQueryResult<User> {
   });
 }
 
-function useAccountChange<Change>(
+function accountChange<Change>(
   send: (change: Change) => Promise<{ data?: User }>,
-): UseMutationResult<User, Error, Change> {
-  return useMutation({
+): UseMutationOptions<User, Error, Change> {
+  return {
     // One at a time, so that the last tap wins.
     scope: { id: 'account' },
     gcTime: 0,
@@ -38,33 +40,35 @@ function useAccountChange<Change>(
       updateUser(user);
       return user;
     },
-  });
+  };
 }
 
 export function useSetUnits(): UseMutationResult<User, Error, Partial<Units>> {
-  return useAccountChange(body => client.PATCH('/me', { body }));
+  return useMutation(accountChange(body => client.PATCH('/me', { body })));
 }
 
 type NewPassword = { password: string; currentPassword?: string };
 
-export function useSetPassword(): UseMutationResult<User, Error, NewPassword> {
-  return useAccountChange(body => client.PUT('/me/password', { body }));
+export function useSetPassword(): Action<User, NewPassword> {
+  return useAction(accountChange(body => client.PUT('/me/password', { body })));
 }
 
 /** Links a driver to the account, or with null unlinks. */
-export function useClaimDriver(): UseMutationResult<User, Error, string | null> {
-  return useAccountChange(async driverId => {
-    const reply = await client.PUT('/me/driver', { body: { driverId } });
-    // Gaps to rivals and names in standings are all reckoned from the claimed driver.
-    void queryClient.invalidateQueries({
-      predicate: query => /^\/(me\/|contests)/.test(String(query.queryKey[1])),
-    });
-    return reply;
-  });
+export function useClaimDriver(): Action<User, string | null> {
+  return useAction(
+    accountChange(async driverId => {
+      const reply = await client.PUT('/me/driver', { body: { driverId } });
+      // Gaps to rivals and names in standings are all reckoned from the claimed driver.
+      void queryClient.invalidateQueries({
+        predicate: query => /^\/(me\/|contests)/.test(String(query.queryKey[1])),
+      });
+      return reply;
+    }),
+  );
 }
 
-export function useDownloadData(): UseMutationResult<void, Error, void> {
-  return useMutation({
+export function useDownloadData(): Action<void, void> {
+  return useAction({
     async mutationFn() {
       const { data } = await client.GET('/me/data');
       await saveDataFile(JSON.stringify(data, null, 2));

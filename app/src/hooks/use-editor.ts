@@ -4,6 +4,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
 import type { Edit } from '~/lib/notebook/edits';
 import { editNotebook } from '~/store/notebook';
+import { signedInOwner } from '~/store/session';
 import { type DraftOptions, useDraft } from './use-draft';
 
 export interface Editor {
@@ -40,8 +41,10 @@ export function useEditor<Form extends FieldValues, Parsed>(
 
   const draft = useDraft(form, draftOptions);
   useWarningOnClose(isDirty);
+  const [owner] = useState(signedInOwner);
+  // A user who has left is not asked: their draft waits for them.
   usePreventRemove(isDirty, ({ data: { action } }) =>
-    stored.current ? navigation.dispatch(action) : setHeld(action),
+    stored.current || signedInOwner() !== owner ? navigation.dispatch(action) : setHeld(action),
   );
 
   return {

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { type EventLog, eventLog, eventLogs } from '~/lib/notebook/event-logs';
+import { type OpenOffer, openOffers } from '~/lib/notebook/offers';
 import { useNotebookStore } from '~/store/notebook';
 
 export function useEventLogs(): EventLog[] {
@@ -10,6 +11,11 @@ export function useEventLogs(): EventLog[] {
 export function useEventLog(id: string | undefined): EventLog | undefined {
   const entries = useNotebookStore(notebook => notebook.entries);
   return useMemo(() => (id ? eventLog(entries, id) : undefined), [entries, id]);
+}
+
+export function useOpenOffers(): OpenOffer[] {
+  const entries = useNotebookStore(notebook => notebook.entries);
+  return useMemo(() => openOffers(entries), [entries]);
 }
 
 /** Keeps an editor open on an entry that another device deletes meanwhile. */

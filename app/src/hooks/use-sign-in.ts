@@ -1,41 +1,54 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { client } from '~/lib/api/client';
 import { useLinkRequestStore } from '~/store/link-request';
+import { syncBeforeLeaving } from '~/store/notebook';
 import { startSession, type User } from '~/store/session';
+import { takeToolsOut } from '~/store/tools';
+import { type Action, useAction } from './use-action';
 
 export interface Credentials {
   email: string;
   password: string;
 }
 
-async function begin(reply: Promise<{ data?: { token: string; user: User } }>): Promise<User> {
-  const { token, user } = (await reply).data!;
-  useLinkRequestStore.setState({ request: null });
-  startSession(token, user);
-  return user;
+interface SignedIn {
+  token: string;
+  user: User;
 }
 
-export function usePasswordSignIn(isNew: boolean): UseMutationResult<User, Error, Credentials> {
-  return useMutation({
+async function begin<Reply extends SignedIn>(request: Promise<{ data?: Reply }>): Promise<Reply> {
+  const reply = (await request).data!;
+  useLinkRequestStore.setState({ request: null });
+  startSession(reply.token, reply.user);
+  takeToolsOut(reply.user);
+  return reply;
+}
+
+export function usePasswordSignIn(isNew: boolean): Action<SignedIn, Credentials> {
+  return useAction({
     mutationFn: body => begin(client.POST(isNew ? '/auth/signup' : '/auth/login', { body })),
-    // Its variables hold the password.
-    gcTime: 0,
   });
 }
 
 type LinkOrder = { email: string; destination: string | null };
 
-export function useSendLink(): UseMutationResult<void, Error, LinkOrder> {
-  return useMutation({
+export function useSendLink(): Action<{ newAccount: boolean }, LinkOrder> {
+  return useAction({
     async mutationFn({ email, destination }) {
-      await client.POST('/auth/magic-link', { body: { email } });
+      const { data } = await client.POST('/auth/magic-link', { body: { email } });
       useLinkRequestStore.setState({ request: { askedAt: Date.now(), destination } });
+      return data!;
     },
   });
 }
 
-export function useRedeemLink(): UseMutationResult<User, Error, string> {
-  return useMutation({
-    mutationFn: token => begin(client.POST('/auth/magic-link/redeem', { body: { token } })),
+type Redeemed = SignedIn & { passwordDropped: boolean };
+
+export function useRedeemLink(onSuccess: (reply: Redeemed) => void): Action<Redeemed, string> {
+  return useAction({
+    async mutationFn(token) {
+      await syncBeforeLeaving();
+      return begin(client.POST('/auth/magic-link/redeem', { body: { token } }));
+    },
+    onSuccess,
   });
 }

@@ -4,6 +4,7 @@ import { replaceDrawnPage, takeDrawnReplies } from '~/lib/drawn-page';
 import { keepAppForOffline } from '~/lib/open-offline';
 import { watchConnection } from '~/lib/query/connection';
 import { keepCacheStored, restoreCache } from '~/lib/query/stored-cache';
+import { settleWithServer, watchDepartures } from '~/store/leaving';
 import { keepNotebookSynced } from '~/store/notebook';
 // Modules load on first use, and these stores must have read the phone before then.
 import '~/store/drafts';
@@ -25,12 +26,13 @@ export function useStartup(): boolean {
 
   useEffect(() => {
     if (!restored) return;
-    const stops = [replaceDrawnPage(), keepCacheStored(), watchConnection()];
+    const stops = [replaceDrawnPage(), keepCacheStored(), watchDepartures(), watchConnection()];
     stops.push(
       // These are slow to start, and the first screen shows without them.
       afterPaint(() => {
         keepAppForOffline();
         stops.push(keepNotebookSynced());
+        void settleWithServer();
       }),
     );
     return () => stops.forEach(stop => stop());

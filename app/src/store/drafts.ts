@@ -1,3 +1,4 @@
+import type { NotebookRecord } from '@autocross/rules/notebook';
 import { ownerOf } from '~/lib/owner';
 import type { Units, User } from './session';
 import { deviceStore } from './storage';
@@ -8,12 +9,14 @@ export interface Draft {
   typed: Record<string, unknown>;
   /** What the figures were typed in. */
   units?: Units;
+  /** The stored version that was on screen, if the entry is not a new one. */
+  version?: NotebookRecord;
 }
 
 /** One user's, by what was being edited. */
 type Drafts = Record<string, Draft>;
 
-export const useDraftStore = deviceStore<{ byOwner: Record<string, Drafts> }>('drafts', 1, {
+export const useDraftStore = deviceStore<{ byOwner: Record<string, Drafts> }>('drafts', {
   byOwner: {},
 });
 
@@ -24,19 +27,23 @@ export function draftOf(user: User, name: string): Draft | undefined {
 }
 
 /** A full disk is not reported here: the editor still holds the text, and saving it will say so. */
-function replaceDrafts(user: User, drafts: Drafts): void {
-  const byOwner = { ...useDraftStore.getState().byOwner, [ownerOf(user)]: drafts };
-  if (Object.keys(drafts).length === 0) delete byOwner[ownerOf(user)];
+function replaceDrafts(owner: string, drafts: Drafts): void {
+  const byOwner = { ...useDraftStore.getState().byOwner, [owner]: drafts };
+  if (Object.keys(drafts).length === 0) delete byOwner[owner];
   Promise.resolve(useDraftStore.setState({ byOwner })).catch(() => {});
 }
 
 /** Null drops the draft. */
 export function keepDraft(user: User, name: string, draft: Draft | null): void {
   const { [name]: held, ...others } = draftsOf(user);
-  if (draft) replaceDrafts(user, { ...others, [name]: draft });
-  else if (held) replaceDrafts(user, others);
+  if (draft) replaceDrafts(ownerOf(user), { ...others, [name]: draft });
+  else if (held) replaceDrafts(ownerOf(user), others);
 }
 
-export function forgetDrafts(user: User): void {
-  replaceDrafts(user, {});
+export function forgetDrafts(owner: string): void {
+  replaceDrafts(owner, {});
+}
+
+export function ownersOfDrafts(): string[] {
+  return Object.keys(useDraftStore.getState().byOwner);
 }

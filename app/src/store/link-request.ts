@@ -8,7 +8,7 @@ export interface LinkRequest {
 }
 
 /** The magic link that this device asked for. It is stored because the link opens a new tab. */
-export const useLinkRequestStore = deviceStore<{ request: LinkRequest | null }>('link-request', 1, {
+export const useLinkRequestStore = deviceStore<{ request: LinkRequest | null }>('link-request', {
   request: null,
 });
 

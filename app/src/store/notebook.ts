@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import type { Edit } from '~/lib/notebook/edits';
-import { pendingRecords } from '~/lib/notebook/entries';
+import { isUnsent } from '~/lib/notebook/entries';
 import {
   LocalNotebook,
   type NotebookState,
@@ -11,13 +11,15 @@ import {
   UNOPENED,
 } from '~/lib/notebook/local-notebook';
 import { notebookServer } from '~/lib/notebook/notebook-server';
-import { NotebookStorage } from '~/lib/notebook/notebook-storage';
+import { notebookOwners, NotebookStorage } from '~/lib/notebook/notebook-storage';
 import { SyncLoop } from '~/lib/notebook/sync-loop';
-import { ownerOf } from '~/lib/owner';
-import { type User, useSessionStore } from './session';
+import { signedInOwner, useSessionStore } from './session';
 
 /** The signed-in user's notebook. For a guest it is empty. */
 export const useNotebookStore = create<NotebookState>(() => UNOPENED);
+
+/** The run that an editor has just saved, until its event's list has scrolled to it. */
+export const useLastSavedRun = create<{ id: string | null }>(() => ({ id: null }));
 
 interface Opened {
   owner: string;
@@ -27,11 +29,6 @@ interface Opened {
 }
 
 let opened: Opened | null = null;
-
-function signedInOwner(): string | undefined {
-  const { user } = useSessionStore.getState();
-  return user ? ownerOf(user) : undefined;
-}
 
 function notebookOf(owner: string): LocalNotebook {
   return new LocalNotebook(new NotebookStorage(AsyncStorage, owner), () => Date.now());
@@ -67,9 +64,9 @@ function followSession(): void {
 export function keepNotebookSynced(): () => void {
   followSession();
   const stopSession = useSessionStore.subscribe(followSession);
-  const stopNetwork = onlineManager.subscribe(online => online && void opened?.loop.sync());
+  const stopNetwork = onlineManager.subscribe(online => online && void refreshNotebook());
   const appState = AppState.addEventListener('change', state => {
-    if (state === 'active') void opened?.loop.sync();
+    if (state === 'active') void refreshNotebook();
   });
   return () => {
     stopSession();
@@ -87,7 +84,11 @@ export async function editNotebook(edit: Edit): Promise<void> {
   void loop.sync();
 }
 
-/** At the driver's request, which also gives refused entries and an unread notebook another try. */
+export function syncNotebook(): void {
+  void opened?.loop.sync();
+}
+
+/** A sync that also gives refused entries and an unread notebook another try. */
 export async function refreshNotebook(): Promise<void> {
   if (!opened) return;
   const { notebook, loop } = opened;
@@ -96,15 +97,17 @@ export async function refreshNotebook(): Promise<void> {
   await loop.sync();
 }
 
-export function usePendingCount(): number {
-  return useNotebookStore(({ entries }) => pendingRecords(entries).length);
+export function useUnsentCount(): number {
+  return useNotebookStore(({ entries }) => [...entries.values()].filter(isUnsent).length);
 }
 
 const LAST_SYNC_WAIT_MS = 2000;
 
 /** The server may have been restored since it confirmed the entries, and only a sync can tell. */
-function syncBriefly(loop: SyncLoop): Promise<void> {
-  return new Promise(resolve => {
+export async function syncBeforeLeaving(): Promise<void> {
+  const loop = opened?.loop;
+  if (!loop || !onlineManager.isOnline()) return;
+  await new Promise<void>(resolve => {
     const timer = setTimeout(resolve, LAST_SYNC_WAIT_MS);
     void loop.sync().then(() => {
       clearTimeout(timer);
@@ -113,18 +116,21 @@ function syncBriefly(loop: SyncLoop): Promise<void> {
   });
 }
 
-/** For signing out. The phone's copy goes, unless the server lacks some of it. */
-export async function leaveNotebook(): Promise<void> {
-  if (opened && onlineManager.isOnline()) await syncBriefly(opened.loop);
-  const notebook = opened?.notebook;
-  await close();
-  // A copy that cannot be read or removed stays where it is, and must not stop the sign-out.
-  await notebook?.eraseIfSynced().catch(() => undefined);
+/** A copy that cannot be read or removed stays where it is, and stops nothing. */
+async function erase(owner: string, how: 'erase' | 'eraseIfSynced'): Promise<void> {
+  await (opened?.owner === owner ? close() : undefined);
+  // A user who has signed in again, by a link, keeps their copy.
+  if (how === 'eraseIfSynced' && signedInOwner() === owner) return;
+  await notebookOf(owner)
+    [how]()
+    .catch(() => undefined);
 }
 
-/** For deleting the account. */
-export async function forgetNotebook(user: User): Promise<void> {
-  const owner = ownerOf(user);
-  if (opened?.owner === owner) await close();
-  await notebookOf(owner).erase();
+/** The phone's copy goes, unless the server lacks some of it. */
+export const forgetSyncedNotebook = (owner: string): Promise<void> => erase(owner, 'eraseIfSynced');
+
+export const forgetNotebook = (owner: string): Promise<void> => erase(owner, 'erase');
+
+export async function ownersOfNotebooks(): Promise<string[]> {
+  return notebookOwners(await AsyncStorage.getAllKeys());
 }

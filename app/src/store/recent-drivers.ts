@@ -3,7 +3,7 @@ import { deviceStore } from './storage';
 
 const MOST = 10;
 
-const useStore = deviceStore<{ drivers: DriverSummary[] }>('recent-drivers', 1, { drivers: [] });
+const useStore = deviceStore<{ drivers: DriverSummary[] }>('recent-drivers', { drivers: [] });
 
 /** The profiles last opened on this phone, latest first. */
 export function useRecentDrivers(): DriverSummary[] {

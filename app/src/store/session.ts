@@ -1,3 +1,4 @@
+import { createStore } from 'zustand';
 import type { components } from '~/lib/api/schema';
 import { ownerOf } from '~/lib/owner';
 import { deviceStore } from './storage';
@@ -8,36 +9,52 @@ export type Units = Pick<User, 'pressureUnit' | 'tempUnit'>;
 interface Session {
   token: string | null;
   user: User | null;
-  /** Set when the server refused the token, until the next sign-in. */
-  expired: { email: string } | null;
 }
 
-const guest: Session = { token: null, user: null, expired: null };
+const guest: Session = { token: null, user: null };
 
-export const useSessionStore = deviceStore('session', 1, guest);
+/** Version 1 also kept the address of a user whose session had expired. */
+const withoutLastAddress = ({ token, user }: Session): Session => ({ token, user });
+
+export const useSessionStore = deviceStore('session', guest, withoutLastAddress);
+
+export interface Departure {
+  user: User;
+  token: string;
+  /** `signed out` includes giving way to another sign-in. */
+  cause: 'signed out' | 'expired' | 'deleted';
+}
+
+/** Every way of leaving this device is told here, just before the session ends. */
+export const departures = createStore<Departure | null>(() => null);
 
 /** The signed-in user, or null for a guest. Right offline too. */
 export function useUser(): User | null {
   return useSessionStore(session => session.user);
 }
 
+export function signedInOwner(): string | undefined {
+  const { user } = useSessionStore.getState();
+  return user ? ownerOf(user) : undefined;
+}
+
 export function startSession(token: string, user: User): void {
-  useSessionStore.setState({ token, user, expired: null });
+  endSession();
+  useSessionStore.setState({ token, user });
 }
 
 /** A late reply about someone who has since signed out changes nothing. */
 export function updateUser(user: User): void {
-  const signedIn = useSessionStore.getState().user;
-  if (signedIn && ownerOf(signedIn) === ownerOf(user)) useSessionStore.setState({ user });
+  if (signedInOwner() === ownerOf(user)) useSessionStore.setState({ user });
 }
 
-export function endSession(): void {
+export function endSession(cause: Departure['cause'] = 'signed out'): void {
+  const { token, user } = useSessionStore.getState();
+  if (!token || !user) return;
+  departures.setState({ user, token, cause }, true);
   useSessionStore.setState(guest);
 }
 
 export function expireSession(refusedToken: string): void {
-  const { token, user } = useSessionStore.getState();
-  if (user && token === refusedToken) {
-    useSessionStore.setState({ ...guest, expired: { email: user.email } });
-  }
+  if (useSessionStore.getState().token === refusedToken) endSession('expired');
 }

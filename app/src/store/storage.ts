@@ -5,15 +5,30 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 type DeviceStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', State]]>>;
 
-/** A store that is kept on the device. A change of shape needs a new version and a migration. */
+/** Turns one version's state into the next one's. */
+type Migration = (stored: never) => unknown;
+
+/**
+ * A store that is kept on the device. A change of shape adds a migration to the end of the list,
+ * which is the only way to raise the version, so no stored state is ever dropped.
+ */
 export function deviceStore<State>(
   name: string,
-  version: number,
   initial: State,
+  ...migrations: Migration[]
 ): DeviceStore<State> {
   const key = `autocross.${name}`;
-  const storage = createJSONStorage<State>(() => AsyncStorage);
-  const store = create<State>()(persist(() => initial, { name: key, version, storage }));
+  const store = create<State>()(
+    persist(() => initial, {
+      name: key,
+      version: migrations.length + 1,
+      storage: createJSONStorage<State>(() => AsyncStorage),
+      migrate: (stored, version) =>
+        migrations
+          .slice(version - 1)
+          .reduce((state, next) => next(state as never), stored) as State,
+    }),
+  );
   // A save writes the whole store, so a browser tab that fell behind would undo another's work.
   if (Platform.OS === 'web') {
     window.addEventListener('storage', event => {

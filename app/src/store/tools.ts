@@ -1,3 +1,5 @@
+import { ownerOf } from '~/lib/owner';
+import type { User } from './session';
 import { deviceStore } from './storage';
 
 export interface OwnClass {
@@ -11,7 +13,13 @@ interface Tools {
   classId: string;
 }
 
-export const useToolsStore = deviceStore<Tools>('tools', 1, { ownClasses: [], classId: '' });
+const UNUSED: Tools = { ownClasses: [], classId: '' };
+
+/** The tools of whoever is at the device. `away` has those of users who left, by owner. */
+export const useToolsStore = deviceStore<Tools & { away: Record<string, Tools> }>('tools', {
+  ...UNUSED,
+  away: {},
+});
 
 function without(classCode: string): OwnClass[] {
   return useToolsStore.getState().ownClasses.filter(held => held.classCode !== classCode);
@@ -28,4 +36,30 @@ export function removeOwnClass(classCode: string): void {
 
 export function rememberClass(classId: string): void {
   useToolsStore.setState({ classId });
+}
+
+export function putToolsAway(owner: string): void {
+  useToolsStore.setState(({ ownClasses, classId, away }) => ({
+    ...UNUSED,
+    away: ownClasses.length > 0 || classId ? { ...away, [owner]: { ownClasses, classId } } : away,
+  }));
+}
+
+/** Classes that the user added as a guest, just before signing in, stay with them. */
+export function takeToolsOut(user: User): void {
+  const { ownClasses, classId, away } = useToolsStore.getState();
+  const theirs = away[ownerOf(user)];
+  if (!theirs) return;
+  useToolsStore.setState({ ownClasses: theirs.ownClasses, classId: classId || theirs.classId });
+  ownClasses.forEach(addOwnClass);
+  forgetTools(ownerOf(user));
+}
+
+export function forgetTools(owner: string): void {
+  const { [owner]: _theirs, ...away } = useToolsStore.getState().away;
+  useToolsStore.setState({ away });
+}
+
+export function ownersOfTools(): string[] {
+  return Object.keys(useToolsStore.getState().away);
 }

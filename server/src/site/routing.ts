@@ -32,6 +32,7 @@ export const routing: Routing = {
   'post /auth/magic-link': auth.postMagicLink,
   'post /auth/magic-link/redeem': auth.postRedeemLink,
   'post /auth/logout': auth.postLogOut,
+  'post /auth/account-status': account.postAccountStatus,
   'get /me': account.getMe,
   'patch /me': account.patchMe,
   'put /me/driver': account.putMyDriver,

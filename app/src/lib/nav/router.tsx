@@ -14,7 +14,7 @@ import { ownOptions, screenLayout, sharedOptions } from './options';
 import type { StackName, StackRoutes } from './routes';
 import * as scenes from './scenes';
 import { Tabs } from './tabs';
-import { useSignInOnExpiry } from './use-sign-in-on-expiry';
+import { useScreensOfUser } from './use-screens-of-user';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -25,7 +25,7 @@ export function Router(): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const container = useNavigationContainerRef<StackRoutes>();
-  useSignInOnExpiry(container);
+  useScreensOfUser(container);
   useAccountRefresh();
 
   const theme = useMemo<Theme>(

@@ -18,7 +18,10 @@ export function withOffers({ offers: _held, ...entry }: Entry, offers: Offer[] =
 
 /** A pending version lost, so its entry offers back whatever was typed on this phone. */
 export function offeringOwn(entry: Entry, { record, base, replaced = [] }: Entry): Entry {
-  const typed = [base, ...replaced].flatMap(before => typedFields(record, before));
+  // Bringing a deleted entry back counts as typing all of it.
+  const typed = [base, ...replaced].flatMap(before =>
+    typedFields(record, before?.deleted ? undefined : before),
+  );
   return offering(entry, record, [...new Set(typed)]);
 }
 

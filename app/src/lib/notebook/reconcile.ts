@@ -18,7 +18,11 @@ function confirmed(held: Entry | undefined, record: NotebookRecord): Entry {
   return withOffers({ record, pendingSync: false }, held?.offers);
 }
 
-const asDeleted = (held: Entry): Entry => confirmed(held, { ...held.record, deleted: true });
+/** Stamped after the deletion that took it, so that restoring it is later still. */
+function asDeleted(held: Entry, deletion?: NotebookRecord): Entry {
+  const updatedAt = stampAfter([held.record, deletion], 0);
+  return confirmed(held, { ...held.record, deleted: true, updatedAt });
+}
 
 function revived(held: Entry): Entry {
   const updatedAt = stampAfter([held.record], 0);
@@ -43,7 +47,8 @@ function settlePendingRuns(entries: Entries, changes: Changes): void {
     } else if (runs.some(run => outlives(run.record, event.record))) {
       changes.set(id, revived(event));
     } else {
-      for (const run of runs) changes.set(run.record.id, offeringOwn(asDeleted(run), run));
+      for (const run of runs)
+        changes.set(run.record.id, offeringOwn(asDeleted(run, event.record), run));
     }
   }
 }

@@ -51,8 +51,8 @@ function measureFrom(text: string, scale: Scale): number | null {
 }
 
 /**
- * `stored` with what the driver changed since the form was `opened`. An untouched field keeps its
- * stored value: 32 psi shown as 2.21 bar is still 32, and another device's change to it stands.
+ * `stored` with what the driver changed since the form was `opened` on it. An untouched field keeps
+ * its stored value: 32 psi shown as 2.21 bar is still 32.
  */
 function formToRun(
   form: RunForm,
@@ -117,13 +117,21 @@ function limitsOf(name: keyof RunDetails, code: string, scales: Scales): string 
   }
 }
 
+/** `takenNumbers` are those of the event's other runs. */
 export function runResolver(
   opened: RunForm,
   stored: RunDetails,
   scales: Scales,
+  takenNumbers: readonly number[],
 ): Resolver<RunForm, unknown, RunDetails> {
-  return form =>
-    checkedBy(runDetailsSchema, formToRun(form, opened, stored, scales), (name, code) =>
-      limitsOf(name, code, scales),
+  const runNumber = runDetailsSchema.shape.runNumber.refine(n => !takenNumbers.includes(n));
+  const schema = runDetailsSchema.extend({ runNumber });
+  return form => {
+    const run = formToRun(form, opened, stored, scales);
+    return checkedBy(schema, run, (name, code) =>
+      name === 'runNumber' && code === 'custom'
+        ? i18n.t('notebook.invalid.taken', { number: run.runNumber })
+        : limitsOf(name, code, scales),
     );
+  };
 }

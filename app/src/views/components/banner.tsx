@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '~/hooks/use-announcement';
 import { useTheme } from '~/hooks/use-theme';
 import { space } from '~/lib/theme';
 import { Button } from './button';
@@ -15,6 +16,7 @@ interface Props {
 /** A full-width note at the top of a screen. */
 export function Banner({ icon, message, action }: Props): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(message, { atFirst: true });
   const look = { backgroundColor: colors.tint, borderColor: colors.hairline };
   return (
     <View role="status" style={[styles.banner, look]}>

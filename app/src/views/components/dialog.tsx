@@ -22,8 +22,10 @@ export function Dialog(props: Props): ReactElement {
   const { visible, title, message, confirm, cancelLabel, onCancel, children } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // What has been sent cannot be called back, so nothing offers to.
+  const close = confirm.busy ? () => {} : onCancel;
   return (
-    <Overlay visible={visible} label={title} onClose={onCancel} place="center">
+    <Overlay visible={visible} label={title} onClose={close} place="center">
       <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text heading size={20}>
@@ -35,6 +37,7 @@ export function Dialog(props: Props): ReactElement {
             <Button
               variant="secondary"
               label={cancelLabel ?? t('common.cancel')}
+              disabled={confirm.busy}
               onPress={onCancel}
               style={styles.button}
             />

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '~/hooks/use-theme';
@@ -14,8 +14,12 @@ interface Props {
   children: ReactNode;
 }
 
+const IsInOverlay = createContext(false);
+
 /** What sheets and dialogs stand on: it dims the screen, avoids the keyboard and closes on a tap. */
 export function Overlay({ visible, label, onClose, place, children }: Props): ReactElement | null {
+  // Closing a modal together with one inside it can freeze iOS.
+  if (use(IsInOverlay)) throw new Error(`“${label}” is inside another sheet or dialog.`);
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   // It is drawn above every screen, so it has to leave when its own is covered.
@@ -44,7 +48,7 @@ export function Overlay({ visible, label, onClose, place, children }: Props): Re
           style={StyleSheet.absoluteFill}
           onPress={onClose}
         />
-        {children}
+        <IsInOverlay value>{children}</IsInOverlay>
       </KeyboardAvoidingView>
     </Modal>
   );

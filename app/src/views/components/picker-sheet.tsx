@@ -17,44 +17,51 @@ export interface PickerOption<Value> {
   figure?: string;
 }
 
-interface Props<Value> {
-  visible: boolean;
-  title: string;
+interface Choice<Value> {
   options: readonly PickerOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
   onClose: () => void;
-  /** Above and under the options. */
+  /** Above the options. */
   header?: ReactNode;
+}
+
+interface Props<Value> extends Choice<Value> {
+  visible: boolean;
+  title: string;
   footer?: ReactNode;
 }
 
-const SEARCH_ABOVE = 10;
-
 const fold = (text: string): string => foldedWords(text).join(' ');
 
-/** Chooses one option and closes. A short list stays by the thumb, and a long one is searched. */
+/** A short list stays by the thumb. A long one is searched, and needs a tall sheet. */
+export const isLongList = (options: readonly unknown[]): boolean => options.length > 10;
+
+/** Chooses one option and closes. */
 export function PickerSheet<Value>(props: Props<Value>): ReactElement {
-  const { visible, title, options, header, footer, onClose } = props;
-  const isLong = options.length > SEARCH_ABOVE;
+  const { visible, title, options, footer, onClose } = props;
   return (
-    <Sheet flush tall={isLong} visible={visible} title={title} onClose={onClose}>
-      {isLong ? (
-        <SearchedOptions {...props} />
-      ) : (
-        <>
-          {header}
-          {options.map(option => (
-            <OptionRow key={String(option.value)} {...props} option={option} />
-          ))}
-        </>
-      )}
+    <Sheet flush tall={isLongList(options)} visible={visible} title={title} onClose={onClose}>
+      <PickerOptions {...props} />
       {footer}
     </Sheet>
   );
 }
 
-function SearchedOptions<Value>(props: Props<Value>): ReactElement {
+/** The picker without its sheet, for a sheet that shows other things too. */
+export function PickerOptions<Value>(props: Choice<Value>): ReactElement {
+  if (isLongList(props.options)) return <SearchedOptions {...props} />;
+  return (
+    <>
+      {props.header}
+      {props.options.map(option => (
+        <OptionRow key={String(option.value)} {...props} option={option} />
+      ))}
+    </>
+  );
+}
+
+function SearchedOptions<Value>(props: Choice<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   return (
@@ -72,7 +79,7 @@ function SearchedOptions<Value>(props: Props<Value>): ReactElement {
   );
 }
 
-function OptionRow<Value>(props: Props<Value> & { option: PickerOption<Value> }): ReactElement {
+function OptionRow<Value>(props: Choice<Value> & { option: PickerOption<Value> }): ReactElement {
   const { option, value, onChange, onClose } = props;
   const { t } = useTranslation();
   const isChosen = option.value === value;

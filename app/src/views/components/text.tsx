@@ -4,6 +4,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
+import { useAnnouncement } from '~/hooks/use-announcement';
 import { useTheme } from '~/hooks/use-theme';
 import { browserTextScale, type ColorName, type TextSize, typeStyle } from '~/lib/theme';
 
@@ -39,12 +40,19 @@ export function Text({
     color: colors[color],
     textAlign: align,
   };
+  const Shown = rest['aria-live'] || rest.role === 'alert' ? AnnouncedText : NativeText;
   return (
-    <NativeText
+    <Shown
       maxFontSizeMultiplier={2}
       {...(heading && { role: 'heading', 'aria-level': 2 })}
       {...rest}
       style={[look, style]}
     />
   );
+}
+
+function AnnouncedText(props: NativeTextProps): ReactElement {
+  const words = [props.children].flat().filter(part => /string|number/.test(typeof part));
+  useAnnouncement(words.join(''), { atFirst: props.role === 'alert' });
+  return <NativeText {...props} />;
 }

@@ -8,21 +8,32 @@ import { refreshNotebook, useNotebookStore } from '~/store/notebook';
 import { Banner } from '../banner';
 import { InlineError } from '../inline-error';
 import { Tag } from '../tag';
+import { OffersBanner } from './offers-banner';
 
-/** Why entries are waiting. Nothing while syncing works. */
-export function SyncBanner(): ReactElement | null {
+/** Nothing while syncing works and nothing has lost. */
+export function SyncBanner(): ReactElement {
+  return (
+    <>
+      <TroubleBanner />
+      <OffersBanner />
+    </>
+  );
+}
+
+function TroubleBanner(): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
   const trouble = useNotebookStore(({ lastSync, refusals }) => {
     if (lastSync === 'failed' || lastSync === 'unstored') return lastSync;
     return refusals.size > 0 ? 'someRefused' : null;
   });
+  const reason = useNotebookStore(notebook => notebook.turnedAway);
   if (!online) return <Banner icon="cloud-offline-outline" message={t('notebook.sync.offline')} />;
   if (!trouble) return null;
   return (
     <Banner
       icon="alert-circle-outline"
-      message={t(`notebook.sync.${trouble}`)}
+      message={[t(`notebook.sync.${trouble}`), reason].filter(Boolean).join(' ')}
       action={{ label: t('common.retry'), onPress: refreshNotebook }}
     />
   );

@@ -1,15 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAccount } from '~/hooks/use-sign-out';
-import type { User } from '~/store/session';
 import { Button } from '~/views/components/button';
 import { Dialog } from '~/views/components/dialog';
 import { InlineError } from '~/views/components/inline-error';
 import { TextField } from '~/views/components/text-field';
 
-export function DeleteAccount({ user }: { user: User }): ReactElement {
+export function DeleteAccount(): ReactElement {
   const { t } = useTranslation();
-  const deletion = useDeleteAccount(user);
+  const deletion = useDeleteAccount();
   const [typed, setTyped] = useState<string | null>(null);
 
   return (

@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { aUser, renderApp } from '../../../../test/render';
 import { refusal, serve } from '../../../../test/stand-in';
+import { press, type } from '../../../../test/steps';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -25,4 +26,13 @@ test('the download goes to the share sheet, and leaves the phone at sign-out', a
   fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
   expect(await screen.findByRole('button', { name: 'Find a driver' })).toBeOnTheScreen();
   expect(file.exists).toBe(false);
+});
+
+test('a deletion that is on its way cannot be cancelled', async () => {
+  serve({ 'DELETE /account': () => new Promise(() => {}) });
+  await renderApp('/account', { user: aUser() });
+  await press('Delete account');
+  await type('Type DELETE to confirm', 'DELETE');
+  await press('Delete');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled());
 });

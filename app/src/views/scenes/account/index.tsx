@@ -22,7 +22,7 @@ export function AccountScreen(): ReactElement {
           <UnitsCard user={user} />
           <DataCard />
           <SignOut />
-          <DeleteAccount user={user} />
+          <DeleteAccount />
         </Page>
       )}
     </SignInGate>

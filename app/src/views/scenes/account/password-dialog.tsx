@@ -9,11 +9,13 @@ import { PasswordField } from '~/views/components/password-field';
 
 interface Props {
   user: User;
+  message?: string;
+  cancelLabel?: string;
   onSaved: () => void;
   onCancel: () => void;
 }
 
-export function PasswordDialog({ user, onSaved, onCancel }: Props): ReactElement {
+export function PasswordDialog({ user, onSaved, onCancel, ...words }: Props): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { currentPassword: '', password: '' },
@@ -24,6 +26,7 @@ export function PasswordDialog({ user, onSaved, onCancel }: Props): ReactElement
   return (
     <Dialog
       visible
+      {...words}
       title={t(user.hasPassword ? 'account.changePassword' : 'account.setPassword')}
       confirm={{
         label: t('common.save'),

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '~/hooks/use-sign-out';
-import { usePendingCount } from '~/store/notebook';
+import { useUnsentCount } from '~/store/notebook';
 import { Button } from '~/views/components/button';
 import { Dialog } from '~/views/components/dialog';
 
 export function SignOut(): ReactElement {
   const { t } = useTranslation();
   const { mutate: signOut, isPending: busy } = useSignOut();
-  const count = usePendingCount();
+  const count = useUnsentCount();
   const [asking, setAsking] = useState(false);
 
   return (

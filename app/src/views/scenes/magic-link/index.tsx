@@ -1,5 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useRedeemLink } from '~/hooks/use-sign-in';
@@ -12,6 +12,7 @@ import { Button } from '~/views/components/button';
 import { EmptyState } from '~/views/components/empty-state';
 import { InlineError } from '~/views/components/inline-error';
 import { Page } from '~/views/components/page';
+import { PasswordDialog } from '../account/password-dialog';
 
 const GONE = 410;
 
@@ -23,21 +24,38 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
   const { t } = useTranslation();
   const token = route.params?.token;
   const user = useUser();
-  const redeem = useRedeemLink();
+  const destination = useRef<string | null>(null);
+  const [passwordDropped, setPasswordDropped] = useState(false);
 
-  const signIn = async (): Promise<void> => {
-    const destination = awaitedLink()?.destination;
-    const signedIn = token && (await redeem.mutateAsync(token).catch(() => null));
-    if (!signedIn) return;
-    const state = getStateFromPath(destination ?? usualPath(signedIn), linking.config);
+  function goOn(signedIn: User): void {
+    const state = getStateFromPath(destination.current ?? usualPath(signedIn), linking.config);
     navigation.reset(state as Parameters<typeof navigation.reset>[0]);
-  };
+  }
+  const redeem = useRedeemLink(reply =>
+    reply.passwordDropped ? setPasswordDropped(true) : goOn(reply.user),
+  );
+  function signIn(): void {
+    destination.current = awaitedLink()?.destination ?? null;
+    if (token) redeem.mutate(token);
+  }
 
   const onNewToken = useEffectEvent(() => {
     redeem.reset();
-    if (!user && awaitedLink()) void signIn();
+    if (!user && awaitedLink()) signIn();
   });
   useEffect(() => onNewToken(), [token]);
+
+  if (passwordDropped && user) {
+    return (
+      <PasswordDialog
+        user={user}
+        message={t('account.link.passwordDropped')}
+        cancelLabel={t('account.link.notNow')}
+        onSaved={() => goOn(user)}
+        onCancel={() => goOn(user)}
+      />
+    );
+  }
 
   if (!token || statusOf(redeem.error) === GONE) {
     return (

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEvent, useEventSearch } from '~/hooks/use-events';
 import type { EventSummary } from '~/lib/api/events';
@@ -12,21 +12,24 @@ import { HeaderSearch } from '~/views/components/search-field';
 import { SelectField } from '~/views/components/select-field';
 import { Sheet } from '~/views/components/sheet';
 
+export type Linked = Pick<EventSummary, 'name' | 'date'>;
+
 interface Props {
   eventId: string | null;
-  onChange: (event: EventSummary | null) => void;
+  onChange: (event: EventSummary | null, previous?: Linked) => void;
 }
 
 /** Links a notebook event to one of the imported events. */
 export function EventLinkField({ eventId, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const [previous, setPrevious] = useState<Linked>();
   const field = { label: t('notebook.event.link'), onPress: () => setOpen(true) };
   return (
     <>
       {eventId ? (
         <>
-          <LinkedEvent {...field} eventId={eventId} />
+          <LinkedEvent {...field} eventId={eventId} onKnown={setPrevious} />
           <Button
             variant="link"
             label={t('notebook.event.unlink')}
@@ -44,7 +47,8 @@ export function EventLinkField({ eventId, onChange }: Props): ReactElement {
       >
         <EventChoices
           onChoose={event => {
-            onChange(event);
+            onChange(event, previous);
+            setPrevious(event);
             setOpen(false);
           }}
         />
@@ -53,10 +57,18 @@ export function EventLinkField({ eventId, onChange }: Props): ReactElement {
   );
 }
 
-function LinkedEvent(props: { label: string; eventId: string; onPress: () => void }): ReactElement {
+interface LinkedProps {
+  label: string;
+  eventId: string;
+  onPress: () => void;
+  onKnown: (event: Linked) => void;
+}
+
+function LinkedEvent({ eventId, onKnown, ...field }: LinkedProps): ReactElement {
   const { t } = useTranslation();
-  const { data } = useEvent(props.eventId);
-  return <SelectField {...props} value={data?.name ?? t('notebook.event.linked')} />;
+  const { data } = useEvent(eventId);
+  useEffect(() => data && onKnown(data), [data, onKnown]);
+  return <SelectField {...field} value={data?.name ?? t('notebook.event.linked')} />;
 }
 
 function EventChoices({ onChoose }: { onChoose: (event: EventSummary) => void }): ReactElement {

@@ -1,3 +1,4 @@
+import { groupBy } from '@autocross/rules/group-by';
 import { bestEntry } from '@autocross/rules/notebook';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -18,6 +19,7 @@ import { Row } from '~/views/components/row';
 import { SectionHeader } from '~/views/components/section-header';
 import { Text } from '~/views/components/text';
 import { RunRow } from './run-row';
+import { useSavedRunInView } from './use-saved-run-in-view';
 
 export function NotebookEventScreen({ route }: ScreenProps<'NotebookEvent'>): ReactElement {
   const log = useEventLog(route.params.notebookEventId);
@@ -28,13 +30,22 @@ function Runs({ log }: { log: EventLog }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const best = bestEntry(log.runs.map(run => run.record));
+  const byNumber = groupBy(log.runs, run => run.record.runNumber);
+  const list = useSavedRunInView(log.runs);
   return (
     <>
       <SyncBanner />
       <List
+        ref={list}
         data={log.runs}
         keyExtractor={run => run.record.id}
-        renderItem={({ item }) => <RunRow entry={item} isBest={item.record === best} />}
+        renderItem={({ item }) => (
+          <RunRow
+            entry={item}
+            isBest={item.record === best}
+            sharesNumber={byNumber.get(item.record.runNumber)!.length > 1}
+          />
+        )}
         onRefresh={refreshNotebook}
         clearance={ADD_BUTTON_CLEARANCE}
         ListHeaderComponent={<EventHeading log={log} />}

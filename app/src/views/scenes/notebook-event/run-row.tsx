@@ -16,7 +16,14 @@ import { Tag } from '~/views/components/tag';
 import { Text } from '~/views/components/text';
 import { setupLines } from './setup-lines';
 
-export function RunRow(props: { entry: Entry<RunEntry>; isBest: boolean }): ReactElement {
+interface Props {
+  entry: Entry<RunEntry>;
+  isBest: boolean;
+  /** Two devices can each add a run with the same number. */
+  sharesNumber: boolean;
+}
+
+export function RunRow(props: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
@@ -45,6 +52,11 @@ export function RunRow(props: { entry: Entry<RunEntry>; isBest: boolean }): Reac
           {!!run.notes && (
             <Text size={14} numberOfLines={2}>
               {run.notes}
+            </Text>
+          )}
+          {props.sharesNumber && (
+            <Text size={14} color="fall">
+              {t('notebook.sharedNumber', { number: runNumber })}
             </Text>
           )}
           <PendingMark entries={[props.entry]} />

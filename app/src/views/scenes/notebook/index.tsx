@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEventLogs } from '~/hooks/use-notebook';
 import { space } from '~/lib/theme';
-import { refreshNotebook, useNotebookStore } from '~/store/notebook';
+import { refreshNotebook } from '~/store/notebook';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '~/views/components/add-button';
 import { EmptyState } from '~/views/components/empty-state';
 import { List } from '~/views/components/list';
-import { NotebookGate } from '~/views/components/notebook/notebook-gate';
+import { NotebookGate, OnceSynced } from '~/views/components/notebook/notebook-gate';
 import { SyncBanner } from '~/views/components/notebook/sync-status';
-import { ListSkeleton } from '~/views/components/skeleton';
 import { EventCard } from './event-card';
 
 export function NotebookScreen(): ReactElement {
@@ -24,7 +23,6 @@ function EventLogs(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const logs = useEventLogs();
-  const awaitsFirstCopy = useNotebookStore(({ cursor, lastSync }) => !cursor && !lastSync);
   return (
     <>
       <SyncBanner />
@@ -36,15 +34,13 @@ function EventLogs(): ReactElement {
         clearance={ADD_BUTTON_CLEARANCE}
         contentContainerStyle={{ paddingHorizontal: space.md }}
         ListEmptyComponent={
-          awaitsFirstCopy ? (
-            <ListSkeleton />
-          ) : (
+          <OnceSynced>
             <EmptyState
               icon="book-outline"
               title={t('notebook.empty.title')}
               message={t('notebook.empty.message')}
             />
-          )
+          </OnceSynced>
         }
       />
       <AddButton

@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useDraftStore } from '~/store/drafts';
-import { forgetNotebook, leaveNotebook } from '~/store/notebook';
+import { syncBeforeLeaving } from '~/store/notebook';
+import { endSession } from '~/store/session';
 import { aUser, renderApp } from '../../../../test/render';
 import { calls, refusal, serve } from '../../../../test/stand-in';
 import { press, type } from '../../../../test/steps';
+
+const NOTHING_NEW = { events: [], runs: [], cursor: '0.0.0', more: false };
 
 const sentRuns = () => calls.flatMap(call => call.body?.runs ?? []);
 const storedKeys = async () =>
@@ -12,14 +15,7 @@ const storedKeys = async () =>
 
 async function startRun(user = aUser()) {
   serve({
-    'GET /me/notebook': {
-      events: [],
-      runs: [],
-      cursor: '0.0.0',
-      more: false,
-      full: false,
-      restored: false,
-    },
+    'GET /me/notebook': NOTHING_NEW,
     'POST /me/notebook/sync': call => call.body,
   });
   await renderApp('/notebook', { user });
@@ -27,6 +23,11 @@ async function startRun(user = aUser()) {
   await type('Title', 'Points 1');
   await press('Save event');
   await press('Add run');
+}
+
+async function signOut() {
+  await act(syncBeforeLeaving);
+  await act(async () => endSession());
 }
 
 async function saveAndSync() {
@@ -114,22 +115,20 @@ test('a half-typed event is kept for its owner alone', async () => {
   expect(await screen.findByDisplayValue('Points 2')).toBeOnTheScreen();
 });
 
-test('a refusal shows on its run, which is kept until the account is deleted', async () => {
+test('a refusal shows on its run, which is kept after signing out', async () => {
   await startRun();
   serve({ 'POST /me/notebook/sync': refusal(409, 'The notebook is full.') });
   await press('Save run');
   expect(await screen.findByText('Not synced: The notebook is full.')).toBeOnTheScreen();
-  await act(leaveNotebook);
+  await signOut();
   expect(await storedKeys()).not.toEqual([]);
-  await act(() => forgetNotebook(aUser()));
-  expect(await storedKeys()).toEqual([]);
 });
 
 test('signing out takes a synced notebook off the phone', async () => {
   await startRun();
   await saveAndSync();
-  await act(leaveNotebook);
-  expect(await storedKeys()).toEqual([]);
+  await signOut();
+  await waitFor(async () => expect(await storedKeys()).toEqual([]));
 });
 
 test('signing out just after a restore sends what the server lost', async () => {
@@ -142,6 +141,54 @@ test('signing out just after a restore sends what the server lost', async () => 
       return { ...empty, full: restored, restored };
     },
   });
-  await act(leaveNotebook);
+  await signOut();
   expect(sentRuns()).toHaveLength(2);
+});
+
+test('a first sync that fails does not call the notebook empty', async () => {
+  serve({ 'GET /me/notebook': refusal(403, 'Blocked by the proxy.') });
+  await renderApp('/notebook', { user: aUser() });
+  expect(await screen.findByText('Your notebook hasn’t loaded yet')).toBeOnTheScreen();
+  expect(screen.getByText(/Blocked by the proxy/)).toBeOnTheScreen();
+  expect(screen.queryByText('Your notebook is empty')).toBeNull();
+});
+
+test('a run number cannot be used twice', async () => {
+  await startRun();
+  await saveAndSync();
+  await press('Add run');
+  await type('Run number', '1');
+  await press('Save run');
+  expect(await screen.findByText('This event already has a run 1.')).toBeOnTheScreen();
+  expect(sentRuns()).toHaveLength(1);
+});
+
+test('another results link brings its own title and date, but spares a typed title', async () => {
+  const items = ['01', '02', '03'].map(id => ({
+    id,
+    name: `Round ${id}`,
+    date: `2026-05-${id}`,
+    endDate: `2026-05-${id}`,
+  }));
+  serve({
+    'GET /me/notebook': NOTHING_NEW,
+    'POST /me/notebook/sync': call => call.body,
+    'GET /events': { items, nextOffset: null },
+  });
+  async function link(name: string) {
+    await press(/^Results \(optional\)/);
+    await press(new RegExp(`^${name}`));
+  }
+  await renderApp('/notebook/event', { user: aUser() });
+  await link('Round 01');
+  await link('Round 02');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Round 02');
+  await type('Title', 'Wet day');
+  await link('Round 03');
+  await press('Save event');
+  await waitFor(() =>
+    expect(calls.flatMap(call => call.body?.events ?? [])).toMatchObject([
+      { title: 'Wet day', date: '2026-05-03', eventId: '03' },
+    ]),
+  );
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { aUser, renderApp } from '../../../../test/render';
 import { calls, refusal, serve } from '../../../../test/stand-in';
 
@@ -66,4 +66,17 @@ test('Home shows the first three', async () => {
   await renderApp('/', { user: aUser() });
   await screen.findByText('Cy Park');
   expect(within(screen.getByTestId('home-rivals')).getAllByTestId('rival-row')).toHaveLength(3);
+});
+
+test('an unfollow can be undone', async () => {
+  serve({ 'GET /me/rivals': { items }, 'DELETE /me/rivals': {}, 'POST /me/rivals': {} });
+  await renderApp('/rivals', { user });
+  fireEvent.press(await screen.findByRole('button', { name: 'Unfollow Bo Diaz' }));
+  expect(await screen.findByText('You unfollowed Bo Diaz.')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await waitFor(() =>
+    expect(calls).toContainEqual(
+      expect.objectContaining({ route: 'POST /me/rivals', body: { driverId: '2' } }),
+    ),
+  );
 });

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBottomInset } from '~/hooks/use-bottom-inset';
 import { useFollow, useRivals } from '~/hooks/use-rivals';
 import { messageOf } from '~/lib/api/error';
 import { useUser } from '~/store/session';
@@ -23,9 +25,12 @@ export function RivalsScreen(): ReactElement {
 function Rivals(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const bottomInset = useBottomInset();
   const claimed = !!useUser()?.driverId;
   const { query, rivals } = useRivals();
   const following = useFollow();
+  const unfollowed =
+    !following.error && following.variables?.follow === false && following.variables.driver;
 
   return (
     <QueryState query={query}>
@@ -74,6 +79,19 @@ function Rivals(): ReactElement {
               />
             }
           />
+          {unfollowed && (
+            // Under the list, so that no row moves beneath the thumb.
+            <View style={{ paddingBottom: bottomInset }}>
+              <Banner
+                icon="person-remove-outline"
+                message={t('rivals.unfollowed', { name: unfollowed.name })}
+                action={{
+                  label: t('rivals.undo'),
+                  onPress: () => following.mutate({ driver: unfollowed, follow: true }),
+                }}
+              />
+            </View>
+          )}
         </>
       )}
     </QueryState>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServerInfo } from '~/hooks/use-server-info';
 import { type Credentials, usePasswordSignIn, useSendLink } from '~/hooks/use-sign-in';
 import { space } from '~/lib/theme';
-import { useSessionStore } from '~/store/session';
+import { useExpiredSession } from '~/store/expired-session';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { InlineError } from '~/views/components/inline-error';
@@ -14,6 +14,7 @@ import { PasswordField } from '~/views/components/password-field';
 import { Text } from '~/views/components/text';
 import { FormField } from '~/views/components/text-field';
 import { LinkSent } from './link-sent';
+import { WhomToAsk } from './whom-to-ask';
 
 interface Props {
   isNew: boolean;
@@ -26,14 +27,17 @@ interface Props {
 export function CredentialsForm({ isNew, destination, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { magicLink } = useServerInfo();
-  const lastEmail = useSessionStore(session => session.expired?.email);
-  const { control, handleSubmit, setFocus, trigger, getValues, clearErrors } = useForm<Credentials>(
-    {
+  const lastEmail = useExpiredSession(expired => expired?.email);
+  const { control, handleSubmit, setFocus, trigger, getValues, clearErrors, resetField } =
+    useForm<Credentials>({
       defaultValues: { email: lastEmail ?? '', password: '' },
-    },
-  );
+    });
   const signIn = usePasswordSignIn(isNew);
   const sendLink = useSendLink();
+
+  useEffect(() => {
+    if (lastEmail === '') resetField('email', { defaultValue: '' });
+  }, [lastEmail, resetField]);
 
   const { reset } = signIn;
   useEffect(() => {
@@ -43,7 +47,7 @@ export function CredentialsForm({ isNew, destination, children }: Props): ReactE
 
   const submit = handleSubmit(credentials => {
     sendLink.reset();
-    if (!signIn.isPending) signIn.mutate(credentials);
+    signIn.mutate(credentials);
   });
   const askForLink = async (): Promise<void> => {
     signIn.reset();
@@ -52,8 +56,14 @@ export function CredentialsForm({ isNew, destination, children }: Props): ReactE
     sendLink.mutate({ email: getValues('email').trim(), destination: destination() });
   };
 
-  if (sendLink.isSuccess) {
-    return <LinkSent email={sendLink.variables.email} onBack={sendLink.reset} />;
+  if (sendLink.data && sendLink.variables) {
+    return (
+      <LinkSent
+        email={sendLink.variables.email}
+        newAccount={sendLink.data.newAccount}
+        onBack={sendLink.reset}
+      />
+    );
   }
   return (
     <Card padded>
@@ -88,6 +98,7 @@ export function CredentialsForm({ isNew, destination, children }: Props): ReactE
           onPress={submit}
         />
       </View>
+      {!magicLink && !isNew && <WhomToAsk />}
       {magicLink && (
         <>
           <Button

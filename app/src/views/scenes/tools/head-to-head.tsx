@@ -3,6 +3,8 @@ import { formatTime } from '@autocross/rules/time';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAnnouncement } from '~/hooks/use-announcement';
 import { Card } from '~/views/components/card';
 import { FactRow } from '~/views/components/fact-row';
 import { Row } from '~/views/components/row';
@@ -30,7 +32,11 @@ function Verdict({ control, classes }: ToolProps): ReactElement {
   const [a, b] = useWatch({ control, name: SIDES })
     .map(text => enteredRun(text, classes))
     .map(({ timeMs, chosen }) => timeMs !== null && chosen && { timeMs, index: chosen.index });
-  if (!a || !b) {
+  const outcome = a && b && headToHead(a, b);
+  const winner = outcome && outcome.winner;
+  const verdict = winner ? t('tools.wins', { run: t(TITLES[winner]) }) : t('tools.tie');
+  useAnnouncement(outcome ? verdict : '');
+  if (!outcome) {
     return (
       <Card padded>
         <Text color="quiet" align="center">
@@ -40,7 +46,7 @@ function Verdict({ control, classes }: ToolProps): ReactElement {
     );
   }
 
-  const { paxMs, winner, marginMs, marginPercent } = headToHead(a, b);
+  const { paxMs, marginMs, marginPercent } = outcome;
   const margin = { seconds: formatTime(marginMs), percent: marginPercent.toFixed(2) };
   return (
     <Card>
@@ -48,9 +54,11 @@ function Verdict({ control, classes }: ToolProps): ReactElement {
         tinted
         testID="verdict"
         title={
-          <Text aria-live="polite" heading size={20}>
-            {winner ? t('tools.wins', { run: t(TITLES[winner]) }) : t('tools.tie')}
-          </Text>
+          <View aria-live="polite">
+            <Text heading size={20}>
+              {verdict}
+            </Text>
+          </View>
         }
         subtitle={winner && t('tools.margin', margin)}
       />

@@ -1,58 +1,46 @@
 import { parseDecimal } from '@autocross/rules/decimal';
 import { formatIndex, isIndex, MAX_INDEX, MIN_INDEX } from '@autocross/rules/pax';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ownClassId } from '~/hooks/use-class-table';
-import { space } from '~/lib/theme';
 import { addOwnClass, removeOwnClass, useToolsStore } from '~/store/tools';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { FieldRow } from '~/views/components/field-row';
 import { IconButton } from '~/views/components/icon-button';
 import { Row } from '~/views/components/row';
-import { Sheet } from '~/views/components/sheet';
 import { FormField } from '~/views/components/text-field';
 
 interface Props {
   onAdded: (classId: string) => void;
 }
 
-/** A button, and the sheet where classes that the index lacks are added and removed. */
+/** Where classes that the index lacks are added and removed. */
 export function OwnClasses({ onAdded }: Props): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
   const ownClasses = useToolsStore(tools => tools.ownClasses);
   return (
     <>
-      <Button
-        variant="secondary"
-        icon="add"
-        label={t('tools.own.open')}
-        onPress={() => setOpen(true)}
-        style={{ margin: space.md }}
-      />
-      <Sheet visible={open} title={t('tools.own.title')} onClose={() => setOpen(false)}>
-        <NewClassForm onAdded={onAdded} />
-        {ownClasses.length > 0 && (
-          <Card>
-            {ownClasses.map(({ classCode, index }) => (
-              <Row
-                key={classCode}
-                title={classCode}
-                value={formatIndex(index)}
-                right={
-                  <IconButton
-                    icon="trash-outline"
-                    label={t('tools.own.remove', { code: classCode })}
-                    onPress={() => removeOwnClass(classCode)}
-                  />
-                }
-              />
-            ))}
-          </Card>
-        )}
-      </Sheet>
+      <NewClassForm onAdded={onAdded} />
+      {ownClasses.length > 0 && (
+        <Card>
+          {ownClasses.map(({ classCode, index }) => (
+            <Row
+              key={classCode}
+              title={classCode}
+              value={formatIndex(index)}
+              right={
+                <IconButton
+                  icon="trash-outline"
+                  label={t('tools.own.remove', { code: classCode })}
+                  onPress={() => removeOwnClass(classCode)}
+                />
+              }
+            />
+          ))}
+        </Card>
+      )}
     </>
   );
 }

@@ -1,0 +1,48 @@
+import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { ownerOf } from '~/lib/owner';
+import { noteOnExpiredSession, useExpiredSession } from '~/store/expired-session';
+import { useSessionStore } from '~/store/session';
+import type { StackRoutes } from './routes';
+
+type Container = NavigationContainerRefWithCurrent<StackRoutes>;
+
+function closeScreensOf(owner: string, container: Container): void {
+  const screens = container.getRootState()!;
+  const { key, name, params } = screens.routes.at(-1)!;
+  const hasExpired = useExpiredSession.getState()?.owner === owner;
+  noteOnExpiredSession(owner, { screens });
+  const signIn = hasExpired ? [{ name: 'SignIn', params: { reason: 'expired' } }] : [];
+  // A link that is signing someone in carries on.
+  container.resetRoot({
+    routes: [{ name: 'Tabs' }, ...(name === 'MagicLink' ? [{ key, name, params }] : signIn)],
+  });
+}
+
+function reopenScreensOf(owner: string, container: Container): void {
+  const expired = useExpiredSession.getState();
+  const isBack = expired?.owner === owner && container.getCurrentRoute()?.name === 'SignIn';
+  if (isBack && expired.screens) container.resetRoot(expired.screens);
+}
+
+/**
+ * Starts every screen afresh when a user leaves, here or in another browser tab. An expired session
+ * opens Sign in, from which the same user returns to where they were.
+ */
+export function useScreensOfUser(container: Container): void {
+  useEffect(() => {
+    let stopWaiting = (): void => {};
+    const stop = useSessionStore.subscribe((now, before) => {
+      const [arriving, leaving] = [now, before].map(({ user }) => user && ownerOf(user));
+      if (arriving === leaving) return;
+      const follow = (): void =>
+        leaving ? closeScreensOf(leaving, container) : reopenScreensOf(arriving!, container);
+      if (container.isReady()) follow();
+      else stopWaiting = container.addListener('ready', follow);
+    });
+    return () => {
+      stop();
+      stopWaiting();
+    };
+  }, [container]);
+}

@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+import { field, logRun, press, storedText, submitCredentials, type } from './support/steps';
+import { expect, openTab, seen, test } from './support/test';
+
+test.use({ siteName: 'accounts' });
+
+async function addOwnClass(page: Page) {
+  await openTab(page, 'Tools');
+  await press(page, /^Class:/);
+  await press(page, 'Add your own class');
+  await type(page, 'Class name', 'CLUB');
+  await type(page, 'Index', '0.85');
+  await press(page, 'Add class');
+}
+
+async function signIn(page: Page, account: { email: string; password: string }) {
+  await openTab(page, 'Notebook');
+  await press(page, 'Sign in');
+  await submitCredentials(page, account);
+  await expect(page.getByRole('button', { name: 'Add event' })).toBeVisible();
+}
+
+test('signing out offline hides a user’s classes, and ends the session on reconnecting', async ({
+  page,
+  context,
+  site,
+  openAs,
+}) => {
+  const account = await site.signUp();
+  await openAs(account, '/');
+  await addOwnClass(page);
+  await openTab(page, 'Home');
+  await context.setOffline(true);
+  await press(page, 'Account');
+  await press(page, 'Sign out');
+  await openTab(page, 'Tools');
+  await expect(seen(page, 'Choose a class')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect.poll(() => storedText(page)).not.toContain(account.token);
+  await expect(site.notebookOf(account)).rejects.toThrow('401');
+  expect(await storedText(page)).not.toContain(account.email);
+
+  await signIn(page, account);
+  await openTab(page, 'Tools');
+  await press(page, /^Class:/);
+  await expect(seen(page, 'CLUB')).toBeVisible();
+});
+
+test('an account deleted elsewhere is said to be gone, and is wiped', async ({
+  page,
+  site,
+  openAs,
+}) => {
+  const account = await site.signUp();
+  await openAs(account, '/');
+  await addOwnClass(page);
+  await openTab(page, 'Notebook');
+  await logRun(page);
+  await site.call('DELETE', '/account', undefined, account.token);
+  await page.reload();
+  await expect(seen(page, 'This account was deleted')).toBeVisible();
+  await expect(field(page, 'E-mail')).toHaveValue('');
+  expect(await storedText(page)).not.toMatch(new RegExp(`Points 1|CLUB|${account.email}`));
+});
+
+test('after an expired session, another user gets none of its screens', async ({
+  page,
+  site,
+  openAs,
+}) => {
+  const [first, second] = [await site.signUp(), await site.signUp()];
+  await openAs(first, '/notebook');
+  await logRun(page);
+  await site.call('POST', '/auth/logout', {}, first.token);
+  await page.reload();
+  await expect(seen(page, 'Your saved runs are kept')).toBeVisible();
+  expect(await storedText(page)).not.toContain(first.email);
+  await submitCredentials(page, second);
+  await expect(page).toHaveURL('/claim');
+});
+
+test('another user’s link ends the session that was here, and takes its things away', async ({
+  page,
+  site,
+  openAs,
+}) => {
+  const first = await site.signUp();
+  await openAs(first, '/');
+  await addOwnClass(page);
+  await openTab(page, 'Notebook');
+  await logRun(page);
+  await site.call('POST', '/auth/magic-link', { email: 'next@example.com' });
+  await page.goto(await site.mailbox.linkFor('next@example.com'));
+  await press(page, 'Continue');
+  await press(page, 'Skip');
+  await openTab(page, 'Tools');
+  await expect(seen(page, 'Choose a class')).toBeVisible();
+  await expect.poll(() => storedText(page)).not.toMatch(new RegExp(`Points 1|${first.token}`));
+  await expect(site.notebookOf(first)).rejects.toThrow('401');
+});
