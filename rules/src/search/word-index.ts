@@ -4,8 +4,9 @@ const ROOT = 0;
 const NONE = -1;
 /** Words past this many in one text are not indexed, which bounds the work of matching it. */
 const MOST_WORDS = 8;
-/** A shorter ending fits too many words. */
-const SHORTEST_ENDING = 3;
+/** Words are filed under this many of their last letters. Fewer would fit too many words. */
+const SHORT_ENDING = 3;
+const LONG_ENDING = 6;
 
 /** `whole` is false where the word goes on after the letters typed. */
 export type VisitWord = (word: number, whole: boolean) => void;
@@ -66,7 +67,8 @@ export class WordIndex {
 
   /** Visits the longer words that end in `typed`. */
   eachEnding(typed: string, visit: (word: number) => void): void {
-    for (const word of this.byEnding.get(typed.slice(-SHORTEST_ENDING)) ?? []) {
+    const ending = typed.slice(typed.length < LONG_ENDING ? -SHORT_ENDING : -LONG_ENDING);
+    for (const word of this.byEnding.get(ending) ?? []) {
       if (this.lengths[word]! > typed.length && this.words[word]!.endsWith(typed)) visit(word);
     }
   }
@@ -131,8 +133,10 @@ export class WordIndex {
     }
     const word = (this.wordAt[node] = this.words.push(spelled) - 1);
     this.wordNumbers.set(spelled, word);
-    const ending = spelled.slice(-SHORTEST_ENDING);
-    if (!this.byEnding.get(ending)?.push(word)) this.byEnding.set(ending, [word]);
+    for (const length of [SHORT_ENDING, LONG_ENDING].filter(each => each < spelled.length)) {
+      const ending = spelled.slice(-length);
+      if (!this.byEnding.get(ending)?.push(word)) this.byEnding.set(ending, [word]);
+    }
     this.textsWith.push([]);
     this.lengths.push(spelled.length);
     return word;
