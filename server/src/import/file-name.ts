@@ -3,7 +3,7 @@ import { format, isValid, parse } from 'date-fns';
 const GAP = '[-_., ]+';
 const DAY = '(\\d\\d?)(?:st|nd|rd|th)?';
 const YEAR = '((?:19|20)\\d\\d)';
-const MONTH = '(?<![a-z])(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const MONTH = '(?<![a-z])(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?';
 const NEAR = '[-_., ]*';
 
 /** The fullest forms first, each with the orders that its three parts can be in. */
@@ -12,7 +12,8 @@ const FORMS = (
     [`${YEAR}${GAP}(\\d\\d?)${GAP}(\\d\\d?)`, 'yyyy M d'],
     [`${YEAR}(\\d\\d)(\\d\\d)(?:\\d{4}|\\d{6})?`, 'yyyy M d'],
     [`${MONTH}${NEAR}${DAY}(?:-\\d\\d?)?${GAP}${YEAR}`, 'MMM d yyyy'],
-    [`${YEAR}${NEAR}${MONTH}${NEAR}${DAY}`, 'yyyy MMM d'],
+    // In "2001_nov01" the last number is the year again.
+    [`(?!\\d\\d(?<yy>\\d\\d)\\D+\\k<yy>)${YEAR}${NEAR}${MONTH}${NEAR}${DAY}`, 'yyyy MMM d'],
     [`(?<!(?:event|round|points|#)${NEAR})${DAY}${NEAR}${MONTH}${NEAR}${YEAR}`, 'd MMM yyyy'],
     [`(\\d\\d?)${GAP}(\\d\\d?)${GAP}${YEAR}`, 'M d yyyy', 'd M yyyy'],
     [`(\\d\\d)(\\d\\d)${YEAR}`, 'M d yyyy', 'd M yyyy'],
@@ -35,7 +36,7 @@ function dateText(name: string): { text: string; dates: string[] } | undefined {
   for (const { form, orders } of FORMS) {
     for (const [text, ...parts] of name.matchAll(form)) {
       const dates = orders.flatMap(order => {
-        const date = parse(parts.join(' '), order, now);
+        const date = parse(parts.slice(-3).join(' '), order, now);
         // Six digits that would be years from now are some other number.
         const farOff = !order.includes('yyyy') && date.getFullYear() > now.getFullYear() + 1;
         return isValid(date) && !farOff ? format(date, 'yyyy-MM-dd') : [];

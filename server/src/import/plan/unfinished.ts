@@ -1,28 +1,37 @@
-import { hasTimes, type ParsedEvent } from '../../sport/parsed-event';
-import { entrantKey, entriesOf } from './overlap';
+import type { ParsedEntry, ParsedEvent } from '../../sport/parsed-event';
 import { hasRuns } from './versions';
 
-/** No-shows and broken cars leave fewer than this short of runs. */
-const MANY = 0.3;
+/** A DNS, or a total with no runs, is the last word on an entry. */
+function isOpen({ runs, status, timeMs, paxMs }: ParsedEntry): boolean {
+  return runs.length > 0 || (status ?? timeMs ?? paxMs) === null;
+}
+
+function runsTaken({ runs }: ParsedEntry): number {
+  return runs.filter(({ status }) => status !== 'rerun').length;
+}
 
 /**
- * What suggests that a file which is taken for final was saved during the event, or null. Clubs
- * keep spare run columns and some drivers leave early, so those count only while it is `awaited`.
+ * What suggests that a file which is taken for final was saved during the event, or null.
+ *
+ * A finished event can have a third of its entrants at home, others who left at lunch, and spare
+ * run columns. So those count one by one only while its results are `awaited`.
  */
 export function signOfUnfinished(parsed: ParsedEvent, awaited: boolean): string | null {
   const { status, saysFinal, blankRunColumns, classes } = parsed;
   if (status !== 'final' || saysFinal || !hasRuns(classes)) return null;
-  const entries = entriesOf(classes.filter(({ counted }) => counted));
-  const started = new Set(entries.filter(hasTimes).map(entrantKey));
-  const counts = entries
-    // A DNS or a bare total is the last word on an entry, and some files list a driver again, blank.
-    .filter(entry => entry.runs.length || !(entry.status || started.has(entrantKey(entry))))
-    .map(({ runs }) => runs.length)
-    .sort((a, b) => b - a);
-  const full = Math.max(1, counts[Math.floor(counts.length / 5)] ?? 0);
-  const short = counts.filter(count => count <= full * (awaited ? 0.8 : 0.5)).length;
-  if (short > 0 && short >= counts.length * MANY) {
-    return `${short} of its ${counts.length} drivers have runs still to take`;
+  const byClass = classes
+    .filter(({ counted }) => counted)
+    .map(({ entries }) => entries.filter(isOpen).map(runsTaken));
+  const taken = byClass.flat().sort((a, b) => b - a);
+  const full = Math.max(1, taken[Math.floor(taken.length / 5)] ?? 0);
+  const share = (some: number[]): number => some.length / taken.length;
+
+  const inLateClasses = byClass.filter(runs => Math.max(...runs) <= full * 0.6).flat();
+  if (share(inLateClasses) >= 0.3) return 'Whole classes have runs still to take';
+  if (share(taken.filter(runs => (awaited ? runs < full : runs <= full / 2))) >= 0.5) {
+    return 'Most drivers have runs still to take';
   }
-  return awaited && blankRunColumns ? 'Nobody has taken its last run' : null;
+  const manyUnstarted = share(taken.filter(runs => runs === 0)) >= 0.3;
+  if (blankRunColumns && (awaited || manyUnstarted)) return 'Nobody has taken the last run';
+  return awaited && manyUnstarted ? 'Many drivers have not run' : null;
 }
