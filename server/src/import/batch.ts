@@ -39,6 +39,7 @@ export class Batch {
       for (const file of files) {
         const upload = new Upload(printable(file.path, LONGEST_PATH), file.bytes);
         this.files.set(upload.path, upload);
+        upload.prepare();
       }
     } catch (error) {
       if (!(error instanceof FileRefusal)) throw error;

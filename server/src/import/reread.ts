@@ -50,13 +50,14 @@ async function redraft(db: Database, draft: Draft, answers: Answers): Promise<st
     classes = classes.length ? withPages(classes, own) : own;
     file.classCodes = own.map(({ code }) => code);
     file.answers = { ...file.answers, ...reading.answers };
+    file.lessons = reading.lessons;
     warnings.push(...parsed.warnings);
     if (files.length > 1 && file.fileName !== record.sourceFile) continue;
     title = {
       ...record,
       ...eventDetails(parsed, file.fileName, record.given, record),
-      // The operator may have marked it since.
-      status: record.status,
+      // The operator may have marked it since, unless it was taken for an entry list.
+      status: files.length === 1 && record.status === 'scheduled' ? parsed.status : record.status,
       sourceFormat: parsed.format,
       sourceName: parsed.name,
       sourceDate: parsed.date,

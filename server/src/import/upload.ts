@@ -21,10 +21,10 @@ export interface Reading {
 /** Enough to keep the readers busy, and few enough that another import soon gets its turn. */
 const turns = new Semaphore(3);
 
-/** A file that is sent to be imported. It is read and packed while the next ones arrive. */
+/** A file that is sent to be imported. */
 export class Upload {
   readonly digest: string;
-  readonly packed: Promise<string>;
+  private packed?: Promise<string>;
   private readonly readings = new Map<string, Promise<CheckedEvent>>();
 
   constructor(
@@ -32,9 +32,15 @@ export class Upload {
     readonly bytes: Buffer,
   ) {
     this.digest = hash('sha256', bytes, 'base64url');
-    this.packed = packOriginal(bytes);
-    // A refusal is reported when the file is planned.
-    this.parse({}).catch(() => {});
+  }
+
+  /** Starts on what can be done while the next files arrive. A failure is met again later. */
+  prepare(): void {
+    for (const work of [this.pack(), this.parse({})]) work.catch(() => {});
+  }
+
+  pack(): Promise<string> {
+    return (this.packed ??= packOriginal(this.bytes));
   }
 
   /**

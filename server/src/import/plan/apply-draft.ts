@@ -11,24 +11,24 @@ type Write = (tx: Database) => Promise<unknown>;
 
 async function writesOfFiles({ record, sources, kept }: Draft, now: Date): Promise<Write[]> {
   const writes: Write[] = [];
-  for (const { id, arrival, ...file } of sources) {
+  for (const { id, arrival, lessons, ...file } of sources) {
     const original = kept.find(other => other.id === id);
     if (!original) {
       const row = {
         ...file,
         eventId: record.id,
         importedAt: now,
-        packed: await arrival!.upload.packed,
+        packed: await arrival!.upload.pack(),
       };
       writes.push(tx => tx.insert(originals).values(row));
     } else if (!isDeepStrictEqual(original, { ...original, ...file })) {
       writes.push(tx => tx.update(originals).set(file).where(eq(originals.id, original.id)));
     }
-    if (arrival?.lessons.length) {
+    if (lessons?.length) {
       const target = [headerAnswers.headerKey, headerAnswers.questionId];
       const relearn = { target, set: { answer: sql`excluded.answer` } };
       writes.push(tx =>
-        tx.insert(headerAnswers).values(arrival.lessons).onConflictDoUpdate(relearn),
+        tx.insert(headerAnswers).values(lessons).onConflictDoUpdate(relearn),
       );
     }
   }

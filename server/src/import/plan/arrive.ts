@@ -5,6 +5,7 @@ import type { Answers } from '../../sport/question';
 import type { EventRecord } from '../../store/store-event';
 import { dateOfFile, eventDetails } from '../event-details';
 import { baseName, datesInFileName } from '../file-name';
+import type { Original } from '../originals';
 import type { Reading, Upload } from '../upload';
 import { answerTo, noDate, sharedDate, unfinished } from './doubts';
 import type { Arrival } from './draft';
@@ -19,6 +20,8 @@ export interface Circumstances {
   answers: Answers;
   /** The event that the file is known to be for, or that it was imported as before. */
   known?: EventRecord;
+  /** The same bytes, as they were last imported. */
+  earlier?: Original;
   /** `told.date` was given for a batch that holds several events. */
   dateInDoubt: boolean;
   /** The days of the events that have an entry list or live results. */
@@ -58,7 +61,9 @@ export function arrive(upload: Upload, reading: Reading, facts: Circumstances): 
   const underWay = facts.now < addDays(parseISO(title.endDate), DAYS_UNDER_WAY);
   const awaited = underWay || facts.awaitedDays.has(title.date);
   const sign = told.status ? null : signOfUnfinished(parsed, awaited);
-  if (sign && underWay && !answers.status) {
+  if (sign && facts.earlier && !answers.status) {
+    title.status = facts.earlier.status === 'live' ? 'live' : 'final';
+  } else if (sign && underWay && !answers.status) {
     title.status = 'live';
     warnings.push(`${sign}, so it is taken as live. Give --status final if the event is over.`);
   } else if (sign) {

@@ -1,5 +1,6 @@
 import { formatTime } from '@autocross/rules/time';
 import type { EventDetails } from '../../sport/event';
+import { hasTimes } from '../../sport/parsed-event';
 import type { ScoredClass, ScoredResult } from '../../sport/scored-event';
 import { entrantKey } from './overlap';
 
@@ -38,7 +39,8 @@ function rowsOf(classes: readonly ScoredClass[]): Map<string, Row> {
   return rows;
 }
 
-function standingOf({ status, position, timeMs, paxMs, trophy }: ScoredResult): string {
+function standingOf({ printed, status, position, timeMs, paxMs, trophy }: ScoredResult): string {
+  if (!hasTimes(printed) && !printed.status) return 'no time';
   const ms = timeMs ?? paxMs;
   const time = ms === null ? status.toUpperCase() : formatTime(ms);
   return `${position === null ? '' : `place ${position}, `}${time}${trophy ? ', trophy' : ''}`;

@@ -24,6 +24,7 @@ export interface Source extends Omit<Original, 'id' | 'eventId' | 'importedAt'> 
   id?: number;
   /** Set once the batch is seen to hold it. */
   arrival?: Arrival;
+  lessons?: HeaderAnswer[];
 }
 
 export interface Edition {

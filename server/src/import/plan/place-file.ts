@@ -50,7 +50,7 @@ function placeIn(placing: Placing, arrival: Arrival, terms: Terms): Placing | un
     const share =
       answer === 'skip'
         ? 'skipped'
-        : weighFile(arrival, draft, { ...terms, order: answer as Terms['order'] });
+        : weighFile(arrival, draft, { ...terms, order: answer as Terms['order'], answered: !terms.order });
     if (typeof share === 'object') takeFile(draft, arrival, share);
     else if (share !== 'skipped') keepFile(draft, arrival);
     return typeof share === 'object' ? placing : { ...placing, leftOut: share };
@@ -64,7 +64,7 @@ export async function placeFile(arrival: Arrival, terms: PlacingTerms): Promise<
   const { calendar, pinned } = terms;
   const { drafts, deleted } = pinned ? { drafts: [pinned] } : await calendar.candidatesFor(arrival);
   const match =
-    (terms.order ? undefined : matchEvent(arrival, drafts, terms.batch.digests)) ??
+    (terms.order ? undefined : matchEvent(arrival, drafts, terms.batch)) ??
     (pinned && { draft: pinned, because: 'named' as const });
   const placed = match && placeIn(match, arrival, terms);
   if (placed) return placed;

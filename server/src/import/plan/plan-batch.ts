@@ -6,6 +6,7 @@ import { readEventRecord } from '../../store/event-record';
 import type { ResultStore } from '../../store/result-store';
 import type { Services } from '../../services';
 import type { Batch } from '../batch';
+import { dateOfFile } from '../event-details';
 import { isNamedBy } from '../file-name';
 import { listOriginals, type Original, stands } from '../originals';
 import { type Reading, Upload } from '../upload';
@@ -13,6 +14,7 @@ import { arrive } from './arrive';
 import { Calendar } from './calendar';
 import type { Arrival, Draft } from './draft';
 import { type Instructions, type Word, wordsFor } from './instructions';
+import { overlapOf } from './overlap';
 import { EventDoubt, placeFile, type Placing } from './place-file';
 
 /** A file's part in a plan: its place in an event, or what stops it. */
@@ -64,6 +66,19 @@ export async function readBatch(
   return files;
 }
 
+/** An answer for every file names a version of only one of their events. */
+function chosenVersion(name: string, file: ReadFile, files: readonly ReadFile[]): string {
+  const dayOf = ({ reading, upload }: ReadFile): unknown => dateOfFile(reading.parsed, upload.path);
+  const { classes } = file.reading.parsed;
+  const chosen = files.find(
+    other =>
+      isNamedBy(other.upload.path, name) &&
+      (dayOf(other) === dayOf(file) ||
+        overlapOf(classes, other.reading.parsed.classes).timeShare >= 0.5),
+  );
+  return chosen?.upload.path ?? '';
+}
+
 async function placeAll(
   store: ResultStore,
   files: ReadBatch,
@@ -77,7 +92,7 @@ async function placeAll(
     calendar,
     pinned: pin === undefined ? undefined : await calendar.event(pin),
     order: replace === undefined ? undefined : ('replace' as const),
-    batch: { digests: new Set(read.map(file => file.upload.digest)), paths: new Set(files.keys()) },
+    batch: new Map(read.map(({ upload }) => [upload.digest, upload.path])),
   };
   const awaited = [...store.events.values()].filter(({ status }) => status !== 'final');
   const awaitedDays = new Set(awaited.map(({ date }) => date));
@@ -90,15 +105,8 @@ async function placeAll(
     }
     const { upload, reading, forAll, own, earlier } = file;
     const { answers: said, ...told } = { ...forAll, ...own };
-    const { status } = earlier?.answers ?? {};
-    const answers: Record<string, string> = {
-      ...(status && { status }),
-      ...forAll.answers,
-      ...said,
-    };
-    if (answers.version) {
-      answers.version = [...files.keys()].find(other => isNamedBy(other, answers.version!)) ?? '';
-    }
+    const answers = { ...forAll.answers, ...said };
+    if (answers.version) answers.version = chosenVersion(answers.version, file, read);
     const known =
       terms.pinned?.record ??
       (earlier && store.events.has(earlier.eventId)
@@ -106,7 +114,7 @@ async function placeAll(
         : undefined);
     let arrival;
     try {
-      const facts = {
+      const facts = { earlier,
         told,
         answers,
         known,

@@ -12,6 +12,7 @@ import {
   type Title,
 } from './titles';
 import { hasRuns } from './versions';
+import type { Terms } from './weigh-file';
 
 /** This many of the same people with the same times, to the thousandth, is no accident. */
 const TELLING_RUNS = 8;
@@ -20,8 +21,7 @@ const TELLING_RUNS = 8;
 interface Pair extends Overlap {
   arrival: Arrival;
   draft: Draft;
-  /** Of the batch's files. */
-  digests: ReadonlySet<string>;
+  batch: Terms['batch'];
   file: Title;
   event: Title;
   thatDay: boolean;
@@ -36,7 +36,7 @@ interface Pair extends Overlap {
   compatible: boolean;
 }
 
-function pairOf(arrival: Arrival, draft: Draft, digests: ReadonlySet<string>): Pair {
+function pairOf(arrival: Arrival, draft: Draft, batch: Terms['batch']): Pair {
   const [file, event] = [arrival.title, draft.record];
   const overlap = overlapOf(arrival.parsed.classes, draft.classes);
   const statuses = [file.status, event.status];
@@ -45,7 +45,7 @@ function pairOf(arrival: Arrival, draft: Draft, digests: ReadonlySet<string>): P
     ...overlap,
     arrival,
     draft,
-    digests,
+    batch,
     file,
     event,
     thatDay,
@@ -59,9 +59,9 @@ function pairOf(arrival: Arrival, draft: Draft, digests: ReadonlySet<string>): P
 }
 
 /** One of the event's files. One that was replaced counts only beside the file that replaced it. */
-function isKeptFile({ arrival, draft, file, event, thatDay, digests }: Pair): boolean {
+function isKeptFile({ arrival, draft, file, event, thatDay, batch }: Pair): boolean {
   const kept = draft.sources.some(({ digest }) => digest === arrival.upload.digest);
-  const inUse = draft.sources.some(source => stands(source) && digests.has(source.digest));
+  const inUse = draft.sources.some(source => stands(source) && batch.has(source.digest));
   return thatDay && kept && inUse && !otherRound(file, event);
 }
 
@@ -180,10 +180,10 @@ export interface Match {
 export function matchEvent(
   arrival: Arrival,
   drafts: readonly Draft[],
-  digests: ReadonlySet<string>,
+  batch: Terms['batch'],
 ): Match | undefined {
   const pairs = drafts
-    .map(draft => pairOf(arrival, draft, digests))
+    .map(draft => pairOf(arrival, draft, batch))
     .sort((a, b) => b.timeShare - a.timeShare || b.entrantShare - a.entrantShare);
   for (const [because, fits] of Object.entries(CASES)) {
     const pair = pairs.find(fits);

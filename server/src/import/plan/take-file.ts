@@ -23,6 +23,7 @@ export function keepFile(draft: Draft, arrival: Arrival, share?: Share): void {
   const source: Source = {
     id: before?.id,
     arrival,
+    lessons: arrival.lessons,
     fileName: title.sourceFile,
     digest: upload.digest,
     size: upload.bytes.length,

@@ -46,17 +46,24 @@ function detailOver(a: Version, b: Version): number {
   return reprinted ? columnCount(a.classes) - columnCount(b.classes) : 0;
 }
 
-/** Above 0 where `a` is the later. A live page with no stamp is dated by how far the day has got. */
+function runsEach(classes: readonly ParsedClass[]): number {
+  const counts = entriesOf(classes).flatMap(({ runs }) => runs.length || []);
+  return counts.reduce((sum, count) => sum + count, 0) / Math.max(1, counts.length);
+}
+
+/** Above 0 where `a` is the later. A file with no stamp is dated by how far the day has got. */
 function ageOver(a: Version, b: Version): number {
   if (a.writtenAt && b.writtenAt) return a.writtenAt.localeCompare(b.writtenAt);
-  if (a.status !== 'live') return 0;
-  const [ours, theirs] = overlapOf(a.classes, b.classes).times;
-  return ours - theirs;
+  const { times, timeShare } = overlapOf(a.classes, b.classes);
+  if (a.status === 'live') return times[0] - times[1];
+  // A correction adds or strikes a run here and there, and not a round of them.
+  const rounds = runsEach(a.classes) - runsEach(b.classes);
+  return timeShare >= 0.5 && Math.abs(rounds) > 0.75 ? rounds : 0;
 }
 
 export function compareVersions(arriving: Version, standing: Version): Comparison {
-  if (sameResults(arriving.classes, standing.classes)) return 'same';
   const stage = stageOf(arriving.status) - stageOf(standing.status);
+  if (stage <= 0 && sameResults(arriving.classes, standing.classes)) return 'same';
   if (stage) return stage > 0 ? 'later-stage' : 'earlier-stage';
   const detail = detailOver(arriving, standing);
   if (detail) return detail > 0 ? 'fuller' : 'thinner';

@@ -1,5 +1,6 @@
 import type { FindingCode } from '../../sport/finding';
 import type { ParsedClass } from '../../sport/parsed-event';
+import { OpenQuestions } from '../../sport/question';
 import { stands } from '../originals';
 import { answerTo, contradiction, losesRuns, onlyPart, twoVersions } from './doubts';
 import { type Arrival, type Draft, labelOf, type Source } from './draft';
@@ -18,8 +19,10 @@ export type LeftOut = 'earlier-stage' | 'thinner' | 'older' | 'superseded' | 'sk
 export interface Terms {
   /** The operator has said that the file replaces the event, or is a part of it. */
   order?: 'replace' | 'join';
-  /** The digests and paths of the batch's files. */
-  batch: { digests: ReadonlySet<string>; paths: ReadonlySet<string> };
+  /** That was said of this file, and not of the whole batch. */
+  answered?: boolean;
+  /** The path of each of the batch's files, by its digest. */
+  batch: ReadonlyMap<string, string>;
 }
 
 const isStaying = (comparison: Comparison): comparison is Comparison & LeftOut =>
@@ -62,22 +65,23 @@ function givesWay(
   arrival: Arrival,
   draft: Draft,
   { comparison, source }: ReturnType<typeof compare>,
-  { order, batch }: Terms,
+  { order, answered, batch }: Terms,
 ): LeftOut | undefined {
   const { digest, path } = arrival.upload;
-  const rival = source?.id === undefined ? source?.arrival : undefined;
-  if (isStaying(comparison) && (order !== 'replace' || rival)) return comparison;
-  if (!source || source.digest === digest) return undefined;
-  const replacedBefore = draft.kept.some(original => original.digest === digest);
-  const tied = comparison === 'unordered' || comparison === 'same';
-  if (tied && replacedBefore && batch.digests.has(source.digest)) return 'superseded';
-  if (!rival || comparison !== 'unordered') return undefined;
+  const rival = source && source.digest !== digest ? batch.get(source.digest) : undefined;
+  if (order === 'replace' && (answered || !rival)) return undefined;
+  if (isStaying(comparison)) return comparison;
+  if (!rival || (comparison !== 'unordered' && comparison !== 'same')) return undefined;
 
-  // Of three versions, the operator may have named the one that is still to come.
   const chosen = arrival.answers.version;
-  if (chosen && chosen !== path && batch.paths.has(chosen)) return 'superseded';
-  const answer = answerTo(twoVersions(path, rival.upload.path), arrival.answers);
-  return answer === path ? undefined : 'superseded';
+  if (chosen === path) return undefined;
+  const settled =
+    comparison === 'same' ||
+    draft.kept.some(original => original.digest === digest) ||
+    // Of three versions, the operator may have named the one that is still to come.
+    [...batch.values()].includes(chosen ?? '');
+  if (!settled) throw new OpenQuestions([twoVersions(path, rival)]);
+  return 'superseded';
 }
 
 /** A live page of one heat need not say so, but it lacks those who ran in the others. */
@@ -115,7 +119,8 @@ function weighWhole(arrival: Arrival, draft: Draft, terms: Terms): Share | LeftO
   if (leftOut > tolerated && !isStaying(compared.comparison)) {
     const answer = answerTo(onlyPart(leftOut, labelOf(draft)), answers);
     if (answer === 'skip') return 'skipped';
-    return weighFile(arrival, draft, { ...terms, order: answer === 'join' ? 'join' : 'replace' });
+    const order = answer === 'join' ? 'join' : 'replace';
+    return weighFile(arrival, draft, { ...terms, order, answered: true });
   }
 
   const reason = givesWay(arrival, draft, compared, terms);
