@@ -3,7 +3,8 @@ import { format, isValid, parse } from 'date-fns';
 const GAP = '[-_., ]+';
 const DAY = '(\\d\\d?)(?:st|nd|rd|th)?';
 const YEAR = '((?:19|20)\\d\\d)';
-const MONTH = '(?<![a-z])(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?';
+const MONTH =
+  '(?<![a-z])(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?';
 const NEAR = '[-_., ]*';
 
 /** The fullest forms first, each with the orders that its three parts can be in. */

@@ -27,9 +27,7 @@ async function writesOfFiles({ record, sources, kept }: Draft, now: Date): Promi
     if (lessons?.length) {
       const target = [headerAnswers.headerKey, headerAnswers.questionId];
       const relearn = { target, set: { answer: sql`excluded.answer` } };
-      writes.push(tx =>
-        tx.insert(headerAnswers).values(lessons).onConflictDoUpdate(relearn),
-      );
+      writes.push(tx => tx.insert(headerAnswers).values(lessons).onConflictDoUpdate(relearn));
     }
   }
   return writes;

@@ -50,7 +50,11 @@ function placeIn(placing: Placing, arrival: Arrival, terms: Terms): Placing | un
     const share =
       answer === 'skip'
         ? 'skipped'
-        : weighFile(arrival, draft, { ...terms, order: answer as Terms['order'], answered: !terms.order });
+        : weighFile(arrival, draft, {
+            ...terms,
+            order: answer as Terms['order'],
+            answered: !terms.order,
+          });
     if (typeof share === 'object') takeFile(draft, arrival, share);
     else if (share !== 'skipped') keepFile(draft, arrival);
     return typeof share === 'object' ? placing : { ...placing, leftOut: share };

@@ -5,6 +5,7 @@ import { deleteEveryEvent, resultsOf, upload } from '../../../test/results';
 import { everyRow, ok } from '../../../test/sample-data';
 import { sharedTestServer } from '../../../test/server';
 import { PRONTO_HEADER, prontoPage } from '../../../test/timing-pages';
+import { operatorToken } from '../../data-folder';
 import { originals } from '../../db/schema/originals';
 import { packOriginal } from '../originals';
 
@@ -34,8 +35,10 @@ async function batchOf(files) {
     const query = new URLSearchParams({ file });
     await ok(server.operator.post(`${path}/files?${query}`, Buffer.from(content as string)));
   }
-  const step = name => async (said = {}) =>
-    (await ok(server.operator.post(`${path}/${name}`, said))).items;
+  const step =
+    name =>
+    async (said = {}) =>
+      (await ok(server.operator.post(`${path}/${name}`, said))).items;
   return { path, plan: step('plan'), publish: step('publish') };
 }
 const publish = async (files, said = {}) => (await batchOf(files)).publish(said);
@@ -72,23 +75,34 @@ describe('a plan', () => {
     ['b.csv', 'a.csv'],
   ])('publishes neither of two versions until told that %s stands', async (final, draft) => {
     const files = Object.fromEntries(
-      [[final, sheet(coned)], [draft, sheet(AS)], ['a2.csv', sheet(AS.slice(1))]].sort(),
+      [
+        [final, sheet(coned)],
+        [draft, sheet(AS)],
+        ['a2.csv', sheet(AS.slice(1))],
+      ].sort(),
     );
     expect(codes(await publish(files))).toContain('version');
     expect(await events()).toEqual([]);
     const [{ eventId }] = await publish(files, { answers: { version: final } });
     expect((await times(eventId))[1]).toBe('Ann Lee 51.204');
-    expect((await publish(files)).map(({ outcome }) => outcome)).toEqual(Array(3).fill('unchanged'));
+    expect((await publish(files)).map(({ outcome }) => outcome)).toEqual(
+      Array(3).fill('unchanged'),
+    );
   });
 
   it('asks about a new version that comes beside the stored one', async () => {
     await publish({ 'final.csv': sheet(coned) });
     const prelim = sheet(AS).replace('53.002', '53.012');
-    expect(codes(await publish({ 'final.csv': sheet(coned), 'prelim.csv': prelim }))).toEqual(['version']);
+    expect(codes(await publish({ 'final.csv': sheet(coned), 'prelim.csv': prelim }))).toEqual([
+      'version',
+    ]);
   });
 
   it('asks once whether a retimed copy is a correction', async () => {
-    const files = { 'a.csv': sheet(AS), 'b.csv': sheet(AS.map((row, at) => row.replaceAll(',5', `,${at + 6}`))) };
+    const files = {
+      'a.csv': sheet(AS),
+      'b.csv': sheet(AS.map((row, at) => row.replaceAll(',5', `,${at + 6}`))),
+    };
     expect(codes(await publish(files))).toEqual(['same-event']);
     const [{ eventId }] = await publish(files, { answers: { 'same-event': 'replace' } });
     expect((await times(eventId))[0]).toBe('Ann Lee 60.101');
@@ -97,16 +111,31 @@ describe('a plan', () => {
 
   it('asks before a file that contradicts itself replaces an event', async () => {
     const placed = (...places) =>
-      sheet([...AS, ...BS].map((row, at) => `${places[at] ?? at - 2},${row}`), TITLE, 'Pos,Class,Driver,Run 1,Run 2');
+      sheet(
+        [...AS, ...BS].map((row, at) => `${places[at] ?? at - 2},${row}`),
+        TITLE,
+        'Pos,Class,Driver,Run 1,Run 2',
+      );
     const [{ eventId }] = await publish({ 'a.csv': placed(1, 2, 3) });
     const byHand = { 'a.csv': placed(1, 1, 3) };
-    expect(await publish(byHand)).toMatchObject([{ eventId, questions: [{ code: 'contradiction' }] }]);
-    expect(await publish(byHand, { answers: { contradiction: 'replace' } })).toMatchObject([{ outcome: 'replaced' }]);
+    expect(await publish(byHand)).toMatchObject([
+      { eventId, questions: [{ code: 'contradiction' }] },
+    ]);
+    expect(await publish(byHand, { answers: { contradiction: 'replace' } })).toMatchObject([
+      { outcome: 'replaced' },
+    ]);
   });
 
   it('keeps class results over a list of the same totals, whichever comes first', async () => {
-    const totals = sheet(AS.map(row => row.replace(/,[\d.]+,/, ',').replace('53.002', '53.001')), TITLE, 'Class,Driver,Total');
-    for (const files of [{ a: totals, b: sheet(AS) }, { a: sheet(AS), b: totals }]) {
+    const totals = sheet(
+      AS.map(row => row.replace(/,[\d.]+,/, ',').replace('53.002', '53.001')),
+      TITLE,
+      'Class,Driver,Total',
+    );
+    for (const files of [
+      { a: totals, b: sheet(AS) },
+      { a: sheet(AS), b: totals },
+    ]) {
       await deleteEveryEvent(server);
       const [{ eventId }] = await publish(files);
       await publish({ a: totals });
@@ -121,9 +150,16 @@ describe('a plan', () => {
   });
 
   it('takes a newer entry list for the same event', async () => {
-    const list = (...names) => sheet(names.map(name => `AS,${name}`), '', 'Class,Driver');
+    const list = (...names) =>
+      sheet(
+        names.map(name => `AS,${name}`),
+        '',
+        'Class,Driver',
+      );
     const [{ eventId }] = await publish({ '20200517-export.csv': list('Ann Lee', 'Bo Diaz') });
-    expect(await publish({ '20200517-export (1).csv': list('Ann Lee', 'Cy Park') })).toMatchObject([{ outcome: 'replaced', eventId }]);
+    expect(await publish({ '20200517-export (1).csv': list('Ann Lee', 'Cy Park') })).toMatchObject([
+      { outcome: 'replaced', eventId },
+    ]);
   });
 });
 
@@ -132,10 +168,16 @@ describe('dates', () => {
 
   it('are asked for together, and remembered with the files', async () => {
     expect(codes(await publish(undated))).toEqual(['date', 'date']);
-    const files = { 'may.csv': { answers: { date: '2020-05-17' } }, 'june.csv': { date: '2020-06-14' } };
+    const files = {
+      'may.csv': { answers: { date: '2020-05-17' } },
+      'june.csv': { date: '2020-06-14' },
+    };
     await publish(undated, { files });
     expect((await events()).map(({ date }) => date)).toEqual(['2020-06-14', '2020-05-17']);
-    expect(await publish(undated)).toMatchObject([{ outcome: 'unchanged' }, { outcome: 'unchanged' }]);
+    expect(await publish(undated)).toMatchObject([
+      { outcome: 'unchanged' },
+      { outcome: 'unchanged' },
+    ]);
   });
 
   it('are not given to several events at once', async () => {
@@ -154,7 +196,9 @@ describe('a sheet saved during the day', () => {
   it('is live on the day, until its last runs are in', async () => {
     const today = `Event,Opener\nDate,${server.services.clock.now().toISOString().slice(0, 10)}\n`;
     for (const rows of [firstRound, firstHeat]) {
-      expect(await publish({ 'a.csv': sheet(rows, today) })).toMatchObject([{ event: { status: 'live' } }]);
+      expect(await publish({ 'a.csv': sheet(rows, today) })).toMatchObject([
+        { event: { status: 'live' } },
+      ]);
     }
     await publish({ 'a.csv': sheet([...AS, ...BS], today) });
     expect(await events()).toMatchObject([{ status: 'final', entrantCount: 6 }]);
@@ -162,12 +206,16 @@ describe('a sheet saved during the day', () => {
 
   it('is asked about later, unless it says that it is final', async () => {
     expect(codes(await publish({ 'a.csv': sheet(firstHeat) }))).toEqual(['status']);
-    expect(await publish({ 'a.csv': sheet(firstHeat, `${TITLE}Status,final\n`) })).toMatchObject([{ event: { status: 'final' } }]);
+    expect(await publish({ 'a.csv': sheet(firstHeat, `${TITLE}Status,final\n`) })).toMatchObject([
+      { event: { status: 'final' } },
+    ]);
   });
 
   it('does not replace the whole day', async () => {
     const [{ eventId }] = await publish({ 'a.csv': sheet(AS) });
-    expect(await publish({ 'b.csv': sheet(firstRound) })).toMatchObject([{ outcome: 'unchanged', because: 'older', eventId }]);
+    expect(await publish({ 'b.csv': sheet(firstRound) })).toMatchObject([
+      { outcome: 'unchanged', because: 'older', eventId },
+    ]);
   });
 });
 
@@ -176,16 +224,21 @@ describe('an event in parts', () => {
 
   it('takes each heat, and keeps the newer page of each', async () => {
     const early = live(AS.map(row => row.replace(/[\d.]+$/, '')));
-    for (const content of [early, live(BS), live(AS), early]) await publish({ 'live.csv': content });
+    for (const content of [early, live(BS), live(AS), early])
+      await publish({ 'live.csv': content });
     const [{ id, entrantCount }, another] = await events();
     expect([entrantCount, another]).toEqual([6, undefined]);
     expect((await times(id))[0]).toBe('Ann Lee 50.101');
   });
 
   it('places a class that ran in two heats as one', async () => {
-    const [{ eventId }] = await publish({ 'live.csv': live(BS.map(row => row.replace('BS', 'AS'))) });
+    const [{ eventId }] = await publish({
+      'live.csv': live(BS.map(row => row.replace('BS', 'AS'))),
+    });
     await publish({ 'live.csv': live(AS) }, { event: eventId, answers: { 'same-event': 'join' } });
-    expect((await resultsOf(server, eventId)).map(({ position }) => position)).toEqual([1, 2, 3, 4, 5, 6]);
+    expect((await resultsOf(server, eventId)).map(({ position }) => position)).toEqual([
+      1, 2, 3, 4, 5, 6,
+    ]);
   });
 
   it('is asked about where each heat is final, and then stays whole', async () => {
@@ -199,12 +252,24 @@ describe('an event in parts', () => {
 
   it('can be a zip of class pages, of which a newer one updates its class', async () => {
     const zip = zipSync({
-      'day/AS.php': strToU8(page('AS', [['Ann Lee', '50.101'], ['Bo Diaz', '50.502']])),
+      'day/AS.php': strToU8(
+        page('AS', [
+          ['Ann Lee', '50.101'],
+          ['Bo Diaz', '50.502'],
+        ]),
+      ),
       'day/BS.php': strToU8(page('BS', [['Di Moss', '60.103']])),
       '__MACOSX/day/._AS.php': strToU8('x'),
     });
     const { eventId } = await ok(upload(server, 'day.zip', Buffer.from(zip)));
-    const later = page('AS', [['Bo Diaz', '50.502', '49.003'], ['Ann Lee', '50.101']], '11:00:00');
+    const later = page(
+      'AS',
+      [
+        ['Bo Diaz', '50.502', '49.003'],
+        ['Ann Lee', '50.101'],
+      ],
+      '11:00:00',
+    );
     const older = page('AS', [['Ann Lee', '50.101']], '09:00:00');
     expect(await publish({ 'AS.php': later, 'AS (1).php': older })).toMatchObject([
       { outcome: 'replaced', eventId },
@@ -219,7 +284,9 @@ describe('an event in parts', () => {
   it('stays on the event that it is pinned to, and asks about another day', async () => {
     const [{ eventId: event }] = await publish({ 'live.csv': live(AS) });
     const retitled = live(coned).replace('Opener', 'Points 1');
-    expect(await publish({ 'live.csv': retitled }, { event })).toMatchObject([{ outcome: 'replaced', eventId: event }]);
+    expect(await publish({ 'live.csv': retitled }, { event })).toMatchObject([
+      { outcome: 'replaced', eventId: event },
+    ]);
     const nextDay = live(BS).replace('05-17', '05-18');
     expect(codes(await publish({ 'live.csv': nextDay }, { event }))).toEqual(['same-event']);
   });
@@ -229,7 +296,11 @@ describe('a zip', () => {
   const refusal = async zip => (await publish({ 'a.zip': zip }))[0].message;
 
   it('of events gives each its plan', async () => {
-    const zip = zipSync({ '2020-05-17.csv': strToU8(sheet(AS, '')), '2020-06-14.csv': strToU8(sheet(BS, '')), 'x.txt': strToU8('x') });
+    const zip = zipSync({
+      '2020-05-17.csv': strToU8(sheet(AS, '')),
+      '2020-06-14.csv': strToU8(sheet(BS, '')),
+      'x.txt': strToU8('x'),
+    });
     expect((await publish({ 'a.zip': zip })).map(({ file, outcome }) => [file, outcome])).toEqual([
       ['a.zip/2020-05-17.csv', 'added'],
       ['a.zip/2020-06-14.csv', 'added'],
@@ -250,14 +321,21 @@ describe('a zip', () => {
 
 describe('a kept file', () => {
   it('comes back byte for byte with its options, to the operator alone', async () => {
-    const content = sheet(AS.map(row => `${row},ann@example.org`), TITLE, 'Class,Driver,Run 1,Run 2,Email');
+    const content = sheet(
+      AS.map(row => `${row},ann@example.org`),
+      TITLE,
+      'Class,Driver,Run 1,Run 2,Email',
+    );
     const [{ eventId }] = await publish({ 'day/a.csv': content }, { region: 'Hill' });
     const { items } = await ok(server.operator.get(`/operator/originals?event=${eventId}`));
     const kept = items.find(({ stands }) => stands);
     expect(kept).toMatchObject({ fileName: 'a.csv', given: { region: 'Hill' } });
-    const download = headers => fetch(`${server.url}/api/operator/originals/${kept.id}`, { headers });
+    const download = headers =>
+      fetch(`${server.url}/api/operator/originals/${kept.id}`, { headers });
     expect((await download({})).status).toBe(401);
-    const reply = await download({ authorization: `Bearer ${server.operatorToken}` });
+    const reply = await download({
+      authorization: `Bearer ${operatorToken(server.services.settings.dataDir)}`,
+    });
     expect(await reply.text()).toBe(content);
   });
 
@@ -265,7 +343,10 @@ describe('a kept file', () => {
     const [{ eventId }] = await publish({ 'a.csv': sheet(AS) }, { name: 'Points 1' });
     // As if the reader had missed a cone, and been mended.
     const packed = await packOriginal(Buffer.from(sheet(coned)));
-    await server.services.db.update(originals).set({ packed }).where(eq(originals.eventId, +eventId));
+    await server.services.db
+      .update(originals)
+      .set({ packed })
+      .where(eq(originals.eventId, +eventId));
     const reread = said => ok(server.operator.post(`/operator/events/${eventId}/reread`, said));
 
     expect(await reread({})).toMatchObject({ outcome: 'replaced', changes: { length: 2 } });
@@ -279,7 +360,11 @@ describe('a kept file', () => {
 
 it("remembers what a sheet's columns are, for files with its header", async () => {
   const own = (date, time) =>
-    sheet([`AS,Ann Lee,${time},2`, 'AS,Bo Diaz,52.111,0', 'AS,Cy Park,53.001,1'], `Date,${date}\n`, 'Class,Driver,Run 1,Oops');
+    sheet(
+      [`AS,Ann Lee,${time},2`, 'AS,Bo Diaz,52.111,0', 'AS,Cy Park,53.001,1'],
+      `Date,${date}\n`,
+      'Class,Driver,Run 1,Oops',
+    );
   const [{ questions }] = await publish({ 'a.csv': own('2020-05-17', '50.101') });
   const [{ id, choices }] = questions;
   const answers = { [id]: choices.find(({ answer }) => /cones/.test(answer)).answer };

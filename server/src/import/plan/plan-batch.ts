@@ -114,7 +114,8 @@ async function placeAll(
         : undefined);
     let arrival;
     try {
-      const facts = { earlier,
+      const facts = {
+        earlier,
         told,
         answers,
         known,

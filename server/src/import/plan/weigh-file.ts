@@ -77,7 +77,8 @@ function givesWay(
   if (chosen === path) return undefined;
   const settled =
     comparison === 'same' ||
-    draft.kept.some(original => original.digest === digest) ||
+    // It was weighed against the others when it was imported.
+    (draft.stored && draft.kept.some(original => original.digest === digest)) ||
     // Of three versions, the operator may have named the one that is still to come.
     [...batch.values()].includes(chosen ?? '');
   if (!settled) throw new OpenQuestions([twoVersions(path, rival)]);
