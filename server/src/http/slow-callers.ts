@@ -1,4 +1,6 @@
-import type { RequestHandler } from 'express';
+import { setImmediate } from 'node:timers/promises';
+import { Mutex } from 'async-mutex';
+import type { Request, RequestHandler } from 'express';
 import { isOperator } from './access';
 
 /** The app gives a request up after 15 s. */
@@ -19,4 +21,14 @@ export function dropSlowCallers(patienceMs: number): RequestHandler {
     }
     next();
   };
+}
+
+const discarding = new Mutex();
+
+/**
+ * A refused body must still be read for its sender to hear the refusal. Node would read hundreds at
+ * full speed, so all of them share one chunk for each turn of the event loop.
+ */
+export async function discardBody(request: Request): Promise<void> {
+  for await (const _chunk of request) await discarding.runExclusive(() => setImmediate());
 }
