@@ -58,7 +58,7 @@ test('a pick does not pass to a stranger who takes the car number', async () => 
   expect(await outcome()).toEqual(['Gus Vale', 'withdrew', 0]);
 });
 
-test.skip('picks outlast a newer entry list', async () => {
+test('picks outlast a newer entry list', async () => {
   const { player, eventId } = await contestOn(['BS,3,Gus,Vale,Supra,']);
   const { outcome } = await player('BS', 'Gus Vale');
   const newer = await sendList(['AS,1,Ida,Nash,Elise,', 'BS,3,Gus,Vale,Supra,'], 'entries (1).csv');
@@ -67,7 +67,7 @@ test.skip('picks outlast a newer entry list', async () => {
   expect(await outcome()).toEqual(['Gus Vale', 'first', 1]);
 });
 
-test.skip("a group that the list joins to its cars' classes is one class to pick in", async () => {
+test("a group that the list joins to its cars' classes is one class to pick in", async () => {
   const { player, classes } = await contestOn(['NSTH,3,Gus,Vale,Golf,', 'NDS,4,Jo,Shaw,Civic,']);
   expect(classes.sort()).toEqual(['ES', 'N']);
   const { outcome } = await player('N', 'Gus Vale');

@@ -16,6 +16,7 @@ import { migrate } from 'drizzle-orm/pglite/migrator';
 import { expect, onTestFinished, test } from 'vitest';
 import { restoreBackup } from '../../src/backup/restore-backup';
 import { createEmptyDatabase } from '../../src/db/empty-database';
+import { notebooks } from '../../src/db/schema/notebooks';
 import { users } from '../../src/db/schema/users';
 import { createLog } from '../../src/log';
 import { openDatabase } from '../../src/open-database';
@@ -26,7 +27,7 @@ import { openTestDatabase } from '../database';
 
 const open = (dataDir: string) => openDatabase(readSettings({ dataDir }, {}), createLog('silent'));
 
-/** As the first release left it: seven migrations, and one user. */
+/** As the first release left it: seven migrations, and one user with a notebook. */
 async function firstReleaseFolder() {
   const [dataDir, migrationsFolder] = [tempFolder(), tempFolder()];
   cpSync(MIGRATIONS_DIR, migrationsFolder, { recursive: true });
@@ -36,7 +37,12 @@ async function firstReleaseFolder() {
   await createEmptyDatabase(join(dataDir, 'database'));
   const client = await PGlite.create(join(dataDir, 'database'));
   await migrate(drizzle({ client }), { migrationsFolder });
-  await client.exec(`insert into users (email, created_at) values ('ann@example.org', now())`);
+  await client.exec(`
+    insert into users (email, created_at) values ('ann@example.org', now());
+    insert into notebooks (user_id) values (1);
+    insert into notebook_records (user_id, id, record, revision, clamped_versions) values
+      (1, gen_random_uuid(), '{"title": "Été"}', 1, '[]'),
+      (1, gen_random_uuid(), '{"notes": "Loose", "swayFront": "", "swayRear": "Soft"}', 2, '[]')`);
   await client.close();
   return dataDir;
 }
@@ -50,13 +56,16 @@ test('an upgrade waits for a backup, which restores', async () => {
 
   const upgraded = await open(dataDir);
   expect(await upgraded.db.select().from(users)).toMatchObject([{ email: 'ann@example.org' }]);
+  expect(await upgraded.db.select().from(notebooks)).toMatchObject([
+    { recordCount: 2, textBytes: 14 },
+  ]);
   await upgraded.db.execute(sql`insert into drizzle.__drizzle_migrations (hash) values ('later')`);
   await upgraded.close();
   await expect(open(dataDir)).rejects.toThrow(/upgraded by a newer release/);
 
   const fresh = await openTestDatabase();
   onTestFinished(fresh.close);
-  expect(await restoreBackup(fresh, createReadStream(backup), {})).toBe(1);
+  expect(await restoreBackup(fresh, createReadStream(backup), {})).toBe(4);
   expect(statSync(backup).mode & 0o777).toBe(0o600);
 }, 120_000);
 
