@@ -73,13 +73,13 @@ export function applyEdits<Edit extends ResultEdit>(
     const to = change.classCode ? sheetFor(sheets, change.classCode) : from;
     const at = found ? from.entries.indexOf(found.entry) : from.entries.length;
     const [entry = blankEntry(resultNumber)] = from.entries.splice(at, 1);
+    const { name, car, number, ...scoring } = change;
+    const unsettles = kind === 'remove' || Object.values(scoring).some(Boolean);
+    if (unsettles) edited.unsettled.add(from.code).add(to.code);
     if (kind !== 'remove') {
       const changed = reclassed(changeEntry(entry, change), change, from, to);
+      if (unsettles) delete changed.unplaced;
       to.entries.splice(from === to ? at : to.entries.length, 0, { ...changed, corrected: true });
-    }
-    const { name, car, number, ...scoring } = change;
-    if (kind === 'remove' || Object.values(scoring).some(Boolean)) {
-      edited.unsettled.add(from.code).add(to.code);
     }
   }
   return edited;

@@ -3,16 +3,19 @@ import type { IndexLookup, ScoredClass } from '../sport/scored-event';
 import type { NumberedEntry, NumberedSheet } from '../store/class-sheets';
 import type { Edited } from './apply-edits';
 
-/** A club gives a set number of trophies in a class, and they go to whoever now holds the places. */
-function trophyCount(printed: readonly NumberedSheet[], { code, results }: ScoredClass): number {
-  const marked = printed.find(sheet => sheet.code === code)?.entries.filter(entry => entry.trophy);
-  return marked?.length ?? Math.ceil(results.filter(({ status }) => status !== 'dns').length / 3);
+/** The places that the file gave trophies to keep them. A new class follows the usual rule. */
+function trophyPlaces(printed: readonly NumberedSheet[], { code, results }: ScoredClass): number[] {
+  const entries = printed.find(sheet => sheet.code === code)?.entries;
+  if (!entries) return results.flatMap((_, at) => (at < results.length / 3 ? at + 1 : []));
+  return entries
+    .toSorted((a, b) => (a.position ?? entries.length) - (b.position ?? entries.length))
+    .flatMap(({ trophy }, at) => (trophy ? at + 1 : []));
 }
 
 function placedEntries(
   scored: ScoredClass,
   { entries }: NumberedSheet,
-  trophies: number | null,
+  trophies: readonly number[] | null,
 ): NumberedEntry[] {
   const placeOf = new Map(
     scored.results.map(({ printed, position }) => [
@@ -29,7 +32,7 @@ function placedEntries(
   return entries.map(entry => {
     const onTime = placeOf.get(entry.resultNumber) ?? null;
     const position = onTime && onTime + entries.filter(other => wonTie(other, entry)).length;
-    const trophy = trophies === null ? null : position !== null && position <= trophies;
+    const trophy = trophies && trophies.includes(position ?? 0);
     return { ...entry, position, trophy };
   });
 }
@@ -53,7 +56,7 @@ export function placeAgain(
   return scoreEvent(unplaced, indexOf).classes.map((scored, at) => {
     const sheet = sheets[at]!;
     if (!unsettled.has(sheet.code)) return sheet;
-    const trophies = marksTrophies ? trophyCount(printed, scored) : null;
+    const trophies = marksTrophies ? trophyPlaces(printed, scored) : null;
     return { ...sheet, entries: placedEntries(scored, sheet, trophies) };
   });
 }
