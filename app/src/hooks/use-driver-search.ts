@@ -16,6 +16,8 @@ export interface Matches {
   words: string;
   items: FoundDriver[];
   more: boolean;
+  /** Clubs of that name, with how many regulars each has. */
+  clubs?: { value: string; count: number }[];
 }
 
 export interface DriverSearch {

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 import { api, client } from '~/lib/api/client';
-import type { EventSummary, EventWithClasses, Result } from '~/lib/api/events';
+import type { EntryList, EventSummary, EventWithClasses, OverallRow, Result } from '~/lib/api/events';
 import { queryClient } from '~/lib/query/query-client';
 
 const TYPING_PAUSE_MS = 200;
@@ -67,7 +67,17 @@ export function useClassResults(
   return api.useQuery('get', '/events/{id}/results', { params }, { enabled: !!classCode });
 }
 
-const RESULT_PATHS: unknown[] = ['/events/{id}', '/events/{id}/results', '/results/{id}'];
+export function useOverall(id: string): UseQueryResult<{ items: OverallRow[] }, unknown> {
+  return api.useQuery('get', '/events/{id}/overall', { params: { path: { id } } });
+}
+
+/** With a `driver`, it also says where they are expected to finish. */
+export function useEntryList(id: string, driver?: string): UseQueryResult<EntryList, unknown> {
+  const params = { path: { id }, query: { driver } };
+  return api.useQuery('get', '/events/{id}/entry-list', { params });
+}
+
+const RESULT_PATHS: unknown[] = ['/events/{id}', '/events/{id}/results', '/events/{id}/overall', '/events/{id}/entry-list', '/results/{id}'];
 
 /** Fetches again the event, class and result in view. Other classes follow when they are opened. */
 export function refreshResults(): Promise<void> {

@@ -5,24 +5,31 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { api, client } from '~/lib/api/client';
-import type { RankedDriver } from '~/lib/api/drivers';
+import { MEASURES, type RankedDriver, type RankingFilter } from '~/lib/api/drivers';
+import type { paths } from '~/lib/api/schema';
 
 /** A refresh asks again for every page that was scrolled through, so it should be rare. */
 const FRESH_MS = 5 * 60_000;
 
-export interface RankingFilter {
-  region?: string;
-  classCode?: string;
-}
+type Page = paths['/rankings']['get']['responses'][200]['content']['application/json'];
 
-export interface Ranking {
+export interface Ranking extends Pick<Page, 'total' | 'by' | 'scale' | 'leftOut'> {
   drivers: RankedDriver[];
-  total: number;
 }
 
-interface Page {
-  items: RankedDriver[];
-  total: number;
+/** The filter among a route's params, with every part named so that it replaces the last whole. */
+export function rankingFilterIn(params: RankingFilter = {}): RankingFilter {
+  const { club, region, classCode } = params;
+  const by = MEASURES.find(measure => measure === params.by);
+  return { by, club, region, classCode, national: params.national === 'true' ? 'true' : undefined };
+}
+
+export function isNarrowed(filter: RankingFilter): boolean {
+  return Object.values(filter).some(part => part && part !== 'rating');
+}
+
+function queryOf({ classCode, ...rest }: RankingFilter): Omit<RankingFilter, 'classCode'> & { class?: string } {
+  return { ...rest, class: classCode };
 }
 
 interface Start {
@@ -33,15 +40,16 @@ interface Start {
 /** An import between two pages can move a driver from one to the other. */
 function joinPages({ pages }: InfiniteData<Page, Start>): Ranking {
   const byId = new Map(pages.flatMap(page => page.items).map(driver => [driver.id, driver]));
-  return { drivers: [...byId.values()], total: pages[pages.length - 1]!.total };
+  const { total, by, scale, leftOut } = pages[pages.length - 1]!;
+  return { drivers: [...byId.values()], total, by, scale, leftOut };
 }
 
 /** Starts at the top, or at the page that holds `driverId`, and pages both ways. */
 export function useRanking(
-  { region, classCode }: RankingFilter,
+  chosen: RankingFilter,
   driverId?: string,
 ): UseInfiniteQueryResult<Ranking> {
-  const filter = { region, class: classCode };
+  const filter = queryOf(chosen);
   return useInfiniteQuery({
     queryKey: ['get', '/rankings', { ...filter, driverId }],
     queryFn: async ({ pageParam, signal }) => {
@@ -56,11 +64,11 @@ export function useRanking(
   });
 }
 
-export type RankingChoices = Record<'regions' | 'classes', { value: string; count: number }[]>;
+export type RankingChoices = Record<'regions' | 'classes' | 'clubs', { value: string; count: number }[]>;
 
-export function useRankingChoices({ region, classCode }: RankingFilter): RankingChoices {
-  const params = { query: { region, class: classCode } };
+export function useRankingChoices(filter: RankingFilter): RankingChoices {
+  const params = { query: queryOf(filter) };
   const options = { placeholderData: keepPreviousData };
   const { data } = api.useQuery('get', '/rankings/filters', { params }, options);
-  return data ?? { regions: [], classes: [] };
+  return { regions: [], classes: [], clubs: [], ...data };
 }

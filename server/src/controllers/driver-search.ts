@@ -1,5 +1,6 @@
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@autocross/rules/search/query';
 import { z } from 'zod';
+import { choicesSchema } from '../drivers/rankings/ranking-page';
 import { foundDriverSchema, searchDrivers } from '../drivers/search/search-drivers';
 import { archiveEndpoints } from '../http/endpoints';
 import { listOf } from '../http/schemas';
@@ -24,6 +25,7 @@ export const getDrivers = archiveEndpoints.build({
   }),
   output: listOf(foundDriverSchema).extend({
     more: z.boolean().describe('More drivers match than the limit allows.'),
+    clubs: choicesSchema.describe('Clubs of that name, which have a ranking.'),
   }),
   handler: async ({ input: { q, limit }, ctx: { archive, today } }) =>
     searchDrivers(archive, q, Math.min(limit, MOST_RESULTS), today),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Archive } from '../archive/archive';
+import type { Scale } from '../pace/scales';
 import type { Driver } from '../sport/driver';
 import { published } from '../ratings/published';
 import { rankingsOn } from './rankings/rankings';
@@ -46,8 +47,8 @@ export const driverSummarySchema = z
 
 export type DriverSummary = z.infer<typeof driverSummarySchema>;
 
-/** `today` is an ISO date. */
-export function driverSummary(archive: Archive, driver: Driver, today: string): DriverSummary {
+/** `today` is an ISO date. The pace is on the driver's own scale unless a list needs another. */
+export function driverSummary(archive: Archive, driver: Driver, today: string, scale?: Scale): DriverSummary {
   const career = careerOf(archive, driver.id);
   const rankings = rankingsOn(archive, today);
   return {
@@ -60,7 +61,7 @@ export function driverSummary(archive: Archive, driver: Driver, today: string): 
     ratingChange: career.ratingChange === null ? null : published(career.ratingChange),
     shownChange: career.shownChange,
     ratingProvisional: oppositionIn(archive).doubtAbout(driver.id),
-    pace: archive.paces.of(driver.id, today),
+    pace: archive.paces.of(driver.id, today, scale),
     events: career.events,
     classWins: career.classWins,
     trophies: career.trophies,

@@ -4,7 +4,7 @@ import type { Archive } from '../archive/archive';
 import type { ArchivedEvent } from '../sport/event';
 import { inSteps, type Steps } from '../archive/in-steps';
 import { perArchive } from '../archive/per-archive';
-import { fullClubNames } from './club-names';
+import { fullClubNames } from '../archive/club-names';
 
 export interface EventQuery {
   q?: string;

@@ -1,3 +1,4 @@
+import { median } from '../sport/median';
 import type { Offset } from './knowledge';
 import { TUNING } from './tuning';
 
@@ -67,9 +68,7 @@ const USUAL_SQUARED = 0.7;
 /** Splits each entrant's gap into course, club, heat, class and their own. Returns the course. */
 export function fitEvent(field: Field): number {
   const { entrants } = field;
-  const gaps = new Float64Array(entrants.length);
-  for (let at = 0; at < gaps.length; at++) gaps[at] = entrants[at]!.gap;
-  let course = median(gaps);
+  let course = median(entrants.map(entrant => entrant.gap));
   let wildness = 1;
   let heatVariance: number = TUNING.heatVariance;
   findSurprises(entrants, course, wildness);
@@ -82,12 +81,6 @@ export function fitEvent(field: Field): number {
     weigh(entrants, wildness);
   }
   return course;
-}
-
-/** Sorts the values. */
-export function median(values: Float64Array): number {
-  values.sort();
-  return (values[(values.length - 1) >> 1]! + values[values.length >> 1]!) / 2;
 }
 
 /** Returns how much larger they are than `wildness` allows for, as on a drying course. */

@@ -1,7 +1,8 @@
 import { isNationalLevel } from '@autocross/rules/event';
+import { median } from '../sport/median';
 import type { LoadedEvent } from '../store/loaded-event';
 import * as paced from './event-paces';
-import { type Entrant, fitEvent, Group, LastingGroup, median, sayOf } from './fit-event';
+import { type Entrant, fitEvent, Group, LastingGroup, sayOf } from './fit-event';
 import { Forecast } from './forecast';
 import {
   CLASS,
@@ -212,5 +213,5 @@ function winningDrive({ event, club, rows, marks }: paced.EventPaces): number {
     .filter(({ fieldSize }) => fieldSize >= LEAST_CONTESTED_CLASS)
     .map(({ start, end }) => bestOf(start, end))
     .filter(Number.isFinite);
-  return winners.length > 0 ? median(Float64Array.from(winners)) : bestOf(0, marks.length);
+  return winners.length > 0 ? median(winners) : bestOf(0, marks.length);
 }

@@ -9,3 +9,5 @@ export type Opponent = Schemas['Opponent'];
 export type Comparison = Schemas['Comparison'];
 export type Meeting = Schemas['Meeting'];
 export type ResultDetail = Schemas['ResultDetail'];
+export type PaceScale = Schemas['PaceScale'];
+export type ExpectedFinish = Schemas['ExpectedFinish'];

@@ -2,6 +2,7 @@ import type { HistoryFilter } from '@autocross/rules/history';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Measure, RankingFilter } from '~/lib/api/drivers';
 
 /** Why a guest is asked to sign in. */
 export const SIGN_IN_REASONS = [
@@ -18,7 +19,7 @@ export type SignInReason = (typeof SIGN_IN_REASONS)[number];
 export type TabRoutes = {
   Home: undefined;
   Events: { q?: string; year?: string; region?: string } | undefined;
-  Drivers: { q?: string; region?: string; classCode?: string } | undefined;
+  Drivers: ({ q?: string } & RankingFilter) | undefined;
   Tools: { tool?: 'head-to-head' } | undefined;
   Notebook: undefined;
 };
@@ -33,13 +34,13 @@ export type StackRoutes = {
   Account: undefined;
   StoredData: undefined;
 
-  Ranking: { region?: string; classCode?: string; driverId?: string } | undefined;
+  Ranking: ({ driverId?: string } & RankingFilter) | undefined;
 
   DriverProfile: { driverId: string; show?: string } & Partial<Record<keyof HistoryFilter, string>>;
   Compare: { driverId: string; otherId?: string };
-  HowRatingsWork: undefined;
+  HowRatingsWork: { about?: Measure; driverId?: string } | undefined;
 
-  EventResults: { eventId: string; classCode?: string };
+  EventResults: { eventId: string; classCode?: string; table?: 'pax' | 'raw'; resultId?: string; q?: string };
 
   NotebookEvent: { notebookEventId: string };
   NotebookEventEditor: { notebookEventId?: string } | undefined;

@@ -10,9 +10,10 @@ import { Banner } from './banner';
 import { Concealed } from './concealed';
 import { DriverRow } from './driver-row';
 import { EmptyState } from './empty-state';
+import { Icon } from './icon';
 import { List } from './list';
 import { QueryState } from './query-state';
-import type { PressHandlers } from './row';
+import { type PressHandlers, Row } from './row';
 import { SectionHeader } from './section-header';
 import { ListSkeleton } from './skeleton';
 
@@ -20,6 +21,8 @@ interface RowHandlers {
   /** Leave it out where `renderRight` gives a button: one control cannot hold another. */
   pressOf?: (driver: FoundDriver) => PressHandlers;
   renderRight?: (driver: FoundDriver) => ReactNode;
+  /** Offers the ranking of a club whose name is typed. */
+  onClub?: (club: string) => void;
 }
 
 interface Props extends RowHandlers {
@@ -79,7 +82,7 @@ function Search({ words, ...handlers }: RowHandlers & { words: string }): ReactE
 }
 
 function Found(props: RowHandlers & { matches: Matches; advice: string }): ReactElement {
-  const { matches, advice, pressOf, renderRight } = props;
+  const { matches, advice, pressOf, renderRight, onClub } = props;
   const { words, items, more } = matches;
   const { t } = useTranslation();
   const list = useRef<FlashListRef<FoundDriver>>(null);
@@ -87,7 +90,19 @@ function Found(props: RowHandlers & { matches: Matches; advice: string }): React
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [words]);
 
+  const clubs = (onClub ? (matches.clubs ?? []) : []).map(({ value: club, count }) => (
+    <Row
+      key={club}
+      chevron
+      left={<Icon name="podium-outline" size={24} color="accent" />}
+      title={t('drivers.ranking.of', { filter: t('drivers.ranking.clubNamed', { club }) })}
+      subtitle={t('drivers.regulars', { count })}
+      onPress={() => onClub?.(club)}
+    />
+  ));
+
   if (items.length === 0) {
+    if (clubs.length > 0) return <View>{clubs}</View>;
     const title = t('drivers.noMatch.title', { query: words });
     return (
       <View role="status">
@@ -103,12 +118,12 @@ function Found(props: RowHandlers & { matches: Matches; advice: string }): React
       data={items}
       keyExtractor={driver => driver.id}
       ListHeaderComponent={
-        <View role="status">
+<>{clubs}<View role="status">
           <SectionHeader
             title={t(more ? 'drivers.foundMore' : 'drivers.found', { count: items.length })}
             detail={more ? t('drivers.narrow') : undefined}
           />
-        </View>
+        </View></>
       }
       renderItem={({ item }) => (
         <DriverRow driver={item} right={renderRight?.(item)} {...pressOf?.(item)} />

@@ -4,10 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { useLargeText } from '~/hooks/use-theme';
 import { PositionBadge } from './position-badge';
 
+interface Props {
+  rank: number | null;
+  /** Said in place of "Unranked". */
+  noneLabel?: string;
+}
+
 /** A rank at the left of a row, in a column wide enough that names line up down to rank 9,999. */
-export function RankBadge({ rank }: { rank: number | null }): ReactElement {
+export function RankBadge({ rank, noneLabel }: Props): ReactElement {
   const { t } = useTranslation();
-  const spokenLabel = rank === null ? t('common.unranked') : t('drivers.rank', { rank });
+  const spokenLabel = rank === null ? (noneLabel ?? t('common.unranked')) : t('drivers.rank', { rank });
   return (
     <View style={[styles.column, !useLargeText() && styles.tucked]}>
       <PositionBadge position={rank} spokenLabel={spokenLabel} />

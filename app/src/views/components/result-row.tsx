@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useLargeText } from '~/hooks/use-theme';
 import type { HistoryRow } from '~/lib/api/profiles';
 import { finishText } from '~/lib/finish-text';
-import { formatDate, formatSigned, joinFacts } from '~/lib/format';
+import { formatCount, formatDate, formatOrdinal, formatSigned, joinFacts } from '~/lib/format';
+import { formatPace } from '~/lib/pace-text';
 import { space } from '~/lib/theme';
 import { Change } from './change';
 import { PositionBadge } from './position-badge';
@@ -34,10 +35,23 @@ export function ResultRow({ result, withYear, onOpen }: Props): ReactElement {
     carClass === classCode ? classCode : `${classCode} (${carClass})`,
     result.car,
   ]);
+  const { overallPosition, overallFieldSize } = result;
+  const overall =
+    !!overallPosition &&
+    !!overallFieldSize &&
+    t('pace.expected.overall', {
+      place: formatOrdinal(overallPosition),
+      of: formatCount(overallFieldSize),
+    });
+  const onPax = joinFacts([
+    overall,
+    result.driven != null && t('profile.drove', { pace: formatPace(result.driven) }),
+  ]);
   const spoken = [
     result.eventName,
     details,
     place !== null && finishText(t, result, 'final'),
+    onPax,
     remark,
     trophy && t('common.trophy'),
     shownChange != null && t('profile.seasonChange', { change: formatSigned(shownChange) }),
@@ -65,6 +79,11 @@ export function ResultRow({ result, withYear, onOpen }: Props): ReactElement {
             {details}
           </Text>
           {remark && <Tag label={remark} />}
+          {onPax !== '' && (
+            <Text size={12} color="quiet" style={styles.onPax}>
+              {onPax}
+            </Text>
+          )}
         </View>
       }
       value={<Change value={shownChange} />}
@@ -82,5 +101,6 @@ function remarkOn(t: TFunction, result: HistoryRow): string | null {
 const styles = StyleSheet.create({
   place: { alignItems: 'center', minWidth: 36 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  onPax: { width: '100%' },
   text: { flexShrink: 1 },
 });

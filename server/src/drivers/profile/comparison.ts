@@ -2,6 +2,7 @@ import { RESULT_STATUSES } from '@autocross/rules/event';
 import { toSeconds } from '@autocross/rules/time';
 import { z } from 'zod';
 import type { Archive, Entry } from '../../archive/archive';
+import { chanceAhead } from '../../pace/chance';
 import type { Driver } from '../../sport/driver';
 import { resultId } from '../../archive/result-id';
 import { driverSummary, driverSummarySchema } from '../summary';
@@ -41,6 +42,10 @@ export const comparisonSchema = z
   .object({
     first: sideSchema,
     second: sideSchema,
+    chance: z
+      .number()
+      .nullable()
+      .describe('That the first is ahead on PAX next time. Null unless both have a pace on one scale.'),
     overall: scorelineSchema,
     inClass: scorelineSchema,
     meetings: z.array(meetingSchema).describe('The events that both entered, newest first.'),
@@ -57,6 +62,7 @@ export function compare(
   return {
     first: sideOf(archive, first, today),
     second: sideOf(archive, second, today),
+    chance: chanceOf(archive, first, second, today),
     overall,
     inClass,
     meetings: meetings.toReversed().map(meeting => ({
@@ -67,6 +73,15 @@ export function compare(
       second: finishOf(meeting.second),
     })),
   };
+}
+
+function chanceOf({ paces }: Archive, first: Driver, second: Driver, today: string): number | null {
+  const scale = paces.scaleOf(first.id);
+  if (!scale || scale !== paces.scaleOf(second.id)) return null;
+  const ours = paces.outlookOf(first.id, today, scale)!;
+  const theirs = paces.outlookOf(second.id, today, scale)!;
+  const chance = chanceAhead(theirs.pace - ours.pace, ours.variance + theirs.variance);
+  return Number(chance.toFixed(4));
 }
 
 function sideOf(archive: Archive, driver: Driver, today: string): z.infer<typeof sideSchema> {

@@ -8,6 +8,7 @@ import { isClassWin } from '../tally';
 import { shownChangeSchema } from '../summary';
 import type { RatingMove } from '../rating-move';
 import type { ClassFinish } from './class-finish';
+import type { Drives } from './pace';
 
 export const historyRowSchema = z
   .object({
@@ -23,6 +24,9 @@ export const historyRowSchema = z
     position: z.int().nullable(),
     fieldSize: z.int(),
     overallPosition: z.int().nullable(),
+    overallFieldSize: z.int(),
+    driven: z.number().nullable().describe('The drive, as a percentage off zero like a pace.'),
+    paceAfter: z.number().nullable(),
     time: z.number().nullable(),
     cones: z.int().nullable().describe('Over all runs. Null where the file had totals only.'),
     win: z.boolean(),
@@ -45,6 +49,7 @@ export function historyOf(
   entries: readonly Entry[],
   finishes: readonly ClassFinish[],
   moves: readonly RatingMove[],
+  drives: Drives,
 ): HistoryRow[] {
   const costs = new Map(finishes.map(finish => [finish.entry, finish.coneCost]));
   const changes = new Map(
@@ -63,6 +68,9 @@ export function historyOf(
     position: entry.position,
     fieldSize: entry.class.fieldSize,
     overallPosition: entry.overallPosition,
+    overallFieldSize: entry.event.overallFieldSize,
+    driven: drives.get(entry)?.driven ?? null,
+    paceAfter: drives.get(entry)?.paceAfter ?? null,
     time: toSeconds(entry.timeMs),
     cones: entry.runTally?.cones ?? null,
     win: isClassWin(entry),

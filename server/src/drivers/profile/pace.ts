@@ -1,39 +1,72 @@
+import { z } from 'zod';
 import type { Archive, Entry } from '../../archive/archive';
-import type { ArchivedEvent } from '../../sport/event';
+import { resultId } from '../../archive/result-id';
+import { yearOf } from '../../pace/knowledge';
+import type { Drive } from '../../pace/paces';
+import { published } from '../../ratings/published';
+import { median } from '../../sport/median';
+import { publicScale, scaleSchema } from '../pace-scale';
 
-/** The share of the rest of the event's field behind on PAX time: 1 for first, 0 for last. */
-export function paxPercentile({ overallPosition, event }: Entry): number | null {
-  if (overallPosition === null || event.overallFieldSize < 2) return null;
-  return (event.overallFieldSize - overallPosition) / (event.overallFieldSize - 1);
-}
+export const paceRecordSchema = z
+  .object({
+    scale: scaleSchema,
+    drives: z.int(),
+    change: z.number().nullable().describe('Over the latest drive. Negative is quicker.'),
+    trend: z
+      .object({ from: z.number(), since: z.string() })
+      .nullable()
+      .describe('The pace held a year before the latest drive, or else after the first.'),
+    best: z
+      .object({ driven: z.number(), resultId: z.string(), eventName: z.string(), date: z.string() })
+      .nullable(),
+    consistency: z
+      .number()
+      .nullable()
+      .describe('Half of the last ten drives were within this of what was expected.'),
+  })
+  .meta({ id: 'PaceRecord' });
 
-/** 41.400 against a top PAX time of 40.800 is 0.0147. */
-export function offTopPax(archive: Archive, entry: Entry): number | null {
-  if (entry.paxMs === null || paxPercentile(entry) === null) return null;
-  const topMs = topPaxMs(archive, entry.event);
-  return topMs === null ? null : (entry.paxMs - topMs) / topMs;
-}
+type PaceRecord = z.infer<typeof paceRecordSchema>;
 
-// An event's object is replaced when its results change, so this cannot go stale.
-const topPaxByEvent = new WeakMap<ArchivedEvent, number | null>();
+/** A driver's entries that have a drive, oldest first. */
+export type Drives = ReadonlyMap<Entry, Drive>;
 
-function topPaxMs(archive: Archive, event: ArchivedEvent): number | null {
-  let topMs = topPaxByEvent.get(event);
-  if (topMs === undefined) {
-    topMs = overallWinner(archive, event)?.paxMs ?? null;
-    topPaxByEvent.set(event, topMs);
+const DRIVES_FOR_CONSISTENCY = { least: 3, most: 10 };
+
+export function drivesOf({ paces }: Archive, entries: readonly Entry[]): Drives {
+  const drives = new Map<Entry, Drive>();
+  for (const entry of entries) {
+    const drive = paces.driveAt(entry.event, entry.row);
+    if (drive) drives.set(entry, drive);
   }
-  return topMs;
+  return drives;
 }
 
-function overallWinner(archive: Archive, event: ArchivedEvent): Entry | undefined {
-  const isFirst = (entry: Entry): boolean => entry.overallPosition === 1;
-  // Nearly always a class winner, which saves reading the whole event.
-  return (
-    event.classes
-      .filter(eventClass => eventClass.end > eventClass.start)
-      .map(eventClass => archive.entry(event, eventClass.start))
-      .find(isFirst) ??
-    event.classes.flatMap(eventClass => archive.entriesIn(event, eventClass)).find(isFirst)
-  );
+export function paceRecord({ paces }: Archive, driverId: number, drives: Drives): PaceRecord | null {
+  const scale = paces.scaleOf(driverId);
+  const all = [...drives].map(([entry, drive]) => ({ entry, date: entry.event.date, ...drive }));
+  const [first, previous, latest] = [all[0], all.at(-2), all.at(-1)];
+  if (!scale || !first || !latest) return null;
+
+  const yearAgo = yearOf(latest.date) - 1;
+  const start = all.findLast(({ date }) => yearOf(date) <= yearAgo) ?? first;
+  const [best] = all.filter(({ doubted }) => !doubted).sort((a, b) => a.driven - b.driven);
+  const misses = all
+    .flatMap(({ driven, expected }) => (expected === null ? [] : Math.abs(driven - expected)))
+    .slice(-DRIVES_FOR_CONSISTENCY.most);
+  return {
+    scale: publicScale(scale),
+    drives: all.length,
+    change: previous ? published(latest.paceAfter - previous.paceAfter) : null,
+    trend: previous ? { from: start.paceAfter, since: start.date } : null,
+    best: best
+      ? {
+          driven: best.driven,
+          resultId: resultId(best.entry),
+          eventName: best.entry.event.name,
+          date: best.date,
+        }
+      : null,
+    consistency: misses.length >= DRIVES_FOR_CONSISTENCY.least ? published(median(misses)) : null,
+  };
 }

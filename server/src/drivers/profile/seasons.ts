@@ -3,9 +3,11 @@ import { groupBy } from '@autocross/rules/group-by';
 import { z } from 'zod';
 import type { Archive, Entry } from '../../archive/archive';
 import { published } from '../../ratings/published';
+import { median } from '../../sport/median';
 import { tallyOf } from '../tally';
 import { appearancesIn, bestEntry } from './appearances';
-import { offTopPax, paxPercentile } from './pace';
+import type { Drives } from './pace';
+import { offTopPax, paxPercentile } from './pax-standing';
 import { ratingChangeOver } from './rating-history';
 
 export const seasonSchema = z
@@ -15,6 +17,7 @@ export const seasonSchema = z
     classWins: z.int(),
     trophies: z.int(),
     ratingChange: z.number().nullable(),
+    pace: z.number().nullable().describe('The median drive.'),
     paxPercentile: z
       .number()
       .nullable()
@@ -30,6 +33,7 @@ export const seasonSchema = z
 export function seasonsOf(
   archive: Archive,
   entries: readonly Entry[],
+  drives: Drives,
 ): z.infer<typeof seasonSchema>[] {
   const bySeason = groupBy(entries, entry => seasonOf(entry.event.date));
   return [...bySeason].reverse().map(([season, inSeason]) => {
@@ -42,15 +46,14 @@ export function seasonsOf(
       classWins,
       trophies,
       ratingChange: change === null ? null : published(change),
-      paxPercentile: median(best.map(paxPercentile)),
-      offTopPax: median(best.map(entry => offTopPax(archive, entry))),
+      pace: typical(inSeason.map(entry => drives.get(entry)?.driven ?? null), 2),
+      paxPercentile: typical(best.map(paxPercentile), 5),
+      offTopPax: typical(best.map(entry => offTopPax(archive, entry)), 5),
     };
   });
 }
 
-/** One broken car or one downpour would drag a mean for the whole season. */
-function median(values: readonly (number | null)[]): number | null {
-  const sorted = values.filter(value => value !== null).sort((a, b) => a - b);
-  const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
-  return low === undefined || high === undefined ? null : Number(((low + high) / 2).toFixed(5));
+function typical(values: readonly (number | null)[], places: number): number | null {
+  const known = values.filter(value => value !== null);
+  return known.length === 0 ? null : Number(median(known).toFixed(places));
 }

@@ -1,21 +1,27 @@
 import { z } from 'zod';
 import type { Archive } from '../../archive/archive';
+import { publicScale, scaleOrNull } from '../pace-scale';
 import { driverSummary, driverSummarySchema } from '../summary';
-import { rankAmong, type RankedDriver, type RankingFilter, rankingsOn } from './rankings';
+import type { Club } from './clubs';
+import { type BoardFilter, leaderboardsOn, MEASURES } from './leaderboards';
+import type { RankedDriver } from './rankings';
 
 export const rankingPageSchema = z.object({
   items: z.array(
     driverSummarySchema
-      .extend({ place: z.int().describe('The rank in this list, which equal ratings share.') })
+      .extend({ place: z.int().describe('The rank in this list, which equals share.') })
       .meta({ id: 'RankedDriver' }),
   ),
+  by: z.enum(MEASURES),
+  scale: scaleOrNull,
   total: z.int(),
+  leftOut: z.int().describe('Ranked drivers whose pace is provisional, or on another scale.'),
   offset: z.int(),
   previousOffset: z.int().nullable(),
   nextOffset: z.int().nullable(),
 });
 
-export interface RankingRequest extends RankingFilter {
+export interface RankingRequest extends BoardFilter {
   offset: number;
   limit: number;
   /** Gives the page that holds this driver, if the list does, in place of the one at `offset`. */
@@ -28,51 +34,67 @@ export function rankingPage(
   today: string,
 ): z.infer<typeof rankingPageSchema> {
   const { limit } = request;
-  const list = rankingsOn(archive, today).list(request);
+  const { drivers, by, scale, leftOut, placeOf } = leaderboardsOn(archive, today).board(request);
   const wanted = archive.driver(request.driverId ?? 0);
-  const at = wanted ? list.findIndex(({ driver }) => driver.id === wanted.id) : -1;
+  const at = wanted ? drivers.findIndex(({ driver }) => driver.id === wanted.id) : -1;
   const offset = at < 0 ? request.offset : at - (at % limit);
   return {
-    items: list.slice(offset, offset + limit).map(({ driver, rating }) => ({
-      ...driverSummary(archive, driver, today),
-      place: rankAmong(list, rating),
+    items: drivers.slice(offset, offset + limit).map(ranked => ({
+      ...driverSummary(archive, ranked.driver, today, by === 'pace' ? scale : undefined),
+      place: placeOf(ranked),
     })),
-    total: list.length,
+    by,
+    scale: scale ? publicScale(scale) : null,
+    total: drivers.length,
+    leftOut,
     offset,
     previousOffset: offset > 0 ? Math.max(0, offset - limit) : null,
-    nextOffset: offset + limit < list.length ? offset + limit : null,
+    nextOffset: offset + limit < drivers.length ? offset + limit : null,
   };
 }
 
-const choicesSchema = z.array(
+export const choicesSchema = z.array(
   z.object({ value: z.string(), count: z.int().describe('How many drivers it would list.') }),
 );
 
-export const rankingChoicesSchema = z.object({ regions: choicesSchema, classes: choicesSchema });
+type Choices = z.infer<typeof choicesSchema>;
 
-/** The choices for each filter that leave somebody in the list, given the other filter. */
+export const rankingChoicesSchema = z.object({
+  regions: choicesSchema,
+  classes: choicesSchema,
+  clubs: choicesSchema.describe('Every club, with the number of its regulars.'),
+});
+
+/** The regions and classes that leave somebody in the list, given the rest of the filter. */
 export function rankingChoices(
   archive: Archive,
-  { region, classCode }: RankingFilter,
+  filter: BoardFilter,
   today: string,
 ): z.infer<typeof rankingChoicesSchema> {
-  const rankings = rankingsOn(archive, today);
+  const { board, clubs } = leaderboardsOn(archive, today);
+  const without = (part: keyof BoardFilter): readonly RankedDriver[] =>
+    board({ ...filter, [part]: undefined }).drivers;
   return {
-    regions: choicesAmong(rankings.list({ classCode }), ranked => ranked.driver.region),
-    classes: choicesAmong(rankings.list({ region }), ranked => ranked.usualClass),
+    regions: choicesAmong(without('region'), ranked => ranked.driver.region),
+    classes: choicesAmong(without('classCode'), ranked => ranked.usualClass),
+    clubs: clubs.map(clubChoice).sort(byValue),
   };
 }
 
+export function clubChoice({ name, regulars }: Club): Choices[number] {
+  return { value: name, count: regulars.size };
+}
+
 const alphabet = new Intl.Collator('en');
+const byValue = (a: Choices[number], b: Choices[number]): number =>
+  alphabet.compare(a.value, b.value);
 
 function choicesAmong(
   list: readonly RankedDriver[],
   valueOf: (ranked: RankedDriver) => string,
-): z.infer<typeof choicesSchema> {
+): Choices {
   const counts = new Map<string, number>();
   for (const value of list.map(valueOf)) counts.set(value, (counts.get(value) ?? 0) + 1);
   counts.delete('');
-  return [...counts]
-    .map(([value, count]) => ({ value, count }))
-    .sort((a, b) => alphabet.compare(a.value, b.value));
+  return [...counts].map(([value, count]) => ({ value, count })).sort(byValue);
 }

@@ -1,6 +1,7 @@
 import { addDays, lightFormat, parseISO } from 'date-fns';
 import { expect, it } from 'vitest';
 import { archiveOf, idOf } from '../../../test/archive';
+import { leaderboardsOn } from './leaderboards';
 import { rankingsOn } from './rankings';
 
 const classes = {
@@ -30,7 +31,7 @@ it('shares a rank between equal ratings, in each list', async () => {
     lapsesOn: '2028-04-02',
   });
   expect(rankings.standingOf(idOf(archive, 'Ann')).regional).toBeNull();
-  expect(rankings.list({ region: 'Texas', classCode: 'BS' })).toMatchObject([
+  expect(leaderboardsOn(archive, '2026-07-01').board({ region: 'Texas', classCode: 'BS' }).drivers).toMatchObject([
     { driver: { name: 'Cy' } },
   ]);
 });

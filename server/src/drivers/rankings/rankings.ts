@@ -1,27 +1,15 @@
 import { groupBy } from '@autocross/rules/group-by';
-import { addDays, addYears, lightFormat, parseISO } from 'date-fns';
 import type { Archive } from '../../archive/archive';
 import type { Driver } from '../../sport/driver';
-import { type Derived, inSteps, type Steps } from '../../archive/in-steps';
-import { perArchive } from '../../archive/per-archive';
+import type { Steps } from '../../archive/in-steps';
 import { activityOf } from '../activity';
-import { oppositionIn } from '../opposition';
 import { published } from '../../ratings/published';
-
-/** A driver is ranked with this many events in the last `RANKED_YEARS`. */
-export const EVENTS_TO_RANK = 3;
-const RANKED_YEARS = 2;
+import { daily, EVENTS_TO_RANK, expiryOf, firstRecentEvent } from './recent';
 
 export interface RankedDriver {
   driver: Driver;
   rating: number;
   usualClass: string;
-}
-
-/** Leave both out for the national ranking. */
-export interface RankingFilter {
-  region?: string;
-  classCode?: string;
 }
 
 export interface Place {
@@ -45,40 +33,25 @@ export interface Standing {
 export interface Rankings {
   /** Best first, and by ID among equals. */
   national: readonly RankedDriver[];
-  list(filter: RankingFilter): readonly RankedDriver[];
+  rankedDriver(driverId: number): RankedDriver | undefined;
   /** The national rank, or null. */
   rankOf(driverId: number): number | null;
   standingOf(driverId: number): Standing;
 }
 
-const latestIn = perArchive((): { today?: string; rankings?: Derived<Rankings> } => ({}));
-
-function derivedOn(archive: Archive, today: string): Derived<Rankings> {
-  const latest = latestIn(archive);
-  if (latest.today !== today || !latest.rankings) {
-    latest.rankings = inSteps(() => rank(archive, today));
-    latest.today = today;
-  }
-  return latest.rankings;
-}
-
 /** The rankings on the ISO date `today`. Ranks lapse with the calendar, so none is ever stored. */
-export function rankingsOn(archive: Archive, today: string): Rankings {
-  return derivedOn(archive, today)(archive);
-}
+export const rankingsOn = daily(rank);
 
-export async function prepareRankings(archive: Archive, today: string): Promise<void> {
-  await activityOf.prepare(archive);
-  await oppositionIn.prepare(archive);
-  await derivedOn(archive, today).prepare(archive);
-}
-
-/** The rank that `rating` has in a list that is sorted best first. */
-export function rankAmong(list: readonly RankedDriver[], rating: number): number {
+/** The rank that a merit has in a list that is sorted highest merit first. */
+export function rankAmong(
+  list: readonly RankedDriver[],
+  merit: number,
+  meritOf = (ranked: RankedDriver): number => ranked.rating,
+): number {
   let [low, high] = [0, list.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (list[middle]!.rating > rating) low = middle + 1;
+    if (meritOf(list[middle]!) > merit) low = middle + 1;
     else high = middle;
   }
   return low + 1;
@@ -86,9 +59,7 @@ export function rankAmong(list: readonly RankedDriver[], rating: number): number
 
 function* rank(archive: Archive, today: string): Steps<Rankings> {
   const activity = activityOf(archive);
-  // As text, so that 29 February has a day to count back to.
-  const since = `${Number(today.slice(0, 4)) - RANKED_YEARS}${today.slice(4)}`;
-  const firstRecent = archive.events.findLastIndex(({ date }) => date < since) + 1;
+  const firstRecent = firstRecentEvent(archive, today);
   const isRecent = (id: number, nth: number): boolean =>
     activity.latestIndex(id, nth) >= firstRecent;
 
@@ -110,18 +81,16 @@ function* rank(archive: Archive, today: string): Steps<Rankings> {
   const byClass = groupBy(national, ranked => ranked.usualClass);
 
   const ranks = new Int32Array((archive.drivers.at(-1)?.id ?? 0) + 1);
+  const indexes = new Int32Array(ranks.length);
   national.forEach(({ driver, rating }, index) => {
+    indexes[driver.id] = index + 1;
     const above = national[index - 1];
     ranks[driver.id] = above?.rating === rating ? ranks[above.driver.id]! : index + 1;
   });
 
   return {
     national,
-    list({ region, classCode }) {
-      if (!region) return classCode ? (byClass.get(classCode) ?? []) : national;
-      const regional = byRegion.get(region) ?? [];
-      return classCode ? regional.filter(ranked => ranked.usualClass === classCode) : regional;
-    },
+    rankedDriver: id => national[indexes[id]! - 1],
     rankOf: id => ranks[id] || null,
     standingOf(id) {
       if (!ranks[id]) {
@@ -144,9 +113,4 @@ function* rank(archive: Archive, today: string): Steps<Rankings> {
       };
     },
   };
-}
-
-/** The first day on which an event no longer helps to hold a rank. */
-function expiryOf(date: string): string {
-  return lightFormat(addDays(addYears(parseISO(date), RANKED_YEARS), 1), 'yyyy-MM-dd');
 }

@@ -4,7 +4,10 @@ import { NameGrid } from '@autocross/rules/search/name-grid';
 import { z } from 'zod';
 import type { Archive } from '../../archive/archive';
 import { giveWay } from '../../pacer';
-import { prepareRankings, type Rankings, rankingsOn } from '../rankings/rankings';
+import { oppositionIn } from '../opposition';
+import { leaderboardsOn } from '../rankings/leaderboards';
+import { type choicesSchema, clubChoice } from '../rankings/ranking-page';
+import { type Rankings, rankingsOn } from '../rankings/rankings';
 import { activityOf } from '../activity';
 import { driverSummary, driverSummarySchema } from '../summary';
 import { rosterOf } from './roster';
@@ -26,7 +29,10 @@ export interface Search {
   items: FoundDriver[];
   /** More drivers match than the limit allows. */
   more: boolean;
+  clubs: z.infer<typeof choicesSchema>;
 }
+
+const MOST_CLUBS = 3;
 
 const grids = new WeakMap<Rankings, NameGrid>();
 
@@ -75,12 +81,16 @@ export function searchDrivers(
     Object.assign(driverSummary(archive, archive.driver(driver)!, today), { match }),
   );
   tellApart(archive, items);
-  return { items, more };
+  const clubs = leaderboardsOn(archive, today).findClubs(query).slice(0, MOST_CLUBS);
+  return { items, more, clubs: clubs.map(clubChoice) };
 }
 
 /** Builds what search and the rankings read, so that no request waits for it. */
 export async function prepareDrivers(archive: Archive, today: string): Promise<void> {
-  await prepareRankings(archive, today);
+  await activityOf.prepare(archive);
+  await oppositionIn.prepare(archive);
+  await rankingsOn.prepare(archive, today);
+  await leaderboardsOn.prepare(archive, today);
   await rosterOf.prepare(archive);
   await giveWay();
   gridOn(archive, today);

@@ -1,17 +1,21 @@
 import type { TFunction } from 'i18next';
-import { formatDate, formatRating } from '~/lib/format';
-import { type DatedRating, highest } from './plot';
+import type { Measure } from '~/lib/api/drivers';
+import { formatDate } from '~/lib/format';
+import { CHARTED } from './measures';
+import type { DatedValue } from './plot';
 
 /** What a line shows, in words. */
-export function describeLine(t: TFunction, points: readonly DatedRating[]): string {
-  const [first, last, top] = [points[0], points[points.length - 1], highest(points)];
-  if (!first || !last || !top) return t('ratingChart.noEvents');
-  const told = ({ rating, date }: DatedRating): string =>
-    t('ratingChart.ratingOn', { rating: formatRating(rating), date: formatDate(date) });
+export function describeLine(t: TFunction, points: readonly DatedValue[], measure: Measure): string {
+  const { format, lowerIsBetter } = CHARTED[measure];
+  const [best] = [...points].sort((a, b) => (lowerIsBetter ? 1 : -1) * (a.value - b.value));
+  const [first, last] = [points[0], points[points.length - 1]];
+  if (!first || !last || !best) return t('ratingChart.noEvents');
+  const told = ({ value, date }: DatedValue): string =>
+    t('ratingChart.valueOn', { value: format(value), date: formatDate(date) });
   return t('ratingChart.line', {
     count: points.length,
     first: told(first),
     last: told(last),
-    highest: told(top),
+    best: told(best),
   });
 }

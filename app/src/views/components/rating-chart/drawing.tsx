@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, G, Line, Text as SvgText } from 'react-native-svg';
+import { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from '~/hooks/use-theme';
-import { formatRating } from '~/lib/format';
+import type { Measure } from '~/lib/api/drivers';
 import { fonts } from '~/lib/theme';
-import { LINE_COLORS } from './lines';
-import type { DatedRating, Frame, Mark, Plot } from './plot';
+import { type ChartPoint, LINE_COLORS } from './lines';
+import { CHARTED } from './measures';
+import type { Frame, Mark, Plot } from './plot';
 import { timeTicks } from './time-window';
 import { Trace } from './trace';
 
@@ -13,18 +14,20 @@ import { Trace } from './trace';
 const MOST_DOTS = 30;
 
 interface Props {
-  plot: Plot<DatedRating>;
+  plot: Plot<ChartPoint>;
   frame: Frame;
-  /** The career's peak, which is marked when it is in view. */
-  peak: DatedRating | undefined;
+  measure: Measure;
+  /** The result of the career's peak or best drive, which is marked when it is in view. */
+  bestId: string | undefined;
   fontSize: number;
 }
 
 /** Everything that stays still while the reader scrubs. */
 export const Drawing = memo(function Drawing(props: Props): ReactElement {
-  const { plot, frame, peak } = props;
+  const { plot, frame, measure, bestId } = props;
   const { colors } = useTheme();
-  const peakMark = plot.lines[0]?.marks.find(mark => mark.point === peak);
+  const own = plot.lines[0]?.marks ?? [];
+  const best = own.find(mark => mark.point.resultId === bestId);
   return (
     <G>
       <Axes {...props} />
@@ -32,28 +35,38 @@ export const Drawing = memo(function Drawing(props: Props): ReactElement {
         <Trace
           key={index}
           trace={trace}
-          dots={marks.length <= MOST_DOTS ? marks : []}
+          dots={measure === 'rating' && marks.length <= MOST_DOTS ? marks : []}
           color={colors[LINE_COLORS[index] ?? 'quiet']}
           dashed={index > 0}
           floor={plot.lines.length === 1 ? frame.bottom : undefined}
         />
       ))}
-      {peakMark && <Peak {...props} mark={peakMark} />}
+      {measure === 'pace' && (
+        // One path of round stubs, since a career can hold hundreds.
+        <Path
+          d={own.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h.01`).join('')}
+          stroke={colors.quiet}
+          strokeWidth={own.length <= MOST_DOTS ? 6 : 4}
+          strokeLinecap="round"
+          strokeOpacity={0.7}
+        />
+      )}
+      {best && <Best {...props} mark={best} />}
     </G>
   );
 });
 
-function Axes({ plot, frame, fontSize }: Props): ReactElement {
+function Axes({ plot, frame, measure, fontSize }: Props): ReactElement {
   const { colors } = useTheme();
   const label = { fontSize, fontFamily: fonts.regular, fill: colors.quiet };
   const room = Math.max(2, Math.floor((frame.right - frame.left) / (fontSize * 3.6)));
   return (
     <G>
-      {plot.gridlines.map(({ rating, y }) => (
-        <G key={rating}>
-          <Line x1={frame.left} x2={frame.right} y1={y} y2={y} stroke={colors.hairline} />
+      {plot.gridlines.map(({ value, y }) => (
+        <G key={value}>
+          <Line x1={frame.left} x2={frame.right} y1={y} y2={y} stroke={value === 0 ? colors.outline : colors.hairline} />
           <SvgText {...label} x={frame.left - 8} y={y + fontSize / 3} textAnchor="end">
-            {formatRating(rating)}
+            {CHARTED[measure].formatGridline(value)}
           </SvgText>
         </G>
       ))}
@@ -78,10 +91,11 @@ function Axes({ plot, frame, fontSize }: Props): ReactElement {
   );
 }
 
-function Peak({ mark, frame, fontSize }: Props & { mark: Mark<DatedRating> }): ReactElement {
+function Best({ mark, frame, measure, fontSize }: Props & { mark: Mark<ChartPoint> }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const label = t('ratingChart.peak', { rating: formatRating(mark.point.rating) });
+  const value = CHARTED[measure].format(mark.point.dot ?? mark.point.value);
+  const label = t(`ratingChart.best.${measure}`, { value });
   const halfWidth = label.length * fontSize * 0.31;
   const x = Math.max(frame.left + halfWidth, Math.min(mark.x, frame.right + 6 - halfWidth));
   return (

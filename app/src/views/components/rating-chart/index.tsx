@@ -5,31 +5,36 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { useTextScale, useTheme } from '~/hooks/use-theme';
-import { formatDate, formatRating } from '~/lib/format';
+import type { Measure } from '~/lib/api/drivers';
+import { formatDate } from '~/lib/format';
 import { space } from '~/lib/theme';
 import { Segments } from '../segments';
 import { Text } from '../text';
 import { describeLine } from './describe-line';
 import { Drawing } from './drawing';
-import type { RatingLine, RatingPoint } from './lines';
-import { highest, plot } from './plot';
+import type { ChartLine, ChartPoint } from './lines';
+import { CHARTED } from './measures';
+import { plot } from './plot';
 import { Readout } from './readout';
 import { Scrubber } from './scrubber';
 import { type Range, RANGES } from './time-window';
 import { useWidth } from './use-width';
 
 interface Props {
+  measure: Measure;
+  /** The result to mark as the career's best. */
+  bestId?: string;
   /** One line or two. Keep the array between renders. */
-  lines: readonly RatingLine[];
+  lines: readonly ChartLine[];
   onOpen: (resultId: string) => void;
 }
 
-export function RatingChart({ lines, onOpen }: Props): ReactElement {
+export function HistoryChart({ measure, lines, bestId, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [width, onLayout] = useWidth();
   const [range, setRange] = useState<Range>('all');
-  const [scrubbedTo, scrubTo] = useState<RatingPoint>();
+  const [scrubbedTo, scrubTo] = useState<ChartPoint>();
   const fontSize = 12 * Math.min(useTextScale(), 1.5);
   const height = 15 * fontSize;
 
@@ -45,21 +50,20 @@ export function RatingChart({ lines, onOpen }: Props): ReactElement {
       bottom: height - fontSize - 10,
     };
     const allPoints = lines.map(line => line.points);
-    const plotted = plot(allPoints, range, frame);
+    const plotted = plot(allPoints, range, frame, CHARTED[measure]);
     const told = plotted?.lines.map(({ marks }, index) => {
       const shown = marks.map(mark => mark.point);
-      return `${lines[index]?.name}: ${describeLine(t, shown)}`;
+      return `${lines[index]?.name}: ${describeLine(t, shown, measure)}`;
     });
     const marks = plotted?.lines.flatMap(line => line.marks).sort((a, b) => a.x - b.x) ?? [];
-    return { frame, plotted, marks, label: t('ratingChart.label', { lines: told?.join(' ') }) };
-  }, [lines, range, width, height, fontSize, t]);
+    return { frame, plotted, marks, label: t(`ratingChart.label.${measure}`, { lines: told?.join(' ') }) };
+  }, [measure, lines, range, width, height, fontSize, t]);
 
   const latest = marks[marks.length - 1];
   if (!plotted || !latest) return <Text color="quiet">{t('ratingChart.empty')}</Text>;
 
   const chosen = marks.find(mark => mark.point === scrubbedTo) ?? latest;
   const { x, y, point } = chosen;
-  const [only] = lines.length === 1 ? lines : [];
   const hasHistory = lines.some(line => line.points.length > 1);
 
   return (
@@ -70,7 +74,7 @@ export function RatingChart({ lines, onOpen }: Props): ReactElement {
         chosen={chosen}
         onChoose={mark => scrubTo(mark.point)}
         label={label}
-        spokenValue={`${point.eventName}, ${formatDate(point.date)}, ${formatRating(point.rating)}`}
+        spokenValue={`${point.eventName}, ${formatDate(point.date)}, ${CHARTED[measure].format(point.dot ?? point.value)}`}
       >
         <Svg width={width} height={height}>
           {width > 0 && (
@@ -80,7 +84,8 @@ export function RatingChart({ lines, onOpen }: Props): ReactElement {
                 plot={plotted}
                 frame={frame}
                 fontSize={fontSize}
-                peak={only && hasHistory ? highest(only.points) : undefined}
+                measure={measure}
+ bestId={hasHistory ? bestId : undefined}
               />
               <Circle cx={x} cy={y} r={6} fill="none" stroke={colors.text} strokeWidth={1.5} />
             </>

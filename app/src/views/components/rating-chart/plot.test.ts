@@ -1,25 +1,26 @@
+import { CHARTED } from './measures';
 import { nearest, plot } from './plot';
 import { timeOf, timeTicks } from './time-window';
 
 const frame = { left: 0, top: 0, right: 100, bottom: 50 };
-const on = (date: string, rating = 1500) => ({ date, rating });
+const on = (date: string, value = 1500) => ({ date, value });
 
 it('draws nothing for no points, and centres one', () => {
-  expect(plot([[]], 'all', frame)).toBeNull();
-  const [mark] = plot([[on('2026-06-01')]], 'all', frame)!.lines[0]!.marks;
+  expect(plot([[]], 'all', frame, CHARTED.rating)).toBeNull();
+  const [mark] = plot([[on('2026-06-01')]], 'all', frame, CHARTED.rating)!.lines[0]!.marks;
   expect(mark).toMatchObject({ x: expect.closeTo(50, 0), y: 25 });
 });
 
 it('spaces points by time, not by count', () => {
   const points = [on('2026-06-01'), on('2026-06-02'), on('2026-06-11')];
-  const { marks } = plot([points], 'all', frame)!.lines[0]!;
+  const { marks } = plot([points], 'all', frame, CHARTED.rating)!.lines[0]!;
   expect(marks.map(mark => Math.round(mark.x))).toEqual([0, 10, 100]);
   expect(nearest(marks, { x: 50, y: 0 })?.point).toBe(points[1]);
 });
 
 it('starts a season from the rating carried into it', () => {
   const points = [on('2024-06-01', 1400), on('2026-07-01', 1600)];
-  const { marks, trace } = plot([points], 'season', frame)!.lines[0]!;
+  const { marks, trace } = plot([points], 'season', frame, CHARTED.rating)!.lines[0]!;
   expect(marks.map(mark => mark.point)).toEqual([points[1]]);
   expect(trace[0]!.x).toBe(0);
   expect(trace[0]!.y).toBeGreaterThan(marks[0]!.y);
@@ -32,7 +33,7 @@ it.each(['season', 'threeYears', 'all'] as const)('keeps 500 points in the frame
       1200 + ((i * 37) % 1300),
     ),
   );
-  const { trace } = plot([points], range, frame)!.lines[0]!;
+  const { trace } = plot([points], range, frame, CHARTED.rating)!.lines[0]!;
   expect(trace.length).toBeGreaterThan(1);
   expect(trace.filter(({ x, y }) => !(x >= 0 && x <= 100 && y >= 0 && y <= 50))).toEqual([]);
 });
@@ -43,4 +44,17 @@ it('labels years, months or days, as the window needs', () => {
   expect(labels('1995-09-01', '2026-09-01')).toEqual(['2000', '2010', '2020']);
   expect(labels('2026-01-01', '2026-12-31')).toEqual(['2026', 'Apr', 'Jul', 'Oct']);
   expect(labels('2026-06-06', '2026-06-20')).toEqual(['Jun 6', 'Jun 20']);
+});
+
+it('draws a quicker pace higher, each drive apart from the line, and a wrecked one at the edge', () => {
+  const points = [
+    { ...on('2026-05-01', 8), dot: 9 },
+    { ...on('2026-06-01', 6), dot: 55 },
+  ];
+  const { lines, gridlines } = plot([points], 'all', frame, CHARTED.pace)!;
+  const { marks, trace } = lines[0]!;
+  expect(trace[1]!.y).toBeLessThan(trace[0]!.y);
+  expect(marks[0]!.y).toBeGreaterThan(trace[0]!.y);
+  expect(marks[1]!.y).toBe(frame.bottom);
+  expect(gridlines.at(-1)!.value).toBeLessThan(15);
 });

@@ -1,8 +1,18 @@
 import { timeOf, timeWindow, type Range, type TimeWindow } from './time-window';
 
-export interface DatedRating {
+export interface DatedValue {
   date: string;
-  rating: number;
+  value: number;
+  /** Where the event's own point goes, if not on the line. */
+  dot?: number;
+}
+
+export interface Axis {
+  /** The distances that gridlines may be apart, least first. */
+  steps: readonly number[];
+  /** A narrower axis would make a cliff of a small change. */
+  leastSpan: number;
+  lowerIsBetter: boolean;
 }
 
 export interface Frame {
@@ -24,27 +34,25 @@ export interface Mark<Point> extends Spot {
 export interface PlottedLine<Point> {
   /** The points inside the window, oldest first. */
   marks: Mark<Point>[];
-  /** The marks, after the rating that the driver carried into the window. */
+  /** The line, starting from what the driver carried into the window. */
   trace: Spot[];
 }
 
 export interface Plot<Point> {
   window: TimeWindow;
   lines: PlottedLine<Point>[];
-  gridlines: { rating: number; y: number }[];
+  gridlines: { value: number; y: number }[];
   xOf: (time: number) => number;
 }
 
-const RATING_STEPS = [10, 20, 50, 100, 200, 250, 500, 1000];
 const MOST_STEPS = 7;
-/** A narrower axis would make a cliff of a small change. */
-const LEAST_SPAN = 50;
 
 /** Lays out lines of points, each oldest first, on shared axes. Null when there are no points. */
-export function plot<Point extends DatedRating>(
+export function plot<Point extends DatedValue>(
   lines: readonly (readonly Point[])[],
   range: Range,
   frame: Frame,
+  axis: Axis,
 ): Plot<Point> | null {
   const timed = lines.map(line => line.map(point => ({ point, time: timeOf(point.date) })));
   const times = timed.flat().map(({ time }) => time);
@@ -52,39 +60,54 @@ export function plot<Point extends DatedRating>(
   const window = timeWindow(range, Math.min(...times), Math.max(...times));
 
   const parts = timed.map(line => ({
-    carried: line.filter(({ time }) => time < window.from).pop()?.point.rating,
+    carried: line.filter(({ time }) => time < window.from).pop()?.point.value,
     shown: line.filter(({ time }) => time >= window.from),
   }));
-  const ratings = gridRatings(
-    parts.flatMap(({ carried, shown }) => [
-      ...(carried === undefined ? [] : [carried]),
-      ...shown.map(({ point }) => point.rating),
-    ]),
-  );
+  const onLines = parts.flatMap(({ carried, shown }) => [
+    ...(carried === undefined ? [] : [carried]),
+    ...shown.map(({ point }) => point.value),
+  ]);
+  // One broken car must not flatten a career, so a far dot is drawn at the edge.
+  const reach = (dot: number): number =>
+    clamp(dot, Math.min(...onLines) - 2 * axis.leastSpan, Math.max(...onLines) + axis.leastSpan);
+  const dots = parts.flatMap(({ shown }) => shown.flatMap(({ point }) => point.dot ?? []));
+  const extremes = dots.length > 0 ? [Math.min(...dots), Math.max(...dots)].map(reach) : [];
+  const values = gridValues([...onLines, ...extremes], axis);
+  const [least, most] = [Math.min(...values), Math.max(...values)];
+  const [bottom, top] = axis.lowerIsBetter ? [most, least] : [least, most];
   const xOf = scale(window.from, window.to, frame.left, frame.right);
-  const yOf = scale(Math.min(...ratings), Math.max(...ratings), frame.bottom, frame.top);
+  const yOf = scale(bottom, top, frame.bottom, frame.top);
 
   return {
     window,
     xOf,
-    gridlines: ratings.map(rating => ({ rating, y: yOf(rating) })),
+    gridlines: values.map(value => ({ value, y: yOf(value) })),
     lines: parts.map(({ carried, shown }) => {
-      const marks = shown.map(({ point, time }) => ({ point, x: xOf(time), y: yOf(point.rating) }));
-      if (carried === undefined) return { marks, trace: marks };
+      const line = shown.map(({ point, time }) => ({ x: xOf(time), y: yOf(point.value) }));
+      const marks = shown.map(({ point, time }) => ({
+        point,
+        x: xOf(time),
+        y: yOf(clamp(point.dot ?? point.value, least, most)),
+      }));
+      if (carried === undefined) return { marks, trace: line };
       const y = yOf(carried);
-      const rest = marks.length > 0 ? marks : [{ x: frame.right, y }];
+      const rest = line.length > 0 ? line : [{ x: frame.right, y }];
       return { marks, trace: [{ x: frame.left, y }, ...rest] };
     }),
   };
 }
 
-/** Round ratings that enclose the given ones: 1488 and 1512 give 1470 to 1530, by tens. */
-function gridRatings(ratings: number[]): number[] {
-  const [least, most] = [Math.min(...ratings), Math.max(...ratings)];
-  const margin = Math.max(1, (LEAST_SPAN - (most - least)) / 2);
+function clamp(value: number, least: number, most: number): number {
+  return Math.max(least, Math.min(most, value));
+}
+
+/** Round values that enclose the given ones: ratings of 1488 and 1512 give 1470 to 1530, by tens. */
+function gridValues(values: number[], { steps, leastSpan }: Axis): number[] {
+  const [least, most] = [Math.min(...values), Math.max(...values)];
+  const margin = Math.max(leastSpan / 50, (leastSpan - (most - least)) / 2);
   const [low, high] = [least - margin, most + margin];
   const stepsOf = (step: number): number => Math.ceil(high / step) - Math.floor(low / step);
-  const step = RATING_STEPS.find(candidate => stepsOf(candidate) <= MOST_STEPS) ?? 2000;
+  const step = steps.find(candidate => stepsOf(candidate) <= MOST_STEPS) ?? Math.max(...steps);
   return Array.from({ length: stepsOf(step) + 1 }, (_, i) => (Math.floor(low / step) + i) * step);
 }
 
@@ -103,9 +126,4 @@ export function nearest<Item extends Spot>(items: readonly Item[], to: Spot): It
     (best, item) => (best && distance(best) < distance(item) ? best : item),
     undefined,
   );
-}
-
-export function highest<Point extends DatedRating>(points: readonly Point[]): Point | undefined {
-  const top = Math.max(...points.map(point => point.rating));
-  return points.find(point => point.rating === top);
 }

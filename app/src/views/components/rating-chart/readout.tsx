@@ -1,28 +1,44 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useLargeText, useTheme } from '~/hooks/use-theme';
 import { formatDate, formatRating, joinFacts } from '~/lib/format';
+import { formatPace } from '~/lib/pace-text';
 import { space, TARGET } from '~/lib/theme';
 import { Change } from '../change';
 import { Icon } from '../icon';
 import { Text } from '../text';
-import { LINE_COLORS, ratingAt, type RatingLine, type RatingPoint } from './lines';
+import { type ChartLine, type ChartPoint, LINE_COLORS, valueAt } from './lines';
 
 interface Props {
-  lines: readonly RatingLine[];
-  point: RatingPoint;
+  lines: readonly ChartLine[];
+  point: ChartPoint;
   onOpen: (resultId: string) => void;
 }
 
 /** Names the chosen event. Its lines never wrap, or the chart would jump under the finger. */
 export function Readout({ lines, point, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
   const isLarge = useLargeText();
   const owner = lines.length > 1 ? lines.find(line => line.points.includes(point)) : undefined;
   const figures = lines.length === 1 && (
     <View style={isLarge ? styles.figuresBelow : styles.figures}>
-      <Text bold>{formatRating(point.rating)}</Text>
-      <Change value={point.shownChange} size={12} />
+      {point.dot === undefined ? (
+        <>
+          <Text bold>{formatRating(point.value)}</Text>
+          <Change value={point.shownChange} size={12} />
+        </>
+      ) : (
+        <>
+          <Text size={14} bold numberOfLines={1}>
+            {t('ratingChart.drove', { value: formatPace(point.dot) })}
+          </Text>
+          <Text size={12} bold color="accent" numberOfLines={1}>
+            {t('ratingChart.pace', { value: formatPace(point.value) })}
+          </Text>
+        </>
+      )}
     </View>
   );
   return (
@@ -51,11 +67,11 @@ export function Readout({ lines, point, onOpen }: Props): ReactElement {
   );
 }
 
-function Legend(props: { line: RatingLine; index: number; point: RatingPoint }): ReactElement {
+function Legend(props: { line: ChartLine; index: number; point: ChartPoint }): ReactElement {
   const { line, index, point } = props;
   const { colors } = useTheme();
   const color = LINE_COLORS[index] ?? 'quiet';
-  const rating = ratingAt(line, point);
+  const rating = valueAt(line, point);
   return (
     <View style={styles.legend}>
       <Svg width={21} height={4}>

@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useTheme } from '~/hooks/use-theme';
+import type { Profile } from '~/lib/api/profiles';
 import { describeLine } from './describe-line';
-import { type DatedRating, plot } from './plot';
+import { ratingPoints } from './lines';
+import { CHARTED } from './measures';
+import { plot } from './plot';
 import { Trace } from './trace';
 import { useWidth } from './use-width';
 
@@ -12,7 +15,7 @@ const INSET = 4;
 
 interface Props {
   /** Oldest first. The last three years are drawn, and nothing for fewer than two points. */
-  points: readonly DatedRating[];
+  points: Profile['ratingHistory'];
   height?: number;
 }
 
@@ -21,7 +24,7 @@ export function RatingSparkline({ points, height = 64 }: Props): ReactElement | 
   const { colors } = useTheme();
   const [width, onLayout] = useWidth();
   const frame = { left: INSET, top: INSET, right: width - INSET, bottom: height - INSET };
-  const line = plot([points], 'threeYears', frame)?.lines[0];
+  const line = plot([ratingPoints(points)], 'threeYears', frame, CHARTED.rating)?.lines[0];
   if (!line || points.length < 2) return null;
 
   const shown = line.marks.map(mark => mark.point);
@@ -29,7 +32,7 @@ export function RatingSparkline({ points, height = 64 }: Props): ReactElement | 
     <View
       accessible
       role="img"
-      aria-label={t('ratingChart.label', { lines: describeLine(t, shown) })}
+      aria-label={t('ratingChart.label.rating', { lines: describeLine(t, shown, 'rating') })}
       onLayout={onLayout}
       style={{ height }}
     >

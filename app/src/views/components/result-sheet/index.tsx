@@ -9,6 +9,7 @@ import { QueryState } from '../query-state';
 import { Sheet } from '../sheet';
 import { ListSkeleton } from '../skeleton';
 import { Text } from '../text';
+import { Drive } from './drive';
 import { RatingChange } from './rating-change';
 import { Runs } from './runs';
 import { Summary } from './summary';
@@ -53,7 +54,7 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
         <>
           <Summary result={result} detail={detail} eventStatus={eventStatus} onLeave={onClose} />
           {eventStatus !== 'scheduled' && <Runs result={result} />}
-          <Times result={result} detail={detail} />
+          <Times result={result} detail={detail} onLeave={onClose} />
         </>
       )}
       <QueryState
@@ -63,6 +64,7 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
       >
         {shown => (
           <>
+            <Drive detail={shown} />
             <RatingChange detail={shown} onLeave={onClose} />
             <Text size={12} color="quiet">
               {shown.corrected && `${t('result.corrected')}\n`}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLargeText, useTheme } from '~/hooks/use-theme';
 import type { Comparison } from '~/lib/api/profiles';
 import { formatCount, formatPercent, formatRating } from '~/lib/format';
+import { formatPace } from '~/lib/pace-text';
 import { space } from '~/lib/theme';
 import { Card } from '~/views/components/card';
 import { LINE_COLORS } from '~/views/components/rating-chart/lines';
@@ -14,6 +15,7 @@ interface Figure {
   values: (number | null)[];
   format?: (value: number) => string;
   lowerIsBetter?: boolean;
+  isUnlike?: boolean;
   none?: string;
 }
 
@@ -29,6 +31,14 @@ export function Figures({ comparison }: { comparison: Comparison }): ReactElemen
       values: of(driver => driver.rank),
       lowerIsBetter: true,
       none: t('common.unranked'),
+    },
+    {
+      label: t('pace.title'),
+      values: of(driver => driver.pace?.percent ?? null),
+      format: formatPace,
+      lowerIsBetter: true,
+      // Two paces with no chance between them are on different scales.
+      isUnlike: comparison.chance == null,
     },
     { label: t('profile.rating'), values: of(driver => driver.rating), format: formatRating },
     {
@@ -67,7 +77,7 @@ function FigureRow({ figure }: { figure: Figure }): ReactElement {
   const shown = values.map(value => (value === null ? none : format(value)));
 
   const [left, right] = shown.map((text, side) => {
-    const isBetter = shown[0] !== shown[1] && merits[side] === Math.max(...merits);
+    const isBetter = !figure.isUnlike && shown[0] !== shown[1] && merits[side] === Math.max(...merits);
     return (
       <Text
         key={side}

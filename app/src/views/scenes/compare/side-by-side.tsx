@@ -11,11 +11,13 @@ import { DriverNotFound } from '~/views/components/driver-not-found';
 import { EmptyState } from '~/views/components/empty-state';
 import { List } from '~/views/components/list';
 import { QueryState } from '~/views/components/query-state';
-import { RatingChart } from '~/views/components/rating-chart';
+import { HistoryChart } from '~/views/components/rating-chart';
+import { ratingPoints } from '~/views/components/rating-chart/lines';
 import { ResultSheet } from '~/views/components/result-sheet';
 import { SectionHeader } from '~/views/components/section-header';
 import { ShareButton } from '~/views/components/share-button';
 import { Cards } from '../driver-profile/cards';
+import { ChanceCard } from './chance-card';
 import { Figures } from './figures';
 import { MeetingRow } from './meeting-row';
 import { Scoreboard } from './scoreboard';
@@ -55,7 +57,7 @@ function Loaded(props: {
   const navigation = useNavigation();
   const [resultId, openResult] = useState<string | null>(null);
   const lines = useMemo(
-    () => [first, second].map(({ name, ratingHistory }) => ({ name, points: ratingHistory })),
+    () => [first, second].map(({ name, ratingHistory }) => ({ name, points: ratingPoints(ratingHistory) })),
     [first, second],
   );
 
@@ -86,9 +88,10 @@ function Loaded(props: {
           <>
             <Scoreboard comparison={comparison} />
             <Cards>
+              <ChanceCard comparison={comparison} />
               <Figures comparison={comparison} />
               <Card title={t('profile.ratingHistory')} padded>
-                <RatingChart lines={lines} onOpen={openResult} />
+                <HistoryChart measure="rating" lines={lines} onOpen={openResult} />
               </Card>
               <Button variant="secondary" label={t('compare.change')} onPress={onChange} />
             </Cards>

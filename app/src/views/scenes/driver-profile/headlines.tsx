@@ -3,9 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLargeText, useTheme } from '~/hooks/use-theme';
-import type { DriverSummary } from '~/lib/api/drivers';
+import type { DriverSummary, Measure } from '~/lib/api/drivers';
 import type { Profile } from '~/lib/api/profiles';
-import { formatCount, formatPercent, formatRating } from '~/lib/format';
+import { formatCount, formatPercent, formatRating, joinFacts } from '~/lib/format';
+import { againstText, formatPace, paceInWords } from '~/lib/pace-text';
 import { eventsTowardsRank } from '~/lib/rank-text';
 import { space } from '~/lib/theme';
 import { Card } from '~/views/components/card';
@@ -15,23 +16,25 @@ import { Text } from '~/views/components/text';
 import type { Section, SectionProps } from './sections';
 
 interface Props extends Pick<SectionProps, 'showResults'> {
-  driver: DriverSummary;
+  /** The whole profile, once it has come. */
+  driver: DriverSummary & Partial<Pick<Profile, 'paceRecord'>>;
   ranks?: Profile['ranks'];
   show: (section: Section) => void;
 }
 
-/** The four figures that a profile is about. Each opens what is behind it. */
+/** The five figures that a profile is about. Each opens what is behind it. */
 export function Headlines({ driver, ranks, show, showResults }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { rank, shownChange, classWins, events, trophies } = driver;
-  const explain = (): void => navigation.navigate('HowRatingsWork');
+  const { rank, shownChange, classWins, events, trophies, pace } = driver;
+  const explain = (about?: Measure): void =>
+    navigation.navigate('HowRatingsWork', about && { about, driverId: driver.id });
 
   return (
     <Card>
       <View style={styles.grid}>
         {rank === null ? (
-          <Headline label={t('profile.nationalRank')} onPress={explain}>
+          <Headline label={t('profile.nationalRank')} onPress={() => explain()}>
             <View style={styles.unranked}>
               <Text size={16} bold>
                 {t('common.unranked')}
@@ -52,7 +55,7 @@ export function Headlines({ driver, ranks, show, showResults }: Props): ReactEle
             />
           </Headline>
         )}
-        <Headline label={t('profile.rating')} onPress={explain}>
+        <Headline label={t('profile.rating')} isProvisional={events > 0 && !!driver.ratingProvisional} onPress={() => explain(driver.ratingProvisional ? 'rating' : undefined)}>
           <Figure value={formatRating(driver.rating)} />
           <Change value={shownChange} />
         </Headline>
@@ -70,6 +73,18 @@ export function Headlines({ driver, ranks, show, showResults }: Props): ReactEle
           <Figure value={formatCount(trophies)} />
           {trophies > 0 && <Icon name="trophy" size={18} color="trophy" />}
         </Headline>
+        <Headline
+          isWide
+          label={joinFacts([t('pace.title'), againstText(t, driver.paceRecord?.scale)])}
+          isProvisional={pace?.provisional}
+          onPress={() => explain('pace')}
+        >
+          {pace ? (
+            <Figure value={formatPace(pace.percent)} after={paceInWords(t, pace.percent)} />
+          ) : (
+            <Figure value="–" after={t('pace.none')} />
+          )}
+        </Headline>
       </View>
     </Card>
   );
@@ -77,11 +92,14 @@ export function Headlines({ driver, ranks, show, showResults }: Props): ReactEle
 
 function Headline(props: {
   label: string;
+  isWide?: boolean;
+  isProvisional?: boolean;
   onPress: () => void;
   children: ReactNode;
 }): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  const width = useLargeText() ? '100%' : '50%';
+  const width = useLargeText() || props.isWide ? '100%' : '50%';
   return (
     <Pressable
       role="button"
@@ -93,7 +111,7 @@ function Headline(props: {
       ]}
     >
       <Text size={12} color="quiet">
-        {props.label}
+        {joinFacts([props.label, props.isProvisional && t('pace.provisional')])}
       </Text>
       <View style={styles.figure}>{props.children}</View>
     </Pressable>

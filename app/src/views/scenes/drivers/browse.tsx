@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type RankingFilter, useRanking } from '~/hooks/use-ranking';
-import type { DriverSummary } from '~/lib/api/drivers';
+import { isNarrowed, useRanking } from '~/hooks/use-ranking';
+import type { DriverSummary, RankingFilter } from '~/lib/api/drivers';
 import { useUser } from '~/store/session';
 import { Chip } from '~/views/components/chip';
 import type { PressHandlers } from '~/views/components/row';
@@ -27,15 +27,15 @@ export function Browse({ filter, onFilter, pressOf }: Props): ReactElement {
     <RankingList
       key={JSON.stringify(filter)}
       ranking={ranking}
-      onShowAll={filter.region || filter.classCode ? () => onFilter({}) : undefined}
+      onShowAll={isNarrowed(filter) ? () => onFilter({}) : undefined}
       above={<RecentDrivers pressOf={pressOf} />}
       bar={
-        <RankingFilters filter={filter} onChange={onFilter} total={ranking.data?.total}>
+        <RankingFilters filter={filter} onChange={onFilter} ranking={ranking.data}>
           {!!driverId && (
             <Chip
               role="button"
               label={t('drivers.ranking.findMe')}
-              onPress={() => navigation.navigate('Ranking', { driverId })}
+              onPress={() => navigation.navigate('Ranking', { by: filter.by, club: filter.club, driverId })}
             />
           )}
         </RankingFilters>

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDriverLink } from '~/hooks/use-driver-link';
-import type { RankingFilter } from '~/hooks/use-ranking';
+import { rankingFilterIn } from '~/hooks/use-ranking';
 import { useTypedParam } from '~/hooks/use-typed-param';
-import type { DriverSummary } from '~/lib/api/drivers';
+import type { DriverSummary, RankingFilter } from '~/lib/api/drivers';
 import type { TabProps } from '~/lib/nav/routes';
 import { DriverSearchList } from '~/views/components/driver-search-list';
 import type { PressHandlers } from '~/views/components/row';
@@ -14,10 +14,9 @@ import { Browse } from './browse';
 export function DriversScreen({ route, navigation }: TabProps<'Drivers'>): ReactElement {
   const { t } = useTranslation();
   const linkTo = useDriverLink();
-  const { q, region, classCode } = route.params ?? {};
-  const search = useTypedParam(q, text => navigation.setParams({ q: text }));
+  const search = useTypedParam(route.params?.q, text => navigation.setParams({ q: text }));
   const show = (filter: RankingFilter): void =>
-    navigation.setParams({ region: filter.region, classCode: filter.classCode });
+    navigation.setParams(rankingFilterIn(filter));
 
   function pressOf(driver: DriverSummary): PressHandlers {
     const link = linkTo(driver, () => Keyboard.dismiss());
@@ -41,7 +40,12 @@ export function DriversScreen({ route, navigation }: TabProps<'Drivers'>): React
       <DriverSearchList
         query={search.text}
         pressOf={pressOf}
-        idle={<Browse filter={{ region, classCode }} onFilter={show} pressOf={pressOf} />}
+        onClub={club => {
+          search.flush();
+          Keyboard.dismiss();
+          navigation.navigate('Ranking', { club });
+        }}
+        idle={<Browse filter={rankingFilterIn(route.params)} onFilter={show} pressOf={pressOf} />}
       />
     </>
   );

@@ -2,37 +2,32 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '~/hooks/use-theme';
-import type { EventClass } from '~/lib/api/events';
-import { entrantsText } from '~/lib/event-text';
-import { joinFacts } from '~/lib/format';
 import { RADIUS, space, TARGET } from '~/lib/theme';
 import { Icon } from '~/views/components/icon';
 import { IconButton } from '~/views/components/icon-button';
 import { PickerSheet } from '~/views/components/picker-sheet';
 import { Text } from '~/views/components/text';
+import type { Table } from './tables';
 
 interface Props {
-  classes: EventClass[];
-  shown: EventClass;
-  onChange: (code: string) => void;
+  tables: Table[];
+  shown: Table;
+  onChange: (table: Table) => void;
 }
 
-/** Many files give a class no name but its code. */
-const nameOf = ({ code, name }: EventClass): string => (name.toUpperCase() === code ? '' : name);
-
-/** Steps through the classes, or opens the whole list to search. */
-export function ClassPicker({ classes, shown, onChange }: Props): ReactElement {
+/** Steps through the overall tables and the classes, or opens the whole list to search. */
+export function ClassPicker({ tables, shown, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [open, setOpen] = useState(false);
-  const at = classes.indexOf(shown);
-  const [previous, next] = [classes[at - 1], classes[at + 1]];
+  const at = tables.indexOf(shown);
+  const [previous, next] = [tables[at - 1], tables[at + 1]];
 
   return (
     <View style={styles.bar}>
       <Pressable
         role="button"
-        aria-label={`${t('eventResults.class')}: ${shown.code} ${nameOf(shown)}`.trim()}
+        aria-label={`${t('eventResults.class')}: ${shown.label} ${shown.name}`.trim()}
         onPress={() => setOpen(true)}
         style={({ pressed }) => [
           styles.choice,
@@ -40,7 +35,7 @@ export function ClassPicker({ classes, shown, onChange }: Props): ReactElement {
         ]}
       >
         <Text numberOfLines={1} style={styles.label}>
-          <Text bold>{shown.code}</Text> {nameOf(shown)}
+          <Text bold>{shown.label}</Text> {shown.name}
         </Text>
         <Icon name="chevron-down" size={18} />
       </Pressable>
@@ -49,25 +44,21 @@ export function ClassPicker({ classes, shown, onChange }: Props): ReactElement {
         color="accent"
         label={t('eventResults.previousClass')}
         disabled={!previous}
-        onPress={() => previous && onChange(previous.code)}
+        onPress={() => previous && onChange(previous)}
       />
       <IconButton
         icon="chevron-forward"
         color="accent"
         label={t('eventResults.nextClass')}
         disabled={!next}
-        onPress={() => next && onChange(next.code)}
+        onPress={() => next && onChange(next)}
       />
       <PickerSheet
         visible={open}
         title={t('eventResults.class')}
-        options={classes.map(each => ({
-          value: each.code,
-          label: each.code,
-          detail: joinFacts([nameOf(each), entrantsText(t, each.entrantCount)]),
-        }))}
-        value={shown.code}
-        onChange={onChange}
+        options={tables.map(({ label, detail }, value) => ({ value, label, detail }))}
+        value={at}
+        onChange={index => onChange(tables[index]!)}
         onClose={() => setOpen(false)}
       />
     </View>

@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRivalIds } from '~/hooks/use-rivals';
 import type { EventClass, EventSummary, Result } from '~/lib/api/events';
 import { entrantsText } from '~/lib/event-text';
 import { joinFacts } from '~/lib/format';
-import { useUser } from '~/store/session';
 import { List } from '~/views/components/list';
 import { ResultSheet } from '~/views/components/result-sheet';
 import { SectionHeader } from '~/views/components/section-header';
+import { useRelations } from './entrant-name';
 import { EntrantRow } from './entrant-row';
 
 interface Props {
@@ -19,19 +18,12 @@ interface Props {
 
 export function ClassTable({ eventClass, eventStatus, results, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
-  const user = useUser();
-  const rivalIds = useRivalIds();
+  const relationTo = useRelations();
   const [tapped, setTapped] = useState<Result>();
   const opened = tapped && sameEntry(results, tapped);
   const decidedOn = t(eventClass.indexed ? 'eventResults.paxTime' : 'eventResults.time');
   const entrants = entrantsText(t, eventClass.entrantCount);
   const absent = eventStatus === 'final' ? results.filter(({ status }) => status === 'dns') : [];
-
-  function relationTo({ driverId }: Result): 'you' | 'rival' | undefined {
-    if (driverId === null) return undefined;
-    if (driverId === user?.driverId) return 'you';
-    return rivalIds.has(driverId) ? 'rival' : undefined;
-  }
 
   return (
     <>
@@ -41,7 +33,7 @@ export function ClassTable({ eventClass, eventStatus, results, onRefresh }: Prop
           absent.length > 0 && t('eventResults.absent', { count: absent.length }),
           !eventClass.counted && t('eventResults.notCounted'),
         ])}
-        detail={eventStatus === 'scheduled' ? undefined : decidedOn}
+        detail={decidedOn}
       />
       <List
         data={results}
@@ -52,7 +44,7 @@ export function ClassTable({ eventClass, eventStatus, results, onRefresh }: Prop
             result={item}
             indexed={eventClass.indexed}
             eventStatus={eventStatus}
-            relation={relationTo(item)}
+            relation={relationTo(item.driverId)}
             onPress={() => setTapped(item)}
           />
         )}

@@ -9,15 +9,14 @@ import { formatSeconds, formatSigned, joinFacts } from '~/lib/format';
 import { space } from '~/lib/theme';
 import { PositionBadge } from '~/views/components/position-badge';
 import { Row } from '~/views/components/row';
-import { Tag } from '~/views/components/tag';
 import { Text } from '~/views/components/text';
-import { TrophyMark } from '~/views/components/trophy-mark';
+import { EntrantName, type Relation } from './entrant-name';
 
 interface Props {
   result: Result;
   indexed: boolean;
   eventStatus: EventSummary['status'];
-  relation: 'you' | 'rival' | undefined;
+  relation: Relation;
   onPress: () => void;
 }
 
@@ -40,14 +39,8 @@ export function EntrantRow({
     <Row
       tinted={!!relation}
       onPress={onPress}
-      left={eventStatus !== 'scheduled' && <PositionBadge position={position} />}
-      title={
-        <View style={styles.name}>
-          <Text style={styles.shrinks}>{result.driverName || t('eventResults.unnamed')}</Text>
-          {trophy && <TrophyMark />}
-          {relation && <Tag label={t(`eventResults.${relation}`)} color="accent" />}
-        </View>
-      }
+      left={<PositionBadge position={position} />}
+      title={<EntrantName name={result.driverName} trophy={trophy} relation={relation} />}
       subtitle={
         <>
           {!!carLine && (
@@ -75,14 +68,14 @@ function outcomeOf(
   { status, time, paxTime }: Result,
   indexed: boolean,
   eventStatus: EventSummary['status'],
-): string | undefined {
+): string {
   if (status === 'finished') {
     const deciding = indexed ? paxTime : time;
     return deciding === null ? '–' : formatSeconds(deciding);
   }
   if (eventStatus === 'final' || status === 'dsq') return t(`result.runStatus.${status}`);
   // Until the event ends, a driver with no time may still get one.
-  return eventStatus === 'live' ? '–' : undefined;
+  return '–';
 }
 
 function workingsOf(t: TFunction, result: Result, indexed: boolean): string[] {
@@ -100,7 +93,5 @@ function workingsOf(t: TFunction, result: Result, indexed: boolean): string[] {
 }
 
 const styles = StyleSheet.create({
-  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
-  shrinks: { flexShrink: 1 },
   workings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

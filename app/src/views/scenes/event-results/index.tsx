@@ -3,28 +3,35 @@ import { useTranslation } from 'react-i18next';
 import { refreshResults, useClassResults, useEvent } from '~/hooks/use-events';
 import { useLiveRefresh } from '~/hooks/use-live-refresh';
 import { usePageTitle } from '~/hooks/use-page-title';
+import { useTypedParam } from '~/hooks/use-typed-param';
 import { statusOf } from '~/lib/api/error';
 import type { ScreenProps } from '~/lib/nav/routes';
 import { EmptyState } from '~/views/components/empty-state';
 import { NotFoundState } from '~/views/components/not-found-state';
 import { QueryState } from '~/views/components/query-state';
 import { RefreshBar } from '~/views/components/refresh-bar';
+import { HeaderSearch } from '~/views/components/search-field';
 import { ListSkeleton } from '~/views/components/skeleton';
 import { ClassPicker } from './class-picker';
 import { ClassTable } from './class-table';
+import { EntryList } from './entry-list';
 import { EventHeading } from './event-heading';
+import { OverallTable } from './overall-table';
+import { chosenTable, tablesOf } from './tables';
 
 export function EventResultsScreen({
   route,
   navigation,
 }: ScreenProps<'EventResults'>): ReactElement {
   const { t } = useTranslation();
-  const { eventId, classCode } = route.params;
+  const { eventId, resultId } = route.params;
   const eventQuery = useEvent(eventId);
   const event = statusOf(eventQuery.error) === 404 ? undefined : eventQuery.data;
-  const shown =
-    event?.classes.find(({ code }) => code === classCode?.toUpperCase()) ?? event?.classes[0];
-  const results = useClassResults(eventId, shown?.code);
+  const tables = event ? tablesOf(t, event) : [];
+  const shown = chosenTable(tables, route.params);
+  const isScheduled = event?.status === 'scheduled';
+  const results = useClassResults(eventId, isScheduled ? undefined : shown?.eventClass?.code);
+  const search = useTypedParam(route.params.q, q => navigation.setParams({ q }));
   usePageTitle(event?.name);
 
   const waitingSince = useLiveRefresh(refreshResults, event?.status === 'live');
@@ -54,26 +61,35 @@ export function EventResultsScreen({
     );
   }
 
+  const typed = search.text.trim();
+  const { eventClass, choice } = shown;
   return (
     <>
+      <HeaderSearch label={t('eventResults.find')} value={search.text} onChangeText={search.type} />
       <RefreshBar since={waitingSince} />
-      <EventHeading event={event} />
-      <ClassPicker
-        classes={event.classes}
-        shown={shown}
-        onChange={code => navigation.setParams({ classCode: code })}
-      />
-      <QueryState query={{ ...results, refetch: refreshResults }} skeleton={skeleton}>
-        {({ items }) => (
-          <ClassTable
-            key={shown.code}
-            eventClass={shown}
-            eventStatus={event.status}
-            results={items}
-            onRefresh={refreshResults}
-          />
-        )}
-      </QueryState>
+      {!typed && (
+        <>
+          <EventHeading event={event} />
+          <ClassPicker tables={tables} shown={shown} onChange={table => navigation.setParams(table.choice)} />
+        </>
+      )}
+      {isScheduled ? (
+        <EntryList eventId={eventId} classCode={typed ? undefined : choice.classCode} typed={typed} />
+      ) : typed || !eventClass ? (
+        <OverallTable eventId={eventId} by={choice.table ?? 'pax'} typed={typed} resultId={resultId} />
+      ) : (
+        <QueryState query={{ ...results, refetch: refreshResults }} skeleton={skeleton}>
+          {({ items }) => (
+            <ClassTable
+              key={eventClass.code}
+              eventClass={eventClass}
+              eventStatus={event.status}
+              results={items}
+              onRefresh={refreshResults}
+            />
+          )}
+        </QueryState>
+      )}
     </>
   );
 }

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useDriverLink } from '~/hooks/use-driver-link';
 import { useTheme } from '~/hooks/use-theme';
+import type { Measure } from '~/lib/api/drivers';
 import type { Profile } from '~/lib/api/profiles';
 import { formatCount, formatRating, joinFacts } from '~/lib/format';
+import { againstText, formatPace, paceInWords } from '~/lib/pace-text';
 import { eventsTowardsRank } from '~/lib/rank-text';
 import { space } from '~/lib/theme';
 import { Card } from '~/views/components/card';
 import { Change } from '~/views/components/change';
+import { PaceChange } from '~/views/components/pace-change';
 import { Row } from '~/views/components/row';
 import { Text } from '~/views/components/text';
 
@@ -18,6 +21,9 @@ export function RankCard({ driver }: { driver: Profile }): ReactElement {
   const navigation = useNavigation();
   const linkTo = useDriverLink();
   const { id, name, region, usualClass, rank, rankedCount, rating, shownChange, ranks } = driver;
+  const { pace, paceRecord } = driver;
+  const explain = (about: Measure): void =>
+    navigation.navigate('HowRatingsWork', { about, driverId: id });
 
   return (
     <Card>
@@ -45,7 +51,7 @@ export function RankCard({ driver }: { driver: Profile }): ReactElement {
               : eventsTowardsRank(t, ranks)}
           </Text>
         </Figure>
-        <Figure label={t('home.rating')} onPress={() => navigation.navigate('HowRatingsWork')}>
+        <Figure label={joinFacts([t('home.rating'), driver.ratingProvisional && t('pace.provisional')])} onPress={() => explain('rating')}>
           <Text size={rank ? 40 : 28} bold style={styles.number}>
             {formatRating(rating)}
           </Text>
@@ -56,6 +62,29 @@ export function RankCard({ driver }: { driver: Profile }): ReactElement {
           )}
         </Figure>
       </View>
+      {pace && (
+        <Figure
+          label={joinFacts([
+            t('pace.title'),
+            againstText(t, paceRecord?.scale),
+            pace.provisional && t('pace.provisional'),
+          ])}
+          onPress={() => explain('pace')}
+        >
+          <Text size={14} color="quiet" testID="home-pace">
+            <Text size={28} bold>
+              {formatPace(pace.percent)}
+            </Text>{' '}
+            {paceInWords(t, pace.percent)}
+          </Text>
+          {paceRecord?.change != null && (
+            <Text size={14} color="quiet">
+              <PaceChange from={pace.percent - paceRecord.change} to={pace.percent} />{' '}
+              {t('home.sinceLast')}
+            </Text>
+          )}
+        </Figure>
+      )}
     </Card>
   );
 }

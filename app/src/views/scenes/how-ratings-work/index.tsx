@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRatingRecord } from '~/hooks/use-rating-record';
-import { formatCount, formatPercent } from '~/lib/format';
+import type { ScreenProps } from '~/lib/nav/routes';
 import { Card } from '~/views/components/card';
 import { Page } from '~/views/components/page';
-import { QueryState } from '~/views/components/query-state';
-import { Bone } from '~/views/components/skeleton';
 import { Text } from '~/views/components/text';
+import { DriverCard } from './driver-card';
+import { RecordCard } from './record-card';
 
-export function HowRatingsWorkScreen(): ReactElement {
+export function HowRatingsWorkScreen({ route }: ScreenProps<'HowRatingsWork'>): ReactElement {
   const { t } = useTranslation();
   const record = useRatingRecord();
-  const topic = (name: 'rating' | 'counts' | 'rank'): ReactElement => (
+  const { driverId, about = 'rating' } = route.params ?? {};
+  const topic = (name: 'rating' | 'pace' | 'counts' | 'rank'): ReactElement => (
     <Card title={t(`howRatingsWork.${name}.title`)} padded>
       <Text>{t(`howRatingsWork.${name}.first`)}</Text>
       <Text>{t(`howRatingsWork.${name}.second`)}</Text>
@@ -20,33 +21,12 @@ export function HowRatingsWorkScreen(): ReactElement {
 
   return (
     <Page onRefresh={record.refetch}>
+      {!!driverId && <DriverCard driverId={driverId} about={about} />}
+      {about === 'pace' && topic('pace')}
       {topic('rating')}
       {topic('rank')}
-      <Card title={t('howRatingsWork.record.title')} padded>
-        <QueryState query={record} skeleton={<Bone height={96} />}>
-          {({ accuracy, correct, pairs, since }) =>
-            accuracy === null ? (
-              <Text>{t('howRatingsWork.record.tooFew')}</Text>
-            ) : (
-              <>
-                <Text size={40} bold color="accent">
-                  {formatPercent(accuracy, 1)}
-                </Text>
-                <Text>
-                  {t('howRatingsWork.record.result', {
-                    correct: formatCount(correct),
-                    pairs: formatCount(pairs),
-                    since,
-                  })}
-                </Text>
-                <Text size={14} color="quiet">
-                  {t('howRatingsWork.record.method')}
-                </Text>
-              </>
-            )
-          }
-        </QueryState>
-      </Card>
+      {about !== 'pace' && topic('pace')}
+      <RecordCard />
       {topic('counts')}
     </Page>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type RankingFilter, useRanking } from '~/hooks/use-ranking';
+import { isNarrowed, rankingFilterIn, useRanking } from '~/hooks/use-ranking';
+import type { RankingFilter } from '~/lib/api/drivers';
 import type { ScreenProps } from '~/lib/nav/routes';
 import { Chip } from '~/views/components/chip';
 import { NotListed } from './not-listed';
@@ -9,14 +10,14 @@ import { RankingList } from './ranking-list';
 
 export function RankingScreen({ route, navigation }: ScreenProps<'Ranking'>): ReactElement {
   const { t } = useTranslation();
-  const { region, classCode, driverId } = route.params ?? {};
-  const ranking = useRanking({ region, classCode }, driverId);
-  const show = (filter: RankingFilter): void =>
-    navigation.setParams({ region: filter.region, classCode: filter.classCode });
+  const driverId = route.params?.driverId;
+  const filter = rankingFilterIn(route.params);
+  const ranking = useRanking(filter, driverId);
+  const show = (next: RankingFilter): void => navigation.setParams(rankingFilterIn(next));
 
   return (
     <>
-      <RankingFilters filter={{ region, classCode }} onChange={show} total={ranking.data?.total}>
+      <RankingFilters filter={filter} onChange={show} ranking={ranking.data}>
         {ranking.hasPreviousPage && (
           <Chip
             role="button"
@@ -25,14 +26,12 @@ export function RankingScreen({ route, navigation }: ScreenProps<'Ranking'>): Re
           />
         )}
       </RankingFilters>
-      {!!driverId && ranking.data && (
-        <NotListed driverId={driverId} listed={ranking.data.drivers} />
-      )}
+      {!!driverId && ranking.data && <NotListed driverId={driverId} ranking={ranking.data} />}
       <RankingList
-        key={[region, classCode, driverId].join()}
+        key={JSON.stringify([filter, driverId])}
         ranking={ranking}
         driverId={driverId}
-        onShowAll={region || classCode ? () => show({}) : undefined}
+        onShowAll={isNarrowed(filter) ? () => show({}) : undefined}
       />
     </>
   );

@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type RankingChoices, type RankingFilter, useRankingChoices } from '~/hooks/use-ranking';
+import { type Ranking, type RankingChoices, useRankingChoices } from '~/hooks/use-ranking';
 import { useTheme } from '~/hooks/use-theme';
+import type { RankingFilter } from '~/lib/api/drivers';
 import { formatCount, joinFacts } from '~/lib/format';
+import { againstText } from '~/lib/pace-text';
 import { space } from '~/lib/theme';
-import { Button } from '~/views/components/button';
-import { ChipBar } from '~/views/components/chip';
+import { Chip, ChipBar } from '~/views/components/chip';
+import { IconButton } from '~/views/components/icon-button';
+import { MeasureSwitch } from '~/views/components/measure-switch';
 import { PickerChip } from '~/views/components/picker-chip';
 import type { PickerOption } from '~/views/components/picker-sheet';
 import { Text } from '~/views/components/text';
@@ -15,8 +18,8 @@ import { Text } from '~/views/components/text';
 interface Props {
   filter: RankingFilter;
   onChange: (filter: RankingFilter) => void;
-  /** How many drivers the list holds, once known. */
-  total?: number;
+  /** Unknown while it loads. */
+  ranking: Ranking | undefined;
   /** More chips. */
   children?: ReactNode;
 }
@@ -26,12 +29,20 @@ function optionsOf(choices: RankingChoices['regions']): PickerOption<string>[] {
 }
 
 /** Names a ranking and chooses which one to show. */
-export function RankingFilters({ filter, onChange, total, children }: Props): ReactElement {
+export function RankingFilters({ filter, onChange, ranking, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { regions, classes } = useRankingChoices(filter);
-  const chosen = joinFacts([filter.region, filter.classCode]);
+  const { regions, classes, clubs } = useRankingChoices(filter);
+  const by = filter.by ?? ranking?.by ?? (filter.club ? 'pace' : 'rating');
+  const club = filter.club && t('drivers.ranking.clubNamed', { club: filter.club });
+  const chosen = joinFacts([club, filter.region, filter.classCode]);
+  const { total = 0, leftOut = 0 } = ranking ?? {};
+  const facts = joinFacts([
+    total > 0 && t('drivers.ranking.total', { count: total, shown: formatCount(total) }),
+    leftOut > 0 && t('drivers.ranking.leftOut', { shown: formatCount(leftOut) }),
+    by === 'pace' && againstText(t, ranking?.scale),
+  ]);
   return (
     <>
       <View
@@ -46,17 +57,30 @@ export function RankingFilters({ filter, onChange, total, children }: Props): Re
             {chosen ? t('drivers.ranking.of', { filter: chosen }) : t('drivers.ranking.national')}
           </Text>
           <Text size={12} color="quiet">
-            {total ? t('drivers.ranking.total', { count: total, shown: formatCount(total) }) : ' '}
+            {facts || ' '}
           </Text>
         </View>
-        <Button
-          variant="link"
+        <MeasureSwitch value={by} onChange={measure => onChange({ ...filter, by: measure })} />
+        <IconButton
+          icon="information-circle-outline"
+          color="link"
           label={t('titles.HowRatingsWork')}
-          onPress={() => navigation.navigate('HowRatingsWork')}
+          onPress={() => navigation.navigate('HowRatingsWork', by === 'pace' ? { about: by } : undefined)}
         />
       </View>
       <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.hairline }]}>
         <ChipBar>
+          {children}
+          {(clubs.length > 0 || !!filter.club) && (
+            <PickerChip
+              title={t('drivers.ranking.club')}
+              anyLabel={t('drivers.ranking.allClubs')}
+              options={optionsOf(clubs)}
+              value={filter.club}
+              // A club's ranking opens whole, and by its own measure.
+              onChange={name => onChange(name ? { club: name } : { ...filter, club: undefined })}
+            />
+          )}
           <PickerChip
             title={t('drivers.ranking.region')}
             anyLabel={t('drivers.ranking.allRegions')}
@@ -71,7 +95,11 @@ export function RankingFilters({ filter, onChange, total, children }: Props): Re
             value={filter.classCode}
             onChange={classCode => onChange({ ...filter, classCode })}
           />
-          {children}
+          <Chip
+            label={t('drivers.ranking.nationalOnly')}
+            selected={!!filter.national}
+            onPress={() => onChange({ ...filter, national: filter.national ? undefined : 'true' })}
+          />
         </ChipBar>
       </View>
     </>
@@ -83,9 +111,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingLeft: space.lg,
+    paddingVertical: space.xs,
   },
-  title: { flexGrow: 1, flexBasis: 120, paddingVertical: space.xs },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingRight: space.sm },
   bar: { borderBottomWidth: StyleSheet.hairlineWidth },
 });

@@ -66,6 +66,7 @@ export function RankingList({ ranking, driverId, onShowAll, ...header }: Props):
         renderItem={({ item }) => (
           <RankingRow
             driver={item}
+            by={ranking.data?.by}
             tinted={driverId ? item.id === driverId : item.id === myId || rivalIds.has(item.id)}
             {...linkTo(item)}
           />
@@ -85,7 +86,7 @@ function NoRows({ ranking, onShowAll }: Pick<Props, 'ranking' | 'onShowAll'>): R
     <EmptyState
       icon="podium-outline"
       title={t(onShowAll ? 'drivers.ranking.emptyFiltered' : 'drivers.ranking.empty')}
-      message={t('drivers.ranking.rule')}
+      message={t(ranking.data.by === 'pace' ? 'drivers.ranking.paceRule' : 'drivers.ranking.rule')}
       action={onShowAll && { label: t('drivers.ranking.showAll'), onPress: onShowAll }}
     />
   );

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useLargeText } from '~/hooks/use-theme';
-import type { RankedDriver } from '~/lib/api/drivers';
+import type { Measure, RankedDriver } from '~/lib/api/drivers';
 import { formatRating, joinFacts } from '~/lib/format';
+import { formatPace, formatPlusMinus } from '~/lib/pace-text';
 import { Change } from '~/views/components/change';
 import { RankBadge } from '~/views/components/rank-badge';
 import { type PressHandlers, Row } from '~/views/components/row';
@@ -9,11 +11,14 @@ import { Text } from '~/views/components/text';
 
 interface Props extends PressHandlers {
   driver: RankedDriver;
+  by: Measure | undefined;
   tinted: boolean;
 }
 
-export function RankingRow({ driver, tinted, ...press }: Props): ReactElement {
+export function RankingRow({ driver, by, tinted, ...press }: Props): ReactElement {
+  const { t } = useTranslation();
   const largeText = useLargeText();
+  const pace = by === 'pace' ? driver.pace : null;
   return (
     <Row
       testID="ranking-row"
@@ -25,8 +30,18 @@ export function RankingRow({ driver, tinted, ...press }: Props): ReactElement {
           {joinFacts([driver.usualClass, driver.region])}
         </Text>
       }
-      value={formatRating(driver.rating)}
-      subvalue={<Change value={driver.shownChange} />}
+      value={pace ? formatPace(pace.percent) : formatRating(driver.rating)}
+      subvalue={
+        pace ? (
+          formatPlusMinus(pace.plusMinus)
+        ) : driver.ratingProvisional ? (
+          <Text size={12} color="quiet">
+            {t('pace.provisional')}
+          </Text>
+        ) : (
+          <Change value={driver.shownChange} />
+        )
+      }
       {...press}
     />
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '~/hooks/use-theme';
-import { formatOrdinal, formatPercent } from '~/lib/format';
+import { formatPace } from '~/lib/pace-text';
 import { space } from '~/lib/theme';
 import { Row } from '~/views/components/row';
 import { Text } from '~/views/components/text';
@@ -13,8 +13,8 @@ export function PaceCard({ profile, showResults }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
-  const rows = profile.seasons.flatMap(({ season, paxPercentile, offTopPax }) =>
-    paxPercentile === null ? (
+  const rows = profile.seasons.flatMap(({ season, pace, paxPercentile }) =>
+    pace == null || paxPercentile === null ? (
       []
     ) : (
       <Row
@@ -25,10 +25,7 @@ export function PaceCard({ profile, showResults }: SectionProps): ReactElement {
           <View style={styles.line}>
             <Text bold>{season}</Text>
             <Text bold color="accent">
-              {t('profile.form.percentile', {
-                // Rounded down, so that the 100th is only for those who top the field.
-                nth: formatOrdinal(Math.floor(paxPercentile * 100 + 1e-9)),
-              })}
+              {formatPace(pace)}
             </Text>
           </View>
         }
@@ -38,13 +35,10 @@ export function PaceCard({ profile, showResults }: SectionProps): ReactElement {
               <View style={{ flex: paxPercentile, backgroundColor: colors.accent }} />
               <View style={{ flex: 1 - paxPercentile }} />
             </View>
-            {offTopPax !== null && (
-              <Text size={14} color="quiet">
-                {offTopPax === 0
-                  ? t('profile.form.onTop')
-                  : t('profile.form.offTop', { percent: formatPercent(offTopPax, 1) })}
-              </Text>
-            )}
+            <Text size={14} color="quiet">
+              {/* Rounded down, so that 100% is only for those who top the field. */}
+              {t('profile.form.aheadOf', { percent: Math.floor(paxPercentile * 100 + 1e-9) })}
+            </Text>
           </>
         }
       />

@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { RankingFilter } from '~/lib/api/drivers';
 import { formatCount, formatDate, formatRating, joinFacts } from '~/lib/format';
 import { Card } from '~/views/components/card';
 import { FactRow } from '~/views/components/fact-row';
@@ -18,15 +19,19 @@ export function RankCard({ profile, openResult }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { national, regional, class: inClass, eventsNeeded, lapsesOn } = profile.ranks;
+  const { pace, clubs = [] } = profile.ranks;
   const { peak } = profile;
 
   const rankRow = (
     label: string,
     { rank, of }: { rank: number; of: number },
-    list: { region?: string; classCode?: string },
+    list: RankingFilter,
+    note?: string,
   ): ReactElement => (
     <FactRow
+      key={JSON.stringify(list)}
       label={label}
+      note={note}
       value={t('profile.fraction', { part: formatCount(rank), whole: formatCount(of) })}
       onPress={() => navigation.navigate('Ranking', { ...list, driverId: profile.id })}
     />
@@ -42,7 +47,11 @@ export function RankCard({ profile, openResult }: SectionProps): ReactElement {
           subtitle={t('profile.ranks.rule')}
         />
       )}
-      {regional && rankRow(regional.region, regional, { region: regional.region })}
+      {pace && rankRow(t('profile.ranks.pace'), pace, { by: 'pace' })}
+      {clubs.map(({ club, by, ...place }) =>
+        rankRow(club, place, { club, by }, t(`profile.ranks.club.${by}`)),
+      )}
+      {regional && rankRow(regional.region, regional, { region: regional.region }, t('profile.ranks.home'))}
       {inClass &&
         rankRow(t('profile.ranks.class', inClass), inClass, { classCode: inClass.classCode })}
       {lapsesOn && differenceInCalendarDays(parseISO(lapsesOn), new Date()) <= WARNING_DAYS && (

@@ -1,5 +1,5 @@
 import type { ArchivedEvent } from '../sport/event';
-import { perArchive } from '../archive/per-archive';
+import { perArchive } from './per-archive';
 
 const wordsOf = (name: string): string[] => name.match(/\p{L}+/gu) ?? [];
 
