@@ -31,9 +31,9 @@ export function entryOf([name, seconds, more = {}]) {
 /**
  * An archive with no database, from `[{ date, classes: { AS: [['Ann', 50.1], …] }, …details }]`.
  * Drivers are numbered from 1 as they first appear; `driverDetails` adds fields by name. Every
- * class has an index of 0.8, but for TO, which is time only.
+ * class has an index of 0.8 unless `indexOf` says otherwise, and TO is time only.
  */
-export async function archiveOf(events, driverDetails = {}) {
+export async function archiveOf(events, driverDetails = {}, indexOf = () => 0.8) {
   const labels = [''];
   const names = [''];
   const idIn = (list, text) => (list.includes(text) ? list.indexOf(text) : list.push(text) - 1);
@@ -46,7 +46,7 @@ export async function archiveOf(events, driverDetails = {}) {
       indexed: false,
       entries: entries.map(entryOf),
     }));
-    const lineup = lineUpResults(scoreEvent(parsed, () => 0.8).classes, ids);
+    const lineup = lineUpResults(scoreEvent(parsed, indexOf).classes, ids);
     const stored = {
       id: index + 1,
       name: `Event ${index + 1}`,

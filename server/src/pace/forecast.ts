@@ -19,6 +19,8 @@ export class Forecast {
   skillVariance = NaN;
   formVariance = NaN;
   covariance = NaN;
+  /** What `advance` expected them to have learned. */
+  gain = NaN;
 
   get mean(): number {
     return this.skill + this.form;
@@ -38,7 +40,7 @@ export class Forecast {
     this.skill = isNational ? atNational : atClub;
     this.skillVariance = variance;
     this.formVariance = TUNING.form.variance;
-    this.form = this.covariance = 0;
+    this.form = this.covariance = this.gain = 0;
     return this;
   }
 
@@ -58,7 +60,8 @@ export class Forecast {
     const { learning, drift, form } = TUNING;
     const spread = spreadAt(this.mean);
     const kept = keepsForm ? Math.exp(-years / form.years) : 0;
-    this.skill -= (learning.share * Math.max(0, this.mean - learning.limit)) / (events + 1);
+    this.gain = (learning.share * Math.max(0, this.mean - learning.limit)) / (events + 1);
+    this.skill -= this.gain;
     this.skillVariance += spread * (drift.perYear * years + drift.perEvent / events);
     this.form *= kept;
     this.covariance *= kept;

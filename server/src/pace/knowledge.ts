@@ -32,7 +32,9 @@ export const CLUB = 7;
 export const CLASS = 8;
 export const EVENT = 9;
 export const ROW = 10;
-export const WIDTH = 11;
+/** The share of newcomers at their first event. Where it is high, the records were new, not they. */
+export const FOUNDER = 11;
+export const WIDTH = 12;
 
 const MS_A_YEAR = 365.25 * 24 * 60 * 60 * 1000;
 

@@ -10,6 +10,7 @@ import {
   CLUB,
   EVENT,
   EVENTS,
+  FOUNDER,
   type Knowledge,
   NATIONAL,
   NATIONAL_EVENTS,
@@ -34,6 +35,9 @@ class Start extends Forecast implements Entrant {
   surprise = NaN;
   weight = NaN;
   doubted = false;
+  isNew = false;
+  /** As `FOUNDER`, for a driver at their own club. */
+  founder = NaN;
   club = NOBODY;
   heat: Group = NOBODY;
   class = NOBODY;
@@ -91,6 +95,9 @@ export class EventPacer {
       starts.push(start);
     }
 
+    holdFoundersLevel(starts);
+    for (const start of starts) measure(start, result);
+
     const field = {
       entrants: starts,
       heats,
@@ -103,6 +110,9 @@ export class EventPacer {
       offset.mean += effect;
       offset.variance = 1 / (1 / offset.variance + weight);
     }
+    const newcomers = starts.filter(start => start.isNew);
+    for (const { row } of newcomers)
+      knowledge.drivers[event.driverIds[row]! * WIDTH + FOUNDER] = newcomers.length / starts.length;
     for (const start of starts) this.learn(start, course, result);
     knowledge.events++;
     result.clubMean = host.mean;
@@ -118,7 +128,7 @@ export class EventPacer {
     return code;
   }
 
-  /** Sets what is expected of a start against what was driven. Returns the club they came from. */
+  /** Sets what is expected of a start. Returns the club they came from. */
   private foretell(start: Start, { event, year, rows, marks }: paced.EventPaces, host: Club): Club {
     const { drivers, clubs, classes } = this.knowledge;
     const { row } = start;
@@ -146,13 +156,8 @@ export class EventPacer {
       start.ofNewcomer(host.number === NATIONAL);
       marks[row] = paced.NEWCOMER;
     }
-
-    const { paxMs, timeMs, coneFreeSavingMs } = event.lineup;
-    const coneShare = coneFreeSavingMs[row]! > 0 ? coneFreeSavingMs[row]! / timeMs[row]! : 0;
-    const expected = start.mean + carClass.mean;
-    rows[out + paced.EXPECTED] = expected;
-    start.time = 100 * Math.log(paxMs[row]!);
-    start.gap = start.time - 100 * TUNING.coneLuck * coneShare - expected;
+    start.isNew = !events;
+    start.founder = events && from === host && host.number !== NATIONAL ? drivers[at + FOUNDER]! : 0;
     return from;
   }
 
@@ -177,6 +182,27 @@ export class EventPacer {
     rows[out + paced.PACE_AFTER] = start.mean + start.class.offset.mean;
     if (start.doubted) marks[row]! |= paced.DOUBTED;
   }
+}
+
+/**
+ * A field that all gains at once looks like an easier course, so nothing would correct the belief.
+ * Those who were there when a club's records began may gain on each other, but not all together.
+ */
+function holdFoundersLevel(starts: readonly Start[]): void {
+  const gains = new Group();
+  for (const { gain, founder } of starts) gains.add(gain, founder);
+  if (gains.weight > 0) for (const start of starts) start.skill += start.founder * gains.mean;
+}
+
+/** Sets what was driven against what was expected. */
+function measure(start: Start, { event, rows }: paced.EventPaces): void {
+  const { row } = start;
+  const { paxMs, timeMs, coneFreeSavingMs } = event.lineup;
+  const coneShare = coneFreeSavingMs[row]! > 0 ? coneFreeSavingMs[row]! / timeMs[row]! : 0;
+  const expected = start.mean + start.class.offset.mean;
+  rows[row * paced.ROW_WIDTH + paced.EXPECTED] = expected;
+  start.time = 100 * Math.log(paxMs[row]!);
+  start.gap = start.time - 100 * TUNING.coneLuck * coneShare - expected;
 }
 
 function blankPaces(event: LoadedEvent, year: number, host: Club): paced.EventPaces {
