@@ -7,7 +7,7 @@ export const TUNING = {
   /** A driver closes this share of the way to the limit, divided by one more than their events. */
   learning: { share: 0.15, limit: -3 },
   /** Skill drifts with the years, and with each event divided by the events before it. */
-  drift: { perYear: 0.7, perEvent: 2 },
+  drift: { perYear: 1, perEvent: 3 },
   /** What belongs to this car at this club lately. It fades, and starts again with either. */
   form: { variance: 2, years: 2, newClassCost: 0.7 },
   /** Slower drivers vary more: by this share for each point past the pivot. */
@@ -16,7 +16,7 @@ export const TUNING = {
   /** Of the time lost to cones, the share that says nothing about the next event. */
   coneLuck: 0.75,
   /** A drive this many deviations slow counts for less, as does one twice as far the other way. */
-  outlier: 1.7,
+  outlier: 2,
   heatVariance: 0.1,
   club: { variance: 6, perYear: 0.05 },
   class: { variance: 1, perYear: 0.025 },
@@ -24,4 +24,4 @@ export const TUNING = {
 
 /** A pace is provisional on fewer drives than this, or with a wider uncertainty than this. */
 export const EVENTS_TO_SETTLE = 3;
-export const WIDEST_SETTLED = 2.5;
+export const WIDEST_SETTLED = 3;
