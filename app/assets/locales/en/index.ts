@@ -13,6 +13,7 @@ export { default as drivers } from './drivers.json';
 // Profiles
 export { default as compare } from './compare.json';
 export { default as howRatingsWork } from './how-ratings-work.json';
+export { default as pace } from './pace.json';
 export { default as profile } from './profile.json';
 export { default as ratingChart } from './rating-chart.json';
 export { default as result } from './result.json';

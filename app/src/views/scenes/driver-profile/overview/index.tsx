@@ -1,17 +1,18 @@
 import { seasonOf } from '@autocross/rules/event';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Later } from '~/hooks/use-painted';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { LinkRow } from '~/views/components/link-row';
-import { RatingChart } from '~/views/components/rating-chart';
 import { ResultRow } from '~/views/components/result-row';
 import { Row } from '~/views/components/row';
 import { Text } from '~/views/components/text';
 import { Cards } from '../cards';
 import type { SectionProps } from '../sections';
+import { HistoryCard } from './history-card';
 import { RankCard } from './rank-card';
+import { UpcomingCard } from './upcoming-card';
 import { WinCard } from './win-card';
 
 const LATEST = 3;
@@ -19,16 +20,14 @@ const LATEST = 3;
 export function Overview(props: SectionProps): ReactElement {
   const { t } = useTranslation();
   const { profile, openResult, showResults } = props;
-  const { name, ratingHistory, results } = profile;
-  const lines = useMemo(() => [{ name, points: ratingHistory }], [name, ratingHistory]);
+  const { results } = profile;
 
   return (
     <Cards>
       <Titles {...props} />
-      <Card title={t('profile.ratingHistory')} padded>
-        <RatingChart lines={lines} onOpen={openResult} />
-      </Card>
+      <HistoryCard {...props} />
       <Later>
+<UpcomingCard {...props} />
         {results.length > 0 && (
           <Card title={t('profile.latestResults')}>
             {results.slice(0, LATEST).map(result => (
