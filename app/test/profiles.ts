@@ -34,6 +34,9 @@ const win: HistoryRow = {
   position: 1,
   fieldSize: 2,
   overallPosition: 1,
+  overallFieldSize: 20,
+  driven: 2.6,
+  paceAfter: 3.2,
   time: 50,
   cones: null,
   win: true,
@@ -54,6 +57,8 @@ const dnf: HistoryRow = {
   status: 'dnf',
   position: null,
   overallPosition: null,
+  driven: null,
+  paceAfter: null,
   time: null,
   ratingDelta: null,
   shownChange: null,
@@ -70,7 +75,8 @@ const point = {
   resultId: win.id,
 };
 const record = { ahead: 1, behind: 0, tied: 0 };
-const noForm = { ratingChange: null, paxPercentile: null, offTopPax: null };
+const scale = { zero: 'championship', club: '' } as const;
+const noForm = { pace: null, ratingChange: null, paxPercentile: null, offTopPax: null };
 
 /** A win in 2026, after a DNF in 2025. */
 export const aProfile = (given: Partial<Profile> = {}): Profile => ({
@@ -81,9 +87,20 @@ export const aProfile = (given: Partial<Profile> = {}): Profile => ({
     national: { rank: 12, of: 1018 },
     regional: null,
     class: null,
+    pace: null,
+    clubs: [{ club: 'Lakeside', by: 'pace', rank: 2, of: 30 }],
     eventsNeeded: 0,
     lapsesOn: null,
   },
+  paceRecord: {
+    scale,
+    drives: 4,
+    change: -0.4,
+    trend: { from: 4.7, since: '2025-04-01' },
+    best: { driven: 2.6, resultId: win.id, eventName: win.eventName, date: win.date },
+    consistency: 0.8,
+  },
+  upcoming: [],
   winRecord: {
     unopposedWins: 0,
     contestedEvents: 2,
@@ -99,6 +116,7 @@ export const aProfile = (given: Partial<Profile> = {}): Profile => ({
       classWins: 1,
       trophies: 1,
       ratingChange: 12,
+      pace: 2.6,
       paxPercentile: 0.9,
       offTopPax: 0.02,
     },
@@ -134,7 +152,10 @@ export const theWin: ResultDetail = {
   className: 'A Street',
   indexed: false,
   counted: true,
-  overallFieldSize: 2,
+  rawPosition: 3,
+  rawFieldSize: 22,
+  drive: { driven: 2.6, expected: 3.6, paceAfter: 3.2, fieldPace: 8, quickestPace: 3.2, scale },
+  noDrive: null,
   gapToTrophy: 0,
   secondEntry: false,
   event: {

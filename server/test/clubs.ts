@@ -1,7 +1,8 @@
 import { addDays, lightFormat } from 'date-fns';
 import { Chance } from '../src/demo/chance';
 
-export const dayOf = (days: number) => lightFormat(addDays(new Date(2024, 0, 6), days), 'yyyy-MM-dd');
+export const dayOf = (days: number) =>
+  lightFormat(addDays(new Date(2024, 0, 6), days), 'yyyy-MM-dd');
 
 /** An event for `archiveOf`, from `[name, pace, class]`, on a course that the very top does in `seconds`. */
 export function driven(details, field, seconds = 50) {

@@ -6,7 +6,13 @@ import {
 } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 import { api, client } from '~/lib/api/client';
-import type { EntryList, EventSummary, EventWithClasses, OverallRow, Result } from '~/lib/api/events';
+import type {
+  EntryList,
+  EventSummary,
+  EventWithClasses,
+  OverallRow,
+  Result,
+} from '~/lib/api/events';
 import { queryClient } from '~/lib/query/query-client';
 
 const TYPING_PAUSE_MS = 200;
@@ -77,7 +83,13 @@ export function useEntryList(id: string, driver?: string): UseQueryResult<EntryL
   return api.useQuery('get', '/events/{id}/entry-list', { params });
 }
 
-const RESULT_PATHS: unknown[] = ['/events/{id}', '/events/{id}/results', '/events/{id}/overall', '/events/{id}/entry-list', '/results/{id}'];
+const RESULT_PATHS: unknown[] = [
+  '/events/{id}',
+  '/events/{id}/results',
+  '/events/{id}/overall',
+  '/events/{id}/entry-list',
+  '/results/{id}',
+];
 
 /** Fetches again the event, class and result in view. Other classes follow when they are opened. */
 export function refreshResults(): Promise<void> {

@@ -28,7 +28,10 @@ export function isNarrowed(filter: RankingFilter): boolean {
   return Object.values(filter).some(part => part && part !== 'rating');
 }
 
-function queryOf({ classCode, ...rest }: RankingFilter): Omit<RankingFilter, 'classCode'> & { class?: string } {
+function queryOf({
+  classCode,
+  ...rest
+}: RankingFilter): Omit<RankingFilter, 'classCode'> & { class?: string } {
   return { ...rest, class: classCode };
 }
 
@@ -64,7 +67,10 @@ export function useRanking(
   });
 }
 
-export type RankingChoices = Record<'regions' | 'classes' | 'clubs', { value: string; count: number }[]>;
+export type RankingChoices = Record<
+  'regions' | 'classes' | 'clubs',
+  { value: string; count: number }[]
+>;
 
 export function useRankingChoices(filter: RankingFilter): RankingChoices {
   const params = { query: queryOf(filter) };

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from '~/lib/api/client';
 import type { paths } from '~/lib/api/schema';
 
-type RatingRecord =
+export type RatingRecord =
   paths['/ratings/record']['get']['responses'][200]['content']['application/json'];
 
 export function useRatingRecord(): UseQueryResult<RatingRecord, unknown> {

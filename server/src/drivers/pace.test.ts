@@ -67,12 +67,17 @@ describe('rankings', () => {
   it('are offered for a club that is searched for', () => {
     const offered = [{ value: 'Lakeside Region', count: 8 }];
     expect(searchDrivers(archive, 'lakes', 50, today).clubs).toEqual(offered);
-    expect(rankingChoices(archive, {}, today).clubs).toEqual([{ value: 'Island', count: 5 }, ...offered]);
+    expect(rankingChoices(archive, {}, today).clubs).toEqual([
+      { value: 'Island', count: 5 },
+      ...offered,
+    ]);
   });
 });
 
 it('doubts a rating that rests on few or isolated opponents', () => {
-  const doubts = ['Ace', 'Nia', 'Solo'].map(name => oppositionIn(archive).doubtAbout(driver(name).id));
+  const doubts = ['Ace', 'Nia', 'Solo'].map(name =>
+    oppositionIn(archive).doubtAbout(driver(name).id),
+  );
   expect(doubts).toEqual([null, 'isolated', 'few-opponents']);
 });
 
@@ -84,11 +89,17 @@ it('gives a profile its trend, best drive, club places and upcoming entries', ()
     best: { resultId: results[0].id },
   });
   expect(paceRecord.trend.from - pace.percent).toBeGreaterThan(2);
-  expect(results[0]).toMatchObject({ overallPosition: 3, overallFieldSize: 8, paceAfter: pace.percent });
+  expect(results[0]).toMatchObject({
+    overallPosition: 3,
+    overallFieldSize: 8,
+    paceAfter: pace.percent,
+  });
   expect(ranks.clubs).toEqual([{ club: 'Lakeside Region', by: 'pace', rank: 3, of: 7 }]);
   expect(upcoming).toMatchObject([{ expected: { overall: { place: 2, of: 3 } } }]);
   expect(profileOf(archive, driver('Solo'), dayOf(211)).upcoming).toEqual([]);
-  expect(profileOf(archive, driver('Late'), today).ranks.clubs).toMatchObject([{ by: 'rating', of: 8 }]);
+  expect(profileOf(archive, driver('Late'), today).ranks.clubs).toMatchObject([
+    { by: 'rating', of: 8 },
+  ]);
 });
 
 it('gives chances that add up, and none across scales', () => {
@@ -109,14 +120,33 @@ it('places a car with no index on raw time, and says why it has no pace', async 
   const event = driven({ date: dayOf(0) }, nationals);
   const fastCar = ['Kart', 45, { index: 1 }];
   const day = await archiveOf(
-    [{ ...event, classes: { ...event.classes, KM: [fastCar], N: [['Nia', 50.2]], TO: [['Ty', 40]] } }],
+    [
+      {
+        ...event,
+        classes: { ...event.classes, KM: [fastCar], N: [['Nia', 50.2]], TO: [['Ty', 40]] },
+      },
+    ],
     {},
     code => (code === 'N' ? null : 0.8),
   );
-  const places = overallTable(day, day.events[0]).map(row => [row.driverName, row.overallPosition, row.rawPosition]);
-  expect(places.slice(0, 2)).toEqual([['Ace', 1, 2], ['Bea', 2, 4]]);
-  expect(places.slice(-3)).toEqual([['Kart', 7, 1], ['Nia', null, 3], ['Ty', null, null]]);
+  const places = overallTable(day, day.events[0]).map(row => [
+    row.driverName,
+    row.overallPosition,
+    row.rawPosition,
+  ]);
+  expect(places.slice(0, 2)).toEqual([
+    ['Ace', 1, 2],
+    ['Bea', 2, 4],
+  ]);
+  expect(places.slice(-3)).toEqual([
+    ['Kart', 7, 1],
+    ['Nia', null, 3],
+    ['Ty', null, null],
+  ]);
   const entryOf = name => day.entriesOf(idOf(day, name))[0];
-  expect(['Nia', 'Ty'].map(name => whyNoDrive(day, entryOf(name)))).toEqual(['no-index', 'time-only']);
+  expect(['Nia', 'Ty'].map(name => whyNoDrive(day, entryOf(name)))).toEqual([
+    'no-index',
+    'time-only',
+  ]);
   expect(explainDrive(day, entryOf('Ace'))).toMatchObject({ driven: 0, expected: null });
 });

@@ -48,7 +48,12 @@ export const driverSummarySchema = z
 export type DriverSummary = z.infer<typeof driverSummarySchema>;
 
 /** `today` is an ISO date. The pace is on the driver's own scale unless a list needs another. */
-export function driverSummary(archive: Archive, driver: Driver, today: string, scale?: Scale): DriverSummary {
+export function driverSummary(
+  archive: Archive,
+  driver: Driver,
+  today: string,
+  scale?: Scale,
+): DriverSummary {
   const career = careerOf(archive, driver.id);
   const rankings = rankingsOn(archive, today);
   return {

@@ -157,7 +157,8 @@ export class EventPacer {
       marks[row] = paced.NEWCOMER;
     }
     start.isNew = !events;
-    start.founder = events && from === host && host.number !== NATIONAL ? drivers[at + FOUNDER]! : 0;
+    start.founder =
+      events && from === host && host.number !== NATIONAL ? drivers[at + FOUNDER]! : 0;
     return from;
   }
 

@@ -137,9 +137,9 @@ describe('a replay', () => {
     const archive = await archiveOf(generateClubs(2, 12).events);
     const labels = Array.from({ length: 20 }, (_, id) => archive.label(id));
     const everyPace = replay => {
- const paces = new Paces(replay);
- return archive.drivers.map(({ id }) => paces.of(id, dayOf(700)));
-};
+      const paces = new Paces(replay);
+      return archive.drivers.map(({ id }) => paces.of(id, dayOf(700)));
+    };
     const missing = fc.uniqueArray(fc.nat(archive.events.length - 1), { maxLength: 3 });
     const property = fc.asyncProperty(fc.array(missing, { maxLength: 3 }), async steps => {
       let replay;

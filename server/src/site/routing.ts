@@ -10,6 +10,7 @@ import { getNotebook, postNotebookSync } from '../controllers/notebook';
 import { getClassIndex, postClassIndex } from '../controllers/class-index';
 import * as contests from '../controllers/contests';
 import { deleteRival, getRivals, postRival } from '../controllers/rivals';
+import { getEntryList, getOverall } from '../controllers/entrants';
 import { getEvent, getEventFilters, listEvents } from '../controllers/events';
 import * as eventEdits from '../controllers/event-edits';
 import * as batches from '../controllers/import-batches';
@@ -54,6 +55,8 @@ export const routing: Routing = {
   'get /events/filters': getEventFilters,
   'get /events/:id': getEvent,
   'get /events/:id/results': getEventResults,
+  'get /events/:id/overall': getOverall,
+  'get /events/:id/entry-list': getEntryList,
   'get /results/:id': getResult,
   'get /ratings/record': getRatingRecord,
   'get /class-index': getClassIndex,

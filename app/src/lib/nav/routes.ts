@@ -40,7 +40,13 @@ export type StackRoutes = {
   Compare: { driverId: string; otherId?: string };
   HowRatingsWork: { about?: Measure; driverId?: string } | undefined;
 
-  EventResults: { eventId: string; classCode?: string; table?: 'pax' | 'raw'; resultId?: string; q?: string };
+  EventResults: {
+    eventId: string;
+    classCode?: string;
+    table?: 'pax' | 'raw';
+    resultId?: string;
+    q?: string;
+  };
 
   NotebookEvent: { notebookEventId: string };
   NotebookEventEditor: { notebookEventId?: string } | undefined;

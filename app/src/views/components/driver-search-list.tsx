@@ -118,12 +118,15 @@ function Found(props: RowHandlers & { matches: Matches; advice: string }): React
       data={items}
       keyExtractor={driver => driver.id}
       ListHeaderComponent={
-<>{clubs}<View role="status">
-          <SectionHeader
-            title={t(more ? 'drivers.foundMore' : 'drivers.found', { count: items.length })}
-            detail={more ? t('drivers.narrow') : undefined}
-          />
-        </View></>
+        <>
+          {clubs}
+          <View role="status">
+            <SectionHeader
+              title={t(more ? 'drivers.foundMore' : 'drivers.found', { count: items.length })}
+              detail={more ? t('drivers.narrow') : undefined}
+            />
+          </View>
+        </>
       }
       renderItem={({ item }) => (
         <DriverRow driver={item} right={renderRight?.(item)} {...pressOf?.(item)} />

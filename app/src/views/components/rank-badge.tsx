@@ -13,7 +13,8 @@ interface Props {
 /** A rank at the left of a row, in a column wide enough that names line up down to rank 9,999. */
 export function RankBadge({ rank, noneLabel }: Props): ReactElement {
   const { t } = useTranslation();
-  const spokenLabel = rank === null ? (noneLabel ?? t('common.unranked')) : t('drivers.rank', { rank });
+  const spokenLabel =
+    rank === null ? (noneLabel ?? t('common.unranked')) : t('drivers.rank', { rank });
   return (
     <View style={[styles.column, !useLargeText() && styles.tucked]}>
       <PositionBadge position={rank} spokenLabel={spokenLabel} />

@@ -45,7 +45,9 @@ export const comparisonSchema = z
     chance: z
       .number()
       .nullable()
-      .describe('That the first is ahead on PAX next time. Null unless both have a pace on one scale.'),
+      .describe(
+        'That the first is ahead on PAX next time. Null unless both have a pace on one scale.',
+      ),
     overall: scorelineSchema,
     inClass: scorelineSchema,
     meetings: z.array(meetingSchema).describe('The events that both entered, newest first.'),

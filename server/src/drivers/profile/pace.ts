@@ -42,7 +42,11 @@ export function drivesOf({ paces }: Archive, entries: readonly Entry[]): Drives 
   return drives;
 }
 
-export function paceRecord({ paces }: Archive, driverId: number, drives: Drives): PaceRecord | null {
+export function paceRecord(
+  { paces }: Archive,
+  driverId: number,
+  drives: Drives,
+): PaceRecord | null {
   const scale = paces.scaleOf(driverId);
   const all = [...drives].map(([entry, drive]) => ({ entry, date: entry.event.date, ...drive }));
   const [first, previous, latest] = [all[0], all.at(-2), all.at(-1)];

@@ -46,9 +46,15 @@ export function seasonsOf(
       classWins,
       trophies,
       ratingChange: change === null ? null : published(change),
-      pace: typical(inSeason.map(entry => drives.get(entry)?.driven ?? null), 2),
+      pace: typical(
+        inSeason.map(entry => drives.get(entry)?.driven ?? null),
+        2,
+      ),
       paxPercentile: typical(best.map(paxPercentile), 5),
-      offTopPax: typical(best.map(entry => offTopPax(archive, entry)), 5),
+      offTopPax: typical(
+        best.map(entry => offTopPax(archive, entry)),
+        5,
+      ),
     };
   });
 }

@@ -103,7 +103,11 @@ export const leaderboardsOn = daily(function* (archive: Archive, today): Steps<L
   }
 
   const { mainScale } = paces;
-  const national = yield* fieldOf(rankings.national, mainScale, id => paces.scaleOf(id) === mainScale);
+  const national = yield* fieldOf(
+    rankings.national,
+    mainScale,
+    id => paces.scaleOf(id) === mainScale,
+  );
   const clubFields = new Map<Club | undefined, Field>();
   for (const club of clubs) {
     const regulars = [...club.regulars]
@@ -121,7 +125,9 @@ export const leaderboardsOn = daily(function* (archive: Archive, today): Steps<L
   return {
     clubs,
     board({ by, club, region, classCode, national: isNational }) {
-      const field = club ? (clubFields.get(clubsByKey.get(club.toLowerCase())) ?? NOBODY) : national;
+      const field = club
+        ? (clubFields.get(clubsByKey.get(club.toLowerCase())) ?? NOBODY)
+        : national;
       const keep = ({ driver, usualClass }: RankedDriver): boolean =>
         (!region || driver.region === region) &&
         (!classCode || usualClass === classCode) &&

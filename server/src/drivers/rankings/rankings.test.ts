@@ -31,9 +31,9 @@ it('shares a rank between equal ratings, in each list', async () => {
     lapsesOn: '2028-04-02',
   });
   expect(rankings.standingOf(idOf(archive, 'Ann')).regional).toBeNull();
-  expect(leaderboardsOn(archive, '2026-07-01').board({ region: 'Texas', classCode: 'BS' }).drivers).toMatchObject([
-    { driver: { name: 'Cy' } },
-  ]);
+  expect(
+    leaderboardsOn(archive, '2026-07-01').board({ region: 'Texas', classCode: 'BS' }).drivers,
+  ).toMatchObject([{ driver: { name: 'Cy' } }]);
 });
 
 it.each(['2024-02-28', '2024-02-29', '2026-02-28', '2026-03-01', '2025-12-31'])(

@@ -5,7 +5,11 @@ import { CHARTED } from './measures';
 import type { DatedValue } from './plot';
 
 /** What a line shows, in words. */
-export function describeLine(t: TFunction, points: readonly DatedValue[], measure: Measure): string {
+export function describeLine(
+  t: TFunction,
+  points: readonly DatedValue[],
+  measure: Measure,
+): string {
   const { format, lowerIsBetter } = CHARTED[measure];
   const [best] = [...points].sort((a, b) => (lowerIsBetter ? 1 : -1) * (a.value - b.value));
   const [first, last] = [points[0], points[points.length - 1]];

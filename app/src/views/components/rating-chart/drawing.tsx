@@ -64,7 +64,13 @@ function Axes({ plot, frame, measure, fontSize }: Props): ReactElement {
     <G>
       {plot.gridlines.map(({ value, y }) => (
         <G key={value}>
-          <Line x1={frame.left} x2={frame.right} y1={y} y2={y} stroke={value === 0 ? colors.outline : colors.hairline} />
+          <Line
+            x1={frame.left}
+            x2={frame.right}
+            y1={y}
+            y2={y}
+            stroke={value === 0 ? colors.outline : colors.hairline}
+          />
           <SvgText {...label} x={frame.left - 8} y={y + fontSize / 3} textAnchor="end">
             {CHARTED[measure].formatGridline(value)}
           </SvgText>
@@ -91,7 +97,12 @@ function Axes({ plot, frame, measure, fontSize }: Props): ReactElement {
   );
 }
 
-function Best({ mark, frame, measure, fontSize }: Props & { mark: Mark<ChartPoint> }): ReactElement {
+function Best({
+  mark,
+  frame,
+  measure,
+  fontSize,
+}: Props & { mark: Mark<ChartPoint> }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const value = CHARTED[measure].format(mark.point.dot ?? mark.point.value);

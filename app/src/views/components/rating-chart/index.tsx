@@ -56,7 +56,12 @@ export function HistoryChart({ measure, lines, bestId, onOpen }: Props): ReactEl
       return `${lines[index]?.name}: ${describeLine(t, shown, measure)}`;
     });
     const marks = plotted?.lines.flatMap(line => line.marks).sort((a, b) => a.x - b.x) ?? [];
-    return { frame, plotted, marks, label: t(`ratingChart.label.${measure}`, { lines: told?.join(' ') }) };
+    return {
+      frame,
+      plotted,
+      marks,
+      label: t(`ratingChart.label.${measure}`, { lines: told?.join(' ') }),
+    };
   }, [measure, lines, range, width, height, fontSize, t]);
 
   const latest = marks[marks.length - 1];
@@ -85,7 +90,7 @@ export function HistoryChart({ measure, lines, bestId, onOpen }: Props): ReactEl
                 frame={frame}
                 fontSize={fontSize}
                 measure={measure}
- bestId={hasHistory ? bestId : undefined}
+                bestId={hasHistory ? bestId : undefined}
               />
               <Circle cx={x} cy={y} r={6} fill="none" stroke={colors.text} strokeWidth={1.5} />
             </>

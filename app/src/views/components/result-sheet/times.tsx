@@ -28,7 +28,11 @@ export function Times({ result, detail, onLeave }: Props): ReactElement | null {
         value={t('result.placeOf', { place: formatOrdinal(place), of: formatCount(of) })}
         onPress={() => {
           onLeave();
-          navigation.navigate('EventResults', { eventId: result.eventId, table, resultId: result.id });
+          navigation.navigate('EventResults', {
+            eventId: result.eventId,
+            table,
+            resultId: result.id,
+          });
         }}
       />
     );

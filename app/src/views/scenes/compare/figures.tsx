@@ -77,7 +77,8 @@ function FigureRow({ figure }: { figure: Figure }): ReactElement {
   const shown = values.map(value => (value === null ? none : format(value)));
 
   const [left, right] = shown.map((text, side) => {
-    const isBetter = !figure.isUnlike && shown[0] !== shown[1] && merits[side] === Math.max(...merits);
+    const isBetter =
+      !figure.isUnlike && shown[0] !== shown[1] && merits[side] === Math.max(...merits);
     return (
       <Text
         key={side}

@@ -57,7 +57,11 @@ function Loaded(props: {
   const navigation = useNavigation();
   const [resultId, openResult] = useState<string | null>(null);
   const lines = useMemo(
-    () => [first, second].map(({ name, ratingHistory }) => ({ name, points: ratingPoints(ratingHistory) })),
+    () =>
+      [first, second].map(({ name, ratingHistory }) => ({
+        name,
+        points: ratingPoints(ratingHistory),
+      })),
     [first, second],
   );
 

@@ -8,6 +8,7 @@ beforeEach(() => serve({ 'GET /drivers/7': aProfile(), 'GET /results/2-0': theWi
 it('shows the headline figures and the chart, and opens a result', async () => {
   await renderApp('/drivers/7');
   expect(await screen.findByTestId('profile-header')).toHaveTextContent(/12\sof\s1,018.*1512.*50%/);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Rating' }));
   fireEvent(await screen.findByTestId('rating-chart'), 'layout', {
     nativeEvent: { layout: { width: 320 } },
   });
@@ -15,6 +16,30 @@ it('shows the headline figures and the chart, and opens a result', async () => {
   fireEvent.press(screen.getByTestId('chart-readout'));
   expect(await screen.findByText('Beat Bo Park')).toBeTruthy();
   expect(screen.getByText(/totals only/)).toBeTruthy();
+});
+
+it('opens on pace, and leads from a drive to its place in the overall table', async () => {
+  const row = { ...theWin, rawPosition: 1 };
+  serve({
+    'GET /events/2': { ...theWin.event, classes: [{ code: 'AS', name: '', entrantCount: 2 }] },
+    'GET /events/2/overall': { items: [row] },
+  });
+  await renderApp('/drivers/7');
+  expect(await screen.findByTestId('profile-header')).toHaveTextContent(
+    /\+3\.2%\s1\.9 s on a 60 s course/,
+  );
+  expect(await screen.findByTestId('history')).toHaveTextContent(/1\.5% quicker.*\+2\.6%.*±0\.8%/);
+  fireEvent.press(screen.getByText('Best drive'));
+  expect(await screen.findByText('1.0% quicker than expected')).toBeTruthy();
+  fireEvent.press(screen.getByText('1st of 20'));
+  expect(await screen.findByTestId('overall-row')).toHaveTextContent(/Ann Lee.*40\.000/);
+});
+
+it('says why a rating is provisional', async () => {
+  serve({ 'GET /drivers/7': aProfile({ ratingProvisional: 'isolated' }) });
+  await renderApp('/drivers/7');
+  fireEvent.press(await screen.findByText('Rating · Provisional'));
+  expect(await screen.findByText(/seldom raced anyone else/)).toBeTruthy();
 });
 
 it('filters the history', async () => {
@@ -27,7 +52,7 @@ it('filters the history', async () => {
 
 it('leaves out the form that has no data', async () => {
   await renderApp('/drivers/7?show=form');
-  expect(await screen.findByText('90th percentile')).toBeTruthy();
+  expect(await screen.findByText('Ahead of 90% of the field on PAX')).toBeTruthy();
   expect(screen.queryByText('2025')).toBeNull();
   expect(screen.queryByText('Cones')).toBeNull();
 });
@@ -35,10 +60,19 @@ it('leaves out the form that has no data', async () => {
 it('opens the comparison with an opponent', async () => {
   const score = { ahead: 0, behind: 0, tied: 0 };
   const sides = { first: aProfile(), second: aProfile({ id: '8', name: 'Bo Park' }) };
-  serve({ 'GET /drivers/7/compare/8': { ...sides, overall: score, inClass: score, meetings: [] } });
+  serve({
+    'GET /drivers/7/compare/8': {
+      ...sides,
+      chance: 0.704,
+      overall: score,
+      inClass: score,
+      meetings: [],
+    },
+  });
   await renderApp('/drivers/7?show=opponents');
   fireEvent.press(await screen.findByText('Bo Park'));
   expect(await screen.findByText('They haven’t entered the same event yet.')).toBeTruthy();
+  expect(screen.getByLabelText('Ann Lee 70%, Bo Park 30%')).toBeTruthy();
 });
 
 it("gives the server's record at predicting finishes", async () => {

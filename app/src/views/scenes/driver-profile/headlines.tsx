@@ -55,7 +55,11 @@ export function Headlines({ driver, ranks, show, showResults }: Props): ReactEle
             />
           </Headline>
         )}
-        <Headline label={t('profile.rating')} isProvisional={events > 0 && !!driver.ratingProvisional} onPress={() => explain(driver.ratingProvisional ? 'rating' : undefined)}>
+        <Headline
+          label={t('profile.rating')}
+          isProvisional={events > 0 && !!driver.ratingProvisional}
+          onPress={() => explain(driver.ratingProvisional ? 'rating' : undefined)}
+        >
           <Figure value={formatRating(driver.rating)} />
           <Change value={shownChange} />
         </Headline>

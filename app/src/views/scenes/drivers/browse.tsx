@@ -35,7 +35,9 @@ export function Browse({ filter, onFilter, pressOf }: Props): ReactElement {
             <Chip
               role="button"
               label={t('drivers.ranking.findMe')}
-              onPress={() => navigation.navigate('Ranking', { by: filter.by, club: filter.club, driverId })}
+              onPress={() =>
+                navigation.navigate('Ranking', { by: filter.by, club: filter.club, driverId })
+              }
             />
           )}
         </RankingFilters>

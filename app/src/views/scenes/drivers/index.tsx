@@ -15,8 +15,7 @@ export function DriversScreen({ route, navigation }: TabProps<'Drivers'>): React
   const { t } = useTranslation();
   const linkTo = useDriverLink();
   const search = useTypedParam(route.params?.q, text => navigation.setParams({ q: text }));
-  const show = (filter: RankingFilter): void =>
-    navigation.setParams(rankingFilterIn(filter));
+  const show = (filter: RankingFilter): void => navigation.setParams(rankingFilterIn(filter));
 
   function pressOf(driver: DriverSummary): PressHandlers {
     const link = linkTo(driver, () => Keyboard.dismiss());

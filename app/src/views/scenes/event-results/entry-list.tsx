@@ -36,7 +36,11 @@ export function EntryList({ eventId, ...filter }: Props): ReactElement {
   );
 }
 
-function Listed({ entries, classCode, typed }: Omit<Props, 'eventId'> & { entries: Entries }): ReactElement {
+function Listed({
+  entries,
+  classCode,
+  typed,
+}: Omit<Props, 'eventId'> & { entries: Entries }): ReactElement {
   const { t } = useTranslation();
   const linkTo = useDriverLink();
   const relationTo = useRelations();
@@ -88,7 +92,9 @@ function Listed({ entries, classCode, typed }: Omit<Props, 'eventId'> & { entrie
                   {pace && formatPace(pace.percent)}
                 </Text>
               }
-              subvalue={rank ? t('drivers.rank', { rank: formatCount(rank) }) : t('common.unranked')}
+              subvalue={
+                rank ? t('drivers.rank', { rank: formatCount(rank) }) : t('common.unranked')
+              }
               {...(driverId !== null && linkTo({ id: driverId }))}
             />
           );

@@ -78,3 +78,28 @@ test('a live event marks the user, and does not yet call anyone a DNF', async ()
   expect(screen.getByText('Live')).toBeOnTheScreen();
   expect(screen.queryByText('DNF')).toBeNull();
 });
+
+test('finds a driver in any class, with or without a time', async () => {
+  const unplaced = { ...noTime, overallPosition: null, rawPosition: null };
+  serve({ 'GET /events/3/overall': { items: [{ ...winner, rawPosition: 1 }, unplaced] } });
+  await renderApp('/events/3');
+  fireEvent.changeText(await screen.findByLabelText('Find a driver'), 'bir');
+  expect(await screen.findByTestId('overall-row')).toHaveTextContent(/Bo Birch/);
+});
+
+test('an entry list shows rank and pace, and where the user should finish', async () => {
+  const pace = { percent: 4.25, plusMinus: 1, provisional: false };
+  serve({
+    'GET /events/3': { ...event, status: 'scheduled' },
+    'GET /me/rivals': { items: [] },
+    'GET /events/3/entry-list': {
+      items: [{ ...winner, rank: 12, pace }],
+      scale: { zero: 'club', club: 'Lakeside' },
+      expected: { overall: { place: 3, of: 40 }, inClass: { place: 1, of: 1 } },
+    },
+  });
+  await renderApp('/events/3', { user: aUser({ driverId: '7' }) });
+  expect(await screen.findByTestId('entrant-row')).toHaveTextContent(/Ann Ames.*\+4\.3%.*Rank 12/);
+  expect(screen.getByText(/expected to finish 3rd of 40 on PAX, among/)).toBeOnTheScreen();
+  expect(screen.getByText('Against top PAX at Lakeside')).toBeOnTheScreen();
+});

@@ -70,13 +70,26 @@ export function EventResultsScreen({
       {!typed && (
         <>
           <EventHeading event={event} />
-          <ClassPicker tables={tables} shown={shown} onChange={table => navigation.setParams(table.choice)} />
+          <ClassPicker
+            tables={tables}
+            shown={shown}
+            onChange={table => navigation.setParams(table.choice)}
+          />
         </>
       )}
       {isScheduled ? (
-        <EntryList eventId={eventId} classCode={typed ? undefined : choice.classCode} typed={typed} />
+        <EntryList
+          eventId={eventId}
+          classCode={typed ? undefined : choice.classCode}
+          typed={typed}
+        />
       ) : typed || !eventClass ? (
-        <OverallTable eventId={eventId} by={choice.table ?? 'pax'} typed={typed} resultId={resultId} />
+        <OverallTable
+          eventId={eventId}
+          by={choice.table ?? 'pax'}
+          typed={typed}
+          resultId={resultId}
+        />
       ) : (
         <QueryState query={{ ...results, refetch: refreshResults }} skeleton={skeleton}>
           {({ items }) => (

@@ -54,7 +54,10 @@ function Table(props: Omit<Props, 'eventId'> & { everyone: OverallRow[] }): Reac
   const [openId, open] = useState<string>();
 
   const ordered = useMemo(
-    () => [...everyone].sort((a, b) => (a[place] ?? everyone.length + 1) - (b[place] ?? everyone.length + 1)),
+    () =>
+      [...everyone].sort(
+        (a, b) => (a[place] ?? everyone.length + 1) - (b[place] ?? everyone.length + 1),
+      ),
     [everyone, place],
   );
   const rows = useMemo(
@@ -108,7 +111,10 @@ function Table(props: Omit<Props, 'eventId'> & { everyone: OverallRow[] }): Reac
         }
         ListFooterComponent={
           !typed && rows.length > 0 && unplaced > 0 ? (
-            <Banner icon="information-circle-outline" message={t(`eventResults.unplaced.${by}`, { count: unplaced })} />
+            <Banner
+              icon="information-circle-outline"
+              message={t(`eventResults.unplaced.${by}`, { count: unplaced })}
+            />
           ) : null
         }
       />

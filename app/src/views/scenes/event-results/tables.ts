@@ -15,7 +15,10 @@ export interface Table {
   eventClass?: EventClass;
 }
 
-export function tablesOf(t: TFunction, { status, classes, entrantCount }: EventWithClasses): Table[] {
+export function tablesOf(
+  t: TFunction,
+  { status, classes, entrantCount }: EventWithClasses,
+): Table[] {
   const together = (table: Choice['table'], label: string, detail: string): Table => ({
     choice: { table, classCode: undefined },
     label,

@@ -51,7 +51,10 @@ export function RankCard({ driver }: { driver: Profile }): ReactElement {
               : eventsTowardsRank(t, ranks)}
           </Text>
         </Figure>
-        <Figure label={joinFacts([t('home.rating'), driver.ratingProvisional && t('pace.provisional')])} onPress={() => explain('rating')}>
+        <Figure
+          label={joinFacts([t('home.rating'), driver.ratingProvisional && t('pace.provisional')])}
+          onPress={() => explain('rating')}
+        >
           <Text size={rank ? 40 : 28} bold style={styles.number}>
             {formatRating(rating)}
           </Text>

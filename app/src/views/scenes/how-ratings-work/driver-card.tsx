@@ -17,7 +17,11 @@ export function DriverCard(props: { driverId: string; about: Measure }): ReactEl
   return props.about === 'pace' ? <OwnPace driver={driver} /> : <OwnRating driver={driver} />;
 }
 
-function OwnRating({ driver: { name, ratingProvisional } }: { driver: Profile }): ReactElement | null {
+function OwnRating({
+  driver: { name, ratingProvisional },
+}: {
+  driver: Profile;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (!ratingProvisional) return null;
   return (

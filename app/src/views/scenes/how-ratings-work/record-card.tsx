@@ -60,7 +60,10 @@ function Record({ record }: { record: RatingRecord }): ReactElement {
           t('howRatingsWork.record.won'),
         ]}
         rows={calibration.map(row => ({
-          label: t('howRatingsWork.record.tenth', { from: row.tenth * 10, to: row.tenth * 10 + 10 }),
+          label: t('howRatingsWork.record.tenth', {
+            from: row.tenth * 10,
+            to: row.tenth * 10 + 10,
+          }),
           note: among(row.pairs),
           shares: [row.foretold, row.happened],
         }))}

@@ -65,7 +65,9 @@ export function RankingFilters({ filter, onChange, ranking, children }: Props): 
           icon="information-circle-outline"
           color="link"
           label={t('titles.HowRatingsWork')}
-          onPress={() => navigation.navigate('HowRatingsWork', by === 'pace' ? { about: by } : undefined)}
+          onPress={() =>
+            navigation.navigate('HowRatingsWork', by === 'pace' ? { about: by } : undefined)
+          }
         />
       </View>
       <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.hairline }]}>

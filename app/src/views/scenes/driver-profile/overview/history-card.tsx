@@ -53,7 +53,10 @@ export function HistoryCard({ profile, openResult }: SectionProps): ReactElement
   );
 }
 
-function PaceFacts({ profile, openResult }: Omit<SectionProps, 'showResults'>): ReactElement | null {
+function PaceFacts({
+  profile,
+  openResult,
+}: Omit<SectionProps, 'showResults'>): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { pace, paceRecord } = profile;

@@ -27,7 +27,7 @@ export function Overview(props: SectionProps): ReactElement {
       <Titles {...props} />
       <HistoryCard {...props} />
       <Later>
-<UpcomingCard {...props} />
+        <UpcomingCard {...props} />
         {results.length > 0 && (
           <Card title={t('profile.latestResults')}>
             {results.slice(0, LATEST).map(result => (

@@ -51,7 +51,8 @@ export function RankCard({ profile, openResult }: SectionProps): ReactElement {
       {clubs.map(({ club, by, ...place }) =>
         rankRow(club, place, { club, by }, t(`profile.ranks.club.${by}`)),
       )}
-      {regional && rankRow(regional.region, regional, { region: regional.region }, t('profile.ranks.home'))}
+      {regional &&
+        rankRow(regional.region, regional, { region: regional.region }, t('profile.ranks.home'))}
       {inClass &&
         rankRow(t('profile.ranks.class', inClass), inClass, { classCode: inClass.classCode })}
       {lapsesOn && differenceInCalendarDays(parseISO(lapsesOn), new Date()) <= WARNING_DAYS && (
