@@ -14,7 +14,7 @@ export const backtestSchema = z.object({
   until: z.int().nullable().describe('The last.'),
   pairs: z.int().describe('Pairs of finishers in one class.'),
   correct: z.int().describe('Those in which the higher rated finished ahead.'),
-  accuracy: share.nullable(),
+  accuracy: z.number().nullable(),
   onPax: z
     .array(z.object({ pairing: z.enum(PAIRINGS), pairs: z.int(), rating: share, pace: share }))
     .describe('How often each measure foretold who would be ahead on PAX time.'),
