@@ -5,7 +5,7 @@ import { giveWay } from '../pacer';
 import { missingIndexes } from '../scoring/missing-indexes';
 import { scoreEvent } from '../scoring/score-event';
 import type { ParsedClass } from '../sport/parsed-event';
-import type { ScoredEvent } from '../sport/scored-event';
+import type { IndexLookup, ScoredEvent } from '../sport/scored-event';
 import type { ResultEdit } from '../sport/result-edit';
 import {
   type EventSheets,
@@ -15,7 +15,7 @@ import {
 } from '../store/class-sheets';
 import type { ResultStore } from '../store/result-store';
 import { indexLookup } from '../store/season-index';
-import { type EventRecord, storeEvent } from '../store/store-event';
+import { type EventRecord, storeEvents } from '../store/store-event';
 import { applyEdits } from './apply-edits';
 import { numberResults, withdrawnFrom } from './number-results';
 import { placeAgain } from './place-again';
@@ -29,29 +29,34 @@ export interface Revision {
   edits: readonly ResultEdit[];
 }
 
-async function scored(
-  db: Database,
-  { date }: EventRecord,
-  classes: readonly ParsedClass[],
-): Promise<ScoredEvent> {
-  const season = seasonOf(date);
-  const event = scoreEvent(classes, await indexLookup(db, season));
-  return { ...event, warnings: [...event.warnings, ...missingIndexes(event.classes, season)] };
+/** An edition of an event, with its classes as the file printed them. */
+export interface Printing {
+  record: EventRecord;
+  classes: readonly ParsedClass[];
 }
 
-async function scoredWithEdits(
-  db: Database,
+function scored({ record, classes }: Printing, indexOf: IndexLookup): ScoredEvent {
+  const event = scoreEvent(classes, indexOf);
+  const lacking = missingIndexes(event.classes, seasonOf(record.date));
+  return { ...event, warnings: [...event.warnings, ...lacking] };
+}
+
+function scoredWithEdits(
   record: EventRecord,
   { printed, edits }: Revision,
-): Promise<ScoredEvent> {
+  indexOf: IndexLookup,
+): ScoredEvent {
   const edited = applyEdits(printed, edits);
-  const shown = placeAgain(edited, printed, await indexLookup(db, seasonOf(record.date)));
-  const { classes, warnings } = await scored(db, record, shown);
-  const lost = [
-    ...new Set(edited.unused.map(edit => formatResultId(record.id, edit.resultNumber))),
-  ];
-  const notices = lost.map(id => `Result ${id} was corrected, but is no longer in the event.`);
+  const shown = placeAgain(edited, printed, indexOf);
+  const { classes, warnings } = scored({ record, classes: shown }, indexOf);
+  const lost = new Set(edited.unused.map(edit => formatResultId(record.id, edit.resultNumber)));
+  const notices = [...lost].map(id => `Result ${id} was corrected, but is no longer in the event.`);
   return { classes, warnings: [...notices, ...warnings] };
+}
+
+function keepUnshown(tx: Database, eventId: number, revision: Revision): Promise<void> {
+  const { before, printed, edits } = revision;
+  return writeUnshown(tx, eventId, edits.length ? printed : null, withdrawnFrom(printed, before));
 }
 
 /** New classes against an edition that is stored, or null where there is none. */
@@ -66,14 +71,15 @@ async function revisionOf(
   return { before, printed: numberResults(classes, before), edits: await readEdits(db, stored.id) };
 }
 
-/** What saving these classes over the edition in `stored` would show. It writes nothing. */
+/** What saving these classes over the edition in `record` would show. It writes nothing. */
 export async function previewEvent(
   db: Database,
-  stored: EventRecord,
+  record: EventRecord,
   classes: readonly ParsedClass[],
 ): Promise<ScoredEvent> {
-  const revision = await revisionOf(db, stored, classes);
-  return revision ? scoredWithEdits(db, stored, revision) : scored(db, stored, classes);
+  const revision = await revisionOf(db, record, classes);
+  const indexOf = await indexLookup(db, seasonOf(record.date));
+  return revision ? scoredWithEdits(record, revision, indexOf) : scored({ record, classes }, indexOf);
 }
 
 /** Stores a later edition of an event: what was printed, with the edits laid over it. */
@@ -83,33 +89,51 @@ export async function saveRevision(
   revision: Revision,
   alsoWrite?: AlsoWrite,
 ): Promise<string[]> {
-  const { before, printed, edits } = revision;
-  const { classes, warnings } = await scoredWithEdits(store.db, record, revision);
-  await storeEvent(store, record, classes, async tx => {
-    await writeUnshown(
-      tx,
-      record.id,
-      edits.length ? printed : null,
-      withdrawnFrom(printed, before),
-    );
+  const indexOf = await indexLookup(store.db, seasonOf(record.date));
+  const { classes, warnings } = scoredWithEdits(record, revision, indexOf);
+  await storeEvents(store, [{ record, classes }], async tx => {
+    await keepUnshown(tx, record.id, revision);
     await alsoWrite?.(tx);
   });
   return warnings;
 }
 
 /**
- * Stores an edition of an event from its classes as the file printed them, and returns warnings.
- * Results keep their IDs and their edits. `alsoWrite` runs last in the same transaction.
+ * Stores an edition of each of some events, and returns the warnings of each. Results keep their
+ * IDs and their edits. `alsoWrite` runs last in the same transaction.
  */
+export async function saveEvents(
+  store: ResultStore,
+  printings: readonly Printing[],
+  alsoWrite?: AlsoWrite,
+): Promise<string[][]> {
+  const indexes = new Map<number, IndexLookup>();
+  const editions: (ScoredEvent & { record: EventRecord; revision: Revision | null })[] = [];
+  for (const printing of printings) {
+    const { record, classes } = printing;
+    const season = seasonOf(record.date);
+    const indexOf = indexes.get(season) ?? (await indexLookup(store.db, season));
+    indexes.set(season, indexOf);
+    const revision = await revisionOf(store.db, { ...record, edition: record.edition - 1 }, classes);
+    const event = revision ? scoredWithEdits(record, revision, indexOf) : scored(printing, indexOf);
+    editions.push({ ...event, record, revision });
+    await giveWay();
+  }
+  await storeEvents(store, editions, async tx => {
+    for (const { record, revision } of editions) {
+      if (revision) await keepUnshown(tx, record.id, revision);
+    }
+    await alsoWrite?.(tx);
+  });
+  return editions.map(({ warnings }) => warnings);
+}
+
 export async function saveEvent(
   store: ResultStore,
   record: EventRecord,
   classes: readonly ParsedClass[],
   alsoWrite?: AlsoWrite,
 ): Promise<string[]> {
-  const revision = await revisionOf(store.db, { ...record, edition: record.edition - 1 }, classes);
-  if (revision) return saveRevision(store, record, revision, alsoWrite);
-  const first = await scored(store.db, record, classes);
-  await storeEvent(store, record, first.classes, alsoWrite);
-  return first.warnings;
+  const [warnings] = await saveEvents(store, [{ record, classes }], alsoWrite);
+  return warnings!;
 }

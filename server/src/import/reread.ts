@@ -3,10 +3,12 @@ import type { ParsedClass } from '../sport/parsed-event';
 import { type Answers, OpenQuestions, questionSchema } from '../sport/question';
 import { FileRefusal } from '../sport/refusal';
 import { eventDetails } from './event-details';
-import { type ImportServices, settleDraft } from './import-batch';
+import type { ImportServices } from './import-batch';
 import { readOriginal, stands } from './originals';
+import { applyDrafts } from './plan/apply-drafts';
 import { Calendar } from './plan/calendar';
-import { type Draft, isChanged } from './plan/draft';
+import { describeDrafts } from './plan/changes';
+import type { Draft } from './plan/draft';
 import { fingerprintOf, sameResults } from './plan/overlap';
 import { withPages } from './plan/parts';
 import { sameDetails } from './plan/titles';
@@ -82,9 +84,12 @@ export function rereadEvent(
     const nothing = { name, date, message: null, changes: [], warnings: [], questions: [] };
     try {
       const read = await redraft(store.db, draft, answers);
-      const { changes, warnings } = await settleDraft(store, draft, apply ? clock.now() : null);
-      if (!isChanged(draft)) return { ...nothing, outcome: 'unchanged' };
-      return { ...nothing, outcome: 'replaced', changes, warnings: [...read, ...warnings] };
+      const notes = await (apply
+        ? applyDrafts(store, [draft], clock.now())
+        : describeDrafts(store.db, [draft]));
+      const noted = notes.get(draft);
+      if (!noted) return { ...nothing, outcome: 'unchanged' };
+      return { ...nothing, ...noted, outcome: 'replaced', warnings: [...read, ...noted.warnings] };
     } catch (error) {
       if (!(error instanceof FileRefusal)) throw error;
       const questions = error instanceof OpenQuestions ? [...error.questions] : [];

@@ -18,26 +18,41 @@ export async function readRevision(db: Database): Promise<Revision> {
   return (await revisionRow(db, 1)) ?? { written: 0, published: 0 };
 }
 
-export async function nextRevision(tx: Database): Promise<number> {
+/** Takes `count` revisions, and returns the last of them. */
+export async function nextRevision(tx: Database, count = 1): Promise<number> {
   const [row] = await tx
     .insert(archiveRevision)
-    .values({ id: 1, written: 1, published: 0 })
+    .values({ id: 1, written: count, published: 0 })
     .onConflictDoUpdate({
       target: archiveRevision.id,
-      set: { written: sql`${archiveRevision.written} + 1` },
+      set: { written: sql`${archiveRevision.written} + ${count}` },
     })
     .returning();
   return row!.written;
 }
 
-/** Notes a change for the next publication, and returns the revision to stamp its rows with. */
+export interface Change {
+  signatureIds: Iterable<number>;
+  outdatedEventId: number | null;
+}
+
+/** Notes changes for the next publication, and returns the revisions to stamp their rows with. */
+export async function recordChanges(tx: Database, changes: readonly Change[]): Promise<number[]> {
+  const before = (await nextRevision(tx, changes.length)) - changes.length;
+  const rows = changes.map(({ signatureIds, outdatedEventId }, at) => ({
+    revision: before + at + 1,
+    signatureIds: [...new Set(signatureIds)].filter(id => id > 0),
+    outdatedEventId,
+  }));
+  await tx.insert(unpublishedChanges).values(rows);
+  return rows.map(({ revision }) => revision);
+}
+
 export async function recordChange(
   tx: Database,
   signatureIds: Iterable<number>,
   outdatedEventId: number | null = null,
 ): Promise<number> {
-  const revision = await nextRevision(tx);
-  const named = [...new Set(signatureIds)].filter(id => id > 0);
-  await tx.insert(unpublishedChanges).values({ revision, signatureIds: named, outdatedEventId });
-  return revision;
+  const [revision] = await recordChanges(tx, [{ signatureIds, outdatedEventId }]);
+  return revision!;
 }

@@ -5,7 +5,7 @@ import { classSheets } from '../db/schema/class-sheets';
 import { events } from '../db/schema/events';
 import { labels } from '../db/schema/labels';
 import { signatures } from '../db/schema/signatures';
-import { namesNobody } from '../sport/driver';
+import { namesNobody, type Signature } from '../sport/driver';
 import type { ScoredClass } from '../sport/scored-event';
 import { packSheet, type SheetEntry } from './class-sheets';
 import { type ResultStore, NO_SIGNATURE } from './result-store';
@@ -13,7 +13,7 @@ import { lineUpResults } from './line-up-results';
 import { type Lineup, packIds, packLineup } from './lineup';
 import type { LoadedEvent } from './loaded-event';
 import { giveWay } from '../pacer';
-import { recordChange } from './revisions';
+import { type Change, recordChange, recordChanges } from './revisions';
 
 export type EventRow = typeof events.$inferSelect;
 export type EventRecord = Omit<
@@ -31,55 +31,74 @@ function carriedOver(lineup: Lineup, previous: LoadedEvent | undefined): Int32Ar
   return lineup.signature.map(signatureId => driverOf.get(signatureId) ?? 0);
 }
 
-/** Writes a new edition of an event, whole or not at all. */
-export async function storeEvent(
-  store: ResultStore,
-  record: EventRecord,
-  scored: readonly ScoredClass[],
-  alsoWrite?: (tx: Database) => Promise<unknown>,
-): Promise<void> {
+export interface Edition {
+  record: EventRecord;
+  classes: readonly ScoredClass[];
+}
+
+interface PackedEdition extends Change {
+  row: Omit<EventRow, 'revision'>;
+  sheets: (typeof classSheets.$inferSelect)[];
+}
+
+function packEdition(
+  { record, classes: scored }: Edition,
+  previous: LoadedEvent | undefined,
+  ids: Parameters<typeof lineUpResults>[1],
+): PackedEdition {
   const classes = scored.filter(({ results }) => results.length);
-  const newLabels = store.labels.draft();
-  const newSignatures = (await store.catchUpSignatures()).draft();
-  const lineup = lineUpResults(classes, {
-    label: newLabels.idOf,
-    signature: ({ name, town, region, memberNumber }) =>
-      newSignatures.idOf(
-        !namesNobody(name)
-          ? {
-              id: 0,
-              name,
-              town: town ?? '',
-              region: region ?? '',
-              memberNumber: memberNumber ?? '',
-            }
-          : NO_SIGNATURE,
-      ),
-  });
-  await giveWay();
-  const previous = store.events.get(record.id);
-  const sheets = classes.map(({ results, ...heading }, index) => ({
-    eventId: record.id,
-    edition: record.edition,
-    firstRow: lineup.classEnd[index - 1] ?? 0,
-    sheet: packSheet({ ...heading, entries: results.map(({ printed }) => printed) }),
-  }));
+  const lineup = lineUpResults(classes, ids);
   const resultNumbers = Int32Array.from(
     classes.flatMap(({ results }) => results.map(({ printed }): SheetEntry => printed)),
     (entry, row) => entry.resultNumber ?? row,
   );
-  const packed = {
-    resultNumbers: resultNumbers.every((number, row) => number === row)
-      ? ''
-      : packIds(resultNumbers),
-    lineup: packLineup(lineup),
-    driverIds: packIds(carriedOver(lineup, previous)),
+  return {
+    signatureIds: [...lineup.signature, ...(previous?.lineup.signature ?? [])],
+    outdatedEventId: record.edition > 1 ? record.id : null,
+    row: {
+      ...record,
+      resultNumbers: resultNumbers.every((number, row) => number === row)
+        ? ''
+        : packIds(resultNumbers),
+      lineup: packLineup(lineup),
+      driverIds: packIds(carriedOver(lineup, previous)),
+      deleted: false,
+    },
+    sheets: classes.map(({ results, ...heading }, index) => ({
+      eventId: record.id,
+      edition: record.edition,
+      firstRow: lineup.classEnd[index - 1] ?? 0,
+      sheet: packSheet({ ...heading, entries: results.map(({ printed }) => printed) }),
+    })),
   };
+}
 
-  await giveWay();
+function signatureOf({ name, town, region, memberNumber }: SheetEntry): Signature {
+  if (namesNobody(name)) return NO_SIGNATURE;
+  return { id: 0, name, town: town ?? '', region: region ?? '', memberNumber: memberNumber ?? '' };
+}
+
+/** Writes a new edition of each of some events, all or none, in as few queries as one takes. */
+export async function storeEvents(
+  store: ResultStore,
+  editions: readonly Edition[],
+  alsoWrite?: (tx: Database) => Promise<unknown>,
+): Promise<void> {
+  const newLabels = store.labels.draft();
+  const newSignatures = (await store.catchUpSignatures()).draft();
+  const packed: PackedEdition[] = [];
+  for (const edition of editions) {
+    packed.push(
+      packEdition(edition, store.events.get(edition.record.id), {
+        label: newLabels.idOf,
+        signature: entry => newSignatures.idOf(signatureOf(entry)),
+      }),
+    );
+    await giveWay();
+  }
+
   await store.db.transaction(async tx => {
-    const touched = [...lineup.signature, ...(previous?.lineup.signature ?? [])];
-    const revision = await recordChange(tx, touched, record.edition > 1 ? record.id : null);
+    const revisions = await recordChanges(tx, packed);
     if (newLabels.added.length) {
       const rows = newLabels.added.map(({ id, value }) => ({ id, text: value }));
       await tx.insert(labels).select(bulkRows(labels, rows));
@@ -88,9 +107,13 @@ export async function storeEvent(
       const rows = newSignatures.added.map(({ id, value }) => ({ ...value, id }));
       await tx.insert(signatures).select(bulkRows(signatures, rows));
     }
-    const row = { ...record, ...packed, deleted: false, revision };
-    if (record.edition === 1) await tx.insert(events).values(row);
-    else await tx.update(events).set(row).where(eq(events.id, record.id));
+    const rows = packed.map(({ row }, at) => ({ ...row, revision: revisions[at]! }));
+    const added = rows.filter(({ edition }) => edition === 1);
+    if (added.length) await tx.insert(events).values(added);
+    for (const row of rows.filter(({ edition }) => edition > 1)) {
+      await tx.update(events).set(row).where(eq(events.id, row.id));
+    }
+    const sheets = packed.flatMap(edition => edition.sheets);
     await tx.insert(classSheets).select(bulkRows(classSheets, sheets));
     await alsoWrite?.(tx);
   });

@@ -1,7 +1,11 @@
 import { formatTime } from '@autocross/rules/time';
+import { previewEvent, type Printing } from '../../corrections/save-event';
+import type { Database } from '../../db/database';
+import { giveWay } from '../../pacer';
 import type { EventDetails } from '../../sport/event';
 import { hasTimes } from '../../sport/parsed-event';
-import type { ScoredClass, ScoredResult } from '../../sport/scored-event';
+import type { ScoredClass, ScoredEvent, ScoredResult } from '../../sport/scored-event';
+import { type Draft, isChanged } from './draft';
 import { entrantKey } from './overlap';
 
 const MOST_CHANGES = 200;
@@ -17,10 +21,7 @@ const DETAILS: Record<keyof EventDetails, string> = {
   status: 'Status',
 };
 
-interface ShownEvent {
-  record: EventDetails;
-  classes: readonly ScoredClass[];
-}
+type ShownEvent = ScoredEvent & { record: EventDetails };
 
 interface Row {
   who: string;
@@ -62,7 +63,7 @@ function changeOf(before: ScoredResult | undefined, after: ScoredResult): string
 }
 
 /** What differs between two editions of an event, a line each. */
-export function changesBetween(before: ShownEvent, after: ShownEvent): string[] {
+function changesBetween(before: ShownEvent, after: ShownEvent): string[] {
   const changes = Object.entries(DETAILS).flatMap(([key, label]) => {
     const [was, is] = [before, after].map(({ record }) => record[key as keyof EventDetails]);
     return was === is ? [] : `${label}: ${was === '' ? 'none' : was} becomes ${is}`;
@@ -75,4 +76,28 @@ export function changesBetween(before: ShownEvent, after: ShownEvent): string[] 
   for (const [key, { who }] of had) if (!has.has(key)) changes.push(`${who}: removed`);
   const more = changes.length - MOST_CHANGES;
   return more > 0 ? [...changes.slice(0, MOST_CHANGES), `${more} more changes`] : changes;
+}
+
+/** What comes of an event as a whole. */
+export interface EventNotes {
+  changes: string[];
+  warnings: string[];
+}
+
+/** For each draft that changes its event, as readers would see it: with the operator's edits. */
+export async function describeDrafts(
+  db: Database,
+  drafts: readonly Draft[],
+): Promise<Map<Draft, EventNotes>> {
+  const notes = new Map<Draft, EventNotes>();
+  const shown = async ({ record, classes }: Printing): Promise<ShownEvent> => {
+    await giveWay();
+    return { ...(await previewEvent(db, record, classes)), record };
+  };
+  for (const draft of drafts.filter(isChanged)) {
+    const after = await shown(draft);
+    const changes = draft.stored ? changesBetween(await shown(draft.stored), after) : [];
+    notes.set(draft, { changes, warnings: after.warnings });
+  }
+  return notes;
 }

@@ -27,15 +27,12 @@ export interface Source extends Omit<Original, 'id' | 'eventId' | 'importedAt'> 
   lessons?: HeaderAnswer[];
 }
 
-export interface Edition {
+/** An event as a batch's files would leave it. A new one has no ID until the plan is whole. */
+export interface Draft {
   record: EventRecord;
   classes: ParsedClass[];
-}
-
-/** An event as a batch's files would leave it. A new one has no ID until the plan is whole. */
-export interface Draft extends Edition {
   /** As it is now, unless it is new or deleted. */
-  stored?: Edition;
+  stored?: Pick<Draft, 'record' | 'classes'>;
   /** Its files as they are now. */
   kept: Original[];
   sources: Source[];

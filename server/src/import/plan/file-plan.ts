@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { OpenQuestions, questionSchema } from '../../sport/question';
 import { soundsLikePractice } from '../../sport/given-details';
 import { stands } from '../originals';
+import type { EventNotes } from './changes';
 import { type Draft, isChanged, labelOf } from './draft';
 import { entriesOf } from './overlap';
 import { EventDoubt } from './place-file';
@@ -34,9 +35,6 @@ export const filePlanSchema = z
   .meta({ id: 'FilePlan' });
 
 export type FilePlan = z.infer<typeof filePlanSchema>;
-
-/** What comes of an event as a whole. It is told once, with the last file that stands. */
-export type EventNotes = Pick<FilePlan, 'changes' | 'warnings'>;
 
 function whyLeftOut(reason: LeftOut, draft: Draft): string[] {
   const { id, status } = draft.record;

@@ -1,0 +1,84 @@
+import { isDeepStrictEqual } from 'node:util';
+import { eq, sql } from 'drizzle-orm';
+import { saveEvents } from '../../corrections/save-event';
+import type { Database } from '../../db/database';
+import { headerAnswers } from '../../db/schema/header-answers';
+import { originals } from '../../db/schema/originals';
+import type { ResultStore } from '../../store/result-store';
+import { describeDrafts, type EventNotes } from './changes';
+import { type Draft, isChanged } from './draft';
+import { entriesOf } from './overlap';
+
+/** The embedded database answers nobody during a transaction, so one takes about a championship. */
+const RESULTS_AT_ONCE = 2000;
+/** What takes as long to store as one result. */
+const BYTES_PER_RESULT = 2000;
+
+type Write = (tx: Database) => Promise<unknown>;
+
+/** Small events share a transaction, since most of the cost of one is its queries. */
+function inGroups(drafts: readonly Draft[]): Draft[][] {
+  const groups: Draft[][] = [];
+  let room = 0;
+  for (const draft of drafts) {
+    const bytes = draft.sources.reduce((sum, { id, size }) => sum + (id ? 0 : size), 0);
+    const weight = entriesOf(draft.classes).length + bytes / BYTES_PER_RESULT;
+    if (weight > room) {
+      groups.push([]);
+      room = RESULTS_AT_ONCE;
+    }
+    groups.at(-1)!.push(draft);
+    room -= weight;
+  }
+  return groups;
+}
+
+async function writesOfFiles(drafts: readonly Draft[], importedAt: Date): Promise<Write[]> {
+  const writes: Write[] = [];
+  const added: (typeof originals.$inferInsert)[] = [];
+  for (const { record, sources, kept } of drafts) {
+    for (const { id, arrival, lessons, ...file } of sources) {
+      const original = kept.find(other => other.id === id);
+      if (!original) {
+        added.push({ ...file, eventId: record.id, importedAt, packed: await arrival!.upload.pack() });
+      } else if (!isDeepStrictEqual(original, { ...original, ...file })) {
+        writes.push(tx => tx.update(originals).set(file).where(eq(originals.id, original.id)));
+      }
+      if (lessons?.length) {
+        const target = [headerAnswers.headerKey, headerAnswers.questionId];
+        const relearn = { target, set: { answer: sql`excluded.answer` } };
+        writes.push(tx => tx.insert(headerAnswers).values(lessons).onConflictDoUpdate(relearn));
+      }
+    }
+  }
+  if (added.length) writes.push(tx => tx.insert(originals).values(added));
+  return writes;
+}
+
+/** Stores events with their files and answers, each whole or not at all. */
+export async function applyDrafts(
+  store: ResultStore,
+  drafts: readonly Draft[],
+  now: Date,
+  onStored?: (count: number) => void,
+): Promise<Map<Draft, EventNotes>> {
+  const notes = await describeDrafts(store.db, drafts.filter(({ stored }) => stored));
+  for (const group of inGroups(drafts)) {
+    const writes = await writesOfFiles(group, now);
+    const keepFiles: Write = async tx => {
+      for (const write of writes) await write(tx);
+    };
+    const changed = group.filter(isChanged);
+    if (changed.length) {
+      const printings = changed.map(({ record, classes }) => ({
+        record: { ...record, edition: record.edition + 1 },
+        classes,
+      }));
+      const warnings = await saveEvents(store, printings, keepFiles);
+      changed.forEach((draft, at) => notes.set(draft, { changes: [], ...notes.get(draft), warnings: warnings[at]! }));
+      await store.catchUp();
+    } else if (writes.length) await store.db.transaction(keepFiles);
+    onStored?.(group.length);
+  }
+  return notes;
+}
