@@ -79,7 +79,9 @@ export async function previewEvent(
 ): Promise<ScoredEvent> {
   const revision = await revisionOf(db, record, classes);
   const indexOf = await indexLookup(db, seasonOf(record.date));
-  return revision ? scoredWithEdits(record, revision, indexOf) : scored({ record, classes }, indexOf);
+  return revision
+    ? scoredWithEdits(record, revision, indexOf)
+    : scored({ record, classes }, indexOf);
 }
 
 /** Stores a later edition of an event: what was printed, with the edits laid over it. */
@@ -114,7 +116,11 @@ export async function saveEvents(
     const season = seasonOf(record.date);
     const indexOf = indexes.get(season) ?? (await indexLookup(store.db, season));
     indexes.set(season, indexOf);
-    const revision = await revisionOf(store.db, { ...record, edition: record.edition - 1 }, classes);
+    const revision = await revisionOf(
+      store.db,
+      { ...record, edition: record.edition - 1 },
+      classes,
+    );
     const event = revision ? scoredWithEdits(record, revision, indexOf) : scored(printing, indexOf);
     editions.push({ ...event, record, revision });
     await giveWay();

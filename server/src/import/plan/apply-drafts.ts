@@ -40,7 +40,12 @@ async function writesOfFiles(drafts: readonly Draft[], importedAt: Date): Promis
     for (const { id, arrival, lessons, ...file } of sources) {
       const original = kept.find(other => other.id === id);
       if (!original) {
-        added.push({ ...file, eventId: record.id, importedAt, packed: await arrival!.upload.pack() });
+        added.push({
+          ...file,
+          eventId: record.id,
+          importedAt,
+          packed: await arrival!.upload.pack(),
+        });
       } else if (!isDeepStrictEqual(original, { ...original, ...file })) {
         writes.push(tx => tx.update(originals).set(file).where(eq(originals.id, original.id)));
       }
@@ -62,7 +67,10 @@ export async function applyDrafts(
   now: Date,
   onStored?: (count: number) => void,
 ): Promise<Map<Draft, EventNotes>> {
-  const notes = await describeDrafts(store.db, drafts.filter(({ stored }) => stored));
+  const notes = await describeDrafts(
+    store.db,
+    drafts.filter(({ stored }) => stored),
+  );
   for (const group of inGroups(drafts)) {
     const writes = await writesOfFiles(group, now);
     const keepFiles: Write = async tx => {
@@ -75,7 +83,9 @@ export async function applyDrafts(
         classes,
       }));
       const warnings = await saveEvents(store, printings, keepFiles);
-      changed.forEach((draft, at) => notes.set(draft, { changes: [], ...notes.get(draft), warnings: warnings[at]! }));
+      changed.forEach((draft, at) =>
+        notes.set(draft, { changes: [], ...notes.get(draft), warnings: warnings[at]! }),
+      );
       await store.catchUp();
     } else if (writes.length) await store.db.transaction(keepFiles);
     onStored?.(group.length);

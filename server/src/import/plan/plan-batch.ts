@@ -8,11 +8,11 @@ import type { Services } from '../../services';
 import type { Batch } from '../batch';
 import { dateOfFile } from '../event-details';
 import { isNamedBy } from '../file-name';
-import { listOriginals, type Original, stands } from '../originals';
+import { listOriginals, type Original } from '../originals';
 import { type Reading, Upload } from '../upload';
 import { arrive } from './arrive';
 import { Calendar } from './calendar';
-import type { Arrival, Draft } from './draft';
+import { type Arrival, type Draft, isChanged } from './draft';
 import { type Instructions, type Word, wordsFor } from './instructions';
 import { overlapOf } from './overlap';
 import { EventDoubt, placeFile, type Placing } from './place-file';
@@ -157,9 +157,8 @@ export async function planBatch(
   if (instructions.date && holdsSeveralEvents(steps)) steps = await place(true);
 
   for (const { stopped } of steps) {
-    const doubted = stopped instanceof EventDoubt ? stopped.draft : undefined;
     // Otherwise whichever file came first would be published while the question is open.
-    if (doubted?.sources.some(source => stands(source) && !source.id)) doubted.waiting = true;
+    if (stopped instanceof EventDoubt && isChanged(stopped.draft)) stopped.draft.waiting = true;
   }
   let lastId = store.lastEventId;
   for (const draft of draftsOf(steps)) {
