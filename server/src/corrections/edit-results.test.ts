@@ -83,7 +83,7 @@ describe('an edit', () => {
   it("keeps the club's own number of trophies, its index and its tie-break", async () => {
     const sheet = `Class,Pos,Trophy,Driver,Total,PAX Time
       AS,1,T,Ann Lee,40.000,36.000\nAS,2,T,Bo Ray,41.000,36.900\nAS,3,T,Cy Dunn,41.000,36.900
-      AS,4,,Di Fox,43.000,38.700`;
+      AS,4,,Di Fox,43.000,38.700\nAS,5,T,Ed Gale,44.000,39.600`;
     const { eventId } = await ok(
       upload(server, 'marked.csv', sheet, { date: '2025-06-01', status: 'final' }),
     );
@@ -94,6 +94,7 @@ describe('an edit', () => {
       '2T Ann Lee 40',
       '3T Bo Ray 41',
       '4 Cy Dunn 41',
+      '5T Ed Gale 44',
     ]);
   });
 

@@ -3,19 +3,27 @@ import type { IndexLookup, ScoredClass } from '../sport/scored-event';
 import type { NumberedEntry, NumberedSheet } from '../store/class-sheets';
 import type { Edited } from './apply-edits';
 
-/** The places that the file gave trophies to keep them. A new class follows the usual rule. */
-function trophyPlaces(printed: readonly NumberedSheet[], { code, results }: ScoredClass): number[] {
+type TrophyRule = (entry: NumberedEntry, position: number) => boolean;
+
+/**
+ * The trophies that run unbroken from first place stay with those places. One further down was for
+ * something else, and stays with its driver. A new class follows the usual rule.
+ */
+function trophyRule(printed: readonly NumberedSheet[], { code, results }: ScoredClass): TrophyRule {
   const entries = printed.find(sheet => sheet.code === code)?.entries;
-  if (!entries) return results.flatMap((_, at) => (at < results.length / 3 ? at + 1 : []));
-  return entries
-    .toSorted((a, b) => (a.position ?? entries.length) - (b.position ?? entries.length))
-    .flatMap(({ trophy }, at) => (trophy ? at + 1 : []));
+  if (!entries) return (_, position) => position <= Math.ceil(results.length / 3);
+  const inOrder = entries.toSorted(
+    (a, b) => (a.position ?? Infinity) - (b.position ?? Infinity) || 0,
+  );
+  const places = [...inOrder, null].findIndex(entry => !entry?.trophy);
+  const awarded = inOrder.slice(places).flatMap(entry => (entry.trophy ? entry.resultNumber : []));
+  return ({ resultNumber }, position) => position <= places || awarded.includes(resultNumber);
 }
 
 function placedEntries(
   scored: ScoredClass,
   { entries }: NumberedSheet,
-  trophies: readonly number[] | null,
+  earns: TrophyRule | null,
 ): NumberedEntry[] {
   const placeOf = new Map(
     scored.results.map(({ printed, position }) => [
@@ -32,7 +40,7 @@ function placedEntries(
   return entries.map(entry => {
     const onTime = placeOf.get(entry.resultNumber) ?? null;
     const position = onTime && onTime + entries.filter(other => wonTie(other, entry)).length;
-    const trophy = trophies && trophies.includes(position ?? 0);
+    const trophy = earns && position !== null && earns(entry, position);
     return { ...entry, position, trophy };
   });
 }
@@ -56,7 +64,7 @@ export function placeAgain(
   return scoreEvent(unplaced, indexOf).classes.map((scored, at) => {
     const sheet = sheets[at]!;
     if (!unsettled.has(sheet.code)) return sheet;
-    const trophies = marksTrophies ? trophyPlaces(printed, scored) : null;
-    return { ...sheet, entries: placedEntries(scored, sheet, trophies) };
+    const earns = marksTrophies ? trophyRule(printed, scored) : null;
+    return { ...sheet, entries: placedEntries(scored, sheet, earns) };
   });
 }
