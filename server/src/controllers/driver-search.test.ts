@@ -90,7 +90,7 @@ describe('GET /rankings', () => {
     expect(items.map(({ place }) => place)).toEqual([1, 2, 3, 4]);
     expect(items[0].rank).toBeGreaterThan(1);
     expect(await get('/rankings/filters?class=BS')).toEqual({
-      clubs: [],
+      clubs: [{ value: 'Lakeside Region', count: 64 }],
       regions: [{ value: 'Lakeside Region', count: 4 }],
       classes: [
         { value: 'AS', count: 60 },
