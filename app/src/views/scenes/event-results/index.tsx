@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refreshResults, useClassResults, useEvent } from '~/hooks/use-events';
 import { useLiveRefresh } from '~/hooks/use-live-refresh';
@@ -28,7 +28,14 @@ export function EventResultsScreen({
   const eventQuery = useEvent(eventId);
   const event = statusOf(eventQuery.error) === 404 ? undefined : eventQuery.data;
   const tables = event ? tablesOf(t, event) : [];
-  const shown = chosenTable(tables, route.params);
+  // A live page can add a class before the first, which must not change the table in view.
+  const [openedAt, setOpenedAt] = useState<string>();
+  const shown = chosenTable(tables, {
+    ...route.params,
+    classCode: route.params.classCode ?? openedAt,
+  });
+  if (!openedAt && shown?.choice.classCode && !route.params.classCode)
+    setOpenedAt(shown.choice.classCode);
   const isScheduled = event?.status === 'scheduled';
   const results = useClassResults(eventId, isScheduled ? undefined : shown?.eventClass?.code);
   const search = useTypedParam(route.params.q, q => navigation.setParams({ q }));
