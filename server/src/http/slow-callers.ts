@@ -30,5 +30,6 @@ const discarding = new Mutex();
  * full speed, so all of them share one chunk for each turn of the event loop.
  */
 export async function discardBody(request: Request): Promise<void> {
-  for await (const _chunk of request) await discarding.runExclusive(() => setImmediate());
+  const chunks = request[Symbol.asyncIterator]();
+  while (!(await chunks.next()).done) await discarding.runExclusive(() => setImmediate());
 }

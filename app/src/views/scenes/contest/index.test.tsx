@@ -64,7 +64,8 @@ test.each([
 });
 
 test('a locked contest stays on Home', async () => {
-  serve({ 'GET /contests': { items: [{ ...open, status: 'locked' }] } });
+  const rainedOut = { ...open, id: '2', status: 'locked', event: { ...open.event, name: 'Old' } };
+  serve({ 'GET /contests': { items: [rainedOut, { ...open, status: 'locked' }] } });
   await renderApp('/');
   expect(await screen.findByText('Fall Open')).toBeOnTheScreen();
   expect(screen.getByText('Locked')).toBeOnTheScreen();
