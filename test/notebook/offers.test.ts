@@ -126,3 +126,14 @@ test('deleting an event offers back none of the unsent runs that the driver saw 
   await a.sync();
   expect([...a.state.entries.values()]).toEqual([]);
 });
+
+test('a restored run stands, however slow the phone that restores it', async () => {
+  a.skewMs = -3_600_000;
+  await a.saveRun(event, { ...run, notes: 'unsent' });
+  await b.notebook.edit(deleteRecord(event.id));
+  await syncAll(b, a);
+  await restoreAll(a);
+  await b.saveEvent({ ...event, title: 'Back again' });
+  await syncAll(b, a, b);
+  expect(notes(b)).toEqual(['unsent']);
+});

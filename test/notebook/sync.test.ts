@@ -72,6 +72,13 @@ test('a refused run is marked, holds up no other, and goes once it is mended', a
   expect([a.pending, a.state.refusals.size]).toEqual([[], 0]);
 });
 
+test('a phone whose only entry is refused still hears the others', async () => {
+  await a.saveRun(event, { rawTime: 5 });
+  const added = await b.saveRun(event);
+  await syncAll(b, a);
+  expect(a.get(added.id)).toEqual(added);
+});
+
 test.each([0, 401, 403, 404, 408, 429, 500])(
   'status %i keeps the run queued, with doubling waits',
   async status => {

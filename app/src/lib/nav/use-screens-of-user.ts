@@ -1,7 +1,7 @@
-import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
+import type { NavigationContainerRefWithCurrent, NavigationState, PartialState } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ownerOf } from '~/lib/owner';
-import { noteOnExpiredSession, useExpiredSession } from '~/store/expired-session';
+import { forgetExpiredSession, useExpiredSession } from '~/store/expired-session';
 import { useSessionStore } from '~/store/session';
 import type { StackRoutes } from './routes';
 
@@ -10,13 +10,16 @@ type Container = NavigationContainerRefWithCurrent<StackRoutes>;
 function closeScreensOf(owner: string, container: Container): void {
   const screens = container.getRootState()!;
   const { key, name, params } = screens.routes.at(-1)!;
-  const hasExpired = useExpiredSession.getState()?.owner === owner;
-  noteOnExpiredSession(owner, { screens });
-  const signIn = hasExpired ? [{ name: 'SignIn', params: { reason: 'expired' } }] : [];
-  // A link that is signing someone in carries on.
-  container.resetRoot({
-    routes: [{ name: 'Tabs' }, ...(name === 'MagicLink' ? [{ key, name, params }] : signIn)],
-  });
+  const routes: PartialState<NavigationState>['routes'] = [{ name: 'Tabs' }];
+  if (name === 'MagicLink') {
+    // A link that is signing someone in carries on.
+    routes.push({ key, name, params });
+    forgetExpiredSession();
+  } else if (useExpiredSession.getState()?.owner === owner) {
+    routes.push({ name: 'SignIn', params: { reason: 'expired' } });
+    useExpiredSession.setState({ screens });
+  }
+  container.resetRoot({ routes });
 }
 
 function reopenScreensOf(owner: string, container: Container): void {

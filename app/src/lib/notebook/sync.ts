@@ -36,7 +36,7 @@ function queueOf(notebook: LocalNotebook): NotebookRecord[] {
   return [...events.filter(e => !e.deleted), ...runs, ...events.filter(e => e.deleted)];
 }
 
-/** A refused batch is halved until its first part is taken, or the record at fault stands alone. */
+/** A refusal is put down to a record only when it was sent alone. */
 async function push(
   notebook: LocalNotebook,
   server: NotebookServer,
@@ -49,8 +49,7 @@ async function push(
   } catch (error) {
     if (statusOf(error) === BEHIND) return 'behind';
     if (!REFUSALS.includes(statusOf(error))) throw error;
-    if (batch.length > 1) return push(notebook, server, batch.slice(0, batch.length >> 1));
-    refuse(notebook, batch[0]!, (error as Error).message);
+    if (batch.length === 1) refuse(notebook, batch[0]!, (error as Error).message);
     return 'refused';
   }
 }
@@ -89,11 +88,18 @@ async function pull(notebook: LocalNotebook, server: NotebookServer): Promise<vo
  */
 export async function syncOnce(notebook: LocalNotebook, server: NotebookServer): Promise<void> {
   const cursor = (): string | null => notebook.state.getState().cursor;
-  if (!cursor() || queueOf(notebook).length === 0) await pull(notebook, server);
-  for (let queue = queueOf(notebook); queue.length > 0; queue = queueOf(notebook)) {
-    const sentAt = cursor();
-    const outcome = await push(notebook, server, queue.slice(0, MAX_SYNC_RECORDS));
-    if (outcome !== 'refused') await pull(notebook, server);
+  let size = MAX_SYNC_RECORDS;
+  let hasPulled = !cursor();
+  if (hasPulled) await pull(notebook, server);
+  for (;;) {
+    const [batch, sentAt] = [queueOf(notebook).slice(0, size), cursor()];
+    if (batch.length === 0 && hasPulled) return;
+    const outcome = batch.length > 0 ? await push(notebook, server, batch) : null;
+    // Batches are halved until the record at fault stands alone, and then grow again.
+    size = outcome === 'refused' ? batch.length >> 1 || 1 : Math.min(2 * size, MAX_SYNC_RECORDS);
+    if (outcome === 'refused') continue;
+    await pull(notebook, server);
+    hasPulled = true;
     if (outcome === 'behind' && cursor() === sentAt) throw new Error('The server gave no news');
   }
 }
