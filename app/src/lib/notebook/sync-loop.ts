@@ -19,6 +19,12 @@ export class SyncLoop {
 
   /** Never rejects: the outcome is in the notebook's state. */
   sync(): Promise<void> {
+    // Only retries lengthen the wait, or opening a few screens with no signal would make it minutes.
+    this.failures = 0;
+    return this.attempt();
+  }
+
+  private attempt(): Promise<void> {
     if (this.stopped || this.notebook.state.getState().status !== 'ready') return Promise.resolve();
     this.wanted = true;
     return (this.running ??= this.run());
@@ -41,7 +47,7 @@ export class SyncLoop {
         const lastSync = error instanceof NotStoredError ? 'unstored' : 'failed';
         this.notebook.state.setState({ lastSync, turnedAway: reasonOf(error) });
         const delay = Math.min(FIRST_RETRY_MS * 2 ** this.failures++, LONGEST_RETRY_MS);
-        if (!this.stopped) this.retry = setTimeout(() => void this.sync(), delay);
+        if (!this.stopped) this.retry = setTimeout(() => void this.attempt(), delay);
       }
     }
     this.running = null;
