@@ -20,6 +20,13 @@ async function signIn(page: Page, account: { email: string; password: string }) 
   await expect(page.getByRole('button', { name: 'Add event' })).toBeVisible();
 }
 
+async function whileClosed(page: Page, happen: () => Promise<unknown>) {
+  const url = page.url();
+  await page.goto('about:blank');
+  await happen();
+  await page.goto(url);
+}
+
 test('signing out offline hides a user’s classes, and ends the session on reconnecting', async ({
   page,
   context,
@@ -57,11 +64,22 @@ test('an account deleted elsewhere is said to be gone, and is wiped', async ({
   await addOwnClass(page);
   await openTab(page, 'Notebook');
   await logRun(page);
-  await site.call('DELETE', '/account', undefined, account.token);
-  await page.reload();
+  await whileClosed(page, () => site.call('DELETE', '/account', undefined, account.token));
   await expect(seen(page, 'This account was deleted')).toBeVisible();
   await expect(field(page, 'E-mail')).toHaveValue('');
   expect(await storedText(page)).not.toMatch(new RegExp(`Points 1|CLUB|${account.email}`));
+});
+
+test('a deletion whose reply is lost still wipes the device', async ({ page, site, openAs }) => {
+  await openAs(await site.signUp(), '/notebook');
+  await logRun(page);
+  await page.goto('/account');
+  await page.route('**/api/account', route => route.fetch().then(() => route.abort()));
+  await press(page, 'Delete account');
+  await type(page, 'Type DELETE to confirm', 'DELETE');
+  await press(page, 'Delete');
+  await expect(seen(page, 'This account was deleted')).toBeVisible();
+  expect(await storedText(page)).not.toContain('Points 1');
 });
 
 test('after an expired session, another user gets none of its screens', async ({
@@ -72,8 +90,7 @@ test('after an expired session, another user gets none of its screens', async ({
   const [first, second] = [await site.signUp(), await site.signUp()];
   await openAs(first, '/notebook');
   await logRun(page);
-  await site.call('POST', '/auth/logout', {}, first.token);
-  await page.reload();
+  await whileClosed(page, () => site.call('POST', '/auth/logout', {}, first.token));
   await expect(seen(page, 'Your saved runs are kept')).toBeVisible();
   expect(await storedText(page)).not.toContain(first.email);
   await submitCredentials(page, second);

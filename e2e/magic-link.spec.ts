@@ -65,3 +65,21 @@ test('a scanner that opens the link does not spend it, and both tabs go on', asy
     await expect(tab.getByRole('button', { name: 'Add event' }).first()).toBeVisible();
   }
 });
+
+test('a pasted first link says that it dropped the password, and takes a new one', async ({
+  page,
+  site,
+}) => {
+  const account = await site.signUp();
+  await page.goto('/sign-in');
+  const link = await askForLink(page, site, account.email);
+  await press(page, 'Paste a sign-in link');
+  await type(page, 'Sign-in link', link);
+  await press(page, 'Use this link');
+  await expect(seen(page, 'Your old password no longer works')).toBeVisible();
+  await expectAccessible(page);
+  await type(page, 'New password', account.password);
+  await page.keyboard.press('Enter');
+  await expect(page).toHaveURL('/claim');
+  expect(await site.call('POST', '/auth/login', account)).toHaveProperty('token');
+});

@@ -1,4 +1,8 @@
-import type { NavigationContainerRefWithCurrent, NavigationState, PartialState } from '@react-navigation/native';
+import type {
+  NavigationContainerRefWithCurrent,
+  NavigationState,
+  PartialState,
+} from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ownerOf } from '~/lib/owner';
 import { forgetExpiredSession, useExpiredSession } from '~/store/expired-session';

@@ -22,7 +22,7 @@ function valueOf(record: NotebookRecord, path: string, scales: Scales): string {
   if (path === 'date') return formatDate(value as string);
   if (path === 'dnf' || path === 'eventId')
     return i18n.t(`notebook.offers.${value ? 'yes' : 'no'}`);
-  return (value as string) || '–';
+  return (value as string) || i18n.t('notebook.offers.empty');
 }
 
 /** "Notes: Loose on exit (now Pushes)" for each field that restoring would change. */
