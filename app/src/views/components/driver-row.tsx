@@ -15,7 +15,7 @@ type Match = FoundDriver['match'];
 
 interface Props extends PressHandlers {
   /** With a `match`, the row shows why a search found it. */
-  driver: DriverSummary & { match?: Match };
+  driver: DriverSummary & Partial<Pick<FoundDriver, 'match' | 'lastEvent'>>;
   /** In place of the rating. */
   right?: ReactNode;
 }
@@ -58,6 +58,7 @@ export function DriverRow({ driver, right, ...press }: Props): ReactElement {
           <Line lead={t('drivers.alsoRacedAs')} text={spelling ?? ''} marks={marks} />
           <Line text={drives} marks={narrowedBy} />
           <Line lead={t('drivers.hasDriven')} text={earlier.join(', ')} marks={narrowedBy} />
+          <Line lead={t('drivers.lastAt')} text={driver.lastEvent ?? ''} marks={[]} />
           <View style={styles.career}>
             <Line text={driver.region} marks={narrowedBy} size={12} />
             <Line text={career} marks={[]} size={12} />

@@ -41,11 +41,14 @@ it('shows the national ranking before anything is typed', async () => {
 
 it('says why each row matched', async () => {
   const match = { spelling: 'Billy Hale', details: ['Mazda Miata'], marks: ['bil', 'miata'] };
-  serve({ 'GET /drivers': { items: [{ ...hale, rank: null, match }], more: false } });
+  serve({
+    'GET /drivers': { items: [{ ...hale, rank: null, match, lastEvent: 'Round 2' }], more: false },
+  });
   await renderApp('/drivers');
   await type('Bil MIATA');
   expect(await screen.findByText('Also raced as Billy Hale')).toBeTruthy();
   expect(screen.getByText('Has driven Mazda Miata')).toBeTruthy();
+  expect(screen.getByText('Last at Round 2')).toBeTruthy();
   expect(screen.getByText('31 events · 2019–2026')).toBeTruthy();
   expect(screen.getByText('Unranked')).toBeTruthy();
   expect(screen.getByText('Bil')).toBeTruthy();
