@@ -55,7 +55,7 @@ test.describe('with the app kept by the browser', () => {
     await page.reload();
     await expect(seen(page, 'Next release')).toBeVisible();
 
-    await context.route('/', route => route.fulfill({ status: 502 }));
+    await context.route('/', route => route.fulfill({ status: 500, json: { message: 'Broken.' } }));
     await page.reload();
     await expect(page.getByRole('tab', { name: 'Tools' })).toBeVisible();
   });

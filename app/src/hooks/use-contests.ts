@@ -9,6 +9,7 @@ import { api, client } from '~/lib/api/client';
 import type { ClassPick, Contest, ContestSummary } from '~/lib/api/contests';
 import { statusOf } from '~/lib/api/error';
 import { queryClient } from '~/lib/query/query-client';
+import type { Read } from '~/views/components/query-state';
 
 const SHORTEST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60 * 60_000;
@@ -27,10 +28,19 @@ function untilLock(contests: readonly ContestSummary[]): number | false {
   return waits.length > 0 && Math.max(SHORTEST_WAIT_MS, Math.min(...waits, LONGEST_WAIT_MS));
 }
 
-export function useContests(): UseQueryResult<{ items: ContestSummary[] }, unknown> {
-  return api.useQuery('get', '/contests', undefined, {
+/** A copy from before a contest's lock time cannot know that it has passed. */
+function asOfNow(contest: ContestSummary, copiedAt: number): ContestSummary {
+  const lockAt = parseISO(contest.lockAt).getTime();
+  const hasLocked = contest.status === 'open' && copiedAt < lockAt && lockAt <= Date.now();
+  return hasLocked ? { ...contest, status: 'locked' } : contest;
+}
+
+export function useContests(): Read<{ items: ContestSummary[] }> {
+  const query = api.useQuery('get', '/contests', undefined, {
     refetchInterval: ({ state }) => untilLock(state.data?.items ?? []),
   });
+  const { data, dataUpdatedAt } = query;
+  return { ...query, data: data && { items: data.items.map(each => asOfNow(each, dataUpdatedAt)) } };
 }
 
 export function useContest(id: string): UseQueryResult<Contest, unknown> {

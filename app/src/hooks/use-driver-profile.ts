@@ -21,6 +21,10 @@ export function prefetchProfile(id: string): void {
   void queryClient.prefetchQuery(profileQuery(id));
 }
 
+export function fetchProfile(id: string): Promise<Profile> {
+  return queryClient.fetchQuery({ ...profileQuery(id), staleTime: 0 });
+}
+
 /** Files a profile that came through a merged driver's old ID under its own. */
 export function keepProfile(profile: Profile): void {
   queryClient.setQueryData(profileQuery(profile.id).queryKey, profile);

@@ -4,6 +4,8 @@ import { i18n } from '~/lib/i18n';
 import { expireSession, useSessionStore } from '~/store/session';
 import { ApiError } from './error';
 
+const BAD_GATEWAY = 502;
+
 export const http = axios.create({
   timeout: 15_000,
   responseType: 'text',
@@ -19,13 +21,14 @@ export async function send(request: Request): Promise<Response> {
 
   // A 401 from signing in is a wrong password or a spent link, and says nothing of the session.
   if (reply.status === 401 && token && !request.url.includes('/api/auth/')) expireSession(token);
-  throw new ApiError(reply.status, refusalMessage(reply));
+  throw new ApiError(reply.status, messageIn(reply) ?? i18n.t('common.failure.server'));
 }
 
 async function exchange(request: Request, token: string | null): Promise<AxiosResponse<string>> {
   const body = await request.text();
+  let reply: AxiosResponse<string>;
   try {
-    const reply = await http.request<string>({
+    reply = await http.request<string>({
       url: request.url,
       method: request.method,
       data: body || undefined,
@@ -35,8 +38,6 @@ async function exchange(request: Request, token: string | null): Promise<AxiosRe
         Authorization: request.headers.get('Authorization') ?? (token && `Bearer ${token}`),
       },
     });
-    onlineManager.setOnline(true);
-    return reply;
   } catch (error) {
     if (axios.isCancel(error)) throw error;
     // A phone can report a network that carries nothing, so silence also means offline.
@@ -44,14 +45,19 @@ async function exchange(request: Request, token: string | null): Promise<AxiosRe
     const timedOut = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
     throw new ApiError(0, i18n.t(`common.failure.${timedOut ? 'timeout' : 'unreachable'}`));
   }
+  // A proxy's own error page means that the server behind it gave no answer.
+  const isFromProxy = reply.status >= BAD_GATEWAY && messageIn(reply) === undefined;
+  onlineManager.setOnline(!isFromProxy);
+  if (isFromProxy) throw new ApiError(0, i18n.t('common.failure.server'));
+  return reply;
 }
 
-function refusalMessage({ data }: AxiosResponse<string>): string {
+/** Each of our own refusals has one. */
+function messageIn({ data }: AxiosResponse<string>): string | undefined {
   try {
     const { message } = JSON.parse(data) as { message?: unknown };
-    if (typeof message === 'string') return message;
+    return typeof message === 'string' ? message : undefined;
   } catch {
-    // A proxy's error page, not one of our replies.
+    return undefined;
   }
-  return i18n.t('common.failure.server');
 }

@@ -1,9 +1,13 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { afterPaint } from '~/lib/after-paint';
+import { checkSoon } from '~/lib/query/connection';
 import { type Colors, fonts, space } from '~/lib/theme';
 import { CrashGuard } from '~/views/components/crash-guard';
 import { DemoLabel } from '~/views/components/demo-label';
+import { RefreshButton } from '~/views/components/refresh-button';
 import { FrozenWhenCovered } from './frozen-when-covered';
 import type { StackName } from './routes';
 
@@ -23,10 +27,26 @@ export const sharedOptions = (colors: Colors) =>
     headerShadowVisible: false,
   }) as const;
 
+/** None on a phone, where even an empty one can be drawn as a button. */
+export const refreshButton = Platform.OS === 'web' ? (): ReactElement => <RefreshButton /> : undefined;
+
 /** Known before a screen opens. Set from inside it, they would render the stack a second time. */
 export const ownOptions: Partial<Record<StackName, NativeStackNavigationOptions>> = {
   DriverProfile: { headerTitle: '' },
+  Ranking: { headerRight: refreshButton },
+  EventResults: { headerRight: refreshButton },
+  Rivals: { headerRight: refreshButton },
+  Contests: { headerRight: refreshButton },
+  Contest: { headerRight: refreshButton },
 };
+
+const checkOncePainted = (): (() => void) => afterPaint(checkSoon);
+
+/** A screen that comes into view may be showing replies from before a change. */
+function CheckOnFocus(): null {
+  useFocusEffect(checkOncePainted);
+  return null;
+}
 
 export function screenLayout(screen: {
   route: { name: string };
@@ -34,6 +54,7 @@ export function screenLayout(screen: {
 }): ReactElement {
   return (
     <FrozenWhenCovered>
+      <CheckOnFocus />
       <View style={{ flex: 1 }}>
         <CrashGuard>{screen.children}</CrashGuard>
       </View>

@@ -6,7 +6,7 @@ import { useTheme } from '~/hooks/use-theme';
 import { fonts } from '~/lib/theme';
 import { Icon } from '~/views/components/icon';
 import { AccountButton } from '~/views/scenes/home/account-button';
-import { screenLayout, sharedOptions } from './options';
+import { refreshButton, screenLayout, sharedOptions } from './options';
 import type { TabRoutes } from './routes';
 import * as scenes from './scenes';
 
@@ -53,6 +53,7 @@ export function Tabs(): ReactElement {
           getComponent={() => scenes[name] as ComponentType}
           options={{
             title: t(`titles.${name}`),
+            headerLeft: name === 'Tools' || name === 'Notebook' ? undefined : refreshButton,
             headerRight: name === 'Home' ? () => <AccountButton /> : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? icon : `${icon}-outline`} size={22} color="onBrand" />

@@ -1,25 +1,39 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
-import { client } from '~/lib/api/client';
+import { queryClient } from './query-client';
+import { checkRevision } from './revision';
 
-const FIRST_PROBE_MS = 2_000;
-const LONGEST_PROBE_MS = 30_000;
+const SHORTEST_WAIT_MS = 2_000;
+const LONGEST_WAIT_MS = 30_000;
+
+let checkIn: ((delayMs: number) => void) | undefined;
+let checkedAt = 0;
+
+/** Checks the revision at once, unless it has only just been checked. */
+export function checkSoon(): void {
+  checkIn?.(Math.min(checkedAt + SHORTEST_WAIT_MS - Date.now(), SHORTEST_WAIT_MS));
+}
 
 /**
- * Tells the query cache when the app comes into view and when the network comes and goes, so that
- * it refreshes. While offline it asks the server now and then: any answer means online again.
+ * Checks the server's revision while the app is in view: every 30 s, and sooner at first while
+ * offline. So the same request finds new results, a server that has died and one that is back.
  */
 export function watchConnection(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let offlineWaitMs = SHORTEST_WAIT_MS;
 
-  function probeIn(delayMs: number): void {
+  checkIn = delayMs => {
     clearTimeout(timer);
-    if (onlineManager.isOnline() || !focusManager.isFocused()) return;
-    timer = setTimeout(() => {
-      const nextMs = Math.min(Math.max(FIRST_PROBE_MS, 2 * delayMs), LONGEST_PROBE_MS);
-      client.GET('/health').catch(() => probeIn(nextMs));
-    }, delayMs);
+    if (focusManager.isFocused()) timer = setTimeout(check, Math.max(0, delayMs));
+  };
+
+  function check(): void {
+    checkedAt = Date.now();
+    offlineWaitMs = Math.min(2 * offlineWaitMs, LONGEST_WAIT_MS);
+    checkIn?.(onlineManager.isOnline() ? LONGEST_WAIT_MS : offlineWaitMs);
+    // The transport has noted a failure, and the next check tries again.
+    checkRevision().catch(() => {});
   }
 
   const network = addNetworkStateListener(({ isConnected }) => {
@@ -27,14 +41,26 @@ export function watchConnection(): () => void {
   });
   const appState = AppState.addEventListener('change', state => {
     focusManager.setFocused(state === 'active');
-    probeIn(0);
+    checkSoon();
   });
-  const stopProbing = onlineManager.subscribe(() => probeIn(FIRST_PROBE_MS));
+  const stops = [
+    onlineManager.subscribe(() => {
+      offlineWaitMs = SHORTEST_WAIT_MS;
+      checkSoon();
+    }),
+    // A list's new page may be of a later revision than the pages that it joins.
+    queryClient.getQueryCache().subscribe(event => {
+      const replied = event.type === 'updated' && event.action.type === 'success';
+      if (replied && event.query.state.fetchMeta?.fetchMore) checkIn?.(0);
+    }),
+  ];
+  checkIn(0);
 
   return () => {
     network.remove();
     appState.remove();
-    stopProbing();
+    stops.forEach(stop => stop());
     clearTimeout(timer);
+    checkIn = undefined;
   };
 }

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 import { statusOf } from '~/lib/api/error';
 
 export const queryClient = new QueryClient({
@@ -15,3 +15,10 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Replies from before this came out of the device's store. */
+export const LAUNCHED_AT = Date.now();
+
+export function isFromBefore({ state }: Query, moment: number): boolean {
+  return state.data !== undefined && state.dataUpdatedAt < moment;
+}

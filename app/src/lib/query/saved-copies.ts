@@ -11,14 +11,27 @@ const PAGES_KEPT = 2;
 
 const lengths = new WeakMap<object, number>();
 
-/** The queries worth storing: what is pinned, then the newest, for as long as there is room. */
-export function chooseSavedCopies(
-  queries: SavedQuery[],
-  isPinned: (query: SavedQuery) => boolean,
-): SavedQuery[] {
+type Key = [string, string?, Init?];
+type Init = { params?: { path?: { id?: string } }; paged?: { q?: string } };
+
+const [ALWAYS, OPENED, TYPED] = [0, 1, 2];
+
+function tierOf({ queryKey }: SavedQuery, ownDriverId: string | null | undefined): number {
+  const [, path = '', init = {}] = queryKey as Key;
+  if (path === '/drivers' || init.paged?.q) return TYPED;
+  const isOwnProfile = path === '/drivers/{id}' && init.params?.path?.id === ownDriverId;
+  const isWholeRanking = path === '/rankings' && !Object.values(init).some(Boolean);
+  return isOwnProfile || isWholeRanking || /^\/(me|server|revision)(\/|$)/.test(path) ? ALWAYS : OPENED;
+}
+
+/**
+ * The queries worth storing, for as long as there is room: Home and the national ranking, then what
+ * was opened, then what was typed, each newest first.
+ */
+export function chooseSavedCopies(queries: SavedQuery[], ownDriverId?: string | null): SavedQuery[] {
   const ranked = [...queries].sort(
     (a, b) =>
-      Number(isPinned(b)) - Number(isPinned(a)) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+      tierOf(a, ownDriverId) - tierOf(b, ownDriverId) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );
   const kept: SavedQuery[] = [];
   let room = CACHE_CHARACTERS;
@@ -44,6 +57,7 @@ function savedCopy({ state, ...rest }: SavedQuery): SavedQuery {
       fetchStatus: 'idle',
       isInvalidated: true,
       error: null,
+      fetchMeta: null,
       fetchFailureCount: 0,
       fetchFailureReason: null,
     },

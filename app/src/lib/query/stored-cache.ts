@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { dehydrate, focusManager, hydrate, type QueryKey } from '@tanstack/react-query';
+import { dehydrate, focusManager, hydrate } from '@tanstack/react-query';
 import { statusOf } from '~/lib/api/error';
 import { ownerOf } from '~/lib/owner';
 import { type User, useSessionStore } from '~/store/session';
-import { queryClient } from './query-client';
+import { isFromBefore, LAUNCHED_AT, queryClient } from './query-client';
 import { chooseSavedCopies } from './saved-copies';
 
 export const CACHE_KEY = 'autocross.cache';
-/** Raise this when a screen comes to need something that stored replies lack: they are dropped. */
+/** Raising this drops every stored reply. A new field needs no more than a screen that can do without it. */
 const CACHE_VERSION = 1;
 const SAVE_DELAY_MS = 500;
 
@@ -15,15 +15,6 @@ const readerOf = (user: User | null): string => (user ? ownerOf(user) : 'guest')
 
 /** A cache opens only for the version and the user that wrote it. */
 const owner = (): string => `${CACHE_VERSION}:${readerOf(useSessionStore.getState().user)}`;
-
-/** What Home shows is never pushed out by browsing. */
-function isPinned({ queryKey }: { queryKey: QueryKey }): boolean {
-  const [, path, init] = queryKey as [string, string?, { params?: { path?: { id?: string } } }?];
-  if (path === '/drivers/{id}') {
-    return init?.params?.path?.id === useSessionStore.getState().user?.driverId;
-  }
-  return /^\/(me|server)(\/|$)/.test(String(path));
-}
 
 // All of the cache can be fetched again, so failing to read or write it is never an error.
 export async function restoreCache(): Promise<void> {
@@ -39,7 +30,8 @@ function saveCache(): void {
   const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: ({ state }) => state.data !== undefined && statusOf(state.error) !== 404,
   });
-  const stored = { owner: owner(), queries: chooseSavedCopies(queries, isPinned) };
+  const { user } = useSessionStore.getState();
+  const stored = { owner: owner(), queries: chooseSavedCopies(queries, user?.driverId) };
   AsyncStorage.setItem(CACHE_KEY, JSON.stringify(stored)).catch(() => {});
 }
 
@@ -56,7 +48,7 @@ export function keepCacheStored(): () => void {
     () => clearTimeout(timer),
     queryClient.getQueryCache().subscribe(event => {
       const replied = event.type === 'updated' && event.action.type === 'success';
-      if (replied) timer ??= setTimeout(saveNow, SAVE_DELAY_MS);
+      if (replied || event.type === 'removed') timer ??= setTimeout(saveNow, SAVE_DELAY_MS);
     }),
     focusManager.subscribe(focused => {
       if (!focused && timer) saveNow();
@@ -76,4 +68,11 @@ export function forgetReplies(): void {
   // Resetting also empties the screens that are showing a reply, which removing alone would not.
   void queryClient.resetQueries();
   queryClient.removeQueries({ predicate: query => query.getObserversCount() === 0 });
+}
+
+/** Forgets the replies that an earlier launch stored, and says whether there were any. */
+export function forgetSavedCopies(): boolean {
+  const copies = queryClient.getQueryCache().findAll({ predicate: query => isFromBefore(query, LAUNCHED_AT) });
+  void queryClient.resetQueries({ predicate: query => copies.includes(query) });
+  return copies.length > 0;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { useOnline } from '~/hooks/use-online';
 import { statusOf } from '~/lib/api/error';
 import { formatMoment } from '~/lib/format';
@@ -13,6 +14,8 @@ export interface Read<Data> {
   data: Data | undefined;
   error: unknown;
   dataUpdatedAt: number;
+  /** The data answers the question before this one. */
+  isPlaceholderData?: boolean;
   refetch: () => unknown;
 }
 
@@ -24,11 +27,15 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** The last list stays for this long, so that a quick reply replaces it with no flicker. */
+const LAST_LIST_MS = 600;
+
 /** A read in each of its states: loading, not found, failed, a saved copy, or fresh. */
 export function QueryState<Data>(props: Props<Data>): ReactNode {
   const { query, skeleton = <ListSkeleton />, notFound = <NotFoundState />, children } = props;
+  const [hasWaited] = useDebounce(query.isPlaceholderData, LAST_LIST_MS);
   if (statusOf(query.error) === 404) return notFound;
-  if (query.data === undefined) {
+  if (query.data === undefined || (query.isPlaceholderData && hasWaited)) {
     return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
   }
   return (
@@ -40,18 +47,21 @@ export function QueryState<Data>(props: Props<Data>): ReactNode {
 }
 
 /** Says that what is shown may be old, and how old. Nothing while it is fresh. */
-export function SavedCopyBanner({ query }: { query: Read<unknown> }): ReactElement | null {
+export function SavedCopyBanner({ query, evenWithNoCopy }: {
+ query: Read<unknown>;
+  /** For a screen that has no error state of its own. */
+  evenWithNoCopy?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
-  if ((online && !query.error) || !query.dataUpdatedAt) return null;
+  if ((online && !query.error) || !(query.dataUpdatedAt || evenWithNoCopy)) return null;
 
   const cause = t(online ? 'common.savedCopy.failed' : 'common.savedCopy.offline');
   const age = t('common.savedCopy.lastUpdated', { time: formatMoment(query.dataUpdatedAt) });
   return (
     <Banner
       icon="cloud-offline-outline"
-      message={`${cause} ${age}`}
-      action={online ? { label: t('common.retry'), onPress: query.refetch } : undefined}
+      message={query.dataUpdatedAt ? `${cause} ${age}` : cause}
+      action={{ label: t('common.retry'), onPress: query.refetch }}
     />
   );
 }

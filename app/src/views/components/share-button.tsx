@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Share } from 'react-native';
+import { Platform, Share, View } from 'react-native';
 import { SERVER_URL } from '~/lib/api/address';
 import { Banner } from './banner';
 import { IconButton } from './icon-button';
+import { RefreshButton } from './refresh-button';
 
 interface Props {
   title: string;
@@ -39,7 +40,7 @@ export function ShareButton({ title, path, label }: Props): ReactElement | null 
     };
     const icon = Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';
     navigation.setOptions({
-      headerRight: () => <IconButton icon={icon} color="onBrand" label={label} onPress={share} />,
+      headerRight: () => <View style={{ flexDirection: 'row' }}><RefreshButton /><IconButton icon={icon} color="onBrand" label={label} onPress={share} /></View>,
     });
     return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, title, url, label]);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useDriverProfile } from '~/hooks/use-driver-profile';
 import { usePainted } from '~/hooks/use-painted';
-import { queryClient } from '~/lib/query/query-client';
+import { refreshReplies } from '~/lib/query/revision';
 import { Card } from '~/views/components/card';
 import { Page } from '~/views/components/page';
 import { QueryState } from '~/views/components/query-state';
@@ -31,7 +31,7 @@ export function DriverHome({ driverId }: { driverId: string }): ReactElement {
   return (
     <QueryState query={profile} skeleton={skeleton} notFound={<UnclaimedHome gone />}>
       {driver => (
-        <Page onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <Page onRefresh={refreshReplies}>
           <RankCard driver={driver} />
           {isPainted && (
             <>

@@ -2,14 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useEventSearch } from '~/hooks/use-events';
+import { refreshReplies } from '~/lib/query/revision';
 import { space } from '~/lib/theme';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { Page } from '~/views/components/page';
+import { SavedCopyBanner } from '~/views/components/query-state';
 import { Text } from '~/views/components/text';
 import { ContestsCard } from './contests-card';
 import { FindDriverCard } from './find-driver-card';
+import { EventCards, TopDriversCard } from './guest-cards';
 
 const gains = [
   { name: 'rank', icon: 'podium-outline' },
@@ -21,8 +25,11 @@ const gains = [
 export function GuestHome(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const events = useEventSearch('').query;
   return (
-    <Page>
+    <>
+<SavedCopyBanner query={{ ...events, refetch: refreshReplies }} evenWithNoCopy />
+<Page onRefresh={refreshReplies}>
       <FindDriverCard />
       <Card padded title={t('home.guest.title')}>
         {gains.map(({ name, icon }) => (
@@ -44,13 +51,15 @@ export function GuestHome(): ReactElement {
           />
         </View>
       </Card>
+      <EventCards events={events.data ?? []} />
+      <TopDriversCard />
       <ContestsCard />
       <Button
         variant="link"
         label={t('titles.StoredData')}
         onPress={() => navigation.navigate('StoredData')}
       />
-    </Page>
+    </Page></>
   );
 }
 

@@ -6,9 +6,9 @@ import { DriverHome } from './driver-home';
 import { GuestHome } from './guest-home';
 import { UnclaimedHome } from './unclaimed-home';
 
-/** Home stays mounted behind other screens, so coming back to it is when it catches up. */
+/** These change with no new revision. Home stays mounted, so it catches up when it is returned to. */
 function refreshStale(): void {
-  for (const path of ['/drivers/{id}', '/me/rivals', '/contests']) {
+  for (const path of ['/me/rivals', '/contests']) {
     void queryClient.refetchQueries(
       { queryKey: ['get', path], type: 'active', stale: true },
       { cancelRefetch: false },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountRefresh } from '~/hooks/use-account';
-import { queryClient } from '~/lib/query/query-client';
+import { refreshReplies } from '~/lib/query/revision';
 import { Card } from '~/views/components/card';
 import { EmptyState } from '~/views/components/empty-state';
 import { Page } from '~/views/components/page';
@@ -18,7 +18,7 @@ export function UnclaimedHome({ gone }: { gone?: boolean }): ReactElement {
   return (
     <>
       <SavedCopyBanner query={account} />
-      <Page onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <Page onRefresh={refreshReplies}>
         <Card>
           <EmptyState
             icon="podium-outline"
