@@ -25,7 +25,10 @@ test.beforeAll(async ({ site }) => {
   }
 });
 
-test('a hidden name leaves the open ranking, recently viewed and the device', async ({ page, site }) => {
+test('a hidden name leaves the open ranking, recently viewed and the device', async ({
+  page,
+  site,
+}) => {
   await page.clock.install();
   await page.goto('/drivers');
   await ranked(page, 'Blake Reed').click();
@@ -49,7 +52,10 @@ test('a ranking scrolled across a change is of one moment', async ({ page, site 
   await expect.poll(() => storedText(page)).toContain('/revision');
   // The last driver beats the first often enough to cross onto the first page.
   for (const days of [9, 8, 7, 6, 5, 4]) {
-    const AS = [field.at(-1)!, ...field.slice(2, 10)].map((name, at): Entry => [name, 40 + days + at]);
+    const AS = [field.at(-1)!, ...field.slice(2, 10)].map((name, at): Entry => [
+      name,
+      40 + days + at,
+    ]);
     await site.importEvent({ name: `Duel ${days}`, date: daysAgo(days), classes: { AS } });
   }
   const { items } = await site.call('GET', '/rankings?limit=100');
@@ -64,7 +70,10 @@ test('a ranking scrolled across a change is of one moment', async ({ page, site 
   }).toPass({ intervals: [0], timeout: 20_000 });
 });
 
-test('an event goes from scheduled to live to final, on Home, in the list and in its class', async ({ page, site }) => {
+test('an event goes from scheduled to live to final, on Home, in the list and in its class', async ({
+  page,
+  site,
+}) => {
   await site.importFile('night.csv', sheet('scheduled', 'ES,Hal Hart,'));
   await page.clock.install();
   await page.goto('/');
@@ -93,7 +102,8 @@ test('an event goes from scheduled to live to final, on Home, in the list and in
 });
 
 test('an open entry list turns live by itself', async ({ page, site }) => {
-  const file = (status: string, run: string) => sheet(status, `BS,Kit King,${run}`).replace('Night', 'Dawn');
+  const file = (status: string, run: string) =>
+    sheet(status, `BS,Kit King,${run}`).replace('Night', 'Dawn');
   const { id } = await site.importFile('dawn.csv', file('scheduled', ''));
   await page.clock.install();
   await page.goto(`/events/${id}`);
@@ -103,8 +113,13 @@ test('an open entry list turns live by itself', async ({ page, site }) => {
   await expect(row(page, /Place 1.*Kit King/)).toBeVisible();
 });
 
-test('a hanging filter shows that it loads, and a dead server behind a proxy shows on each tab', async ({ page, site }) => {
-  const entries = sheet('scheduled', 'AS,Avery Reed,').replace('Night', 'Picks').replace(daysAgo(0), daysAgo(-3));
+test('a hanging filter shows that it loads, and a dead server behind a proxy shows on each tab', async ({
+  page,
+  site,
+}) => {
+  const entries = sheet('scheduled', 'AS,Avery Reed,')
+    .replace('Night', 'Picks')
+    .replace(daysAgo(0), daysAgo(-3));
   const { id } = await site.importFile('picks.csv', entries);
   const lockAt = new Date(Date.now() + 3_600_000).toISOString();
   await site.call('POST', '/operator/contests', { eventId: id, lockAt }, site.operatorToken);
@@ -114,7 +129,11 @@ test('a hanging filter shows that it loads, and a dead server behind a proxy sho
   await openTab(page, 'Events');
   await page.route(/api\/events\?.*year=/, () => {});
   await press(page, 'Year: All years');
-  await page.getByRole('dialog').getByRole('button', { name: /^\d{4}/ }).last().click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^\d{4}/ })
+    .last()
+    .click();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await press(page, /^Year/);
   await page.getByRole('dialog').getByRole('button', { name: 'All years' }).click();

@@ -70,7 +70,9 @@ test('going back keeps the query and the scroll position', async ({ page }) => {
   await expect(page).toHaveURL(/drivers\?q=re$/);
 });
 
-test('a search that hangs shows that it is loading, and its late reply changes nothing', async ({ page }) => {
+test('a search that hangs shows that it is loading, and its late reply changes nothing', async ({
+  page,
+}) => {
   await page.goto('/drivers?q=jerome');
   await expect(found(page)).toHaveCount(1);
   let release = () => {};

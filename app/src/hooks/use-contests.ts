@@ -40,7 +40,10 @@ export function useContests(): Read<{ items: ContestSummary[] }> {
     refetchInterval: ({ state }) => untilLock(state.data?.items ?? []),
   });
   const { data, dataUpdatedAt } = query;
-  return { ...query, data: data && { items: data.items.map(each => asOfNow(each, dataUpdatedAt)) } };
+  return {
+    ...query,
+    data: data && { items: data.items.map(each => asOfNow(each, dataUpdatedAt)) },
+  };
 }
 
 export function useContest(id: string): UseQueryResult<Contest, unknown> {

@@ -39,7 +39,9 @@ export function rememberDriver(driver: DriverSummary, formerId = driver.id): voi
 
 /** Null for a driver whom the server no longer has. */
 function fetchSummary(id: string): Promise<DriverSummary | null> {
-  return fetchProfile(id).then(summaryOf, error => (statusOf(error) === 404 ? null : Promise.reject(error)));
+  return fetchProfile(id).then(summaryOf, error =>
+    statusOf(error) === 404 ? null : Promise.reject(error),
+  );
 }
 
 /** After a new ruling, takes each driver's name again. That also renews their offline copies. */
@@ -50,7 +52,9 @@ export async function refreshRecentDrivers(rulings: string): Promise<void> {
     await Promise.all(known.drivers.map(async ({ id }) => [id, await fetchSummary(id)] as const)),
   );
   useStore.setState(({ drivers }) => {
-    const current = drivers.flatMap(driver => (fresh.has(driver.id) ? (fresh.get(driver.id) ?? []) : driver));
+    const current = drivers.flatMap(driver =>
+      fresh.has(driver.id) ? (fresh.get(driver.id) ?? []) : driver,
+    );
     // A merge makes one driver of two.
     return { rulings, drivers: [...new Map(current.map(driver => [driver.id, driver])).values()] };
   });

@@ -5,7 +5,11 @@ import { sharedTestServer } from '../../test/server';
 
 const server = sharedTestServer();
 const read = async () => (await server.guest.get('/revision')).body;
-const round = day => ({ name: `Round ${day}`, date: `2026-05-0${day}`, classes: { AS: [['Ann Lee', 50 + day]] } });
+const round = day => ({
+  name: `Round ${day}`,
+  date: `2026-05-0${day}`,
+  classes: { AS: [['Ann Lee', 50 + day]] },
+});
 
 test('an import changes the revision, and only a ruling changes the rulings', async () => {
   const empty = await read();

@@ -12,13 +12,14 @@ const stamps = new WeakMap<Archive, string>();
  */
 export async function rulingsStamp(db: Database, archive: Archive): Promise<string | null> {
   if (!stamps.has(archive)) {
-    const [now] = await db
+    // A database that has never been written to has no revision.
+    const [now = { written: 0, stamp: '0.0' }] = await db
       .select({
         written: archiveRevision.written,
         stamp: sql<string>`(select count(*) || '.' || coalesce(max(id), 0) from ${driverRulings})`,
       })
       .from(archiveRevision);
-    if (now?.written === archive.revision) stamps.set(archive, now.stamp);
+    if (now.written === archive.revision) stamps.set(archive, now.stamp);
   }
   return stamps.get(archive) ?? null;
 }

@@ -6,6 +6,7 @@ import { getRankingFilters, getRankings } from '../controllers/rankings';
 import * as rulings from '../controllers/driver-rulings';
 import { getBackup, postRestore } from '../controllers/backup';
 import { getHealth, getServer } from '../controllers/server';
+import { getRevision } from '../controllers/revision';
 import { getNotebook, postNotebookSync } from '../controllers/notebook';
 import { getClassIndex, postClassIndex } from '../controllers/class-index';
 import * as contests from '../controllers/contests';
@@ -26,6 +27,7 @@ export const routing: Routing = {
   // The server
   'get /health': getHealth,
   'get /server': getServer,
+  'get /revision': getRevision,
 
   // Accounts
   'post /auth/signup': auth.postSignUp,

@@ -28,7 +28,8 @@ export const sharedOptions = (colors: Colors) =>
   }) as const;
 
 /** None on a phone, where even an empty one can be drawn as a button. */
-export const refreshButton = Platform.OS === 'web' ? (): ReactElement => <RefreshButton /> : undefined;
+export const refreshButton =
+  Platform.OS === 'web' ? (): ReactElement => <RefreshButton /> : undefined;
 
 /** Known before a screen opens. Set from inside it, they would render the stack a second time. */
 export const ownOptions: Partial<Record<StackName, NativeStackNavigationOptions>> = {

@@ -27,8 +27,13 @@ test('Home and the ranking outlast what was opened, and that outlasts what was t
     ['get', '/events', { paged: { q: 'cup' } }],
   ];
   const reply = 'x'.repeat(CACHE_CHARACTERS / 4);
-  const queries = repliesOf(...oldestFirst.map(() => reply)).map((query, n) => ({ ...query, queryKey: oldestFirst[n]! }));
-  expect(chooseSavedCopies(queries, '7').map(query => query.queryKey)).toEqual([1, 0, 3].map(n => oldestFirst[n]));
+  const queries = repliesOf(...oldestFirst.map(() => reply)).map((query, n) => ({
+    ...query,
+    queryKey: oldestFirst[n]!,
+  }));
+  expect(chooseSavedCopies(queries, '7').map(query => query.queryKey)).toEqual(
+    [1, 0, 3].map(n => oldestFirst[n]),
+  );
 });
 
 test('a reply too large to keep pushes nothing out', () => {

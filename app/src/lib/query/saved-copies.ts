@@ -21,17 +21,23 @@ function tierOf({ queryKey }: SavedQuery, ownDriverId: string | null | undefined
   if (path === '/drivers' || init.paged?.q) return TYPED;
   const isOwnProfile = path === '/drivers/{id}' && init.params?.path?.id === ownDriverId;
   const isWholeRanking = path === '/rankings' && !Object.values(init).some(Boolean);
-  return isOwnProfile || isWholeRanking || /^\/(me|server|revision)(\/|$)/.test(path) ? ALWAYS : OPENED;
+  return isOwnProfile || isWholeRanking || /^\/(me|server|revision)(\/|$)/.test(path)
+    ? ALWAYS
+    : OPENED;
 }
 
 /**
  * The queries worth storing, for as long as there is room: Home and the national ranking, then what
  * was opened, then what was typed, each newest first.
  */
-export function chooseSavedCopies(queries: SavedQuery[], ownDriverId?: string | null): SavedQuery[] {
+export function chooseSavedCopies(
+  queries: SavedQuery[],
+  ownDriverId?: string | null,
+): SavedQuery[] {
   const ranked = [...queries].sort(
     (a, b) =>
-      tierOf(a, ownDriverId) - tierOf(b, ownDriverId) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+      tierOf(a, ownDriverId) - tierOf(b, ownDriverId) ||
+      b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );
   const kept: SavedQuery[] = [];
   let room = CACHE_CHARACTERS;

@@ -70,9 +70,10 @@ export function forgetReplies(): void {
   queryClient.removeQueries({ predicate: query => query.getObserversCount() === 0 });
 }
 
-/** Forgets the replies that an earlier launch stored, and says whether there were any. */
-export function forgetSavedCopies(): boolean {
-  const copies = queryClient.getQueryCache().findAll({ predicate: query => isFromBefore(query, LAUNCHED_AT) });
+/** Forgets the replies that an earlier launch stored. */
+export function forgetSavedCopies(): void {
+  const copies = queryClient
+    .getQueryCache()
+    .findAll({ predicate: query => isFromBefore(query, LAUNCHED_AT) });
   void queryClient.resetQueries({ predicate: query => copies.includes(query) });
-  return copies.length > 0;
 }

@@ -47,10 +47,14 @@ export function QueryState<Data>(props: Props<Data>): ReactNode {
 }
 
 /** Says that what is shown may be old, and how old. Nothing while it is fresh. */
-export function SavedCopyBanner({ query, evenWithNoCopy }: {
- query: Read<unknown>;
+export function SavedCopyBanner({
+  query,
+  evenWithNoCopy,
+}: {
+  query: Read<unknown>;
   /** For a screen that has no error state of its own. */
-  evenWithNoCopy?: boolean }): ReactElement | null {
+  evenWithNoCopy?: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
   if ((online && !query.error) || !(query.dataUpdatedAt || evenWithNoCopy)) return null;

@@ -15,5 +15,13 @@ export function RefreshButton(): ReactElement | null {
     await refreshReplies();
     setBusy(false);
   }
-  return <IconButton icon="refresh" color="onBrand" label={t('common.refresh')} disabled={isBusy} onPress={refresh} />;
+  return (
+    <IconButton
+      icon="refresh"
+      color="onBrand"
+      label={t('common.refresh')}
+      disabled={isBusy}
+      onPress={refresh}
+    />
+  );
 }

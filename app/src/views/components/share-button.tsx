@@ -40,7 +40,12 @@ export function ShareButton({ title, path, label }: Props): ReactElement | null 
     };
     const icon = Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';
     navigation.setOptions({
-      headerRight: () => <View style={{ flexDirection: 'row' }}><RefreshButton /><IconButton icon={icon} color="onBrand" label={label} onPress={share} /></View>,
+      headerRight: () => (
+        <View style={{ flexDirection: 'row' }}>
+          <RefreshButton />
+          <IconButton icon={icon} color="onBrand" label={label} onPress={share} />
+        </View>
+      ),
     });
     return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, title, url, label]);

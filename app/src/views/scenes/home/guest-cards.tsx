@@ -24,11 +24,18 @@ export function EventCards({ events }: { events: readonly EventSummary[] }): Rea
   );
   return (
     <>
-      {!!live?.length && <Card title={t('home.guest.live')} testID="home-live">{live}</Card>}
+      {!!live?.length && (
+        <Card title={t('home.guest.live')} testID="home-live">
+          {live}
+        </Card>
+      )}
       {!!latest?.length && (
         <Card title={t('home.guest.latest')} testID="home-events">
           {latest}
-          <LinkRow label={t('home.guest.allEvents')} onPress={() => navigation.navigate('Tabs', { screen: 'Events' })} />
+          <LinkRow
+            label={t('home.guest.allEvents')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Events' })}
+          />
         </Card>
       )}
     </>
@@ -46,7 +53,10 @@ export function TopDriversCard(): ReactElement | null {
       {drivers.map(driver => (
         <RankingRow key={driver.id} driver={driver} tinted={false} {...linkTo(driver)} />
       ))}
-      <LinkRow label={t('home.guest.wholeRanking')} onPress={() => navigation.navigate('Ranking')} />
+      <LinkRow
+        label={t('home.guest.wholeRanking')}
+        onPress={() => navigation.navigate('Ranking')}
+      />
     </Card>
   );
 }

@@ -28,38 +28,39 @@ export function GuestHome(): ReactElement {
   const events = useEventSearch('').query;
   return (
     <>
-<SavedCopyBanner query={{ ...events, refetch: refreshReplies }} evenWithNoCopy />
-<Page onRefresh={refreshReplies}>
-      <FindDriverCard />
-      <Card padded title={t('home.guest.title')}>
-        {gains.map(({ name, icon }) => (
-          <View key={name} style={styles.gain}>
-            <Icon name={icon} color="accent" />
-            <Text style={styles.text}>{t(`home.guest.${name}`)}</Text>
+      <SavedCopyBanner query={{ ...events, refetch: refreshReplies }} evenWithNoCopy />
+      <Page onRefresh={refreshReplies}>
+        <FindDriverCard />
+        <Card padded title={t('home.guest.title')}>
+          {gains.map(({ name, icon }) => (
+            <View key={name} style={styles.gain}>
+              <Icon name={icon} color="accent" />
+              <Text style={styles.text}>{t(`home.guest.${name}`)}</Text>
+            </View>
+          ))}
+          <View style={styles.buttons}>
+            <Button
+              variant="secondary"
+              label={t('common.gate.signIn')}
+              onPress={() => navigation.navigate('SignIn')}
+            />
+            <Button
+              variant="link"
+              label={t('common.gate.signUp')}
+              onPress={() => navigation.navigate('SignUp')}
+            />
           </View>
-        ))}
-        <View style={styles.buttons}>
-          <Button
-            variant="secondary"
-            label={t('common.gate.signIn')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-          <Button
-            variant="link"
-            label={t('common.gate.signUp')}
-            onPress={() => navigation.navigate('SignUp')}
-          />
-        </View>
-      </Card>
-      <EventCards events={events.data ?? []} />
-      <TopDriversCard />
-      <ContestsCard />
-      <Button
-        variant="link"
-        label={t('titles.StoredData')}
-        onPress={() => navigation.navigate('StoredData')}
-      />
-    </Page></>
+        </Card>
+        <EventCards events={events.data ?? []} />
+        <TopDriversCard />
+        <ContestsCard />
+        <Button
+          variant="link"
+          label={t('titles.StoredData')}
+          onPress={() => navigation.navigate('StoredData')}
+        />
+      </Page>
+    </>
   );
 }
 
