@@ -51,7 +51,13 @@ export function TopDriversCard(): ReactElement | null {
   return (
     <Card title={t('drivers.ranking.national')} testID="home-ranking">
       {drivers.map(driver => (
-        <RankingRow key={driver.id} driver={driver} tinted={false} {...linkTo(driver)} />
+        <RankingRow
+          key={driver.id}
+          driver={driver}
+          by="rating"
+          tinted={false}
+          {...linkTo(driver)}
+        />
       ))}
       <LinkRow
         label={t('home.guest.wholeRanking')}
