@@ -29,8 +29,9 @@ export function settleGroups(classes: readonly ParsedClass[]): void {
   for (const parsed of classes) {
     const { entries } = parsed;
     if (totalsAreIndexed(parsed, typicalWinnerMs)) {
-      parsed.indexed = true;
       for (const entry of entries) [entry.paxMs, entry.timeMs] = [entry.timeMs, null];
+      // Some clubs print every class's total with its index.
+      parsed.indexed = isMarked(parsed) || !isNationalClass(parsed.code) || mixesIndexes(entries);
     } else if (entries.some(({ paxMs }) => paxMs !== null)) {
       // One misprinted PAX time does not make a group of a national class.
       const mayBeGroup = !isNationalClass(parsed.code) || !placedBy(entries, 'timeMs');
