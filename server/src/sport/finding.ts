@@ -6,6 +6,7 @@ export type FindingCode =
   /** A place ahead of a quicker time. */
   | 'place-against-time'
   | 'two-winners'
+  | 'no-winner'
   /** A PAX time that its time and index do not give. */
   | 'pax-against-index'
   /** A PAX time whose index is not that of the other cars of its class. */

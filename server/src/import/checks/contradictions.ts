@@ -46,6 +46,13 @@ export const CHECKS: readonly Check[] = [
     remedy: 'Check the class column, and give each group that is scored apart a class of its own.',
   },
   {
+    code: 'no-winner',
+    test: testFirstPlace,
+    failure: 'the class has places but no first place',
+    remedy: 'These may be scored in a group, such as Novice: name it in a Group column.',
+    byFileOnly: true,
+  },
+  {
     code: 'place-against-time',
     test: testPlaces,
     failure: 'the place does not follow from the time',
@@ -158,6 +165,16 @@ function testWinners(parsed: ParsedClass): Tested[] {
       return { entry, fault: shares ? `${placed[0]!.entry.name} is first too` : null };
     }),
   );
+}
+
+/** A class with no winner is part of some larger one. Its first row stands for it. */
+function testFirstPlace({ entries, counted }: ParsedClass): Tested[] {
+  const placed = entries.filter(({ position }) => counted && position !== null);
+  const isWon = placed.some(({ position }) => position === 1);
+  return placed.slice(0, 1).map(entry => ({
+    entry,
+    fault: isWon ? null : `the place is ${entry.position}, and nobody is first`,
+  }));
 }
 
 function testPlaces(parsed: ParsedClass): Tested[] {

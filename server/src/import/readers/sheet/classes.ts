@@ -33,6 +33,7 @@ export function classesOf(listings: readonly Listing[], interview: Interview): P
     dropFalseIndexes(parsed);
     parsed.indexed ||= new Set(parsed.entries.flatMap(({ index }) => index ?? [])).size > 1;
   }
+  dropOverallPlaces(all);
   return all;
 }
 
@@ -51,11 +52,11 @@ function dropFalseIndexes({ code, entries }: ParsedClass): void {
   for (const entry of entries) [entry.index, entry.paxMs] = [null, null];
 }
 
-/** A place column that ranks the whole event says nothing of places in class. True if it did. */
-export function dropOverallPlaces(classes: readonly ParsedClass[]): boolean {
+/** A place column that ranks the whole event says nothing of places in class. */
+function dropOverallPlaces(classes: readonly ParsedClass[]): void {
   const placed = classes.filter(({ entries }) => entries.some(({ position }) => position !== null));
-  const won = placed.filter(({ entries }) => entries.some(({ position }) => position === 1));
-  if (placed.length < 2 || won.length > placed.length / 2) return false;
+  const winners = placed.flatMap(({ entries }) => entries.filter(({ position }) => position === 1));
+  const winningTimes = new Set(winners.map(({ timeMs, runs }) => timeMs ?? totalMs(runs)));
+  if (placed.length < 2 || winningTimes.size > 1 || winners.length >= placed.length) return;
   for (const entry of placed.flatMap(({ entries }) => entries)) entry.position = null;
-  return true;
 }

@@ -41,7 +41,7 @@ export function readListings({ lines }: Layout, columns: Columns, warnings: stri
     const above = listings.at(-1)?.entry;
     const entered = entry.name !== '' && !NOT_COMING.test(cellAt(row, fields.status));
     if (above && !entry.name && !entry.number && !entry.position && entry.runs.length > 0) {
-      continueEntry(above, entry, columns);
+      continueEntry(above, entry, startsCourse(above, row, columns));
     } else if (entered || hasTimes(entry)) {
       const gap = cellAt(row, fields.gapToFirst);
       listings.push({
@@ -60,13 +60,18 @@ export function readListings({ lines }: Layout, columns: Columns, warnings: stri
   return hasRowsOfRuns ? joinRows(listings, columns) : listings;
 }
 
-/** A row with no driver goes on from the one above. A total shows later if it is another course. */
-function continueEntry(entry: ParsedEntry, more: ParsedEntry, { fields }: Columns): void {
+/** A row with no driver goes on from the one above. */
+function continueEntry(entry: ParsedEntry, more: ParsedEntry, isNewCourse: boolean): void {
   entry.timeMs ??= more.timeMs;
   entry.paxMs ??= more.paxMs;
-  const mayBeCourse = fields.session !== undefined || (entry.timeMs !== null && !fields.runNumber);
-  const earlier = mayBeCourse ? (entry.runs.at(-1)?.course ?? 1) : 0;
+  const earlier = (entry.runs.at(-1)?.course ?? 1) - Number(!isNewCourse);
   entry.runs.push(...more.runs.map(run => ({ ...run, course: run.course + earlier })));
+}
+
+/** With no Day column it is taken to, and the totals later show if the courses are one. */
+function startsCourse({ timeMs }: ParsedEntry, row: Row, { fields }: Columns): boolean {
+  if (fields.session !== undefined) return cellAt(row, fields.session) !== '';
+  return timeMs !== null && fields.runNumber === undefined;
 }
 
 /** For a sheet with a row for each run, or for each day. */

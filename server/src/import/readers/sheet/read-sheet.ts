@@ -2,23 +2,21 @@ import { hasTimes, type ParsedEvent } from '../../../sport/parsed-event';
 import { type Answers, Interview } from '../../../sport/question';
 import { FileRefusal } from '../../../sport/refusal';
 import { settleGroups } from '../indexed-groups';
-import { fieldColumns, runLabelOf } from '../labels';
+import { fieldColumns } from '../labels';
 import { settleRunScoring } from '../run-scoring';
-import { type Row, refusalAt } from '../table/table';
+import type { Row } from '../table/table';
 import { settleBracketedCones } from './bracketed-cones';
-import { classesOf, dropOverallPlaces } from './classes';
+import { classesOf } from './classes';
 import { cellAt, columnsOf } from './columns';
 import { readDetails, readTitles } from './details';
 import { type Layout, splitLayouts } from './layouts';
 import { dropIdleTwins, readListings } from './listings';
+import { refusePointsTable, refuseRanking, refuseUnfitListings, refuseUnreadRows } from './refusals';
 import { settleRoles } from './settle-roles';
 
 const NO_HEADER =
   'The file has no header row with a Driver column and a Class or time column. Export the ' +
   'results by class from the timing software, or use the spreadsheet template.';
-const POINTS_LABEL = /points|pts/;
-const EVENT_LABEL = /^(event|evt|round|rd|e)(no)?\d+/;
-const RANKING_TITLE = /\b(pax|raw|index(ed)?)\b/i;
 const LIVE_TITLE = /\b(live|unofficial|provisional) (results|timing|standings)\b/i;
 
 export interface TableOptions {
@@ -46,31 +44,22 @@ export function readTable(rows: Row[], { format, answers = {} }: TableOptions = 
   const [first] = tables;
   if (!first) throw new FileRefusal(NO_HEADER);
 
-  const warnings = layouts
-    .filter(layout => !tables.some(table => table.layout === layout))
-    .map(({ header }) => `The table at line ${header.line} has no drivers, and is left out.`);
+  const warnings: string[] = [];
   if (tables.some(({ columns }) => columns.indexedRuns)) {
     warnings.push('Runs that are printed with the index in them are left out. The totals stand.');
   }
   const listings = dropIdleTwins(
     tables.flatMap(({ layout, columns }) => readListings(layout, columns, warnings)),
   );
-  const { header } = first.layout;
-  if (listings.length > 0 && listings.every(({ classText, heading }) => !classText && !heading)) {
-    throw refusalAt(header, 'there is no Class column. Results are imported by class.');
-  }
-  const started = listings.some(({ entry }) => hasTimes(entry));
-  if (!started && listings.some(({ entry }) => entry.position !== null)) {
-    throw refusalAt(header, 'there are places but no times. Add a Total column, or Run columns.');
-  }
+  const unread = layouts.filter(layout => !tables.some(table => table.layout === layout));
+  refuseUnreadRows([...above, ...unread.flatMap(({ lines }) => lines.map(({ row }) => row))], listings);
+  refuseUnfitListings(first.layout.header, listings);
+  const titles = format ? above.map(({ cells }) => cells.join(' ')).join('\n') : '';
+  refuseRanking(titles, listings);
 
   settleBracketedCones(tables, listings, interview);
   const classes = classesOf(listings, interview);
   interview.close();
-  const titles = format ? above.map(({ cells }) => cells.join(' ')).join('\n') : '';
-  if (dropOverallPlaces(classes) && RANKING_TITLE.test(titles)) {
-    throw new FileRefusal('This is a ranking of the whole event. Import the results by class.');
-  }
   const entries = classes.flatMap(parsed => parsed.entries);
   if (entries.some(({ trophy }) => trophy)) for (const entry of entries) entry.trophy ??= false;
   else for (const entry of entries) entry.trophy = null;
@@ -81,6 +70,7 @@ export function readTable(rows: Row[], { format, answers = {} }: TableOptions = 
   const entryRows = listings.map(({ row }) => row).filter(row => firstRows.has(row));
   const details = readDetails(above, entryRows, first.columns);
   const titled = readTitles(format ? above : []);
+  const started = entries.some(hasTimes);
   const named = format ?? formatOf(first.layout, started);
   const blank = first.columns.runs.filter(({ time }) => !entryRows.some(row => cellAt(row, time)));
   return {
@@ -104,20 +94,4 @@ function formatOf({ labels }: Layout, started: boolean): string {
   if (labels.includes('bestindexed') && labels.includes('classrank')) return 'AXti.me';
   if (!started) return 'Entry list';
   return labels.includes('rawpos') && labels.includes('pen1') ? 'AXWare export' : 'Spreadsheet';
-}
-
-/** Its Total is points, which would read as times. A points column beside real times is harmless. */
-function refusePointsTable({ labels }: Layout): void {
-  const namesTimes = labels.some(
-    label => /time|^best(run|raw|lap)?$/.test(label) || runLabelOf(label),
-  );
-  const { total, time } = fieldColumns(labels);
-  const hasPoints =
-    labels.some(label => EVENT_LABEL.test(label)) ||
-    ((total ?? time) === undefined && labels.some(label => POINTS_LABEL.test(label)));
-  if (hasPoints && !namesTimes) {
-    throw new FileRefusal(
-      "This is a season points table. Import each event's results by class instead.",
-    );
-  }
 }
