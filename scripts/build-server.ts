@@ -14,7 +14,7 @@ await build({
   entryPoints: {
     autocross: 'server/src/cli/main.ts',
     'pglite-thread': 'server/src/db/pglite-thread.ts',
-    'reading-thread': 'server/src/import/worker/reading-thread.ts',
+    'reading-worker': 'server/src/import/worker/reading-worker.ts',
   },
   outdir,
   bundle: true,

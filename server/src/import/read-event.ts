@@ -1,19 +1,19 @@
-import { READING_THREAD_FILE } from '../paths';
+import { READING_WORKER_FILE } from '../paths';
 import type { CheckedEvent } from '../sport/finding';
 import { LIMITS, refuseLargeFile } from '../sport/limits';
 import { type Answers, OpenQuestions } from '../sport/question';
 import { FileRefusal } from '../sport/refusal';
-import type { Job, Outcome } from './worker/reading-thread';
+import type { Job, Outcome } from './worker/read-file';
 
 type Read = (job: Job) => Promise<Outcome>;
 
 let started: Promise<Read> | undefined;
 
 async function startReading(): Promise<Read> {
-  if (!READING_THREAD_FILE) return (await import('./worker/reading-thread')).default;
-  const { limitedThreads } = await import('./worker/limited-threads');
+  if (!READING_WORKER_FILE) return (await import('./worker/read-file')).readFile;
+  const { limitedWorkers } = await import('./worker/limited-workers');
   const limits = { seconds: LIMITS.readingSeconds, megabytes: LIMITS.readingMegabytes };
-  return limitedThreads(READING_THREAD_FILE, limits);
+  return limitedWorkers(READING_WORKER_FILE, limits);
 }
 
 /** Reads a result file or entry list. Throws `FileRefusal`, which may be `OpenQuestions`. */

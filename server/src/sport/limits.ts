@@ -7,7 +7,7 @@ export const LIMITS = {
   unpackedBytes: 32 * 1024 * 1024,
   /** Of a PDF. */
   pages: 200,
-  /** For the thread that reads one file. */
+  /** For the process that reads one file. */
   readingSeconds: 20,
   readingMegabytes: 400,
   rows: 20_000,

@@ -45,6 +45,7 @@ export function readRun(text: string, course: number, ...penalties: string[]): P
   // A spreadsheet writes 1:02.345 as 0:01:02.345, and some programs bracket the best run.
   const cell = text
     .slice(0, LONGEST_CELL)
+    .normalize('NFKC')
     .trim()
     .replace(/^[[(](\d+[.,:].*)[\])]$/, '$1')
     .replace(/^0?0:(?=\d\d:)/, '');

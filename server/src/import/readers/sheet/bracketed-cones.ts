@@ -18,7 +18,9 @@ export function settleBracketedCones(
   );
   const samples = cells.filter(text => BRACKETED.test(text)).slice(0, 5);
   const entries = listings.map(({ entry }) => entry);
-  if (samples.length === 0 || totalsShowCones(entries)) return;
+  // A sheet of runs alone is filled in from the template, whose cones are still to add.
+  const hasTotals = entries.some(({ timeMs, paxMs }) => timeMs ?? paxMs);
+  if (samples.length === 0 || !hasTotals || totalsShowCones(entries)) return;
   const answer = interview.ask({
     id: 'cones-in-brackets',
     code: 'cones-in-brackets',

@@ -142,11 +142,12 @@ describe("AXWare's export", () => {
 });
 
 it('asks whether a time has its bracketed cones in it, unless the totals show', async () => {
-  const file = 'Class,Driver,Run 1,Run 2\nV,Ann Lee,50.1 (1),51';
+  const file = 'Class,Driver,Run 1,Run 2,Total\nV,Ann Lee,52.1 (1),51,51';
+  const firstRun = async (text: string, answer = '') =>
+    (await inspect(text, { 'cones-in-brackets': answer })).results[0]?.runs[0]?.raw;
   expect(await questionsOf(file)).toMatchObject([{ id: 'cones-in-brackets' }]);
-  expect((await standings(file, { 'cones-in-brackets': 'included' }))[0]?.[3]).toBe(50.1);
-  expect((await standings(file, { 'cones-in-brackets': 'added' }))[0]?.[3]).toBe(51);
-  expect(await questionsOf(`${file.replace('Run 2', 'Run 2,Total')},51`)).toEqual([]);
+  expect([await firstRun(file, 'included'), await firstRun(file, 'added')]).toEqual([50.1, 52.1]);
+  expect(await firstRun(file.replace('51,51', '53,52.1'))).toBe(50.1);
 });
 
 it('asks whether a lone name is a class or a driver', async () => {

@@ -157,7 +157,7 @@ const recogniseGroup: Recogniser = (column, columns) => {
   const values = [...new Set(column.filled.map(text => text.toLowerCase()))];
   const isLabelled = fieldOf(column.label) === 'group';
   // An X alone is a tick, and an N on every row is a no.
-  const isFlag = values.join() === 'x' || values.includes('y') || (values.length === 1 && !column.texts.includes(''));
+  const isFlag = values.join() === 'x' || values.includes('y') || column.texts.every(text => text === 'N');
   const namesGroups = mostly(values, isGroupWord) && !isFlag;
   const classes = withRole(columns, 'classCode', 'className');
   if (!classes) return isLabelled ? perhaps('classCode') : null;

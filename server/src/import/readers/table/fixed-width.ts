@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { type Row, toRow } from './table';
 
 const LONGEST_LINE = 1000;
@@ -17,7 +18,8 @@ interface Line {
 export function readFixedWidth(texts: readonly string[], isHeader: (row: Row) => boolean): Row[] {
   const sections: Line[][] = [[]];
   texts.forEach((printed, above) => {
-    const text = withoutTabs(printed.slice(0, LONGEST_LINE)).trimEnd();
+    const plain = stripVTControlCharacters(printed.slice(0, LONGEST_LINE)).normalize();
+    const text = withoutTabs(plain.replace(/[^\S\t]/g, ' ')).slice(0, LONGEST_LINE).trimEnd();
     if (RULE.test(text)) return;
     const line = { number: above + 1, text, chunks: text.trim().split(/ {2,}/) };
     const words = toRow(line.number, text.trim().split(/ +/).slice(0, 100));

@@ -29,7 +29,7 @@ export async function readWorkbook(bytes: Buffer): Promise<Worksheet[]> {
   }
 }
 
-/** A thread's limit on memory leaves buffers out, so the library is given only what was counted. */
+/** The worker's limit on memory leaves buffers out, so the library is given only what was counted. */
 function repacked(bytes: Buffer): Buffer {
   let unpacked = 0;
   const parts = unzipSync(bytes, {

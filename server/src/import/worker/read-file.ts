@@ -5,18 +5,17 @@ import { checkEvent } from '../check-event';
 import { readAnyFormat } from '../readers/any-format';
 
 export interface Job {
-  bytes: Uint8Array;
+  bytes: Buffer;
   answers: Answers;
 }
 
-/** An error loses its class on the way out of a thread, so a refusal travels as data. */
+/** An error loses its class on the way out of the worker, so a refusal travels as data. */
 export type Outcome =
   { event: CheckedEvent } | { questions: readonly Question[] } | { refusal: string };
 
-export default async function read({ bytes, answers }: Job): Promise<Outcome> {
+export async function readFile({ bytes, answers }: Job): Promise<Outcome> {
   try {
-    const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-    return { event: checkEvent(await readAnyFormat(file, answers), answers) };
+    return { event: checkEvent(await readAnyFormat(bytes, answers), answers) };
   } catch (error) {
     if (error instanceof OpenQuestions) return { questions: error.questions };
     if (error instanceof FileRefusal) return { refusal: error.message };
