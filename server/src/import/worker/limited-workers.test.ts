@@ -21,7 +21,9 @@ it('ends a job that takes too long', async () => {
 });
 
 it('ends a job that takes too much memory, and does the others', async () => {
-  const [grown, failed, ...others] = await Promise.allSettled(['grow', 'fail', 'a', 'b'].map(workers(50)));
+  const [grown, failed, ...others] = await Promise.allSettled(
+    ['grow', 'fail', 'a', 'b'].map(workers(50)),
+  );
   expect(grown).toMatchObject({ reason: { message: expect.stringContaining('32 MB') } });
   expect(failed).toMatchObject({ reason: { message: 'A bug' } });
   expect(others).toMatchObject([{ status: 'fulfilled' }, { status: 'fulfilled' }]);

@@ -52,7 +52,8 @@ export function limitedWorkers<Job extends object, Outcome>(
         worker.on('message', resolve).on('error', reject);
         worker.on('exit', (code, signal) => {
           // How Node ends when its heap is full, on Unix and on Windows.
-          if (signal === 'SIGABRT' || signal === 'SIGTRAP' || code === 134) refuse(`${megabytes} MB of memory`);
+          if (signal === 'SIGABRT' || signal === 'SIGTRAP' || code === 134)
+            refuse(`${megabytes} MB of memory`);
           else reject(new Error(`The reading worker ended with ${signal ?? code}.`));
         });
         worker.send(job);

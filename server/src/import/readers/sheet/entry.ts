@@ -35,7 +35,9 @@ export function readEntry(row: Row, columns: Columns): ParsedEntry {
   return {
     name: name.replace(NUMBER_AFTER_NAME, ''),
     town: cell('town') || null,
-    memberNumber: /[1-9]/.test(cell('memberNumber')) ? digits('memberNumber').replace(/[\s,.]/g, '') : null,
+    memberNumber: /[1-9]/.test(cell('memberNumber'))
+      ? digits('memberNumber').replace(/[\s,.]/g, '')
+      : null,
     // Pronto's region is free text, and some registrars type a 0 or a 1 there.
     region: /\p{L}{2}/u.test(cell('region')) ? cell('region') : null,
     car: [digits('carYear'), cell('carMake'), cell('car')].filter(Boolean).join(' '),

@@ -92,12 +92,17 @@ it('refuses a ranking of the whole event', async () => {
 });
 
 it('does not take a table of fastest times for results that have no header', async () => {
-  const file = page(HEADINGS.replace(/^.*\n/, ''), 'Top times|Time|Class|Driver\nRaw|50.188|AS|Ann Lee');
+  const file = page(
+    HEADINGS.replace(/^.*\n/, ''),
+    'Top times|Time|Class|Driver\nRaw|50.188|AS|Ann Lee',
+  );
   await expect(inspect(file)).rejects.toThrow('these results have no header');
 });
 
 it('asks about classes that share their places in a group that is not named', async () => {
-  const rows = ['1,AS', '1,BS', '2,CS', '3,DS', '4,ES'].map((row, at) => `${row},Pat ${'ABCDE'[at]},5${at}`);
+  const rows = ['1,AS', '1,BS', '2,CS', '3,DS', '4,ES'].map(
+    (row, at) => `${row},Pat ${'ABCDE'[at]},5${at}`,
+  );
   expect(await questionsOf(`Pos,Class,Driver,Total\n${rows.join('\n')}`)).toMatchObject([
     { code: 'no-winner' },
   ]);

@@ -11,7 +11,12 @@ import { cellAt, columnsOf } from './columns';
 import { readDetails, readTitles } from './details';
 import { type Layout, splitLayouts } from './layouts';
 import { dropIdleTwins, readListings } from './listings';
-import { refusePointsTable, refuseRanking, refuseUnfitListings, refuseUnreadRows } from './refusals';
+import {
+  refusePointsTable,
+  refuseRanking,
+  refuseUnfitListings,
+  refuseUnreadRows,
+} from './refusals';
 import { settleRoles } from './settle-roles';
 
 const NO_HEADER =
@@ -52,7 +57,10 @@ export function readTable(rows: Row[], { format, answers = {} }: TableOptions = 
     tables.flatMap(({ layout, columns }) => readListings(layout, columns, warnings)),
   );
   const unread = layouts.filter(layout => !tables.some(table => table.layout === layout));
-  refuseUnreadRows([...above, ...unread.flatMap(({ lines }) => lines.map(({ row }) => row))], listings);
+  refuseUnreadRows(
+    [...above, ...unread.flatMap(({ lines }) => lines.map(({ row }) => row))],
+    listings,
+  );
   refuseUnfitListings(first.layout.header, listings);
   const titles = format ? above.map(({ cells }) => cells.join(' ')).join('\n') : '';
   refuseRanking(titles, listings);

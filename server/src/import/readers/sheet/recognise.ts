@@ -47,11 +47,7 @@ export const recogniseEntrant: Recogniser = (column, columns) => {
   if (lacks('trophy') && filled.every(text => /^t$/i.test(text))) return sure('trophy');
   const leadsTimes = !columns.some(other => other.at < at && holdsTimes(other));
   const mayBePlaces = label ? filled.some(text => /\dt/i.test(text)) : leadsTimes;
-  if (
-    lacks('position') &&
-    mayBePlaces &&
-    countsUp(filled)
-  ) {
+  if (lacks('position') && mayBePlaces && countsUp(filled)) {
     return sure('position');
   }
   if (mostly(filled, isClass)) {
@@ -157,7 +153,8 @@ const recogniseGroup: Recogniser = (column, columns) => {
   const values = [...new Set(column.filled.map(text => text.toLowerCase()))];
   const isLabelled = fieldOf(column.label) === 'group';
   // An X alone is a tick, and an N on every row is a no.
-  const isFlag = values.join() === 'x' || values.includes('y') || column.texts.every(text => text === 'N');
+  const isFlag =
+    values.join() === 'x' || values.includes('y') || column.texts.every(text => text === 'N');
   const namesGroups = mostly(values, isGroupWord) && !isFlag;
   const classes = withRole(columns, 'classCode', 'className');
   if (!classes) return isLabelled ? perhaps('classCode') : null;

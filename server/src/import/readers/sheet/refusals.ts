@@ -30,9 +30,14 @@ export function refusePointsTable({ labels }: Layout): void {
 
 /** A small table of fastest times must not pass for the event whose results have no header. */
 export function refuseUnreadRows(unread: readonly Row[], listings: readonly Listing[]): void {
-  const timed = unread.filter(({ cells }) => cells.filter(Boolean).length > 2 && cells.some(isTime));
+  const timed = unread.filter(
+    ({ cells }) => cells.filter(Boolean).length > 2 && cells.some(isTime),
+  );
   if (timed.length * 3 > listings.length) {
-    throw refusalAt(timed[0]!, 'these results have no header. Put one above them, with a Driver column.');
+    throw refusalAt(
+      timed[0]!,
+      'these results have no header. Put one above them, with a Driver column.',
+    );
   }
 }
 

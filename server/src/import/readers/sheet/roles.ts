@@ -43,7 +43,8 @@ const FITS: Partial<Record<Role, (text: string) => boolean>> = {
   time: fitsTimes,
   total: fitsTimes,
   paxTime: fitsTimes,
-  penalty: text => (countIn(text) ?? (/\d\d|^.{8}/.test(text) || isClass(text) ? Infinity : 0)) <= USUAL_PENALTY,
+  penalty: text =>
+    (countIn(text) ?? (/\d\d|^.{8}/.test(text) || isClass(text) ? Infinity : 0)) <= USUAL_PENALTY,
   index: text => (parseDecimal(text.replace(/^\*/, '')) ?? Infinity) < 5,
   number: text => !isTime(text) && !looksLikeCar(text) && /\d|^\W|^tb[ad]$/i.test(text),
   position: text => !isTime(text) && !isClass(text) && !looksLikeCar(text),

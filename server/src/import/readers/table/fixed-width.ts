@@ -19,7 +19,9 @@ export function readFixedWidth(texts: readonly string[], isHeader: (row: Row) =>
   const sections: Line[][] = [[]];
   texts.forEach((printed, above) => {
     const plain = stripVTControlCharacters(printed.slice(0, LONGEST_LINE)).normalize();
-    const text = withoutTabs(plain.replace(/[^\S\t]/g, ' ')).slice(0, LONGEST_LINE).trimEnd();
+    const text = withoutTabs(plain.replace(/[^\S\t]/g, ' '))
+      .slice(0, LONGEST_LINE)
+      .trimEnd();
     if (RULE.test(text)) return;
     const line = { number: above + 1, text, chunks: text.trim().split(/ {2,}/) };
     const words = toRow(line.number, text.trim().split(/ +/).slice(0, 100));
