@@ -2,12 +2,16 @@ import { degrees, PDFDocument, StandardFonts } from 'pdf-lib';
 
 const SIZE = 8;
 const LINE = 12;
+const RISES: Record<string, number> = { '~': 2.5, _: -1 };
+
+type Words = [number, string][];
+type Line = string | Words;
 
 /**
  * A PDF with a page for each list of lines. A line is `[x, text]` pairs, or one text at the margin.
  * Text that begins with `~` is struck through, and with `_` underlined.
  */
-export async function pdfOf(pages, { sideways = false } = {}) {
+export async function pdfOf(pages: Line[][], { sideways = false } = {}) {
   const document = await PDFDocument.create();
   const font = await document.embedFont(StandardFonts.Helvetica);
   for (const lines of pages) {
@@ -16,11 +20,11 @@ export async function pdfOf(pages, { sideways = false } = {}) {
     // Drawn from the bottom up, since drawing order is not reading order.
     for (const [row, line] of [...lines.entries()].reverse()) {
       const top = 40 + row * LINE;
-      for (const [x, marked] of typeof line === 'string' ? [[20, line]] : line) {
+      for (const [x, marked] of typeof line === 'string' ? [[20, line] as const] : line) {
         const text = marked.replace(/^[~_]/, '');
         const at = sideways ? { x: top, y: x, rotate: degrees(90) } : { x, y: 792 - top };
         page.drawText(text, { ...at, font, size: SIZE });
-        const rise = { '~': 2.5, _: -1 }[marked[0]];
+        const rise = RISES[marked.charAt(0)];
         const width = font.widthOfTextAtSize(text, SIZE);
         if (rise) page.drawRectangle({ x, y: 792 - top + rise, width, height: 0.5 });
       }
@@ -30,11 +34,29 @@ export async function pdfOf(pages, { sideways = false } = {}) {
 }
 
 const RUNS_AT = 290;
-const runsAt = runs => runs.map((run, at) => [RUNS_AT + 45 * at, run]);
+const runsAt = (runs: string[]): Words => runs.map((run, at) => [RUNS_AT + 45 * at, run]);
+
+interface ProntoEntry {
+  lead: string;
+  name: string;
+  left: string[];
+  right: string[];
+  score: string;
+  under?: string;
+  carClass?: string;
+}
 
 /** The two lines of an entry in Pronto's class results. */
-export function prontoEntry({ lead, name, left, right, score, under = '', carClass = '' }) {
-  const filled = line => line.filter(([, text]) => text);
+export function prontoEntry({
+  lead,
+  name,
+  left,
+  right,
+  score,
+  under = '',
+  carClass = '',
+}: ProntoEntry) {
+  const filled = (line: Words) => line.filter(([, text]) => text);
   return [
     filled([
       [20, lead],
@@ -54,7 +76,11 @@ export function prontoEntry({ lead, name, left, right, score, under = '', carCla
   ];
 }
 
-export function prontoPage(title, lines, courses = 'Top Left, Bottom Right') {
+export function prontoPage(
+  title: string,
+  lines: Line[],
+  courses = 'Top Left, Bottom Right',
+): Line[] {
   return [
     'Results',
     title,

@@ -29,7 +29,7 @@ test('the largest files past each limit are refused, and the next file is read',
     'nested.json': filled('', '{"a":'),
     'values.json': filled('{"a":[', '{},'),
     'nested.htm': `<html><table><tr><td>${'<span>'.repeat(20_000)}`,
-    'cells.htm': filled('<html><table><tr>', '<td>'),
+    'cells.txt': filled('Class  Driver  Total\n', `${'a  '.repeat(300)}\n`),
     'far.xlsx': workbook({ Far: '<row r="999999999"><c r="A999999999"><v>1</v></c></row>' }),
     'padded.xlsx': workbook({ Padded: ' '.repeat(LIMITS.unpackedBytes * 2) }),
   });

@@ -47,7 +47,7 @@ const isRunLabel = (label: string): boolean => label === 'paxtimes' || runLabelO
 /** How many known labels a row has, if it is a header. */
 export function headerMerit({ cells }: Row): number {
   if (cells.length < 2 || cells.some(isTime)) return 0;
-  const labels = [...new Set(cells.map(labelOf))].filter(Boolean);
+  const labels = [...new Set([...new Set(cells)].map(labelOf))].filter(Boolean);
   const known = labels.filter(label => fieldOf(label) ?? isRunLabel(label));
   const fields = known.map(fieldOf);
   const hasName = fields.some(field => NAMES.includes(field));

@@ -1,4 +1,5 @@
 import { stripVTControlCharacters } from 'node:util';
+import { LIMITS, refuseOver } from '../../../sport/limits';
 import { type Row, toRow } from './table';
 
 const LONGEST_LINE = 1000;
@@ -17,6 +18,7 @@ interface Line {
 /** Rows of text that is set in columns with spaces. Each header sets the columns below it. */
 export function readFixedWidth(texts: readonly string[], isHeader: (row: Row) => boolean): Row[] {
   const sections: Line[][] = [[]];
+  let cells = 0;
   texts.forEach((printed, above) => {
     const plain = stripVTControlCharacters(printed.slice(0, LONGEST_LINE)).normalize();
     const text = withoutTabs(plain.replace(/[^\S\t]/g, ' '))
@@ -24,6 +26,7 @@ export function readFixedWidth(texts: readonly string[], isHeader: (row: Row) =>
       .trimEnd();
     if (RULE.test(text)) return;
     const line = { number: above + 1, text, chunks: text.trim().split(/ {2,}/) };
+    refuseOver(LIMITS.cells, (cells += line.chunks.length), 'cells');
     const words = toRow(line.number, text.trim().split(/ +/).slice(0, 100));
     if (line.chunks.length > 1 && words && isHeader(words)) sections.push([]);
     sections.at(-1)!.push(line);
