@@ -81,3 +81,8 @@ export function readSettings(
     dataDir: resolve(given.dataDir),
   };
 }
+
+/** Where links point. A server that lives for one command takes the address that `serve` would. */
+export function publicUrlOf({ publicUrl }: Settings): string {
+  return publicUrl ?? 'http://127.0.0.1:3000';
+}

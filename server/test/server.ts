@@ -72,6 +72,14 @@ export async function startTestServer(options: TestServerOptions = {}) {
       const { token } = await startSession(services, user!, 'password');
       return { ...caller(url, token), id: user!.id, email: user!.email };
     },
+    /** An operator who has been invited and has joined. With no club, they may do everything. */
+    async newOperator(club?: string, name?: string) {
+      const owner = caller(url, server.operatorToken);
+      const { link } = (await owner.post('/operator/operators', { club, name })).body;
+      const secret = link.split('#invite=')[1];
+      const { body } = await caller(url).post('/auth/invitation/redeem', { secret });
+      return { ...caller(url, body.token), id: body.operator.id as string };
+    },
     async close() {
       await server.close();
       await rm(dataDir, { recursive: true });

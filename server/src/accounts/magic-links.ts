@@ -7,6 +7,7 @@ import { magicLinks } from '../db/schema/magic-links';
 import { sessions } from '../db/schema/sessions';
 import { users } from '../db/schema/users';
 import type { Services } from '../services';
+import { publicUrlOf } from '../settings';
 import { hashToken, newToken } from '../tokens';
 import { noAccount } from './no-account';
 import { type NewSession, startSession, type User } from './sessions';
@@ -18,8 +19,6 @@ export interface LinkEffects {
   passwordDropped: boolean;
 }
 
-/** Where `serve` listens by default, for a link that is printed while no server is running. */
-const DEFAULT_URL = 'http://127.0.0.1:3000';
 
 /**
  * Anyone can sign up with an address that is not theirs, so its first proof drops the password
@@ -36,7 +35,7 @@ async function newLink({ db, clock, settings }: Services, email: string): Promis
   const token = newToken();
   const expiresAt = addMinutes(clock.now(), MAGIC_LINK_MINUTES);
   await db.insert(magicLinks).values({ tokenHash: hashToken(token), email, expiresAt });
-  return `${settings.publicUrl ?? DEFAULT_URL}/magic-link?token=${token}`;
+  return `${publicUrlOf(settings)}/magic-link?token=${token}`;
 }
 
 function mailText(link: string, { newAccount, passwordDropped }: LinkEffects): string {

@@ -3,6 +3,7 @@ import { copyFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { caller } from '../../test/caller';
 import { builtCli, type Home, newHome, tempFolder } from '../../test/cli';
 import {
   everyRow,
@@ -50,15 +51,19 @@ test('a restore gives back every row, and no ID is given out twice', async () =>
   // Enough to fill several pages.
   await server.services.db.execute(sql`
     insert into magic_links select md5(n::text), 'late@example.org', now() from generate_series(1, 7000) n`);
+  const volunteer = await server.newOperator('Lakeside Region');
   const file = await backUp();
   expect(statSync(file).mode & 0o777).toBe(0o600);
 
   const copy = await restored(file);
+  const rows = await everyRow(server.services.db);
   expect(await everyRow(copy.services.db)).toEqual({
-    ...(await everyRow(server.services.db)),
+    ...rows,
+    operator_changes: expect.arrayContaining(rows.operator_changes!),
     last_restore: [expect.any(String)],
   });
   expect(await standings(copy.guest)).toEqual(await standings(server.guest));
+  await ok(caller(copy.url, volunteer.token).get('/operator/me'));
   expect((await copy.newUser()).id).toBeGreaterThan(deleted.id);
   await ok(importSample(copy, 4));
 });

@@ -9,7 +9,8 @@ import { linkToAccount, redeemMagicLink, sendMagicLink } from '../accounts/magic
 import { logIn, setPassword, signUp } from '../accounts/passwords';
 import { endSession, type NewSession } from '../accounts/sessions';
 import { userReply, userSchema } from '../accounts/user-reply';
-import { guestEndpoints, operatorEndpoints, userEndpoints } from '../http/endpoints';
+import { guestEndpoints, userEndpoints } from '../http/endpoints';
+import { operatorEndpoints } from '../http/operator-endpoints';
 import type { Services } from '../services';
 
 const email = z

@@ -7,7 +7,8 @@ import { backupStream } from '../backup/write-backup';
 import { currentServices } from '../http/access';
 import { streamedBody } from '../http/bodies';
 import { withBody } from '../http/gates';
-import { downloadSchema, operatorDownloads, operatorUploads } from '../http/endpoints';
+import { downloadSchema } from '../http/endpoints';
+import { operatorDownloads, operatorEndpoints } from '../http/operator-endpoints';
 import { OperatorError } from '../operator-error';
 
 export const getBackup = operatorDownloads.build({
@@ -18,7 +19,7 @@ export const getBackup = operatorDownloads.build({
 
 export const postRestore = withBody(
   streamedBody,
-  operatorUploads.build({
+  operatorEndpoints.build({
     shortDescription: 'Fills the database from a backup file',
     input: ez.raw({
       replace: z.stringbool().optional().describe('Discard what the database holds now.'),

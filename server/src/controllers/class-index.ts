@@ -2,7 +2,8 @@ import { ez } from 'express-zod-api';
 import { z } from 'zod';
 import { importIndex } from '../class-index/import-index';
 import { calculatorIndex } from '../store/season-index';
-import { guestEndpoints, operatorEndpoints } from '../http/endpoints';
+import { guestEndpoints } from '../http/endpoints';
+import { operatorEndpoints } from '../http/operator-endpoints';
 import { listOf } from '../http/schemas';
 
 const season = z.coerce.number().int().min(1900).max(2200);

@@ -3,12 +3,8 @@ import { contestSummary, contestSummarySchema, listContests } from '../contests/
 import { contestView, contestViewSchema } from '../contests/contest-view';
 import { savePick } from '../contests/picks';
 import { deleteContest, moveLock, openContest, restoreContest } from '../contests/run-contest';
-import {
-  guestEndpoints,
-  operatorEndpoints,
-  userEndpoints,
-  viewerEndpoints,
-} from '../http/endpoints';
+import { guestEndpoints, userEndpoints, viewerEndpoints } from '../http/endpoints';
+import { operatorEndpoints } from '../http/operator-endpoints';
 import { idInput, listOf } from '../http/schemas';
 
 const lockAt = z.iso

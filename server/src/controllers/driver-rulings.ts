@@ -4,7 +4,7 @@ import * as view from '../rulings/operator-view';
 import { reviewList } from '../rulings/review-list';
 import { requireRecord } from '../identity/records';
 import { readRulings } from '../identity/stored-rulings';
-import { operatorEndpoints } from '../http/endpoints';
+import { operatorEndpoints } from '../http/operator-endpoints';
 import { idInput, listOf } from '../http/schemas';
 import type { Services } from '../services';
 

@@ -6,7 +6,7 @@ import {
   restoreEvent,
 } from '../corrections/revise-event';
 import { eventSummary, eventSummarySchema, requireEvent } from '../events/event-summary';
-import { operatorEndpoints } from '../http/endpoints';
+import { operatorEndpoints } from '../http/operator-endpoints';
 import { idInput, listOf } from '../http/schemas';
 import { givenDetails } from '../sport/given-details';
 

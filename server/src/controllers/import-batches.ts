@@ -1,6 +1,6 @@
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
-import { operatorEndpoints } from '../http/endpoints';
+import { operatorEndpoints } from '../http/operator-endpoints';
 import { idInput, listOf } from '../http/schemas';
 import { closeBatch, openBatch, requireBatch } from '../import/batch';
 import { importBatch } from '../import/import-batch';

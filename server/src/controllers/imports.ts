@@ -1,7 +1,7 @@
 import { EVENT_STATUSES } from '@autocross/rules/event';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
-import { operatorEndpoints } from '../http/endpoints';
+import { operatorEndpoints } from '../http/operator-endpoints';
 import { givenDetails } from '../sport/given-details';
 import { IMPORT_OUTCOMES, importFile } from '../import/import-file';
 import { eventChoice, filePath } from './import-batches';

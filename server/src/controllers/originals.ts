@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { z } from 'zod';
-import { downloadSchema, operatorDownloads, operatorEndpoints } from '../http/endpoints';
+import { downloadSchema } from '../http/endpoints';
+import { operatorDownloads, operatorEndpoints } from '../http/operator-endpoints';
 import { idInput, listOf } from '../http/schemas';
 import { describeOriginals, originalSchema, readOriginal } from '../import/originals';
 import { answersSchema } from '../import/plan/instructions';

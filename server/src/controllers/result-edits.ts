@@ -4,7 +4,7 @@ import { MAX_CONES, MAX_RAW_MS, MIN_RAW_MS, toMs, toSeconds } from '@autocross/r
 import { z } from 'zod';
 import { editReply, editReplySchema, editSchema, listEdits } from '../corrections/edit-view';
 import * as edits from '../corrections/edit-results';
-import { operatorEndpoints } from '../http/endpoints';
+import { operatorEndpoints } from '../http/operator-endpoints';
 import { idInput, listOf } from '../http/schemas';
 import { plainClassCode } from '../sport/class-codes';
 import { LIMITS } from '../sport/limits';

@@ -1,6 +1,7 @@
 import type { Request } from 'express';
 import createHttpError from 'http-errors';
 import { resumeSession, type SignedIn } from '../accounts/sessions';
+import { FOLDER_OWNER, type Operator, operatorWithToken } from '../operators/operator';
 import type { Services } from '../services';
 import type { ServicesKeeper } from '../services-keeper';
 import { hashToken } from '../tokens';
@@ -36,11 +37,24 @@ export async function requireUser(request: Request): Promise<SignedIn> {
 }
 
 /** Compares hashes, so that the time taken says nothing about the token. */
-export function isOperator(request: Request): boolean {
+function holdsFolderToken(request: Request): boolean {
   const token = bearerToken(request);
   return token !== undefined && hashToken(token) === locals(request).operatorTokenHash;
 }
 
-export function requireOperator(request: Request): void {
-  if (!isOperator(request)) throw unauthorized('This needs the operator token.');
+const invited = new WeakSet<Request>();
+
+/** Needs no query, so an invited operator is known only once `requireOperator` has admitted them. */
+export function isOperator(request: Request): boolean {
+  return invited.has(request) || holdsFolderToken(request);
+}
+
+export async function requireOperator(request: Request): Promise<Operator> {
+  if (holdsFolderToken(request)) return FOLDER_OWNER;
+  const token = bearerToken(request);
+  if (!token) throw unauthorized("This needs an operator's token.");
+  const operator = await operatorWithToken(servicesOf(request).db, token);
+  if (!operator) throw unauthorized("That is no operator's token, or it has been withdrawn.");
+  invited.add(request);
+  return operator;
 }

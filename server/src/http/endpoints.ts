@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { Request, RequestHandler } from 'express';
-import { EndpointsFactory, ez, type FlatObject, Middleware, ResultHandler } from 'express-zod-api';
+import { EndpointsFactory, type FlatObject, Middleware, ResultHandler } from 'express-zod-api';
 import { z } from 'zod';
 import type { SignedIn, User } from '../accounts/sessions';
 import type { Services } from '../services';
-import { bearerToken, requireOperator, requireUser, servicesOf } from './access';
+import { bearerToken, requireUser, servicesOf } from './access';
 import { fileBody, FORM_BYTES, jsonBody, MOST_JSON_BYTES, MOST_UPLOAD_BYTES } from './bodies';
 import { setGate } from './gates';
 import { keepReply, PUBLIC, readingOf } from './kept-replies';
@@ -30,7 +30,7 @@ const plainResults = new ResultHandler({
 
 export const downloadSchema = z.object({ file: z.custom<Readable>() });
 
-function downloadResults(schema: z.ZodType, mimeType: string): Results {
+export function downloadResults(schema: z.ZodType, mimeType: string): Results {
   return new ResultHandler({
     positive: { schema, mimeType },
     negative: refusal,
@@ -49,7 +49,7 @@ function downloadResults(schema: z.ZodType, mimeType: string): Results {
   });
 }
 
-type Results = ConstructorParameters<typeof EndpointsFactory>[0];
+export type Results = ConstructorParameters<typeof EndpointsFactory>[0];
 
 function bodyFor(access: Access, input: z.ZodType | undefined): RequestHandler {
   if (access !== 'operator') return jsonBody(FORM_BYTES);
@@ -58,7 +58,7 @@ function bodyFor(access: Access, input: z.ZodType | undefined): RequestHandler {
 }
 
 /** Builds the endpoints of one access rule, which becomes their tag in the OpenAPI document. */
-class Endpoints<Context extends FlatObject> extends EndpointsFactory<
+export class Endpoints<Context extends FlatObject> extends EndpointsFactory<
   undefined,
   Context & { services: Services }
 > {
@@ -87,7 +87,7 @@ class Endpoints<Context extends FlatObject> extends EndpointsFactory<
   }
 }
 
-const PERSONAL = 'private, no-store';
+export const PERSONAL = 'private, no-store';
 
 /** For anyone, with the same reply for everyone. */
 export const guestEndpoints = new Endpoints('guest', PUBLIC, async () => ({}));
@@ -110,24 +110,3 @@ export const userEndpoints = new Endpoints('user', PERSONAL, admitUser);
 /** Replies with a `downloadSchema` of JSON that is too long to hold whole. */
 export const userDownloads = (json: z.ZodType): typeof userEndpoints =>
   new Endpoints('user', PERSONAL, admitUser, downloadResults(json, 'application/json'));
-
-async function admitOperator(request: Request): Promise<Record<never, never>> {
-  requireOperator(request);
-  return {};
-}
-
-export const operatorEndpoints = new Endpoints('operator', PERSONAL, admitOperator);
-
-/** For a `streamedBody`. */
-export const operatorUploads = new Endpoints('operator', PERSONAL, async request => {
-  requireOperator(request);
-  return { request };
-});
-
-/** Replies with the bytes of a `downloadSchema`. */
-export const operatorDownloads = new Endpoints(
-  'operator',
-  PERSONAL,
-  admitOperator,
-  downloadResults(ez.buffer(), 'application/octet-stream'),
-);

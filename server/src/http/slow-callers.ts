@@ -14,9 +14,12 @@ export function dropSlowCallers(patienceMs: number): RequestHandler {
   return (request, response, next) => {
     const { socket, headers } = request;
     response.setTimeout(patienceMs, () => socket.writableLength > 0 && socket.destroy());
-    // An operator's file may take as long as Node allows, which is five minutes.
-    if ((headers['content-length'] || headers['transfer-encoding']) && !isOperator(request)) {
-      const deadline = setTimeout(() => request.complete || socket.destroy(), patienceMs).unref();
+    if (headers['content-length'] || headers['transfer-encoding']) {
+      const deadline = setTimeout(
+        // An operator's file may take as long as Node allows, which is five minutes.
+        () => request.complete || isOperator(request) || socket.destroy(),
+        patienceMs,
+      ).unref();
       request.once('end', () => clearTimeout(deadline));
     }
     next();

@@ -15,6 +15,7 @@ import { getEntryList, getOverall } from '../controllers/entrants';
 import { getEvent, getEventFilters, listEvents } from '../controllers/events';
 import * as eventEdits from '../controllers/event-edits';
 import * as batches from '../controllers/import-batches';
+import * as operators from '../controllers/operators';
 import { getOriginal, getOriginals, postReread } from '../controllers/originals';
 import { postEventFile, postPublish } from '../controllers/imports';
 import * as resultEdits from '../controllers/result-edits';
@@ -115,6 +116,17 @@ export const routing: Routing = {
   'patch /operator/contests/:id': contests.patchContest,
   'delete /operator/contests/:id': contests.removeContest,
   'post /operator/contests/:id/restore': contests.postContestRestore,
+
+  // Operator: who gets in
+  'post /auth/invitation/redeem': operators.postRedeemInvitation,
+  'get /operator/me': operators.getMe,
+  'post /operator/me/invitations': operators.postMyInvitation,
+  'delete /operator/me/token': operators.deleteMyToken,
+  'get /operator/operators': operators.getOperators,
+  'post /operator/operators': operators.postOperator,
+  'post /operator/operators/:id/invitations': operators.postInvitation,
+  'delete /operator/operators/:id': operators.deleteOperator,
+  'get /operator/changes': operators.getChanges,
 
   // Operator: accounts
   'post /operator/sign-in-links': auth.postSignInLink,
