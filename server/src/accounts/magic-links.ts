@@ -19,7 +19,6 @@ export interface LinkEffects {
   passwordDropped: boolean;
 }
 
-
 /**
  * Anyone can sign up with an address that is not theirs, so its first proof drops the password
  * and sessions from before.

@@ -11,16 +11,14 @@ import { originalsCommand } from './commands/originals';
 import { rereadCommand } from './commands/reread';
 import { ratingsCommand } from './commands/ratings';
 import { accountsCommand } from './commands/accounts';
+import { operatorsCommand } from './commands/operators';
 import { backupCommand } from './commands/backup';
 import { restoreCommand } from './commands/restore';
 import { serveCommand } from './commands/serve';
+import { withServerOption } from './options';
 
-/** Every command is loaded at each start, so each imports what is heavy inside its action. */
 // prettier-ignore
-export const commands: Command[] = [
-  serveCommand,
-  demoCommand,
-  inspectCommand,
+const operatorCommands = [
   importCommand,
   originalsCommand,
   rereadCommand,
@@ -30,7 +28,16 @@ export const commands: Command[] = [
   driversCommand,
   contestsCommand,
   ratingsCommand,
+  operatorsCommand,
   accountsCommand,
   backupCommand,
   restoreCommand,
+];
+
+/** Every command is loaded at each start, so each imports what is heavy inside its action. */
+export const commands: Command[] = [
+  serveCommand,
+  demoCommand,
+  inspectCommand,
+  ...operatorCommands.map(withServerOption),
 ];

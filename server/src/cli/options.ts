@@ -1,7 +1,9 @@
-import { InvalidArgumentError, Option } from 'commander';
+import { type Command, InvalidArgumentError, Option } from 'commander';
 
 export interface DataOptions {
   data: string;
+  /** A server to call in place of the data folder's. */
+  server?: string;
 }
 
 export interface ListenOptions {
@@ -11,6 +13,14 @@ export interface ListenOptions {
 
 export function dataOption(defaultDir = 'data'): Option {
   return new Option('--data <dir>', 'the data folder').default(defaultDir);
+}
+
+/** Lets a command, and each under it, name a server wherever it can name a data folder. */
+export function withServerOption(command: Command): Command {
+  command.commands.forEach(withServerOption);
+  if (!command.options.some(({ long }) => long === '--data')) return command;
+  const description = 'a server to call instead, with the token in AUTOCROSS_TOKEN';
+  return command.addOption(new Option('--server <url>', description).conflicts('data'));
 }
 
 export function portOption(): Option {

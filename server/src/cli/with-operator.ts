@@ -2,6 +2,7 @@ import type { FolderLock } from '../data-folder';
 import type { Settings } from '../settings';
 import type { OperatorClient } from './operator-client';
 import type { DataOptions } from './options';
+import { safeOrigin, tokenFromEnvironment } from './server-address';
 import { type FolderUse, waitForFolder } from './wait-for-folder';
 
 type FolderOptions = DataOptions & Pick<FolderUse, 'mayCreate'>;
@@ -10,13 +11,16 @@ type Found =
   | { operator: OperatorClient; settings?: never; lock?: never }
   | { operator?: never; settings: Settings; lock?: FolderLock };
 
-/** The data folder's running server, or else what it takes to open the database. */
-export async function findServer({ data, mayCreate }: FolderOptions): Promise<Found> {
+/** The server that is named, or the data folder's running one, or else what it takes to open the database. */
+export async function findServer({ data, server, mayCreate }: FolderOptions): Promise<Found> {
+  const { OperatorClient } = await import('./operator-client');
+  if (server !== undefined) {
+    return { operator: new OperatorClient(safeOrigin(server), tokenFromEnvironment()) };
+  }
   const { databaseName, operatorToken } = await import('../data-folder');
   const databaseUrl = process.env.DATABASE_URL;
   const { lock, holder } = await waitForFolder(data, { databaseUrl, mayCreate });
   if (holder && (!databaseUrl || holder.database === databaseName(databaseUrl))) {
-    const { OperatorClient } = await import('./operator-client');
     return { operator: new OperatorClient(holder.url, operatorToken(data)) };
   }
   const { readSettings } = await import('../settings');

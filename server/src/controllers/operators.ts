@@ -65,7 +65,8 @@ export const postOperator = operatorEndpoints.build({
       .describe("As its events' region. Without it, they may do everything."),
   }),
   output: invitationSchema,
-  records: (_input, { operator }) => `Invited ${operator.name} for ${operator.club ?? 'everything'}`,
+  records: (_input, { operator }) =>
+    `Invited ${operator.name} for ${operator.club ?? 'everything'}`,
   handler: ({ input, ctx }) => invite(ctx.services, ctx.operator, input),
 });
 

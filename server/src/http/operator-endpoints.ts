@@ -27,8 +27,7 @@ interface Route<In extends IOSchema, Out extends IOSchema> {
    * least one. Without it, the route is an owner's alone.
    */
   touches?:
-    | typeof BY_HANDLER
-    | ((input: z.output<In>, services: Services) => number[] | Promise<number[]>);
+    typeof BY_HANDLER | ((input: z.output<In>, services: Services) => number[] | Promise<number[]>);
   /**
    * How the change is recorded. Without it, any call but a GET is recorded under its description.
    * `null` is for a call that changes nothing.

@@ -26,7 +26,11 @@ export const changeSchema = z
 export type ChangeView = z.infer<typeof changeSchema>;
 
 /** A change that repeats its event's last one is counted on that row, so a live day stays short. */
-export function recordChanges({ db, clock }: Needs, by: Operator, changes: Change[]): Promise<void> {
+export function recordChanges(
+  { db, clock }: Needs,
+  by: Operator,
+  changes: Change[],
+): Promise<void> {
   const made = { operatorId: by.id, madeAt: clock.now() };
   return db.transaction(async tx => {
     const eventIds = changes.flatMap(({ eventId }) => eventId ?? []);
@@ -69,7 +73,10 @@ export async function listChanges(
     .where(
       and(
         own
-          ? or(inArray(operatorChanges.eventId, [...own]), eq(operatorChanges.operatorId, reader.id!))
+          ? or(
+              inArray(operatorChanges.eventId, [...own]),
+              eq(operatorChanges.operatorId, reader.id!),
+            )
           : undefined,
         eventId === undefined ? undefined : eq(operatorChanges.eventId, eventId),
         operatorId === undefined ? undefined : eq(operatorChanges.operatorId, operatorId),

@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import { publicUrlOf } from '../settings';
 import { hashToken, newToken } from '../tokens';
 import { type Operator, operatorOf, operatorSchema, operatorView } from './operator';
+import { eventsOf } from './scope';
 
 const INVITATION_DAYS = 7;
 
@@ -17,6 +18,7 @@ export const invitationSchema = z
     operator: operatorSchema,
     link: z.string().describe('It is not shown again. Its secret follows `#invite=`.'),
     expiresAt: z.iso.datetime(),
+    events: z.int().nullable().describe('How many their club has. None may mean a misspelt club.'),
   })
   .meta({ id: 'Invitation' });
 export type Invitation = z.infer<typeof invitationSchema>;
@@ -36,6 +38,7 @@ async function issue(
     operator: operatorView(operator),
     link: `${publicUrlOf(settings)}/operator/#invite=${secret}`,
     expiresAt: expiresAt.toISOString(),
+    events: (await eventsOf(db, operator))?.size ?? null,
   };
 }
 

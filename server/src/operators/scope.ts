@@ -10,7 +10,10 @@ import type { Operator } from './operator';
 async function eventsWithin(db: Database, club: string): Promise<Set<number>> {
   const regions = await db.selectDistinct({ region: events.region }).from(events);
   const spellings = regions.filter(row => isWithin(club, row)).map(({ region }) => region);
-  const rows = await db.select({ id: events.id }).from(events).where(inArray(events.region, spellings));
+  const rows = await db
+    .select({ id: events.id })
+    .from(events)
+    .where(inArray(events.region, spellings));
   return new Set(rows.map(({ id }) => id));
 }
 

@@ -23,7 +23,10 @@ function statusOf(row: typeof operators.$inferSelect, invited: boolean): ListedO
 
 /** Oldest first. */
 export async function listOperators({ db, clock }: Needs): Promise<ListedOperator[]> {
-  const isOpen = and(eq(invitations.operatorId, operators.id), gt(invitations.expiresAt, clock.now()));
+  const isOpen = and(
+    eq(invitations.operatorId, operators.id),
+    gt(invitations.expiresAt, clock.now()),
+  );
   const rows = await db
     .select({
       row: operators,

@@ -31,7 +31,8 @@ export function openApiDocument(): OpenApiDocument {
     tags: {
       guest: 'Anyone may call these.',
       user: 'These need a session token.',
-      operator: "These need an owner's token, unless they say that a club's operator may call them.",
+      operator:
+        "These need an owner's token, unless they say that a club's operator may call them.",
     },
   }).getSpec();
   describeUploadQueries(document);

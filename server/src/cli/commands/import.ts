@@ -14,8 +14,8 @@ import { withOperator } from '../with-operator';
 type Options = DataOptions & EventOptions & Omit<ImportOptions, 'given'>;
 
 /** A dry run leaves no data folder behind where there was none. */
-async function trialFolder({ data }: DataOptions): Promise<string | undefined> {
-  if (process.env.DATABASE_URL || existsSync(data)) return undefined;
+async function trialFolder({ data, server }: DataOptions): Promise<string | undefined> {
+  if (server || process.env.DATABASE_URL || existsSync(data)) return undefined;
   return mkdtemp(join(tmpdir(), 'autocross-dry-run-'));
 }
 
@@ -33,7 +33,7 @@ export const importCommand = withEventOptions(new Command('import'))
     if (!files.length) throw new OperatorError(`There are no files in ${paths.join(', ')}.`);
     const trial = options.dryRun ? await trialFolder(options) : undefined;
     const complete = await withOperator(
-      { data: trial ?? options.data, mayCreate: true },
+      { ...options, data: trial ?? options.data, mayCreate: true },
       operator => importFiles(operator, files, { ...options, given: givenBy(options) }),
     ).finally(() => trial && rm(trial, { recursive: true }));
     if (!complete) process.exitCode = 1;
