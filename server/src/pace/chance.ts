@@ -5,7 +5,7 @@ export interface Outlook {
 }
 
 /** Bad days are commoner than a bell curve allows, so the curve is logistic. */
-const STEEPNESS = 1.15;
+const STEEPNESS = 1.17;
 
 /** The chance of beating on PAX a driver whose pace is `lead` slower. Give their variances' sum. */
 export function chanceAhead(lead: number, variance: number): number {

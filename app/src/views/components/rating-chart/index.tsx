@@ -44,7 +44,7 @@ export function HistoryChart({ measure, lines, bestId, onOpen }: Props): ReactEl
 
   const { frame, plotted, marks, label } = useMemo(() => {
     const frame = {
-      left: 3.3 * fontSize,
+      left: 3.8 * fontSize,
       top: fontSize + 12,
       right: Math.max(width, 100) - 8,
       bottom: height - fontSize - 10,

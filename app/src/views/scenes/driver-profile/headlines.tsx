@@ -6,7 +6,7 @@ import { useLargeText, useTheme } from '~/hooks/use-theme';
 import type { DriverSummary, Measure } from '~/lib/api/drivers';
 import type { Profile } from '~/lib/api/profiles';
 import { formatCount, formatPercent, formatRating, joinFacts } from '~/lib/format';
-import { againstText, formatPace, paceInWords } from '~/lib/pace-text';
+import { againstText, formatPace, formatPlusMinus, paceInWords } from '~/lib/pace-text';
 import { eventsTowardsRank } from '~/lib/rank-text';
 import { space } from '~/lib/theme';
 import { Card } from '~/views/components/card';
@@ -79,7 +79,11 @@ export function Headlines({ driver, ranks, show, showResults }: Props): ReactEle
         </Headline>
         <Headline
           isWide
-          label={joinFacts([t('pace.title'), againstText(t, driver.paceRecord?.scale)])}
+          label={joinFacts([
+            t('pace.title'),
+            pace && formatPlusMinus(pace.plusMinus),
+            againstText(t, driver.paceRecord?.scale),
+          ])}
           isProvisional={pace?.provisional}
           onPress={() => explain('pace')}
         >
