@@ -31,8 +31,8 @@ export function hasRuns(classes: readonly ParsedClass[]): boolean {
 /** How many of these it prints for most entries. */
 function columnCount(classes: readonly ParsedClass[]): number {
   const entries = entriesOf(classes);
-  return (['position', 'trophy', 'timeMs', 'paxMs'] as const).filter(
-    column => entries.filter(entry => entry[column] !== null).length * 2 > entries.length,
+  return (['position', 'trophy', 'timeMs', 'paxMs', 'car', 'number', 'region'] as const).filter(
+    column => entries.filter(entry => (entry[column] ?? '') !== '').length * 2 > entries.length,
   ).length;
 }
 
@@ -41,8 +41,10 @@ function detailOver(a: Version, b: Version): number {
   if (a.status === 'scheduled') return 0;
   const [ours, theirs] = [hasRuns(a.classes), hasRuns(b.classes)];
   if (ours !== theirs) return ours ? 1 : -1;
+  const { timeShare } = overlapOf(a.classes, b.classes);
+  // With other times it is a correction, but two lists of totals often differ in a driver or two.
   const reprinted =
-    (a.format !== b.format || !ours) && overlapOf(a.classes, b.classes).timeShare === 1;
+    a.format === b.format ? !ours && timeShare === 1 : timeShare >= (ours ? 1 : 0.9);
   return reprinted ? columnCount(a.classes) - columnCount(b.classes) : 0;
 }
 
