@@ -1,12 +1,12 @@
 // Exports the web app to app/dist, with a service worker that lets it open offline.
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { buildPrerender } from './build-prerender';
 import { APP_DIR, expo } from './expo';
 
-const SCRIPT_BUDGET = 600_000;
+const SCRIPT_BUDGET = 500_000;
 const dist = join(APP_DIR, 'dist');
 
 expo(['export', '--platform', 'web', '--output-dir', dist]);
@@ -57,9 +57,12 @@ const { warnings } = await generateSW({
 });
 if (warnings.length) throw new Error(warnings.join('\n'));
 
-const scriptBytes = readdirSync(dist, { recursive: true, encoding: 'utf8' })
-  .filter(file => file.endsWith('.js'))
-  .reduce((bytes, file) => bytes + gzipSync(readFileSync(join(dist, file))).length, 0);
-console.log(`JavaScript: ${Math.round(scriptBytes / 1000)} KB gzipped, of ${SCRIPT_BUDGET / 1000}`);
-if (scriptBytes > SCRIPT_BUDGET)
-  throw new Error('The web app has more JavaScript than its budget.');
+const page = readFileSync(join(dist, 'index.html'), 'utf8');
+const scriptBytes = [...page.matchAll(/<script src="([^"]+)"/g)].reduce(
+  (bytes, [, file]) => bytes + gzipSync(readFileSync(join(dist, file!))).length,
+  0,
+);
+console.log(
+  `First script: ${Math.round(scriptBytes / 1000)} KB gzipped, of ${SCRIPT_BUDGET / 1000}`,
+);
+if (scriptBytes > SCRIPT_BUDGET) throw new Error('The first script is over its budget.');

@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAppFonts } from '~/hooks/use-app-fonts';
 import { useStartup } from '~/hooks/use-startup';
@@ -15,13 +14,11 @@ export function Root(): ReactElement {
   const tapGuard = useTapGuard();
 
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <SafeAreaProvider>
-        <View testID="app" style={{ flex: 1 }} {...tapGuard}>
-          <StatusBar style="light" />
-          <Shell>{fontsReady && restored && <Router />}</Shell>
-        </View>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <View testID="app" style={{ flex: 1 }} {...tapGuard}>
+        <StatusBar style="light" />
+        <Shell>{fontsReady && restored && <Router />}</Shell>
+      </View>
+    </SafeAreaProvider>
   );
 }

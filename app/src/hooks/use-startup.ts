@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { afterPaint } from '~/lib/after-paint';
 import { replaceDrawnPage, takeDrawnReplies } from '~/lib/drawn-page';
+import { loadLater } from '~/lib/load-later';
 import { keepAppForOffline } from '~/lib/open-offline';
 import { watchConnection } from '~/lib/query/connection';
 import { keepCacheStored, restoreCache } from '~/lib/query/stored-cache';
 import { settleWithServer, watchDepartures } from '~/store/leaving';
-import { keepNotebookSynced } from '~/store/notebook';
 // Modules load on first use, and these stores must have read the phone before then.
 import '~/store/drafts';
 import '~/store/link-request';
@@ -31,7 +31,7 @@ export function useStartup(): boolean {
       // These are slow to start, and the first screen shows without them.
       afterPaint(() => {
         keepAppForOffline();
-        stops.push(keepNotebookSynced());
+        void loadLater().then(({ notebook }) => stops.push(notebook.keepNotebookSynced()));
         void settleWithServer();
       }),
     );

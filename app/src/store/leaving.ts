@@ -2,11 +2,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { client } from '~/lib/api/client';
 import { statusOf } from '~/lib/api/error';
 import { removeDataFile } from '~/lib/data-file';
+import { loadLater } from '~/lib/load-later';
 import { ownerOf } from '~/lib/owner';
 import { forgetDrafts, ownersOfDrafts } from './drafts';
 import { noteOnExpiredSession, useExpiredSession } from './expired-session';
 import { useLinkRequestStore } from './link-request';
-import { forgetNotebook, forgetSyncedNotebook, ownersOfNotebooks } from './notebook';
 import { forgetRecentDrivers } from './recent-drivers';
 import { type Departure, departures, signedInOwner } from './session';
 import { deviceStore } from './storage';
@@ -29,14 +29,14 @@ async function leaveDevice({ user, token, cause }: Departure): Promise<void> {
   removeDataFile();
   if (cause === 'deleted') return wipe(owner);
   // An expired session may mean a restored server, which needs this device's whole copy.
-  if (cause === 'signed out') await forgetSyncedNotebook(owner);
+  if (cause === 'signed out') await (await loadLater()).notebook.forgetSyncedNotebook(owner);
   await settleWithServer();
 }
 
 async function wipe(owner: string): Promise<void> {
   forgetDrafts(owner);
   forgetTools(owner);
-  await forgetNotebook(owner);
+  await (await loadLater()).notebook.forgetNotebook(owner);
 }
 
 async function endOnServer(token: string): Promise<void> {
@@ -56,7 +56,7 @@ async function wipeIfDeleted(owner: string): Promise<void> {
 
 /** Whatever fails is tried again at the next launch or connection. */
 export async function settleWithServer(): Promise<void> {
-  const notebooks = await ownersOfNotebooks().catch(() => []);
+  const notebooks = await (await loadLater()).notebook.ownersOfNotebooks().catch(() => []);
   const expired = useExpiredSession.getState()?.owner ?? [];
   const owners = new Set([expired, notebooks, ownersOfDrafts(), ownersOfTools()].flat());
   await Promise.allSettled([

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { useTheme } from '~/hooks/use-theme';
 import { space } from '~/lib/theme';
@@ -21,26 +22,30 @@ export function SwipeAway({ label, onSwipe, disabled, children }: Props): ReactE
   const { colors } = useTheme();
   const [dragged, setDragged] = useState(false);
   return (
-    <Swipeable
-      enabled={!disabled}
-      touchAction="pan-y"
-      rightThreshold={FAR_ENOUGH}
-      onSwipeableOpenStartDrag={() => setDragged(true)}
-      onSwipeableClose={() => setDragged(false)}
-      onSwipeableWillOpen={() => onSwipe()}
-      renderRightActions={() => (
-        <View aria-hidden style={[styles.behind, { backgroundColor: colors.danger }]}>
-          <Text bold color="onBrand">
-            {label}
-          </Text>
-        </View>
-      )}
-    >
-      {children(dragged)}
-    </Swipeable>
+    // Here and not around the app, so that the library loads only with this row.
+    <GestureHandlerRootView style={styles.root}>
+      <Swipeable
+        enabled={!disabled}
+        touchAction="pan-y"
+        rightThreshold={FAR_ENOUGH}
+        onSwipeableOpenStartDrag={() => setDragged(true)}
+        onSwipeableClose={() => setDragged(false)}
+        onSwipeableWillOpen={() => onSwipe()}
+        renderRightActions={() => (
+          <View aria-hidden style={[styles.behind, { backgroundColor: colors.danger }]}>
+            <Text bold color="onBrand">
+              {label}
+            </Text>
+          </View>
+        )}
+      >
+        {children(dragged)}
+      </Swipeable>
+    </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
+  root: { flexGrow: 0 },
   behind: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', padding: space.lg },
 });
