@@ -32,6 +32,9 @@ export interface RunningServer {
 /** How long requests in flight get to finish when the server stops. */
 const GRACE_MS = 10_000;
 
+/** Connections not yet accepted. Past this the system drops them, and their callers wait seconds. */
+const BACKLOG = 4096;
+
 function localUrl({ address, family, port }: AddressInfo): string {
   if (address === '0.0.0.0' || address === '::') return `http://127.0.0.1:${port}`;
   return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
@@ -74,7 +77,7 @@ export async function startServer(
     const drawer = new PageDrawer(settings.webDir);
     cleanUps.push(() => drawer.close());
     const http = createServer(HEADER_TIMEOUTS, createApp(keeper, token, drawer));
-    http.listen(settings.port, settings.host);
+    http.listen(settings.port, settings.host, BACKLOG);
     await once(http, 'listening');
     cleanUps.push(async () => {
       const deadline = setTimeout(() => http.closeAllConnections(), GRACE_MS);
