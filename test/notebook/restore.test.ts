@@ -1,7 +1,7 @@
+import { ownerOf } from '@autocross/rules/account';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { deleteRecord } from '../../app/src/lib/notebook/edits';
-import { ownerOf } from '../../app/src/lib/owner';
 import { purgeNotebooks } from '../../server/src/notebook/purge';
 import { ok } from '../../server/test/sample-data';
 import { sharedTestServer } from '../../server/test/server';

@@ -1,5 +1,5 @@
+import { ownerOf } from '@autocross/rules/account';
 import type { NotebookRecord } from '@autocross/rules/notebook';
-import { ownerOf } from '~/lib/owner';
 import type { Units, User } from './session';
 import { deviceStore } from './storage';
 

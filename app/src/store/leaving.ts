@@ -1,9 +1,9 @@
+import { ownerOf } from '@autocross/rules/account';
 import { onlineManager } from '@tanstack/react-query';
 import { client } from '~/lib/api/client';
 import { statusOf } from '~/lib/api/error';
 import { removeDataFile } from '~/lib/data-file';
 import { loadLater } from '~/lib/load-later';
-import { ownerOf } from '~/lib/owner';
 import { forgetDrafts, ownersOfDrafts } from './drafts';
 import { noteOnExpiredSession, useExpiredSession } from './expired-session';
 import { useLinkRequestStore } from './link-request';

@@ -1,6 +1,6 @@
+import { ownerOf } from '@autocross/rules/account';
 import { createStore } from 'zustand';
 import type { components } from '~/lib/api/schema';
-import { ownerOf } from '~/lib/owner';
 import { deviceStore } from './storage';
 
 export type User = components['schemas']['User'];

@@ -1,4 +1,4 @@
-import { ownerOf } from '~/lib/owner';
+import { ownerOf } from '@autocross/rules/account';
 import type { User } from './session';
 import { deviceStore } from './storage';
 

@@ -1,10 +1,10 @@
+import { ownerOf } from '@autocross/rules/account';
 import type {
   NavigationContainerRefWithCurrent,
   NavigationState,
   PartialState,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { ownerOf } from '~/lib/owner';
 import { forgetExpiredSession, useExpiredSession } from '~/store/expired-session';
 import { useSessionStore } from '~/store/session';
 import type { StackRoutes } from './routes';

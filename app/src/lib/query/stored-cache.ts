@@ -1,7 +1,7 @@
+import { ownerOf } from '@autocross/rules/account';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, focusManager, hydrate } from '@tanstack/react-query';
 import { statusOf } from '~/lib/api/error';
-import { ownerOf } from '~/lib/owner';
 import { type User, useSessionStore } from '~/store/session';
 import { isFromBefore, LAUNCHED_AT, queryClient } from './query-client';
 import { chooseSavedCopies } from './saved-copies';

@@ -1,8 +1,8 @@
+import { ownerOf } from '@autocross/rules/account';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SignInReason } from '~/lib/nav/routes';
-import { ownerOf } from '~/lib/owner';
 import { useUser } from '~/store/session';
 import { Button } from './button';
 import { EmptyState } from './empty-state';

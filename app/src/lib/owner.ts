@@ -1,1 +1,0 @@
-export { ownerOf } from '@autocross/rules/account';
