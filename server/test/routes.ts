@@ -17,6 +17,7 @@ export const routes = Object.entries<Schema>(document.paths).flatMap(([path, ope
     path,
     tags: (operation.tags ?? []) as string[],
     secured: Boolean(operation.security?.length),
+    openToClubs: /A club's operator may/.test(operation.description ?? ''),
     parameters: (operation.parameters ?? []) as { name: string; in: string; schema: Schema }[],
     body: operation.requestBody?.content['application/json']?.schema as Schema | undefined,
     takesFile: Boolean(operation.requestBody?.content['application/octet-stream']),

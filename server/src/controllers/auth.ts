@@ -64,6 +64,7 @@ export const postSignInLink = operatorEndpoints.build({
   shortDescription: "Makes a sign-in link for a user's account, and mails nothing",
   input: z.object({ email }),
   output: z.object({ link: z.string() }),
+  records: () => "Made a sign-in link for a user's account",
   handler: async ({ input, ctx }) => ({ link: await linkToAccount(ctx.services, input.email) }),
 });
 

@@ -25,6 +25,7 @@ export const postRestore = withBody(
       replace: z.stringbool().optional().describe('Discard what the database holds now.'),
     }),
     output: z.object({ rows: z.int() }),
+    records: () => 'Restored a backup',
     handler: async ({ input: { replace }, ctx: { services, request } }) => {
       const caller = new AbortController();
       request.res?.once('close', () => caller.abort());

@@ -25,5 +25,6 @@ export const postClassIndex = operatorEndpoints.build({
     replace: z.stringbool().optional().describe('Drop the rows imported before for those seasons.'),
   }),
   output: z.object({ seasons: z.array(z.int()), classes: z.int(), eventsRescored: z.int() }),
+  records: (_input, { seasons }) => `Imported the index for ${seasons.join(', ')}`,
   handler: ({ input, ctx: { services } }) => importIndex(services, input.raw, input),
 });

@@ -4,7 +4,9 @@ import { contestView, contestViewSchema } from '../contests/contest-view';
 import { savePick } from '../contests/picks';
 import { deleteContest, moveLock, openContest, restoreContest } from '../contests/run-contest';
 import { guestEndpoints, userEndpoints, viewerEndpoints } from '../http/endpoints';
-import { operatorEndpoints } from '../http/operator-endpoints';
+import { BY_HANDLER, operatorEndpoints } from '../http/operator-endpoints';
+import { contestsEvent } from '../operators/events-behind';
+import { onlyOwn } from '../operators/scope';
 import { idInput, listOf } from '../http/schemas';
 
 const lockAt = z.iso
@@ -52,6 +54,8 @@ export const postContest = operatorEndpoints.build({
   shortDescription: 'Opens a contest on a scheduled event',
   input: z.object({ eventId: idInput, lockAt }),
   output: contestSummarySchema,
+  touches: ({ eventId }) => [eventId],
+  records: (_input, { id }) => `Opened contest ${id}`,
   handler: async ({ input, ctx }) =>
     contestSummary(await openContest(ctx.services, input.eventId, input.lockAt)),
 });
@@ -60,6 +64,8 @@ export const patchContest = operatorEndpoints.build({
   shortDescription: 'Moves the lock time, or with none locks now',
   input: z.object({ id: idInput, lockAt: lockAt.optional() }),
   output: contestSummarySchema,
+  touches: contestsEvent,
+  records: (_input, { id, lockAt }) => `Set contest ${id} to lock at ${lockAt}`,
   handler: async ({ input, ctx }) =>
     contestSummary(await moveLock(ctx.services, input.id, input.lockAt)),
 });
@@ -67,20 +73,27 @@ export const patchContest = operatorEndpoints.build({
 export const removeContest = operatorEndpoints.buildVoid({
   shortDescription: 'Deletes a contest, keeping its picks',
   input: z.object({ id: idInput }),
+  touches: contestsEvent,
+  records: ({ id }) => `Deleted contest ${id}`,
   handler: ({ input, ctx }) => deleteContest(ctx.services, input.id),
 });
 
 export const getDeletedContests = operatorEndpoints.build({
   shortDescription: 'The deleted contests that can be restored',
   output: listOf(contestSummarySchema),
-  handler: async ({ ctx }) => ({
-    items: (await listContests(ctx.services, { deleted: true })).map(contestSummary),
-  }),
+  touches: BY_HANDLER,
+  handler: async ({ ctx: { services, operator } }) => {
+    const deleted = await listContests(services, { deleted: true });
+    const own = await onlyOwn(services.db, operator, deleted, ({ eventId }) => [eventId]);
+    return { items: own.map(contestSummary) };
+  },
 });
 
 export const postContestRestore = operatorEndpoints.build({
   shortDescription: 'Brings back a deleted contest with its picks',
   input: z.object({ id: idInput }),
   output: contestSummarySchema,
+  touches: contestsEvent,
+  records: ({ id }) => `Restored contest ${id}`,
   handler: async ({ input, ctx }) => contestSummary(await restoreContest(ctx.services, input.id)),
 });

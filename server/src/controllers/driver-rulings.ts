@@ -4,7 +4,9 @@ import * as view from '../rulings/operator-view';
 import { reviewList } from '../rulings/review-list';
 import { requireRecord } from '../identity/records';
 import { readRulings } from '../identity/stored-rulings';
-import { operatorEndpoints } from '../http/operator-endpoints';
+import { BY_HANDLER, operatorEndpoints } from '../http/operator-endpoints';
+import { driversEvents, rulingsEvents } from '../operators/events-behind';
+import { driverFilter, eventsOfDrivers, eventsOfRuling, onlyOwn } from '../operators/scope';
 import { idInput, listOf } from '../http/schemas';
 import type { Services } from '../services';
 
@@ -31,14 +33,21 @@ function reply({ publisher }: Services, { ruling, drivers }: Outcome): Promise<R
   }));
 }
 
+function describe({ id, kind, driverIds }: view.RulingView): string {
+  return `ruling ${id}: ${kind}, driver ${driverIds.join(' and ')}`;
+}
+
 export const getDossiers = operatorEndpoints.build({
   shortDescription: 'Drivers by printed name, hidden ones too',
   input: z.object({ q: z.string().max(200), limit }),
   output: listOf(view.dossierSchema),
-  handler: ({ input, ctx }) =>
-    ctx.services.publisher.withEvidence(async evidence => ({
-      items: await view.findDrivers(evidence, input.q, input.limit),
-    })),
+  touches: BY_HANDLER,
+  handler: async ({ input, ctx: { services, operator } }) => {
+    const isShown = await driverFilter(services, operator);
+    return services.publisher.withEvidence(async evidence => ({
+      items: await view.findDrivers(evidence, input.q, input.limit, isShown),
+    }));
+  },
 });
 
 export const getDoubtfulPairs = operatorEndpoints.build({
@@ -50,13 +59,16 @@ export const getDoubtfulPairs = operatorEndpoints.build({
     limit,
   }),
   output: listOf(view.pairSchema).extend({ total: z.number() }),
-  handler: ({ input, ctx }) => reviewList(ctx.services, input),
+  touches: BY_HANDLER,
+  handler: async ({ input, ctx: { services, operator } }) =>
+    reviewList(services, input, await driverFilter(services, operator)),
 });
 
 export const getDossier = operatorEndpoints.build({
   shortDescription: "A driver's results, as the files printed them",
   input: z.object({ id: idInput }),
   output: view.dossierSchema.extend({ results: z.array(view.printedResultSchema) }),
+  touches: driversEvents,
   handler: ({ input, ctx }) =>
     ctx.services.publisher.withEvidence(evidence => {
       const driver = requireRecord(evidence, input.id);
@@ -70,11 +82,14 @@ export const getDossier = operatorEndpoints.build({
 export const getRulings = operatorEndpoints.build({
   shortDescription: 'The rulings in force, oldest first',
   output: listOf(view.rulingSchema),
-  handler: ({ ctx: { services } }) =>
-    services.publisher.withEvidence(async evidence => {
-      const rulings = await readRulings(services.db);
-      return { items: await Promise.all(rulings.map(ruling => view.rulingView(evidence, ruling))) };
-    }),
+  touches: BY_HANDLER,
+  handler: async ({ ctx: { services, operator } }) => {
+    const [archive, all] = [await services.publisher.archive(), await readRulings(services.db)];
+    const rulings = await onlyOwn(services.db, operator, all, one => eventsOfRuling(archive, one));
+    return services.publisher.withEvidence(async evidence => ({
+      items: await Promise.all(rulings.map(ruling => view.rulingView(evidence, ruling))),
+    }));
+  },
 });
 
 const driverId = idInput;
@@ -88,6 +103,12 @@ export const postRuling = operatorEndpoints.build({
     z.object({ kind: z.literal('hide'), driverId }),
   ]),
   output: outcome,
+  touches: async (input, { publisher }) =>
+    eventsOfDrivers(await publisher.archive(), [
+      input.driverId,
+      ...('otherId' in input ? [input.otherId] : []),
+    ]),
+  records: (_input, { ruling }) => `Made ${describe(ruling)}`,
   handler: async ({ input, ctx: { services } }) =>
     reply(services, await makeRuling(services, input)),
 });
@@ -96,6 +117,8 @@ export const deleteRuling = operatorEndpoints.build({
   shortDescription: 'Undoes a ruling',
   input: z.object({ id: idInput }),
   output: outcome,
+  touches: rulingsEvents,
+  records: (_input, { ruling }) => `Undid ${describe(ruling)}`,
   handler: async ({ input, ctx: { services } }) =>
     reply(services, await undoRuling(services, input.id)),
 });

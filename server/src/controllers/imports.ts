@@ -1,10 +1,10 @@
 import { EVENT_STATUSES } from '@autocross/rules/event';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
-import { operatorEndpoints } from '../http/operator-endpoints';
+import { BY_HANDLER, operatorEndpoints } from '../http/operator-endpoints';
 import { givenDetails } from '../sport/given-details';
 import { IMPORT_OUTCOMES, importFile } from '../import/import-file';
-import { eventChoice, filePath } from './import-batches';
+import { eventChoice, filePath, importChanges } from './import-batches';
 
 const answerText = z.string().max(1200).includes('=');
 
@@ -34,9 +34,18 @@ export const postEventFile = operatorEndpoints.build({
     results: z.int(),
     warnings: z.array(z.string()),
   }),
-  handler: async ({ input: { raw, file, answer = [], defer, ...said }, ctx: { services } }) => {
+  touches: BY_HANDLER,
+  records: (_input, report) => importChanges([{ ...report, event: report }]),
+  handler: async ({
+    input: { raw, file, answer = [], defer, ...said },
+    ctx: { services, operator },
+  }) => {
     const answers = Object.fromEntries([answer].flat().map(text => text.split(/=(.*)/s, 2)));
-    const report = await importFile(services, { ...said, fileName: file, bytes: raw, answers });
+    const report = await importFile(
+      services,
+      { ...said, fileName: file, bytes: raw, answers },
+      operator,
+    );
     if (!defer) await services.publisher.publish();
     return { ...report, eventId: String(report.eventId) };
   },
@@ -45,6 +54,8 @@ export const postEventFile = operatorEndpoints.build({
 export const postPublish = operatorEndpoints.build({
   shortDescription: 'Rates and shows deferred imports',
   output: z.object({ events: z.int(), drivers: z.int() }),
+  touches: BY_HANDLER,
+  records: null,
   handler: async ({ ctx: { services } }) => {
     const { events, drivers } = await services.publisher.publish();
     return { events: events.length, drivers: drivers.length };

@@ -4,7 +4,9 @@ import { MAX_CONES, MAX_RAW_MS, MIN_RAW_MS, toMs, toSeconds } from '@autocross/r
 import { z } from 'zod';
 import { editReply, editReplySchema, editSchema, listEdits } from '../corrections/edit-view';
 import * as edits from '../corrections/edit-results';
-import { operatorEndpoints } from '../http/operator-endpoints';
+import { BY_HANDLER, operatorEndpoints } from '../http/operator-endpoints';
+import { editsEvent, itsEvent, resultsEvent } from '../operators/events-behind';
+import { onlyOwn } from '../operators/scope';
 import { idInput, listOf } from '../http/schemas';
 import { plainClassCode } from '../sport/class-codes';
 import { LIMITS } from '../sport/limits';
@@ -62,6 +64,8 @@ export const patchResult = operatorEndpoints.build({
     .extend({ id: z.string() })
     .refine(given => Object.keys(given).length > 1, 'Say what to change.'),
   output: editReplySchema,
+  touches: resultsEvent,
+  records: (_input, { edit }) => `Corrected result ${edit.resultId} (edit ${edit.id})`,
   handler: async ({ input: { id, ...wanted }, ctx: { services } }) =>
     editReply(services, await edits.changeResult(services, id, inMilliseconds(wanted))),
 });
@@ -70,6 +74,8 @@ export const postResult = operatorEndpoints.build({
   shortDescription: 'Adds a result to an event',
   input: change.extend({ id: idInput, name, classCode }),
   output: editReplySchema,
+  touches: itsEvent,
+  records: (_input, { edit }) => `Added result ${edit.resultId} (edit ${edit.id})`,
   handler: async ({ input: { id, ...wanted }, ctx: { services } }) =>
     editReply(services, await edits.addResult(services, id, inMilliseconds(wanted))),
 });
@@ -78,6 +84,8 @@ export const deleteResult = operatorEndpoints.build({
   shortDescription: 'Takes a result out of its event',
   input: z.object({ id: z.string() }),
   output: editReplySchema,
+  touches: resultsEvent,
+  records: (_input, { edit }) => `Removed result ${edit.resultId} (edit ${edit.id})`,
   handler: async ({ input, ctx: { services } }) =>
     editReply(services, await edits.removeResult(services, input.id)),
 });
@@ -86,13 +94,19 @@ export const getEdits = operatorEndpoints.build({
   shortDescription: 'The edits in force, oldest first',
   input: z.object({ eventId: idInput.optional() }),
   output: listOf(editSchema),
-  handler: async ({ input, ctx }) => ({ items: await listEdits(ctx.services, input.eventId) }),
+  touches: BY_HANDLER,
+  handler: async ({ input, ctx: { services, operator } }) => {
+    const all = await listEdits(services, input.eventId);
+    return { items: await onlyOwn(services.db, operator, all, edit => [Number(edit.eventId)]) };
+  },
 });
 
 export const deleteEdit = operatorEndpoints.build({
   shortDescription: 'Undoes an edit',
   input: z.object({ id: idInput }),
   output: editReplySchema,
+  touches: editsEvent,
+  records: (_input, { edit }) => `Undid edit ${edit.id} of result ${edit.resultId}`,
   handler: async ({ input, ctx: { services } }) =>
     editReply(services, await edits.undoEdit(services, input.id)),
 });

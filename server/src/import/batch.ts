@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import createHttpError from 'http-errors';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../db/database';
+import type { Operator } from '../operators/operator';
 import { printable } from '../sport/printable';
 import { FileRefusal } from '../sport/refusal';
 import type { Draft } from './plan/draft';
@@ -11,6 +12,8 @@ import { Upload } from './upload';
 const MOST_FILES = 5000;
 const MOST_BYTES = 128 * 2 ** 20;
 const LONGEST_PATH = 1000;
+/** So that one club cannot crowd out another's. */
+const BATCHES_EACH = 4;
 const OPEN_BATCHES = { max: 16, ttl: 60 * 60_000, ttlAutopurge: true, updateAgeOnGet: true };
 
 /** Files that are planned together. They are only in memory until they are published. */
@@ -22,6 +25,8 @@ export class Batch {
   readonly planned = new Map<string, Draft>();
   /** Of the plan or the publication that is under way. */
   readonly progress = { read: 0, stored: 0 };
+
+  constructor(readonly sender: Operator) {}
 
   /** Takes a file, or a zip of them. Another with the same path takes its place. */
   async add(sentPath: string, bytes: Buffer): Promise<void> {
@@ -55,18 +60,24 @@ function openBatches(db: Database): LRUCache<string, Batch> {
   return batchesByDatabase.get(db)!;
 }
 
-export function openBatch(db: Database): Batch {
-  const batch = new Batch();
+export function openBatch(db: Database, sender: Operator): Batch {
+  const theirs = [...openBatches(db).values()].filter(open => open.sender.id === sender.id);
+  if (sender.club !== null && theirs.length >= BATCHES_EACH) {
+    openBatches(db).delete(theirs.at(-1)!.id);
+  }
+  const batch = new Batch(sender);
   openBatches(db).set(batch.id, batch);
   return batch;
 }
 
-export function requireBatch(db: Database, id: string): Batch {
+export function requireBatch(db: Database, caller: Operator, id: string): Batch {
   const batch = openBatches(db).get(id);
-  if (!batch) throw createHttpError(404, 'That import has lapsed. Send its files again.');
+  if (batch?.sender.id !== caller.id) {
+    throw createHttpError(404, 'That import has lapsed. Send its files again.');
+  }
   return batch;
 }
 
-export function closeBatch(db: Database, id: string): void {
-  openBatches(db).delete(requireBatch(db, id).id);
+export function closeBatch(db: Database, caller: Operator, id: string): void {
+  openBatches(db).delete(requireBatch(db, caller, id).id);
 }

@@ -4,6 +4,7 @@ import { applyDrafts } from './plan/apply-drafts';
 import { describeDrafts } from './plan/changes';
 import { type FilePlan, filePlanOf } from './plan/file-plan';
 import type { Instructions } from './plan/instructions';
+import { clubOf } from './plan/own-club';
 import { draftsOf, planBatch, readBatch, type Step } from './plan/plan-batch';
 
 export type ImportServices = Pick<Services, 'db' | 'clock' | 'publisher'>;
@@ -19,10 +20,11 @@ export async function importBatch(
   proceed: (steps: readonly Step[]) => boolean,
 ): Promise<FilePlan[]> {
   Object.assign(batch.progress, { read: 0, stored: 0 });
-  const files = await readBatch(services, batch, instructions);
+  const club = await clubOf(services.db, batch.sender);
+  const files = await readBatch(services, batch, instructions, club);
   const now = services.clock.now();
   return services.publisher.write(async store => {
-    const steps = await planBatch(store, files, instructions, now);
+    const steps = await planBatch(store, files, instructions, { now, club });
     batch.planned.clear();
     for (const { path, draft } of steps) {
       if (draft) batch.planned.set(path, draft);

@@ -1,4 +1,5 @@
 import type { EventStatus } from '@autocross/rules/event';
+import { FOLDER_OWNER, type Operator } from '../operators/operator';
 import { FileRefusal } from '../sport/refusal';
 import { Batch } from './batch';
 import { importBatch, type ImportServices } from './import-batch';
@@ -34,8 +35,9 @@ export interface ImportReport {
 export async function importFile(
   services: ImportServices,
   { fileName, bytes, hold, ...instructions }: OneFile,
+  sender: Operator = FOLDER_OWNER,
 ): Promise<ImportReport> {
-  const batch = new Batch();
+  const batch = new Batch(sender);
   await batch.add(fileName, bytes);
   let held = false;
   const isOneEvent = (steps: readonly Step[]): boolean => {

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { Operator } from '../operators/operator';
+import { isWithin } from '../sport/club';
 import type { ParsedClass } from '../sport/parsed-event';
 import { type Answers, OpenQuestions, questionSchema } from '../sport/question';
 import { FileRefusal } from '../sport/refusal';
@@ -31,7 +33,12 @@ export const rereadingSchema = z.object({
 export type Rereading = z.infer<typeof rereadingSchema>;
 
 /** Builds an event again from the files that stand. Returns their warnings. */
-async function redraft(db: Database, draft: Draft, answers: Answers): Promise<string[]> {
+async function redraft(
+  db: Database,
+  draft: Draft,
+  answers: Answers,
+  club: string | null,
+): Promise<string[]> {
   const files = draft.sources.filter(stands);
   if (!files.length) throw new FileRefusal('It was imported before files were kept.');
   const supplied = new Set(files.flatMap(({ classCodes }) => classCodes));
@@ -44,7 +51,7 @@ async function redraft(db: Database, draft: Draft, answers: Answers): Promise<st
   files.sort((a, b) => (a.writtenAt ?? '').localeCompare(b.writtenAt ?? ''));
   for (const file of files) {
     const upload = new Upload(file.fileName, await readOriginal(db, file.id!));
-    const reading = await upload.read(db, { ...file.answers, ...answers });
+    const reading = await upload.read(db, { ...file.answers, ...answers }, club);
     const { parsed } = reading;
     const own = parsed.classes.filter(
       ({ code }) => file.classCodes.includes(code) || !supplied.has(code),
@@ -65,6 +72,7 @@ async function redraft(db: Database, draft: Draft, answers: Answers): Promise<st
       sourceDate: parsed.date,
     };
   }
+  if (!isWithin(club, title)) throw new FileRefusal('Its file now names another club.');
   if (!sameResults(classes, draft.classes) || !sameDetails(title, record)) {
     draft.record = { ...title, fingerprint: fingerprintOf(classes) };
     draft.classes = classes;
@@ -75,15 +83,16 @@ async function redraft(db: Database, draft: Draft, answers: Answers): Promise<st
 /** Runs today's readers over an event's kept files, and stores what they give if told to. */
 export function rereadEvent(
   { clock, publisher }: ImportServices,
+  { club }: Operator,
   eventId: number,
   { answers = {}, apply = false }: { answers?: Answers; apply?: boolean },
 ): Promise<Rereading> {
   return publisher.write(async store => {
-    const draft = await new Calendar(store).event(eventId);
+    const draft = await new Calendar(store, club).event(eventId);
     const { name, date } = draft.record;
     const nothing = { name, date, message: null, changes: [], warnings: [], questions: [] };
     try {
-      const read = await redraft(store.db, draft, answers);
+      const read = await redraft(store.db, draft, answers, club);
       const notes = await (apply
         ? applyDrafts(store, [draft], clock.now())
         : describeDrafts(store.db, [draft]));

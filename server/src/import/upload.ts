@@ -3,6 +3,7 @@ import { Semaphore } from 'async-mutex';
 import { inArray } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { headerAnswers } from '../db/schema/header-answers';
+import { clubKey } from '../sport/club';
 import type { CheckedEvent } from '../sport/finding';
 import { type Answers, OpenQuestions } from '../sport/question';
 import { packOriginal } from './originals';
@@ -47,7 +48,7 @@ export class Upload {
    * Reads it with the answers given, then with those remembered for its header, for as long as
    * they settle something. Throws `FileRefusal`, or `OpenQuestions` with the ones that are left.
    */
-  async read(db: Database, given: Answers): Promise<Reading> {
+  async read(db: Database, given: Answers, club: string | null): Promise<Reading> {
     const lessons: HeaderAnswer[] = [];
     for (let answers: Answers = {}; ;) {
       try {
@@ -55,16 +56,18 @@ export class Upload {
       } catch (error) {
         if (!(error instanceof OpenQuestions)) throw error;
         const asked = error.questions.filter(({ id }) => !Object.hasOwn(answers, id));
-        const headers = asked.flatMap(({ headerKey }) => headerKey ?? []);
+        const headers = asked.flatMap(({ headerKey }) => keysOf(headerKey, club));
         const remembered = await rememberedFor(db, headers);
         const more: Record<string, string> = {};
         for (const { id, headerKey } of asked) {
-          const answer =
-            given[id] ??
-            remembered.find(row => row.headerKey === headerKey && row.questionId === id)?.answer;
+          const keys = keysOf(headerKey, club);
+          const [known] = keys.flatMap(key =>
+            remembered.filter(row => row.headerKey === key && row.questionId === id),
+          );
+          const answer = given[id] ?? known?.answer;
           if (answer === undefined) continue;
           more[id] = answer;
-          if (headerKey) lessons.push({ headerKey, questionId: id, answer });
+          if (keys[0]) lessons.push({ headerKey: keys[0], questionId: id, answer });
         }
         if (!Object.keys(more).length) throw error;
         answers = { ...answers, ...more };
@@ -79,6 +82,12 @@ export class Upload {
     this.readings.set(key, reading);
     return reading;
   }
+}
+
+/** A club's answers are kept apart, so that they change nobody else's files. An owner's serve all. */
+function keysOf(headerKey: string | undefined, club: string | null): string[] {
+  if (!headerKey) return [];
+  return club === null ? [headerKey] : [`${clubKey(club)}/${headerKey}`, headerKey];
 }
 
 async function rememberedFor(db: Database, headers: string[]): Promise<HeaderAnswer[]> {

@@ -3,6 +3,8 @@ import createHttpError from 'http-errors';
 import type { Archive } from '../archive/archive';
 import type { Database } from '../db/database';
 import { events } from '../db/schema/events';
+import { resultsNamedIn, type Ruling } from '../identity/ruling';
+import type { Services } from '../services';
 import { isWithin } from '../sport/club';
 import type { Operator } from './operator';
 
@@ -59,4 +61,19 @@ export function eventsOfDrivers(archive: Archive, driverIds: readonly number[]):
     // No event has this ID, so a driver with no entries is no club's.
     return entered.length ? entered : [0];
   });
+}
+
+/** Those of its drivers as they are now, and of the results that it has parted from them. */
+export function eventsOfRuling(archive: Archive, { driverIds, decision }: Ruling): number[] {
+  const marked = resultsNamedIn(decision).map(({ eventId }) => eventId);
+  return [...eventsOfDrivers(archive, driverIds), ...marked];
+}
+
+/** Whether an operator may see a driver's evidence: all of the driver's results are their club's. */
+export async function driverFilter(
+  { db, publisher }: Pick<Services, 'db' | 'publisher'>,
+  operator: Operator,
+): Promise<(driver: { id: number }) => boolean> {
+  const [own, archive] = [await eventsOf(db, operator), await publisher.archive()];
+  return ({ id }) => !own || covers(own, eventsOfDrivers(archive, [id]));
 }

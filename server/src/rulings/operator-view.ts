@@ -51,6 +51,7 @@ export async function findDrivers(
   evidence: Evidence,
   text: string,
   limit: number,
+  isShown: (driver: DriverRecord) => boolean,
 ): Promise<Dossier[]> {
   const words = foldedWords(text);
   const { spellings } = await nameIndexOf(evidence.signatures);
@@ -60,7 +61,8 @@ export async function findDrivers(
   for (const spelling of words.length > 0 ? spellings.values() : []) {
     const key = spelling.key.toLowerCase();
     if (words.every(word => key.includes(word))) {
-      for (const driver of holders.of(spelling)) if (driver.mergedInto === null) found.add(driver);
+      for (const driver of holders.of(spelling))
+        if (driver.mergedInto === null && isShown(driver)) found.add(driver);
     }
     if (found.size >= limit) break;
     await pace();

@@ -47,6 +47,7 @@ function reviewOf(services: Services, archive: Archive): Promise<Review> {
 export async function reviewList(
   services: Services,
   { club, season, offset, limit }: ReviewQuery,
+  isShown: (driver: { id: number }) => boolean = () => true,
 ): Promise<{ items: PairView[]; total: number }> {
   const archive = await services.publisher.archive();
   const { evidence, pairs } = await reviewOf(services, archive);
@@ -55,6 +56,7 @@ export async function reviewList(
   const listed = [];
   for (const pair of pairs) {
     await pace();
+    if (!pair.drivers.every(isShown)) continue;
     const events = pair.drivers.flatMap(({ id }) =>
       archive.entriesOf(id).map(entry => entry.event),
     );

@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { saveEvents } from '../../corrections/save-event';
 import type { Database } from '../../db/database';
 import { headerAnswers } from '../../db/schema/header-answers';
 import { originals } from '../../db/schema/originals';
 import type { ResultStore } from '../../store/result-store';
+import { stands } from '../originals';
 import { describeDrafts, type EventNotes } from './changes';
 import { type Draft, isChanged } from './draft';
 import { entriesOf } from './overlap';
@@ -13,6 +14,9 @@ import { entriesOf } from './overlap';
 const RESULTS_AT_ONCE = 2000;
 /** What takes as long to store as one result. */
 const BYTES_PER_RESULT = 2000;
+
+/** Of each kind: entry lists, and live saves. */
+const OVERTAKEN_KEPT = 3;
 
 type Write = (tx: Database) => Promise<unknown>;
 
@@ -31,6 +35,17 @@ function inGroups(drafts: readonly Draft[]): Draft[][] {
     room -= weight;
   }
   return groups;
+}
+
+/** Kept files that later saves have replaced. A day brings thousands. Final ones are all kept. */
+function overtaken({ sources }: Draft): number[] {
+  return (['scheduled', 'live'] as const).flatMap(status =>
+    sources
+      .filter(source => source.status === status && !stands(source))
+      .flatMap(({ id }) => id ?? [])
+      .sort((a, b) => a - b)
+      .slice(0, -OVERTAKEN_KEPT),
+  );
 }
 
 async function writesOfFiles(drafts: readonly Draft[], importedAt: Date): Promise<Write[]> {
@@ -56,6 +71,8 @@ async function writesOfFiles(drafts: readonly Draft[], importedAt: Date): Promis
       }
     }
   }
+  const dropped = drafts.flatMap(overtaken);
+  if (dropped.length) writes.push(tx => tx.delete(originals).where(inArray(originals.id, dropped)));
   if (added.length) writes.push(tx => tx.insert(originals).values(added));
   return writes;
 }

@@ -10,6 +10,7 @@ import type { Reading, Upload } from '../upload';
 import { answerTo, noDate, sharedDate, unfinished } from './doubts';
 import type { Arrival } from './draft';
 import { fingerprintOf } from './overlap';
+import { type OwnClub, underClub } from './own-club';
 import { signOfUnfinished } from './unfinished';
 
 /** The server's day and the event's can differ by one. */
@@ -27,6 +28,9 @@ export interface Circumstances {
   /** The days of the events that have an entry list or live results. */
   awaitedDays: ReadonlySet<string>;
   now: Date;
+  club: OwnClub | null;
+  /** The operator says that the event is being timed now. */
+  underWay?: boolean;
 }
 
 function toldDate(path: string, own: string | null, facts: Circumstances): string | undefined {
@@ -47,7 +51,8 @@ export function arrive(upload: Upload, reading: Reading, facts: Circumstances): 
   checkGivenStatus(facts.told, parsed.classes);
   const own = dateOfFile(parsed, sourceFile);
   const date = toldDate(upload.path, own, facts);
-  const told = { ...facts.told, ...(date && { date }) };
+  const dated = { ...facts.told, ...(date && { date }) };
+  const told = facts.club ? underClub(facts.club, dated, parsed.region, answers) : dated;
   const title = {
     ...eventDetails(parsed, sourceFile, own || date ? told : { ...told, date: facts.known!.date }),
     sourceFile,
@@ -61,7 +66,9 @@ export function arrive(upload: Upload, reading: Reading, facts: Circumstances): 
   const underWay = facts.now < addDays(parseISO(title.endDate), DAYS_UNDER_WAY);
   const awaited = underWay || facts.awaitedDays.has(title.date);
   const sign = told.status ? null : signOfUnfinished(parsed, awaited);
-  if (sign && facts.earlier && !answers.status) {
+  if (facts.underWay && !told.status && title.status !== 'scheduled') {
+    title.status = 'live';
+  } else if (sign && facts.earlier && !answers.status) {
     title.status = facts.earlier.status === 'live' ? 'live' : 'final';
   } else if (sign && underWay && !answers.status) {
     title.status = 'live';

@@ -1,8 +1,10 @@
 import { totalMs } from '@autocross/rules/run';
 import { addDays, formatISO, parseISO } from 'date-fns';
 import { and, between, eq, lte, or } from 'drizzle-orm';
+import createHttpError from 'http-errors';
 import { events } from '../../db/schema/events';
 import { giveWay } from '../../pacer';
+import { isWithin } from '../../sport/club';
 import type { ParsedClass } from '../../sport/parsed-event';
 import { readPrinted } from '../../store/class-sheets';
 import { eventRecord, readEventRecord } from '../../store/event-record';
@@ -19,6 +21,8 @@ const LONGEST_DAYS = 14;
 export interface Candidates {
   /** Those that could be the file's event. */
   drafts: Draft[];
+  /** The same, of clubs that the operator may not touch. */
+  foreign: Draft[];
   /** A deleted event that is this one, and whose ID it gets back. */
   deleted?: EventRecord;
 }
@@ -47,7 +51,11 @@ export class Calendar {
   private readonly drafts: Draft[] = [];
   private readonly byId = new Map<number, Draft>();
 
-  constructor(private readonly store: ResultStore) {}
+  constructor(
+    private readonly store: ResultStore,
+    /** The only club whose events the files may change. */
+    readonly club: string | null,
+  ) {}
 
   async candidatesFor(arrival: Arrival): Promise<Candidates> {
     const { title } = arrival;
@@ -59,17 +67,21 @@ export class Calendar {
       if (this.byId.has(record.id)) continue;
       if (gone) {
         const copy = title.fingerprint === record.fingerprint && sameName(title, record);
-        if (copy || isNamesake(title, record)) deleted ??= record;
+        if ((copy || isNamesake(title, record)) && isWithin(this.club, record)) deleted ??= record;
       } else if (couldBe(arrival, record, this.store.events.get(record.id)!.lineup.timeMs)) {
         drafts.push(await this.load(record));
       }
     }
-    return { drafts, deleted };
+    const isOwn = ({ record }: Draft): boolean => isWithin(this.club, record);
+    return { drafts: drafts.filter(isOwn), foreign: drafts.filter(one => !isOwn(one)), deleted };
   }
 
-  /** Throws a 404 if there is none. */
+  /** Throws a 404 if there is none, and a 403 if it is another club's. */
   async event(id: number): Promise<Draft> {
     const record = await readEventRecord(this.store.db, id);
+    if (!isWithin(this.club, record)) {
+      throw createHttpError(403, `Event ${id} is not one of ${this.club}'s.`);
+    }
     return this.byId.get(id) ?? this.load(record);
   }
 

@@ -84,6 +84,14 @@ export function otherThanPinned(event: string): Question {
   });
 }
 
+/** The answer is the printed name, so that it settles no other. */
+export function otherClubNamed(printed: string, club: string): Question {
+  return doubt('club', `The file names the club ${printed}. Is that ${club}?`, {
+    [printed]: 'Yes, and do not ask again',
+    no: 'No: leave this file out',
+  });
+}
+
 export function twoVersions(path: string, rival: string): Question {
   return doubt(
     'version',

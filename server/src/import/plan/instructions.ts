@@ -11,6 +11,10 @@ const wordSchema = givenDetails.extend({ answers: answersSchema.optional() });
 
 /** What the operator says of a batch. It is sent whole with every plan. */
 export const instructionsSchema = wordSchema.extend({
+  underWay: z
+    .boolean()
+    .optional()
+    .describe('Every file with a time is live, whatever it says. A final event stays final.'),
   files: z
     .record(z.string().max(1000), wordSchema)
     .optional()
@@ -29,7 +33,7 @@ export type Word = z.infer<typeof wordSchema> & { answers: Answers };
 /** What was said of every file, and what of this one alone. */
 export function wordsFor(
   path: string,
-  { files = {}, replace, event, ...forAll }: Instructions,
+  { files = {}, replace, event, underWay, ...forAll }: Instructions,
 ): { forAll: Word; own: Word } {
   const own = Object.entries(files)
     .filter(([name]) => isNamedBy(path, name))

@@ -1,4 +1,5 @@
 import { OpenQuestions } from '../../sport/question';
+import { FileRefusal } from '../../sport/refusal';
 import type { Calendar } from './calendar';
 import { answerTo, otherThanPinned, sameEvent } from './doubts';
 import { type Arrival, type Draft, labelOf } from './draft';
@@ -63,6 +64,17 @@ function placeIn(placing: Placing, arrival: Arrival, terms: Terms): Placing | un
   }
 }
 
+/** A second copy under the operator's own club would count every result twice. */
+async function refuseForeign(arrival: Arrival, { calendar, batch }: PlacingTerms): Promise<void> {
+  if (calendar.club === null) return;
+  const match = matchEvent(arrival, (await calendar.candidatesFor(arrival)).foreign, batch);
+  if (!match || sameEvent(match.because, labelOf(match.draft))) return;
+  throw new FileRefusal(
+    `It is for ${labelOf(match.draft)}, which is not one of ${calendar.club}'s. ` +
+      "If it should be, ask the owner to correct that event's region.",
+  );
+}
+
 /** Puts a file into the draft of its event, or of a new one. Throws `EventDoubt`. */
 export async function placeFile(arrival: Arrival, terms: PlacingTerms): Promise<Placing> {
   const { calendar, pinned } = terms;
@@ -73,6 +85,7 @@ export async function placeFile(arrival: Arrival, terms: PlacingTerms): Promise<
   const placed = match && placeIn(match, arrival, terms);
   if (placed) return placed;
 
+  await refuseForeign(arrival, terms);
   const draft = await calendar.start(arrival, deleted);
   const { classes, partial = false } = arrival.parsed;
   takeFile(draft, arrival, { classes, partial });

@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import { originals } from '../../db/schema/originals';
 import { pacer } from '../../pacer';
 import { asRefusal, FileRefusal } from '../../sport/refusal';
@@ -15,6 +15,7 @@ import { Calendar } from './calendar';
 import { type Arrival, type Draft, isChanged } from './draft';
 import { type Instructions, type Word, wordsFor } from './instructions';
 import { overlapOf } from './overlap';
+import type { OwnClub } from './own-club';
 import { EventDoubt, placeFile, type Placing } from './place-file';
 
 /** A file's part in a plan: its place in an event, or what stops it. */
@@ -39,11 +40,13 @@ export async function readBatch(
   { db }: Pick<Services, 'db'>,
   batch: Batch,
   instructions: Instructions,
+  club: OwnClub | null,
 ): Promise<ReadBatch> {
   const digests = [...batch.files.values()].flatMap(file =>
     file instanceof Upload ? file.digest : [],
   );
-  const kept = await listOriginals(db, inArray(originals.digest, digests));
+  const theirs = club ? inArray(originals.eventId, club.eventIds) : undefined;
+  const kept = await listOriginals(db, and(inArray(originals.digest, digests), theirs));
   const keptByDigest = new Map(kept.map(original => [original.digest, original]));
   const files: ReadBatch = new Map();
   for (const [path, upload] of batch.files) {
@@ -58,7 +61,7 @@ export async function readBatch(
     files.set(
       path,
       await upload
-        .read(db, answers)
+        .read(db, answers, batch.sender.club)
         .then(reading => ({ upload, reading, earlier, ...words }), asRefusal),
     );
   }
@@ -79,13 +82,18 @@ function chosenVersion(name: string, file: ReadFile, files: readonly ReadFile[])
   return chosen?.upload.path ?? '';
 }
 
+interface Setting {
+  now: Date;
+  club: OwnClub | null;
+}
+
 async function placeAll(
   store: ResultStore,
   files: ReadBatch,
-  { replace, event }: Instructions,
-  { now, dateInDoubt }: { now: Date; dateInDoubt: boolean },
+  { replace, event, underWay }: Instructions,
+  { now, club, dateInDoubt }: Setting & { dateInDoubt: boolean },
 ): Promise<Step[]> {
-  const calendar = new Calendar(store);
+  const calendar = new Calendar(store, club?.name ?? null);
   const pin = replace ?? event;
   const read = [...files.values()].filter(file => 'upload' in file);
   const terms = {
@@ -121,6 +129,8 @@ async function placeAll(
         known,
         now,
         awaitedDays,
+        club,
+        underWay,
         dateInDoubt: dateInDoubt && !own.date,
       };
       arrival = arrive(upload, reading, facts);
@@ -149,10 +159,10 @@ export async function planBatch(
   store: ResultStore,
   files: ReadBatch,
   instructions: Instructions,
-  now: Date,
+  setting: Setting,
 ): Promise<Step[]> {
   const place = (dateInDoubt: boolean): Promise<Step[]> =>
-    placeAll(store, files, instructions, { now, dateInDoubt });
+    placeAll(store, files, instructions, { ...setting, dateInDoubt });
   let steps = await place(false);
   if (instructions.date && holdsSeveralEvents(steps)) steps = await place(true);
 
