@@ -2,7 +2,7 @@ import type { Run } from '@autocross/rules/run';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { ParsedClass, ParsedEntry } from '../sport/parsed-event';
-import { parseRun } from '../import/readers/run-text';
+import { readRun } from '../import/readers/run-text';
 import { scoreEvent } from './score-event';
 
 const INDEXES: Record<string, number> = { AS: 0.85, SS: 0.9, ES: 0.805 };
@@ -15,7 +15,7 @@ function entry(name: string, runs: string, printed: Partial<ParsedEntry> = {}): 
     ...{ position: null, trophy: null, status: null, timeMs: null, paxMs: null, index: null },
     runs: runs
       .split('/')
-      .flatMap((course, at) => course.split(' ').flatMap(run => parseRun(run, at + 1) ?? [])),
+      .flatMap((course, at) => course.split(' ').flatMap(run => readRun(run, at + 1) ?? [])),
     ...printed,
   };
 }

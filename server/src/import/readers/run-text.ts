@@ -84,12 +84,6 @@ function marksIn(text: string): string[] {
     .filter(Boolean);
 }
 
-/** As `readRun`, but null from anything that is not plainly a run. */
-export function parseRun(text: string, course: number): Run | null {
-  const run = readRun(text, course);
-  return run?.oddMark ? null : run;
-}
-
 export interface TotalCell {
   totalMs: number | null;
   /** Where the cell holds the indexed total as well as the raw one. */
