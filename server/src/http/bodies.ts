@@ -26,10 +26,15 @@ function refuseCrowdedJson(bytes: Buffer, charset: string): void {
 
 /** The limit is on the bytes after any decompression. */
 export function jsonBody(limit: number): RequestHandler {
-  return express.json({
+  const read = express.json({
     limit,
     verify: (_request, _response, bytes, charset) => refuseCrowdedJson(bytes, charset),
   });
+  // The parser would take in all of a long body before it refused.
+  return (request, response, next) =>
+    Number(request.headers['content-length']) > limit
+      ? next(createHttpError(413, { type: 'entity.too.large', limit }))
+      : read(request, response, next);
 }
 
 /** The bytes become `raw` beside the query's fields: the input that `ez.raw({ … })` describes. */

@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as wait } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import type { Request, RequestHandler } from 'express';
 import { isOperator } from './access';
@@ -27,12 +27,14 @@ export function dropSlowCallers(patienceMs: number): RequestHandler {
 }
 
 const discarding = new Mutex();
+/** For a chunk of 64 KB. */
+const DISCARD_EVERY_MS = 5;
 
 /**
  * A refused body must still be read for its sender to hear the refusal. Node would read hundreds at
- * full speed, so all of them share one chunk for each turn of the event loop.
+ * full speed, and stop everyone to collect the garbage, so they share one slow pace.
  */
 export async function discardBody(request: Request): Promise<void> {
   const chunks = request[Symbol.asyncIterator]();
-  while (!(await chunks.next()).done) await discarding.runExclusive(() => setImmediate());
+  while (!(await chunks.next()).done) await discarding.runExclusive(() => wait(DISCARD_EVERY_MS));
 }
