@@ -39,7 +39,7 @@ test('a driver alone in class is seen getting quicker, and found in the overall 
 
 test("a club's name leads to its ranking, by pace", async ({ page }) => {
   await page.goto('/drivers?q=lakeside');
-  await press(page, 'Lakeside Region club ranking');
+  await press(page, /^Lakeside Region club ranking/);
   const first = page.getByTestId('ranking-row').filter({ visible: true }).first();
   await expect(first).toContainText(/Ann Ames.*%/);
   await expect(seen(page, /Against top PAX/)).toBeVisible();
