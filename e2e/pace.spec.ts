@@ -21,7 +21,9 @@ test.beforeAll(async ({ site }) => {
   nia = await site.driverId('Nia North');
 });
 
-test('a driver alone in class is seen getting quicker, and found in the overall table', async ({ page }) => {
+test('a driver alone in class is seen getting quicker, and found in the overall table', async ({
+  page,
+}) => {
   await page.goto(`/drivers/${nia}`);
   await expect(page.getByTestId('profile-header')).toContainText(
     /Rating · Provisional.*Against top PAX at Lakeside Region.*s on a 60 s course/,

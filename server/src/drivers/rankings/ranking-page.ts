@@ -72,11 +72,11 @@ export function rankingChoices(
   today: string,
 ): z.infer<typeof rankingChoicesSchema> {
   const { board, clubs } = leaderboardsOn(archive, today);
-  const without = (part: keyof BoardFilter): readonly RankedDriver[] =>
-    board({ ...filter, [part]: undefined }).drivers;
+  const anywhere = board({ ...filter, club: undefined, region: undefined });
+  const anyClass = board({ ...filter, classCode: undefined });
   return {
-    regions: choicesAmong(without('region'), ranked => ranked.driver.region),
-    classes: choicesAmong(without('classCode'), ranked => ranked.usualClass),
+    regions: choicesAmong(anywhere.drivers, ranked => ranked.driver.region),
+    classes: choicesAmong(anyClass.drivers, ranked => ranked.usualClass),
     clubs: clubs.map(clubChoice).sort(byValue),
   };
 }

@@ -35,7 +35,8 @@ export function RankingFilters({ filter, onChange, ranking, children }: Props): 
   const { colors } = useTheme();
   const { regions, classes, clubs } = useRankingChoices(filter);
   const by = filter.by ?? ranking?.by ?? (filter.club ? 'pace' : 'rating');
-  const club = filter.club && t('drivers.ranking.clubNamed', { club: filter.club });
+  const clubNamed = (club: string): string => t('drivers.ranking.clubNamed', { club });
+  const club = filter.club && clubNamed(filter.club);
   const chosen = joinFacts([club, filter.region, filter.classCode]);
   const { total = 0, leftOut = 0 } = ranking ?? {};
   const facts = joinFacts([
@@ -43,6 +44,15 @@ export function RankingFilters({ filter, onChange, ranking, children }: Props): 
     leftOut > 0 && t('drivers.ranking.leftOut', { shown: formatCount(leftOut) }),
     by === 'pace' && againstText(t, ranking?.scale),
   ]);
+
+  // Clubs and home regions share a picker, since a third would not fit the smallest phone.
+  const clubOptions = optionsOf(clubs.map(each => ({ ...each, value: clubNamed(each.value) })));
+  function chooseWhere(choice: string | undefined): void {
+    const name = clubs.find(({ value }) => clubNamed(value) === choice)?.value;
+    // A club's ranking opens whole, and by its own measure.
+    onChange(name ? { club: name } : { ...filter, club: undefined, region: choice });
+  }
+
   return (
     <>
       <View
@@ -72,23 +82,12 @@ export function RankingFilters({ filter, onChange, ranking, children }: Props): 
       </View>
       <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.hairline }]}>
         <ChipBar>
-          {children}
-          {(clubs.length > 0 || !!filter.club) && (
-            <PickerChip
-              title={t('drivers.ranking.club')}
-              anyLabel={t('drivers.ranking.allClubs')}
-              options={optionsOf(clubs)}
-              value={filter.club}
-              // A club's ranking opens whole, and by its own measure.
-              onChange={name => onChange(name ? { club: name } : { ...filter, club: undefined })}
-            />
-          )}
           <PickerChip
             title={t('drivers.ranking.region')}
             anyLabel={t('drivers.ranking.allRegions')}
-            options={optionsOf(regions)}
-            value={filter.region}
-            onChange={region => onChange({ ...filter, region })}
+            options={[...clubOptions, ...optionsOf(regions)]}
+            value={club || filter.region}
+            onChange={chooseWhere}
           />
           <PickerChip
             title={t('drivers.ranking.class')}
@@ -97,6 +96,7 @@ export function RankingFilters({ filter, onChange, ranking, children }: Props): 
             value={filter.classCode}
             onChange={classCode => onChange({ ...filter, classCode })}
           />
+          {children}
           <Chip
             label={t('drivers.ranking.nationalOnly')}
             selected={!!filter.national}
