@@ -59,6 +59,7 @@ test('a ranking scrolled across a change is of one moment', async ({ page, site 
     await site.importEvent({ name: `Duel ${days}`, date: daysAgo(days), classes: { AS } });
   }
   const { items } = await site.call('GET', '/rankings?limit=100');
+  expect(items.slice(0, 50)).toContainEqual(expect.objectContaining({ name: field.at(-1) }));
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 2000);

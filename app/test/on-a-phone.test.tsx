@@ -14,9 +14,9 @@ const version = { updatedAt: '2026-05-01T12:00:00.000Z', deleted: false };
 const event = { ...version, id: 'e1', title: 'Points 1', date: '2026-05-01', eventId: null };
 const run = { ...version, ...nextRun(undefined), id: 'r1', notebookEventId: 'e1', notes: 'Loose' };
 
-function serveNotebook(events: object[] = [], runs: object[] = []) {
+function serveNotebook(events: (typeof event)[] = [], runs: (typeof run)[] = []) {
   serve({
-    'GET /me/notebook': { events, runs, cursor: `${events.length}.0.0`, more: false },
+    'GET /me/notebook': { events, runs, cursor: `${events.length}.0.0`, more: false, full: false, restored: false },
     'POST /me/notebook/sync': call => call.body,
   });
 }

@@ -1,4 +1,5 @@
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import type { paths } from '~/lib/api/schema';
 import { http } from '~/lib/api/transport';
 
 export interface Call {
@@ -17,9 +18,29 @@ class Refusal {
   ) {}
 }
 
-type Reply = object | ((call: Call) => object | Promise<object>);
+/** `/drivers/{id}` with any ID filled in. */
+type Filled<Path> = Path extends `${infer Before}{${infer Name}}${infer After}`
+  ? `${Before}${Name extends 'id' | 'otherId' ? Id : string}${Filled<After>}`
+  : Path;
+type Id = `${number}` | `${number}-${number}`;
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-let replies: Record<string, Reply> = {};
+/** Each route of the API, with the body that it answers. */
+type Route = {
+  [Path in keyof paths]: {
+    [Verb in Method]: paths[Path][Verb] extends {
+      responses: { 200: { content: { 'application/json': infer Body } } };
+    }
+      ? { name: `${Uppercase<Verb>} ${Filled<Path>}`; body: Body }
+      : never;
+  }[Method];
+}[keyof paths];
+
+type Answer<Body> = Body | Refusal | typeof NO_ANSWER;
+type Reply<Body> = Answer<Body> | ((call: Call) => Answer<Body> | Promise<Answer<Body>>);
+type Replies = { [Each in Route as Each['name']]?: Reply<Each['body']> } & { '*'?: Reply<never> };
+
+let replies: Record<string, unknown> = {};
 
 /** Every call that the app has made in this test. */
 export const calls: Call[] = [];
@@ -28,19 +49,20 @@ export const calls: Call[] = [];
 export const refusal = (status: number, message: string) => new Refusal(status, message);
 
 /** A reply that never comes, as with no signal. */
-export const NO_ANSWER = {};
+export const NO_ANSWER = Symbol('no answer');
 
 /** Adds to what the stand-in answers: `serve({ 'GET /drivers/7': driver })`. `*` is the rest. */
-export function serve(more: Record<string, Reply>) {
+export function serve(more: Replies) {
   Object.assign(replies, more);
 }
 
 export function resetStandIn() {
   calls.length = 0;
-  replies = {
-    'GET /server': { demo: false, magicLink: true },
+  replies = {};
+  serve({
+    'GET /server': { demo: false, magicLink: true, operator: { name: null, contact: null } },
     '*': refusal(404, 'There is nothing at this address.'),
-  };
+  });
   http.defaults.adapter = answer;
 }
 

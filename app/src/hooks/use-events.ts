@@ -82,18 +82,3 @@ export function useEntryList(id: string, driver?: string): UseQueryResult<EntryL
   const params = { path: { id }, query: { driver } };
   return api.useQuery('get', '/events/{id}/entry-list', { params });
 }
-
-const RESULT_PATHS: unknown[] = [
-  '/events/{id}',
-  '/events/{id}/results',
-  '/events/{id}/overall',
-  '/events/{id}/entry-list',
-  '/results/{id}',
-];
-
-/** Fetches again the event, class and result in view. Other classes follow when they are opened. */
-export function refreshResults(): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => RESULT_PATHS.includes(queryKey[1]),
-  });
-}

@@ -16,12 +16,12 @@ test('a unit that the server does not take goes back, and says why', async () =>
 });
 
 test('the download goes to the share sheet, and leaves the phone at sign-out', async () => {
-  serve({ 'GET /me/data': { version: 1 } });
+  serve({ 'GET /me/data': { version: 1, account: aUser() } });
   await renderApp('/account', { user: aUser() });
   fireEvent.press(await screen.findByText('Download my data'));
   const file = new File(Paths.cache, 'autocross-data.json');
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.anything()));
-  expect(JSON.parse(await file.text())).toEqual({ version: 1 });
+  expect(JSON.parse(await file.text())).toEqual({ version: 1, account: aUser() });
 
   fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
   expect(await screen.findByRole('button', { name: 'Find a driver' })).toBeOnTheScreen();

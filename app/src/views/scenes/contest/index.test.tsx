@@ -1,4 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { Contest } from '~/lib/api/contests';
+import { theWin } from '../../../../test/profiles';
 import { aUser, renderApp } from '../../../../test/render';
 import { calls, refusal, serve } from '../../../../test/stand-in';
 
@@ -7,10 +9,10 @@ const ann = { driverId: '1', name: 'Ann Lee' };
 const bo = { driverId: '2', name: 'Bo Diaz' };
 const field = { code: 'AS', name: 'A Street', entrants: [], leaders: [] };
 
-const open = {
+const open: Contest = {
   id: '3',
   eventId: '9',
-  event: { name: 'Fall Open', date: '2026-10-03', endDate: '2026-10-03', region: 'Lakeside' },
+  event: { ...theWin.event, name: 'Fall Open', date: '2026-10-03', endDate: '2026-10-03', region: 'Lakeside' },
   status: 'open',
   lockAt: '2026-10-03T13:00:00.000Z',
   classes: ['AS'],
@@ -28,7 +30,7 @@ async function pickBo() {
 
 test('the list leads to a contest, where a pick is saved at once', async () => {
   serve({ 'GET /contests': { items: [open] }, 'GET /contests/3': open });
-  serve({ 'PUT /contests/3/picks/AS': { classCode: 'AS', driverId: '2' } });
+  serve({ 'PUT /contests/3/picks/AS': { contestId: '3', classCode: 'AS', driverId: '2', updatedAt: open.lockAt } });
   await renderApp('/contests', { user });
   fireEvent.press(await screen.findByText('Fall Open'));
   await pickBo();
@@ -64,7 +66,7 @@ test.each([
 });
 
 test('a locked contest stays on Home', async () => {
-  const rainedOut = { ...open, id: '2', status: 'locked', event: { ...open.event, name: 'Old' } };
+  const rainedOut: Contest = { ...open, id: '2', status: 'locked', event: { ...open.event, name: 'Old' } };
   serve({ 'GET /contests': { items: [rainedOut, { ...open, status: 'locked' }] } });
   await renderApp('/');
   expect(await screen.findByText('Fall Open')).toBeOnTheScreen();

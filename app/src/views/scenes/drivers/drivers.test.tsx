@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { summary } from '../../../../test/profiles';
 import { aUser, renderApp } from '../../../../test/render';
 import { calls, NO_ANSWER, refusal, serve } from '../../../../test/stand-in';
 
 const hale = {
+  ...summary,
   id: '7',
   name: 'William Hale',
   region: 'Lakeside Region',
@@ -20,7 +22,7 @@ const hale = {
   firstSeason: 2019,
   lastSeason: 2026,
 };
-const page = { total: 1018, offset: 0, previousOffset: null, nextOffset: null };
+const page = { total: 1018, offset: 0, previousOffset: null, nextOffset: null, by: 'rating', scale: null, leftOut: 0 } as const;
 
 const type = async (text: string) =>
   fireEvent.changeText(await screen.findByLabelText('Search drivers'), text);
@@ -28,7 +30,7 @@ const type = async (text: string) =>
 beforeEach(() => {
   serve({
     'GET /rankings': { ...page, items: [{ ...hale, place: 12 }] },
-    'GET /rankings/filters': { regions: [], classes: [{ value: 'DS', count: 40 }] },
+    'GET /rankings/filters': { clubs: [], regions: [], classes: [{ value: 'DS', count: 40 }] },
   });
 });
 
@@ -63,7 +65,7 @@ it('asks nothing for one letter, and offers to retry when the server fails', asy
 
   await type('ha');
   const retry = await screen.findByRole('button', { name: 'Try again' }, { timeout: 10_000 });
-  serve({ 'GET /drivers': { items: [], more: false } });
+  serve({ 'GET /drivers': { items: [], clubs: [], more: false } });
   fireEvent.press(retry);
   expect(await screen.findByText('No driver matches “ha”')).toBeTruthy();
 }, 30_000);

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDriverLink } from '~/hooks/use-driver-link';
-import { refreshResults, useEntryList } from '~/hooks/use-events';
+import { useEntryList } from '~/hooks/use-events';
 import { useLargeText } from '~/hooks/use-theme';
 import type { EntryList as Entries } from '~/lib/api/events';
 import { entrantsText } from '~/lib/event-text';
 import { formatCount } from '~/lib/format';
 import { againstText, expectedText, formatPace } from '~/lib/pace-text';
+import { refreshReplies } from '~/lib/query/revision';
 import { useUser } from '~/store/session';
 import { Banner } from '~/views/components/banner';
 import { List } from '~/views/components/list';
@@ -30,7 +31,7 @@ interface Props {
 export function EntryList({ eventId, ...filter }: Props): ReactElement {
   const query = useEntryList(eventId, useUser()?.driverId ?? undefined);
   return (
-    <QueryState query={{ ...query, refetch: refreshResults }} skeleton={<ListSkeleton />}>
+    <QueryState query={{ ...query, refetch: refreshReplies }} skeleton={<ListSkeleton />}>
       {entries => <Listed entries={entries} {...filter} />}
     </QueryState>
   );
@@ -60,7 +61,7 @@ function Listed({
         key={[classCode, typed].join()}
         data={rows}
         keyExtractor={row => row.id}
-        onRefresh={refreshResults}
+        onRefresh={refreshReplies}
         ListHeaderComponent={
           expected && !typed ? (
             <Banner

@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { refreshResults, useClassResults, useEvent } from '~/hooks/use-events';
+import { useClassResults, useEvent } from '~/hooks/use-events';
 import { useLiveRefresh } from '~/hooks/use-live-refresh';
 import { usePageTitle } from '~/hooks/use-page-title';
 import { useTypedParam } from '~/hooks/use-typed-param';
 import { statusOf } from '~/lib/api/error';
 import type { ScreenProps } from '~/lib/nav/routes';
+import { checkSoon } from '~/lib/query/connection';
+import { refreshReplies } from '~/lib/query/revision';
 import { EmptyState } from '~/views/components/empty-state';
 import { NotFoundState } from '~/views/components/not-found-state';
 import { QueryState } from '~/views/components/query-state';
@@ -41,7 +43,7 @@ export function EventResultsScreen({
   const search = useTypedParam(route.params.q, q => navigation.setParams({ q }));
   usePageTitle(event?.name);
 
-  const waitingSince = useLiveRefresh(refreshResults, event?.status === 'live');
+  const waitingSince = useLiveRefresh(checkSoon, event?.status === 'live');
 
   const skeleton = <ListSkeleton badge />;
   if (!event || !shown) {
@@ -98,14 +100,14 @@ export function EventResultsScreen({
           resultId={resultId}
         />
       ) : (
-        <QueryState query={{ ...results, refetch: refreshResults }} skeleton={skeleton}>
+        <QueryState query={{ ...results, refetch: refreshReplies }} skeleton={skeleton}>
           {({ items }) => (
             <ClassTable
               key={eventClass.code}
               eventClass={eventClass}
               eventStatus={event.status}
               results={items}
-              onRefresh={refreshResults}
+              onRefresh={refreshReplies}
             />
           )}
         </QueryState>

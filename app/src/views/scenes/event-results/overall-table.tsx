@@ -1,10 +1,11 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { refreshResults, useOverall } from '~/hooks/use-events';
+import { useOverall } from '~/hooks/use-events';
 import { useLargeText } from '~/hooks/use-theme';
 import type { OverallRow } from '~/lib/api/events';
 import { entrantsText } from '~/lib/event-text';
 import { formatSeconds, formatSigned } from '~/lib/format';
+import { refreshReplies } from '~/lib/query/revision';
 import { Banner } from '~/views/components/banner';
 import { EmptyState } from '~/views/components/empty-state';
 import { List } from '~/views/components/list';
@@ -39,7 +40,7 @@ interface Props {
 export function OverallTable({ eventId, ...rest }: Props): ReactElement {
   const query = useOverall(eventId);
   return (
-    <QueryState query={{ ...query, refetch: refreshResults }} skeleton={<ListSkeleton badge />}>
+    <QueryState query={{ ...query, refetch: refreshReplies }} skeleton={<ListSkeleton badge />}>
       {({ items }) => <Table everyone={items} {...rest} />}
     </QueryState>
   );
@@ -97,7 +98,7 @@ function Table(props: Omit<Props, 'eventId'> & { everyone: OverallRow[] }): Reac
         data={rows}
         keyExtractor={row => row.id}
         initialScrollIndex={opensAt > 0 ? opensAt : undefined}
-        onRefresh={refreshResults}
+        onRefresh={refreshReplies}
         renderItem={renderRow}
         ListEmptyComponent={
           typed ? (

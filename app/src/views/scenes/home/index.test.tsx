@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { aProfile } from '../../../../test/profiles';
 import { aUser, renderApp } from '../../../../test/render';
 import { serve } from '../../../../test/stand-in';
 
 const user = aUser({ driverId: '7' });
 
-const novice = {
+const novice = aProfile({
   id: '7',
   name: 'Robin Vale',
   region: '',
@@ -18,10 +19,10 @@ const novice = {
   classWins: 0,
   trophies: 1,
   winRate: 0,
-  ranks: { eventsNeeded: 1 },
+  ranks: { ...aProfile().ranks, national: null, eventsNeeded: 1 },
   ratingHistory: [],
   results: [],
-};
+});
 
 test('an unranked driver is told what it takes', async () => {
   serve({ 'GET /drivers/7': novice });
@@ -39,7 +40,7 @@ test('a linked driver who is gone leads back to claiming', async () => {
 
 test('a reply that breaks the screen is dropped, and the screen recovers', async () => {
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
-  serve({ 'GET /drivers/7': { id: '7' } });
+  serve({ 'GET /drivers/7': { id: '7' } as never });
   await renderApp('/', { user });
   await screen.findByText('Something broke');
   serve({ 'GET /drivers/7': novice });

@@ -3,11 +3,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { useDraftStore } from '~/store/drafts';
 import { syncBeforeLeaving } from '~/store/notebook';
 import { endSession } from '~/store/session';
+import { theWin } from '../../../../test/profiles';
 import { aUser, renderApp } from '../../../../test/render';
 import { calls, refusal, serve } from '../../../../test/stand-in';
 import { press, type } from '../../../../test/steps';
 
-const NOTHING_NEW = { events: [], runs: [], cursor: '0.0.0', more: false };
+const NOTHING_NEW = { events: [], runs: [], cursor: '0.0.0', more: false, full: false, restored: false };
 
 const sentRuns = () => calls.flatMap(call => call.body?.runs ?? []);
 const storedKeys = async () =>
@@ -173,7 +174,7 @@ test('another results link brings its own title and date, but spares a typed tit
   serve({
     'GET /me/notebook': NOTHING_NEW,
     'POST /me/notebook/sync': call => call.body,
-    'GET /events': { items, nextOffset: null },
+    'GET /events': { items: items.map(item => ({ ...theWin.event, ...item })), total: items.length, nextOffset: null },
   });
   async function link(name: string) {
     await press(/^Results \(optional\)/);

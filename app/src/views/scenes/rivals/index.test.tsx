@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { summary } from '../../../../test/profiles';
 import { aUser, renderApp } from '../../../../test/render';
 import { calls, refusal, serve } from '../../../../test/stand-in';
 
@@ -11,6 +12,7 @@ const rival = (
   ratingGap: number,
   record: object,
 ) => ({
+  ...summary,
   id,
   name,
   region: 'Lakeside',
@@ -18,6 +20,8 @@ const rival = (
   rating: 1600 - ratingGap,
   ratingGap,
   shownGap: Math.round(ratingGap),
+  sharedEvents: 0,
+  classRecord: null,
   record: { ahead: 0, behind: 0, tied: 0, ...record },
 });
 
@@ -41,8 +45,8 @@ test('each rival has a rank, a record and a gap', async () => {
 test('a rival met only where there was no PAX time has still been met', async () => {
   const classRecord = { ahead: 2, behind: 0, tied: 0 };
   const met = [
-    { ...items[3], classRecord, sharedEvents: 2 },
-    { ...items[3], id: '5', sharedEvents: 1 },
+    { ...items[3]!, classRecord, sharedEvents: 2 },
+    { ...items[3]!, id: '5', sharedEvents: 1 },
   ];
   serve({ 'GET /me/rivals': { items: met } });
   await renderApp('/rivals', { user });

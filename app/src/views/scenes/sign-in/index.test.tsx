@@ -46,7 +46,7 @@ test.each([
 ])('the pasted link %j is redeemed once', async link => {
   serve({
     'POST /auth/magic-link': { newAccount: true },
-    'POST /auth/magic-link/redeem': session,
+    'POST /auth/magic-link/redeem': { ...session, newAccount: true, passwordDropped: false },
     'GET /me': session.user,
   });
   await renderApp('/sign-in');
@@ -65,7 +65,7 @@ test.each([
 test('a link that dropped the password says so and takes a new one, sent once', async () => {
   const user = aUser({ hasPassword: false, needsCurrentPassword: false });
   serve({
-    'POST /auth/magic-link/redeem': { token: 'new', user, passwordDropped: true },
+    'POST /auth/magic-link/redeem': { token: 'new', user, newAccount: false, passwordDropped: true },
     'GET /me': user,
     'PUT /me/password': aUser(),
   });
