@@ -16,7 +16,14 @@ const run = { ...version, ...nextRun(undefined), id: 'r1', notebookEventId: 'e1'
 
 function serveNotebook(events: (typeof event)[] = [], runs: (typeof run)[] = []) {
   serve({
-    'GET /me/notebook': { events, runs, cursor: `${events.length}.0.0`, more: false, full: false, restored: false },
+    'GET /me/notebook': {
+      events,
+      runs,
+      cursor: `${events.length}.0.0`,
+      more: false,
+      full: false,
+      restored: false,
+    },
     'POST /me/notebook/sync': call => call.body,
   });
 }

@@ -26,7 +26,7 @@ test.each([
   ['/events', 'Points Event 2'],
   ['/events/3', 'Blake Rivers'],
   ['/rivals', 'Blake Rivers'],
-  ['/how-ratings-work', 'Does it predict finishes?'],
+  ['/how-ratings-work', 'Do they predict finishes?'],
 ])('%s opens on them with no signal', async (path, text) => {
   await launch(path);
   expect(await screen.findAllByText(text)).not.toEqual([]);

@@ -12,7 +12,13 @@ const field = { code: 'AS', name: 'A Street', entrants: [], leaders: [] };
 const open: Contest = {
   id: '3',
   eventId: '9',
-  event: { ...theWin.event, name: 'Fall Open', date: '2026-10-03', endDate: '2026-10-03', region: 'Lakeside' },
+  event: {
+    ...theWin.event,
+    name: 'Fall Open',
+    date: '2026-10-03',
+    endDate: '2026-10-03',
+    region: 'Lakeside',
+  },
   status: 'open',
   lockAt: '2026-10-03T13:00:00.000Z',
   classes: ['AS'],
@@ -30,7 +36,14 @@ async function pickBo() {
 
 test('the list leads to a contest, where a pick is saved at once', async () => {
   serve({ 'GET /contests': { items: [open] }, 'GET /contests/3': open });
-  serve({ 'PUT /contests/3/picks/AS': { contestId: '3', classCode: 'AS', driverId: '2', updatedAt: open.lockAt } });
+  serve({
+    'PUT /contests/3/picks/AS': {
+      contestId: '3',
+      classCode: 'AS',
+      driverId: '2',
+      updatedAt: open.lockAt,
+    },
+  });
   await renderApp('/contests', { user });
   fireEvent.press(await screen.findByText('Fall Open'));
   await pickBo();
@@ -66,7 +79,12 @@ test.each([
 });
 
 test('a locked contest stays on Home', async () => {
-  const rainedOut: Contest = { ...open, id: '2', status: 'locked', event: { ...open.event, name: 'Old' } };
+  const rainedOut: Contest = {
+    ...open,
+    id: '2',
+    status: 'locked',
+    event: { ...open.event, name: 'Old' },
+  };
   serve({ 'GET /contests': { items: [rainedOut, { ...open, status: 'locked' }] } });
   await renderApp('/');
   expect(await screen.findByText('Fall Open')).toBeOnTheScreen();

@@ -21,7 +21,10 @@ it('shows the headline figures and the chart, and opens a result', async () => {
 it('opens on pace, and leads from a drive to its place in the overall table', async () => {
   const row = { ...theWin, rawPosition: 1 };
   serve({
-    'GET /events/2': { ...theWin.event, classes: [{ code: 'AS', name: '', entrantCount: 2, counted: true, indexed: false }] },
+    'GET /events/2': {
+      ...theWin.event,
+      classes: [{ code: 'AS', name: '', entrantCount: 2, counted: true, indexed: false }],
+    },
     'GET /events/2/overall': { items: [row] },
   });
   await renderApp('/drivers/7');
@@ -76,7 +79,17 @@ it('opens the comparison with an opponent', async () => {
 });
 
 it("gives the server's record at predicting finishes", async () => {
-  serve({ 'GET /ratings/record': { since: 2022, pairs: 1000, correct: 824, accuracy: 0.824, until: null, onPax: [], calibration: [] } });
+  serve({
+    'GET /ratings/record': {
+      since: 2022,
+      pairs: 1000,
+      correct: 824,
+      accuracy: 0.824,
+      until: null,
+      onPax: [],
+      calibration: [],
+    },
+  });
   await renderApp('/how-ratings-work');
   expect(await screen.findByText('82.4%')).toBeTruthy();
 });

@@ -22,7 +22,15 @@ const hale = {
   firstSeason: 2019,
   lastSeason: 2026,
 };
-const page = { total: 1018, offset: 0, previousOffset: null, nextOffset: null, by: 'rating', scale: null, leftOut: 0 } as const;
+const page = {
+  total: 1018,
+  offset: 0,
+  previousOffset: null,
+  nextOffset: null,
+  by: 'rating',
+  scale: null,
+  leftOut: 0,
+} as const;
 
 const type = async (text: string) =>
   fireEvent.changeText(await screen.findByLabelText('Search drivers'), text);
@@ -44,7 +52,11 @@ it('shows the national ranking before anything is typed', async () => {
 it('says why each row matched', async () => {
   const match = { spelling: 'Billy Hale', details: ['Mazda Miata'], marks: ['bil', 'miata'] };
   serve({
-    'GET /drivers': { items: [{ ...hale, rank: null, match, lastEvent: 'Round 2' }], more: false },
+    'GET /drivers': {
+      items: [{ ...hale, rank: null, match, lastEvent: 'Round 2' }],
+      clubs: [],
+      more: false,
+    },
   });
   await renderApp('/drivers');
   await type('Bil MIATA');

@@ -8,7 +8,14 @@ import { aUser, renderApp } from '../../../../test/render';
 import { calls, refusal, serve } from '../../../../test/stand-in';
 import { press, type } from '../../../../test/steps';
 
-const NOTHING_NEW = { events: [], runs: [], cursor: '0.0.0', more: false, full: false, restored: false };
+const NOTHING_NEW = {
+  events: [],
+  runs: [],
+  cursor: '0.0.0',
+  more: false,
+  full: false,
+  restored: false,
+};
 
 const sentRuns = () => calls.flatMap(call => call.body?.runs ?? []);
 const storedKeys = async () =>
@@ -174,7 +181,11 @@ test('another results link brings its own title and date, but spares a typed tit
   serve({
     'GET /me/notebook': NOTHING_NEW,
     'POST /me/notebook/sync': call => call.body,
-    'GET /events': { items: items.map(item => ({ ...theWin.event, ...item })), total: items.length, nextOffset: null },
+    'GET /events': {
+      items: items.map(item => ({ ...theWin.event, ...item })),
+      total: items.length,
+      nextOffset: null,
+    },
   });
   async function link(name: string) {
     await press(/^Results \(optional\)/);

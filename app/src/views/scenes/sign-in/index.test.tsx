@@ -65,7 +65,12 @@ test.each([
 test('a link that dropped the password says so and takes a new one, sent once', async () => {
   const user = aUser({ hasPassword: false, needsCurrentPassword: false });
   serve({
-    'POST /auth/magic-link/redeem': { token: 'new', user, newAccount: false, passwordDropped: true },
+    'POST /auth/magic-link/redeem': {
+      token: 'new',
+      user,
+      newAccount: false,
+      passwordDropped: true,
+    },
     'GET /me': user,
     'PUT /me/password': aUser(),
   });
