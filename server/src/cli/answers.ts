@@ -1,5 +1,6 @@
 import { createInterface } from 'node:readline/promises';
 import { InvalidArgumentError, Option } from 'commander';
+import type { Instructions } from '../import/plan/instructions';
 import { OperatorError } from '../operator-error';
 import type { Question } from '../sport/question';
 import { printError, terminalSafe } from './terminal';
@@ -18,14 +19,19 @@ export interface AnswerOptions {
   answer?: GivenAnswer[];
 }
 
+export function parseAnswer(text: string): GivenAnswer | undefined {
+  const [, file, id, answer = ''] = ANSWER.exec(text) ?? [];
+  return id ? { file, id, answer } : undefined;
+}
+
 export function answerOption(): Option {
   return new Option(
     '--answer <[file#]id=answer>',
     'answer a question, for every file or for one (can be repeated)',
   ).argParser((text, earlier: GivenAnswer[] = []) => {
-    const [, file, id, answer = ''] = ANSWER.exec(text) ?? [];
-    if (!id) throw new InvalidArgumentError('Write it like date=2026-05-17.');
-    return [...earlier, { file, id, answer }];
+    const given = parseAnswer(text);
+    if (!given) throw new InvalidArgumentError('Write it like date=2026-05-17.');
+    return [...earlier, given];
   });
 }
 
@@ -34,6 +40,13 @@ export function answersOf(given: readonly GivenAnswer[], file?: string): Record<
   return Object.fromEntries(
     given.filter(other => other.file === file).map(({ id, answer }) => [id, answer]),
   );
+}
+
+/** As a plan's instructions take them. */
+export function answersFor(given: readonly GivenAnswer[]): Pick<Instructions, 'answers' | 'files'> {
+  const named = new Set(given.flatMap(({ file }) => file ?? []));
+  const own = [...named].map(file => [file, { answers: answersOf(given, file) }]);
+  return { answers: answersOf(given), files: Object.fromEntries(own) };
 }
 
 export function atTerminal(): boolean {

@@ -6,6 +6,7 @@ import { driversCommand } from './commands/drivers';
 import { contestsCommand } from './commands/contests';
 import { eventsCommand } from './commands/events';
 import { importCommand } from './commands/import';
+import { watchCommand } from './commands/watch';
 import { resultsCommand } from './commands/results';
 import { originalsCommand } from './commands/originals';
 import { rereadCommand } from './commands/reread';
@@ -20,6 +21,7 @@ import { withServerOption } from './options';
 // prettier-ignore
 const operatorCommands = [
   importCommand,
+  watchCommand,
   originalsCommand,
   rereadCommand,
   eventsCommand,

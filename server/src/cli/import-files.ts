@@ -1,7 +1,7 @@
 import type { FilePlan } from '../import/plan/file-plan';
 import type { GivenDetails } from '../sport/given-details';
 import { FileRefusal } from '../sport/refusal';
-import { answersOf, ask, atTerminal, type GivenAnswer } from './answers';
+import { answersFor, ask, atTerminal, type GivenAnswer } from './answers';
 import { ImportLog, type LogOptions } from './import-log';
 import { type OperatorClient, ServerRefusal } from './operator-client';
 import { readResultFile } from './read-result-file';
@@ -75,12 +75,8 @@ export async function importFiles(
   for (let left = files; left.length;) {
     const { id } = await operator.post<{ id: string }>('/operator/imports');
     const batch = `/operator/imports/${id}`;
-    const send: Send = step => {
-      const named = new Set(answers.flatMap(({ file }) => file ?? []));
-      const own = [...named].map(file => [file, { answers: answersOf(answers, file) }]);
-      const said = { ...given, replace, event, answers: answersOf(answers) };
-      return operator.post(`${batch}/${step}`, { ...said, files: Object.fromEntries(own) });
-    };
+    const send: Send = step =>
+      operator.post(`${batch}/${step}`, { ...given, replace, event, ...answersFor(answers) });
     try {
       left = await upload(operator, batch, left, log);
       if (atTerminal()) await interview(send, answers);

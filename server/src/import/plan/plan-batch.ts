@@ -98,6 +98,7 @@ async function placeAll(
   const read = [...files.values()].filter(file => 'upload' in file);
   const terms = {
     calendar,
+    underWay,
     pinned: pin === undefined ? undefined : await calendar.event(pin),
     order: replace === undefined ? undefined : ('replace' as const),
     batch: new Map(read.map(({ upload }) => [upload.digest, upload.path])),

@@ -21,6 +21,8 @@ export interface Terms {
   order?: 'replace' | 'join';
   /** That was said of this file, and not of the whole batch. */
   answered?: boolean;
+  /** The files are sent as they are saved. */
+  underWay?: boolean;
   /** The path of each of the batch's files, by its digest. */
   batch: ReadonlyMap<string, string>;
 }
@@ -60,16 +62,24 @@ function compare(
   return { comparison, source };
 }
 
+/** The same file again, with fewer times but all of its drivers: a run was struck or made a DNF. */
+function hasRunStruck({ title, parsed }: Arrival, draft: Draft, source?: Source): boolean {
+  if (parsed.writtenAt || source?.fileName !== title.sourceFile) return false;
+  const itsClasses = draft.classes.filter(({ code }) => source.classCodes.includes(code));
+  return leftOutBy(parsed.classes, itsClasses).length === 0;
+}
+
 /** Whether a version gives way to the one that stands. A file's name never decides. */
 function givesWay(
   arrival: Arrival,
   draft: Draft,
   { comparison, source }: ReturnType<typeof compare>,
-  { order, answered, batch }: Terms,
+  { order, answered, underWay, batch }: Terms,
 ): LeftOut | undefined {
   const { digest, path } = arrival.upload;
   const rival = source && source.digest !== digest ? batch.get(source.digest) : undefined;
   if (order === 'replace' && (answered || !rival)) return undefined;
+  if (underWay && comparison === 'older' && hasRunStruck(arrival, draft, source)) return undefined;
   if (isStaying(comparison)) return comparison;
   if (!rival || (comparison !== 'unordered' && comparison !== 'same')) return undefined;
 

@@ -1,0 +1,93 @@
+import { stat } from 'node:fs/promises';
+import { FileRefusal } from '../../sport/refusal';
+import { filesUnder } from '../files-under';
+import { readResultFile } from '../read-result-file';
+
+/** How long a file must stay the same before it is taken for a whole save. */
+const QUIET_MS = { usual: 200, shorter: 800, unended: 10_000 };
+/** A memory stick dates its files to 2 s, so a fresh one is read again even if it looks the same. */
+const COARSEST_DATE_MS = 2500;
+
+export interface Save {
+  path: string;
+  bytes: Buffer;
+  savedAt: Date;
+}
+
+interface Watched {
+  /** Its size and date, and when they were first seen. */
+  stamp: string;
+  stampedAt: number;
+  bytes?: Buffer;
+  wholeAt: number;
+  /** Its last whole save. */
+  taken?: Buffer;
+}
+
+const opensPage = (bytes: Buffer): boolean => /<html/i.test(bytes.toString('latin1', 0, 2000));
+const closesPage = (bytes: Buffer): boolean =>
+  /<\/html>/i.test(bytes.subarray(-2000).toString('latin1'));
+const endsLine = (bytes: Buffer): boolean => bytes.at(-1) === 0x0a;
+
+/** A program ends each save as it ended the last, so one that ends otherwise is still being written. */
+function quietNeeded(bytes: Buffer, taken: Buffer | undefined): number {
+  if (!bytes.length || (taken && closesPage(taken) && !closesPage(bytes))) return Infinity;
+  const unended = taken ? endsLine(taken) && !endsLine(bytes) : opensPage(bytes);
+  if (unended && !closesPage(bytes)) return QUIET_MS.unended;
+  return taken && bytes.length < taken.length ? QUIET_MS.shorter : QUIET_MS.usual;
+}
+
+/** A file or a folder of them. It is polled, since a shared drive tells nobody of its changes. */
+export class Saves {
+  private readonly files = new Map<string, Watched>();
+
+  constructor(
+    private readonly path: string,
+    private readonly onUnreadable: (path: string, cause: string) => void,
+  ) {}
+
+  /** The files that are in the middle of a save. */
+  get unfinished(): string[] {
+    return [...this.files].filter(([, file]) => file.bytes !== file.taken).map(([path]) => path);
+  }
+
+  /** The saves that have become whole since the last look, oldest first. */
+  async look(now = Date.now()): Promise<Save[]> {
+    // A folder can be gone for a moment, as when its pages are made afresh.
+    const paths = await filesUnder([this.path]).catch((): string[] => []);
+    for (const [path, file] of this.files) {
+      if (!paths.includes(path)) Object.assign(file, { stamp: '', bytes: file.taken });
+    }
+    const saves = await Promise.all(paths.map(path => this.lookAt(path, now)));
+    return saves.filter(save => !!save).sort((a, b) => +a.savedAt - +b.savedAt);
+  }
+
+  private async lookAt(path: string, now: number): Promise<Save | undefined> {
+    const found = await stat(path).catch(() => undefined);
+    if (!found) return undefined;
+    const file = this.files.get(path) ?? { stamp: '', stampedAt: now, wholeAt: Infinity };
+    this.files.set(path, file);
+
+    const stamp = `${found.size} ${found.mtimeMs}`;
+    if (stamp !== file.stamp) Object.assign(file, { stamp, stampedAt: now });
+    else if (now > file.stampedAt + COARSEST_DATE_MS && file.bytes === file.taken) return undefined;
+
+    const bytes = await this.read(path);
+    // Windows lets nobody read a file that is being written, so it is tried again.
+    if (!bytes) return void Object.assign(file, { stamp: '', bytes: undefined });
+    if (!file.bytes?.equals(bytes)) {
+      file.bytes = file.taken?.equals(bytes) ? file.taken : bytes;
+      file.wholeAt = now + quietNeeded(bytes, file.taken);
+    }
+    if (file.bytes === file.taken || now < file.wholeAt) return undefined;
+    file.taken = file.bytes;
+    return { path, bytes, savedAt: found.mtime };
+  }
+
+  private read(path: string): Promise<Buffer | void> {
+    return readResultFile(path).catch((error: unknown) => {
+      if (!(error instanceof FileRefusal)) throw error;
+      this.onUnreadable(path, error.message);
+    });
+  }
+}
