@@ -2,7 +2,7 @@ import { seasonOf } from '@autocross/rules/event';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { useTextScale, useTheme } from '~/hooks/use-theme';
 import type { Measure } from '~/lib/api/drivers';
@@ -40,7 +40,9 @@ export function HistoryChart({ measure, lines, bestId, onOpen }: Props): ReactEl
 
   // iOS would take a scrub to the right for a swipe back. The swipe from the edge still works.
   const navigation = useNavigation();
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+  useEffect(() => {
+    if (Platform.OS === 'ios') navigation.setOptions({ fullScreenGestureEnabled: false });
+  }, [navigation]);
 
   const { frame, plotted, marks, label } = useMemo(() => {
     const frame = {

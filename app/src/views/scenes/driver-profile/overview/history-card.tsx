@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Later } from '~/hooks/use-painted';
 import { useTheme } from '~/hooks/use-theme';
 import type { Measure } from '~/lib/api/drivers';
 import { formatDate, joinFacts } from '~/lib/format';
@@ -48,7 +49,7 @@ export function HistoryCard({ profile, openResult }: SectionProps): ReactElement
           </Text>
         )}
       </View>
-      {isPace && <PaceFacts profile={profile} openResult={openResult} />}
+      <Later>{isPace && <PaceFacts profile={profile} openResult={openResult} />}</Later>
     </Card>
   );
 }
