@@ -27,14 +27,15 @@ export const FORM_VARIANCE = 3;
 export const COVARIANCE = 4;
 export const EVENTS = 5;
 export const NATIONAL_EVENTS = 6;
-/** These four are of the latest event. */
+/** These five are of the latest event. */
 export const CLUB = 7;
 export const CLASS = 8;
 export const EVENT = 9;
 export const ROW = 10;
+export const YEAR = 11;
 /** The share of newcomers at their first event. Where it is high, the records were new, not they. */
-export const FOUNDER = 11;
-export const WIDTH = 12;
+export const FOUNDER = 12;
+export const WIDTH = 13;
 
 const MS_A_YEAR = 365.25 * 24 * 60 * 60 * 1000;
 

@@ -17,6 +17,7 @@ import {
   type Offset,
   ROW,
   WIDTH,
+  YEAR,
   yearOf,
 } from './knowledge';
 import { EVENTS_TO_SETTLE, TUNING } from './tuning';
@@ -45,7 +46,6 @@ class Start extends Forecast implements Entrant {
 
 // Used again for every event: making two million of them takes longer than all the arithmetic.
 const spareStarts: Start[] = [];
-const before = new Forecast();
 
 /** The groups of one event, by their offset. */
 class Groups extends Map<Offset, LastingGroup> {
@@ -63,7 +63,6 @@ export class EventPacer {
 
   constructor(
     private readonly knowledge: Knowledge,
-    private readonly earlier: readonly paced.EventPaces[],
     private readonly labels: readonly string[],
   ) {}
 
@@ -78,21 +77,21 @@ export class EventPacer {
     const heats: Group[] = [];
     const starts: Start[] = [];
 
-    let classAt = -1;
+    let [nextClass, classEnd] = [0, 0];
+    let above: Start | undefined;
     for (const row of rows) {
-      if (row >= (event.classes[classAt]?.end ?? 0)) heats.push(new Group());
-      while (row >= (event.classes[classAt]?.end ?? 0)) classAt++;
-      const above = starts.at(-1);
+      if (row >= classEnd) heats.push(new Group());
+      while (row >= classEnd) classEnd = event.lineup.classEnd[nextClass++]!;
       const label = event.lineup.carClass[row]!;
       const start = (spareStarts[starts.length] ??= new Start());
       start.row = row;
-      start.heat = heats.at(-1)!;
+      start.heat = heats[heats.length - 1]!;
       start.class =
         above && event.lineup.carClass[above.row] === label
           ? above.class
           : classes.of(knowledge.classIn(year, this.openClass(label)));
       start.club = clubs.of(this.foretell(start, result, host));
-      starts.push(start);
+      starts.push((above = start));
     }
 
     holdFoundersLevel(starts);
@@ -139,14 +138,13 @@ export class EventPacer {
     const carClass = start.class.offset;
 
     if (events) {
-      const years = year - this.earlier[drivers[at + EVENT]!]!.year;
+      const years = Math.fround(year) - drivers[at + YEAR]!;
       const lastClass = classes[drivers[at + CLASS]!]!;
-      before.ofDriver(this.knowledge, driverId);
-      rows[out + paced.PACE_BEFORE] = before.mean + lastClass.mean;
-      before.advance(events, years, true);
-      rows[out + paced.VARIANCE_BEFORE] = before.variance + before.dayVariance;
-      start.ofDriver(this.knowledge, driverId);
-      start.advance(events, years, lastClass === carClass && from === host);
+      rows[out + paced.PACE_BEFORE] = start.ofDriver(this.knowledge, driverId).mean + lastClass.mean;
+      start.advance(events, years, true);
+      rows[out + paced.VARIANCE_BEFORE] = start.variance + start.dayVariance;
+      if (lastClass !== carClass || from !== host)
+        start.ofDriver(this.knowledge, driverId).advance(events, years, false);
       if (lastClass !== carClass) start.form += TUNING.form.newClassCost;
       if (events >= EVENTS_TO_SETTLE) marks[row] = paced.ESTABLISHED;
       if (host.number === NATIONAL && !drivers[at + NATIONAL_EVENTS])
@@ -165,7 +163,7 @@ export class EventPacer {
   private learn(
     start: Start,
     course: number,
-    { event, club, rows, marks }: paced.EventPaces,
+    { event, year, club, rows, marks }: paced.EventPaces,
   ): void {
     const { drivers, events } = this.knowledge;
     const { row } = start;
@@ -177,6 +175,7 @@ export class EventPacer {
     drivers[at + CLASS] = start.class.offset.number;
     drivers[at + EVENT] = events;
     drivers[at + ROW] = row;
+    drivers[at + YEAR] = year;
     if (club === NATIONAL) drivers[at + NATIONAL_EVENTS]!++;
     start.save(this.knowledge, driverId);
     rows[out + paced.DRIVE] = start.time - course - start.heat.effect;

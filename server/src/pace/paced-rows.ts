@@ -7,22 +7,34 @@ export const LEAST_FIELD = 5;
 const LEAST_SHARE = 0.75;
 const MOST_SHARE = 1.6;
 
+/** By driver ID, the row last kept in any event. It finds second entries far quicker than a Map. */
+let lastRows = new Int32Array(0);
+
 /** The rows that say something of pace, in row order: each driver's best believable PAX time. */
 export function pacedRows(event: LoadedEvent): number[] {
   const { driverIds, counting, lineup } = event;
   const { paxMs, overallPosition } = lineup;
   const middleMs = middlePaxMs(event);
-  const best = new Map<number, number>();
+  const rows: number[] = [];
   for (let row = 0; row < driverIds.length; row++) {
-    const [id, ms] = [driverIds[row]!, paxMs[row]!];
+    const id = driverIds[row]!;
+    const share = paxMs[row]! / middleMs;
     if (!id || !counting[row] || !overallPosition[row]) continue;
-    if (ms < middleMs * LEAST_SHARE || ms > middleMs * MOST_SHARE) continue;
-    const other = best.get(id);
-    if (other !== undefined && paxMs[other]! <= ms) continue;
-    if (other !== undefined) best.delete(id);
-    best.set(id, row);
+    if (share < LEAST_SHARE || share > MOST_SHARE) continue;
+    if (id >= lastRows.length) lastRows = grown(lastRows, 2 * id);
+    const other = lastRows[id]!;
+    const at = other < row && driverIds[other] === id ? rows.indexOf(other) : -1;
+    if (at >= 0 && paxMs[other]! <= paxMs[row]!) continue;
+    if (at >= 0) rows.splice(at, 1);
+    rows.push((lastRows[id] = row));
   }
-  return best.size < LEAST_FIELD ? [] : [...best.values()];
+  return rows.length < LEAST_FIELD ? [] : rows;
+}
+
+function grown(array: Int32Array, length: number): Int32Array<ArrayBuffer> {
+  const longer = new Int32Array(length);
+  longer.set(array);
+  return longer;
 }
 
 function middlePaxMs({

@@ -2,7 +2,7 @@ import type { ArchivedEvent } from '../sport/event';
 import type { Outlook } from './chance';
 import * as paced from './event-paces';
 import { Forecast } from './forecast';
-import { CLUB, EVENT, EVENTS, NATIONAL, NATIONAL_EVENTS, ROW, WIDTH, yearOf } from './knowledge';
+import { CLUB, EVENT, EVENTS, NATIONAL, NATIONAL_EVENTS, ROW, WIDTH, YEAR, yearOf } from './knowledge';
 import type { PaceReplay } from './replay';
 import { hindsight, type Scale, type Scales, scalesOf } from './scales';
 import { EVENTS_TO_SETTLE, WIDEST_SETTLED } from './tuning';
@@ -116,10 +116,9 @@ export class Paces {
 
   private foretell(driverId: number, today: string): Forecast {
     if (this.day.date !== today) this.day = { date: today, year: yearOf(today) };
-    const { knowledge, events } = this.replay;
-    const years = Math.max(0, this.day.year - events[this.read(driverId, EVENT)]!.year);
+    const years = Math.max(0, this.day.year - this.read(driverId, YEAR));
     return this.forecast
-      .ofDriver(knowledge, driverId)
+      .ofDriver(this.replay.knowledge, driverId)
       .advance(this.read(driverId, EVENTS), years, true);
   }
 }

@@ -41,7 +41,7 @@ export async function replayPace(
   const stops = usable.filter(stop => isStop(stop.seen, seen.length));
   const knowledge = new Knowledge(lastDriverId, from?.knowledge);
   const events = earlier?.events.slice(0, knowledge.events) ?? [];
-  const eventPacer = new EventPacer(knowledge, events, labels);
+  const eventPacer = new EventPacer(knowledge, labels);
   const giveWayIfDue = pacer();
   for (let done = from?.seen ?? 0; done < seen.length;) {
     const event = seen[done++]!;
