@@ -140,7 +140,8 @@ export class EventPacer {
     if (events) {
       const years = Math.fround(year) - drivers[at + YEAR]!;
       const lastClass = classes[drivers[at + CLASS]!]!;
-      rows[out + paced.PACE_BEFORE] = start.ofDriver(this.knowledge, driverId).mean + lastClass.mean;
+      rows[out + paced.PACE_BEFORE] =
+        start.ofDriver(this.knowledge, driverId).mean + lastClass.mean;
       start.advance(events, years, true);
       rows[out + paced.VARIANCE_BEFORE] = start.variance + start.dayVariance;
       if (lastClass !== carClass || from !== host)

@@ -2,7 +2,17 @@ import type { ArchivedEvent } from '../sport/event';
 import type { Outlook } from './chance';
 import * as paced from './event-paces';
 import { Forecast } from './forecast';
-import { CLUB, EVENT, EVENTS, NATIONAL, NATIONAL_EVENTS, ROW, WIDTH, YEAR, yearOf } from './knowledge';
+import {
+  CLUB,
+  EVENT,
+  EVENTS,
+  NATIONAL,
+  NATIONAL_EVENTS,
+  ROW,
+  WIDTH,
+  YEAR,
+  yearOf,
+} from './knowledge';
 import type { PaceReplay } from './replay';
 import { hindsight, type Scale, type Scales, scalesOf } from './scales';
 import { EVENTS_TO_SETTLE, WIDEST_SETTLED } from './tuning';

@@ -1,6 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDriverLink } from '~/hooks/use-driver-link';
 import { useEntryList } from '~/hooks/use-events';
 import { useLargeText } from '~/hooks/use-theme';
 import type { EntryList as Entries } from '~/lib/api/events';
@@ -12,6 +11,7 @@ import { useUser } from '~/store/session';
 import { Banner } from '~/views/components/banner';
 import { List } from '~/views/components/list';
 import { QueryState } from '~/views/components/query-state';
+import { ResultSheet } from '~/views/components/result-sheet';
 import { Row } from '~/views/components/row';
 import { SectionHeader } from '~/views/components/section-header';
 import { ListSkeleton } from '~/views/components/skeleton';
@@ -43,7 +43,7 @@ function Listed({
   typed,
 }: Omit<Props, 'eventId'> & { entries: Entries }): ReactElement {
   const { t } = useTranslation();
-  const linkTo = useDriverLink();
+  const [openId, open] = useState<string>();
   const relationTo = useRelations();
   const isLarge = useLargeText();
   const { items, scale, expected } = entries;
@@ -96,11 +96,12 @@ function Listed({
               subvalue={
                 rank ? t('drivers.rank', { rank: formatCount(rank) }) : t('common.unranked')
               }
-              {...(driverId !== null && linkTo({ id: driverId }))}
+              onPress={() => open(item.id)}
             />
           );
         }}
       />
+      <ResultSheet resultId={openId} onClose={() => open(undefined)} />
     </>
   );
 }
