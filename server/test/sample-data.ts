@@ -73,6 +73,7 @@ export async function fillWithSamples(site: Site, email = 'owner@example.org') {
   await ok(user.patch('/me', { pressureUnit: 'bar' }));
   await ok(user.post('/me/rivals', { driverId: '2' }));
   await ok(user.put(`/contests/${await openContest(site)}/picks/AS`, { driverId: '1' }));
+  await ok(user.post('/me/reports', { kind: 'withhold', driverId: '1', words: 'By text: <b>' }));
   const notebook = sampleNotebook();
   await ok(user.post('/me/notebook/sync', notebook));
   return { ...user, notebook };

@@ -41,7 +41,9 @@ async function stock(surname: string) {
   const listed = (await ok(send(owner, list))).eventId;
   const original = (await ok(owner.get(`/operator/originals?event=${event}`))).items[0].id;
   const driver = await driverId(names[0]!);
-  return { file, event, listed, original, driver, result: `${event}-0`, surname };
+  const complaint = { kind: 'wrong-result', resultId: `${event}-0`, words: 'No cone.' };
+  const report = (await ok(user.post('/me/reports', complaint))).id;
+  return { file, event, listed, original, driver, report, result: `${event}-0`, surname };
 }
 
 /** `made` has the reply to each earlier call, by its route. */
@@ -89,6 +91,8 @@ const CLUB_CALLS: Record<string, Call> = {
     body: { name: `Di ${s.surname}`, classCode: 'AS', time: 55 },
   }),
   'DELETE /operator/results/{id}': s => ({ id: `${s.event}-1` }),
+  'GET /operator/reports': () => ({}),
+  'POST /operator/reports/{id}/ruling': s => ({ id: s.report, body: { ruling: 'corrected' } }),
   'GET /operator/edits': () => ({}),
   'DELETE /operator/edits/{id}': s => ({ id: s.made['PATCH /operator/results/{id}'].edit.id }),
   'POST /operator/contests': s => ({ body: { eventId: s.listed, lockAt } }),

@@ -20,6 +20,7 @@ import { getOriginal, getOriginals, postReread } from '../controllers/originals'
 import { postEventFile, postPublish } from '../controllers/imports';
 import * as resultEdits from '../controllers/result-edits';
 import { getComparison, getProfile } from '../controllers/profiles';
+import * as reports from '../controllers/reports';
 import { getRatingRecord } from '../controllers/rating-record';
 import { getEventResults, getResult } from '../controllers/results';
 
@@ -75,6 +76,12 @@ export const routing: Routing = {
   // Notebook
   'get /me/notebook': getNotebook,
   'post /me/notebook/sync': postNotebookSync,
+
+  // Drivers' reports
+  'get /me/reports': reports.getMyReports,
+  'post /me/reports': reports.postReport,
+  'get /operator/reports': reports.getReports,
+  'post /operator/reports/:id/ruling': reports.postReportRuling,
 
   // Operator: results
   'post /operator/events': postEventFile,

@@ -4,6 +4,7 @@ import { userReply } from '../accounts/user-reply';
 import { listContests } from '../contests/contest';
 import { picksOf } from '../contests/picks';
 import { everyRecord } from '../notebook/changes';
+import { ownReports } from '../reports/report-view';
 import { storedRivals } from '../rivals/following';
 import type { Services } from '../services';
 
@@ -30,6 +31,7 @@ async function shortParts(services: Services, signedIn: SignedIn): Promise<objec
       ...named(pick),
       eventName: contests.find(({ id }) => id === pick.contestId)?.event.name ?? null,
     })),
+    reports: await ownReports(services, user.id),
   };
 }
 
