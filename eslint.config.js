@@ -33,9 +33,19 @@ const floorZones = serverFloors.slice(0, -1).map((folder, floor) => ({
 /** Data goes one way. Each zone names what a folder must not import, and why. */
 const zones = [
   ...floorZones,
-  { target: 'rules', from: ['server', 'app'], message: 'The rules import nothing of ours.' },
+  {
+    target: 'rules',
+    from: ['server', 'app', 'operator'],
+    message: 'The rules import nothing of ours.',
+  },
   { target: 'app', from: 'server', message: 'The app knows the server by its generated types.' },
-  { target: 'server', from: 'app', message: 'The server knows nothing of the app.' },
+  { target: 'app', from: 'operator', message: 'The app has no operator screens.' },
+  {
+    target: 'operator',
+    from: ['server', 'app'],
+    message: "The operator's pages import only the rules and their generated types.",
+  },
+  { target: 'server', from: ['app', 'operator'], message: 'The server knows nothing of the app.' },
   {
     target: 'server/src/import/readers',
     from: ['server/src/db', 'server/src/store', 'server/src/archive'],
@@ -72,7 +82,7 @@ const iteratorHelper =
   '[callee.property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]';
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'app/src/lib/api/schema.d.ts']),
+  globalIgnores(['**/dist', '**/.cache', '**/.expo', '**/api/schema.d.ts']),
   expo,
   {
     settings: {

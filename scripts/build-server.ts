@@ -1,9 +1,10 @@
-// Bundles the server and CLI, with the migrations and the web export if there is one, into dist/
-// or the folder given.
+// Bundles the server, the CLI and the operator's pages, with the migrations and the web export if
+// there is one, into dist/ or the folder given.
 import { cpSync, existsSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import { emptyDatabaseFile } from '../server/src/db/empty-database';
+import { buildOperator } from './build-operator';
 
 process.chdir(join(import.meta.dirname, '..'));
 const outdir = process.argv[2] ?? 'dist';
@@ -40,6 +41,8 @@ const require = createBundleRequire(import.meta.url);`,
   },
   logLevel: 'warning',
 });
+
+await buildOperator(join(outdir, 'operator'));
 
 const emptyDatabase = await emptyDatabaseFile();
 cpSync(emptyDatabase, join(outdir, basename(emptyDatabase)));

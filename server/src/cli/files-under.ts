@@ -1,6 +1,6 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join, relative } from 'node:path';
-import { isClutter } from '../import/clutter';
+import { isClutter } from '@autocross/rules/clutter';
 
 const collator = new Intl.Collator('en', { numeric: true });
 

@@ -3,7 +3,7 @@ import { type Entry, fromBufferPromise } from 'yauzl';
 import { LIMITS, refuseOver } from '../sport/limits';
 import { quoted } from '../sport/printable';
 import { FileRefusal } from '../sport/refusal';
-import { isClutter } from './clutter';
+import { isClutter } from '@autocross/rules/clutter';
 
 export const ZIP_LIMITS = { files: 2000, unpackedBytes: 64 * 2 ** 20 } as const;
 

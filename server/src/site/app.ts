@@ -13,6 +13,7 @@ import { notebookLimits, requestLimit, signInLimits } from '../http/rate-limits'
 import { refuse } from '../http/refusals';
 import { dropSlowCallers, PATIENCE_MS } from '../http/slow-callers';
 import type { PageDrawer } from '../pages/page-drawer';
+import { operatorPages } from './operator-pages';
 import { routing } from './routing';
 import { webApp } from './web-app';
 
@@ -71,6 +72,7 @@ export function createApp(
     routing,
   );
   app.use('/api', api, notFound);
+  app.use('/operator', operatorPages(), notFound);
   app.use(webApp(settings.webDir, drawer), notFound, onError);
   return app;
 }

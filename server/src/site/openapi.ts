@@ -8,14 +8,17 @@ export type OpenApiDocument = ReturnType<Documentation['getSpec']>;
 /** The library describes an upload's bytes, but not the fields that `fileBody` takes from the query. */
 function describeUploadQueries({ paths = {} }: OpenApiDocument): void {
   for (const [path, { post }] of Object.entries(paths)) {
-    const { inputSchema } = (routing[`post ${path}`] ?? {}) as { inputSchema?: z.ZodType };
+    const { inputSchema } = (routing[`post ${path.replace(/{(\w+)}/g, ':$1')}`] ?? {}) as {
+      inputSchema?: z.ZodType;
+    };
     if (!post || !(inputSchema instanceof z.ZodObject) || !inputSchema.shape.raw) continue;
     const fields = z.toJSONSchema(inputSchema, { io: 'input', unrepresentable: 'any' });
     post.parameters = Object.entries(fields.properties ?? {})
       .filter(([name]) => name !== 'raw')
       .map(([name, schema]) => {
         const required = fields.required?.includes(name);
-        return { name, in: 'query', required, schema: schema as Record<string, unknown> };
+        const place = path.includes(`{${name}}`) ? 'path' : 'query';
+        return { name, in: place, required, schema: schema as Record<string, unknown> };
       });
   }
 }

@@ -1,0 +1,108 @@
+import { type ReactNode, useEffect } from 'react';
+import { counted, dotted } from '../../lib/words';
+import { DetailsForm } from '../../parts/details-form';
+import { DialogButton } from '../../parts/dialog';
+import { Failure } from '../../parts/notice';
+import { Page, Section } from '../../parts/page';
+import { Table } from '../../parts/table';
+import { DropZone } from './drop-zone';
+import { EventPlan, eventsOf } from './event-plan';
+import { isFinished, publish, replan, startOver, useImport } from './import-store';
+import { Progress } from './progress';
+import { doubtsOf, GivenAnswers, Questions } from './questions';
+
+function useAskBeforeLeaving(isAsked: boolean): void {
+  useEffect(() => {
+    if (!isAsked) return;
+    const ask = (event: Event): void => event.preventDefault();
+    addEventListener('beforeunload', ask);
+    return () => removeEventListener('beforeunload', ask);
+  }, [isAsked]);
+}
+
+export function ImportPage(): ReactNode {
+  const now = useImport();
+  const { sent, unsent, plans, answers, forAll, step, failure, isPublished } = now;
+  useAskBeforeLeaving(!!step || (answers.length > 0 && !isPublished));
+
+  const doubts = doubtsOf(plans);
+  const events = eventsOf(plans);
+  const changing = events.filter(([{ outcome }]) => outcome !== 'unchanged').length;
+  const waiting = plans.filter(({ outcome }) => outcome === 'waiting').length;
+  const refused = [
+    ...unsent,
+    ...plans.flatMap(({ file, outcome, message }) =>
+      outcome === 'refused' ? { file, cause: message } : [],
+    ),
+  ];
+  const summary = dotted(
+    changing
+      ? `${counted(changing, 'event')} ${isPublished ? 'published' : 'ready'}`
+      : !waiting && 'Nothing new to publish',
+    waiting > 0 && `${counted(waiting, 'file')} waiting for an answer`,
+    refused.length > 0 && `${counted(refused.length, 'file')} left out`,
+  );
+
+  return (
+    <Page title="Import">
+      <DropZone isEmpty={!sent.size} />
+      {doubts.length > 0 && <Questions doubts={doubts} />}
+      {answers.length > 0 && !isFinished(now) && <GivenAnswers answers={answers} />}
+      {refused.length > 0 && (
+        <Section title={`${counted(refused.length, 'file')} left out`}>
+          <Table
+            label="Files left out"
+            rows={refused}
+            columns={[
+              { title: 'File', cell: ({ file }) => file },
+              { title: 'Why', cell: ({ cause }) => cause },
+            ]}
+          />
+        </Section>
+      )}
+      {events.length > 0 && (
+        <Section
+          title={counted(events.length, 'event')}
+          actions={
+            events.length > 1 &&
+            !isPublished && (
+              <DialogButton label="Set details for all" title="Details for every event here">
+                <DetailsForm
+                  forMany
+                  details={forAll}
+                  onSave={details => replan(() => ({ forAll: { ...forAll, ...details } }))}
+                />
+              </DialogButton>
+            )
+          }
+        >
+          {events.map(files => (
+            <EventPlan key={files[0].file} files={files} isAlone={events.length === 1} />
+          ))}
+        </Section>
+      )}
+      {!sent.size && <Failure>{failure}</Failure>}
+      {sent.size > 0 && (
+        <div className="bar">
+          <div role="status">{step ? <Progress /> : !failure && <b>{summary}</b>}</div>
+          <Failure>{failure}</Failure>
+          <button type="button" aria-disabled={!!step} onClick={startOver}>
+            {isFinished(now) ? 'Import more' : 'Start over'}
+          </button>
+          {failure ? (
+            <button type="button" className="primary" onClick={() => replan()}>
+              Check again
+            </button>
+          ) : (
+            changing > 0 &&
+            !isPublished && (
+              <button type="button" className="primary" aria-disabled={!!step} onClick={publish}>
+                Publish {counted(changing, 'event')}
+              </button>
+            )
+          )}
+        </div>
+      )}
+    </Page>
+  );
+}
