@@ -2,6 +2,7 @@ import type { Archive } from '../archive/archive';
 import { chanceAhead } from '../pace/chance';
 import * as paced from '../pace/event-paces';
 import { NATIONAL } from '../pace/knowledge';
+import type { EventClass } from '../sport/event';
 
 export const PAIRINGS = [
   'club-across-classes',
@@ -22,8 +23,19 @@ export interface PaxPairs {
   tenths: { pairs: number; chances: number; wins: number }[];
 }
 
+interface Tested {
+  paxMs: number;
+  class: EventClass;
+  /** These four are from before the event. */
+  rating: number;
+  expected: number;
+  pace: number;
+  variance: number;
+  isFirstNational: boolean;
+}
+
 /** Quickest on PAX first. */
-function establishedAt(archive: Archive, { event, rows, marks }: paced.EventPaces) {
+function establishedAt(archive: Archive, { event, rows, marks }: paced.EventPaces): Tested[] {
   const figure = (row: number, field: number): number => rows[row * paced.ROW_WIDTH + field]!;
   return [...marks.keys()]
     .filter(row => marks[row]! & paced.ESTABLISHED)

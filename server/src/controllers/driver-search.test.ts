@@ -54,6 +54,7 @@ describe('GET /drivers', () => {
       expect(await get(`/drivers?q=${encodeURIComponent(query)}`)).toEqual({
         items: [],
         more: false,
+        clubs: [],
       });
     },
   );

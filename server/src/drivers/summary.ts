@@ -28,7 +28,7 @@ export const driverSummarySchema = z
     rankedCount: z.int().describe('How many drivers hold a national rank.'),
     rating: z.number(),
     ratingChange: z.number().nullable().describe('Over the latest rated event.'),
-    shownChange: shownChangeSchema.nullable(),
+    shownChange: z.union([shownChangeSchema, z.null()]),
     ratingProvisional: z
       .enum(RATING_DOUBTS)
       .nullable()
