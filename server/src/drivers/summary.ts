@@ -9,6 +9,7 @@ import { careerOf } from './career';
 
 export const shownChangeSchema = z
   .int()
+  .nullable()
   .describe('The change between the whole ratings that screens show.');
 export const paceSchema = z
   .object({
