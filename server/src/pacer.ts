@@ -9,8 +9,10 @@ export async function giveWay(): Promise<void> {
   for (let turn = 0; turn < TURNS_FOR_A_REQUEST; turn++) await setImmediate();
 }
 
-/** Await the returned function inside a long loop: it lets waiting requests through when due. */
-export function pacer(): () => Promise<void> | undefined {
+/** Await it inside a long loop: it lets waiting requests through at the end of each slice. */
+export type GiveWayIfDue = () => Promise<void> | undefined;
+
+export function pacer(): GiveWayIfDue {
   let due = performance.now() + SLICE_MS;
   return () => {
     if (performance.now() < due) return undefined;

@@ -33,10 +33,10 @@ export function inSteps<T extends object>(derive: (archive: Archive) => Steps<T>
 
   async function prepare(archive: Archive): Promise<void> {
     const work = workOn(archive);
-    const pace = pacer();
+    const giveWayIfDue = pacer();
     while (!work.value) {
       advance(work);
-      const pause = pace();
+      const pause = giveWayIfDue();
       if (pause) await pause;
     }
   }

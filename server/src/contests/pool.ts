@@ -22,10 +22,10 @@ export interface Pool {
 
 /** A class at a time, so that the embedded database answers others in between. */
 async function readPicks(db: Database, contest: Contest): Promise<PicksByClass> {
-  const pace = pacer();
+  const giveWayIfDue = pacer();
   const byClass: PicksByClass = new Map();
   const inContest = eq(picks.contestId, contest.id);
-  for (let after = ''; ; await pace()) {
+  for (let after = ''; ; await giveWayIfDue()) {
     const next = db
       .select({ code: sql`min(${picks.classCode})` })
       .from(picks)
@@ -45,15 +45,15 @@ async function readPicks(db: Database, contest: Contest): Promise<PicksByClass> 
 }
 
 async function readPool(db: Database, contest: Contest): Promise<Pool> {
-  const pace = pacer();
+  const giveWayIfDue = pacer();
   const pool: Pool = { picks: await keptPicks(db, contest), claims: new Map() };
   const players = new Set<number>();
   for (const made of pool.picks.values()) {
     for (const userId of made.keys()) players.add(userId);
-    await pace();
+    await giveWayIfDue();
   }
   const ids = [...players];
-  for (let start = 0; start < ids.length; start += PLAYERS_PER_PAGE, await pace()) {
+  for (let start = 0; start < ids.length; start += PLAYERS_PER_PAGE, await giveWayIfDue()) {
     const page = await db
       .select({ id: users.id, driverId: users.driverId })
       .from(users)

@@ -34,12 +34,12 @@ export async function doubtfulPairs(
   rulings: readonly Ruling[],
 ): Promise<DoubtfulPair[]> {
   const index = await nameIndexOf(evidence.signatures);
-  const pace = pacer();
+  const giveWayIfDue = pacer();
   const pairs: DoubtfulPair[] = [];
   const seen = new Set<string>();
   const rulingsOf = rulingsBySpelling(rulings, index);
 
-  for await (const group of lookalikes(evidence, index, pace)) {
+  for await (const group of lookalikes(evidence, index, giveWayIfDue)) {
     const drivers = [...new Set([...group.drivers, ...group.others])];
     const results = drivers.map(driver => resultsOfDriver(evidence, driver));
     const bearing = drivers.flatMap(({ signatureIds }) =>
@@ -61,7 +61,7 @@ export async function doubtfulPairs(
     ];
 
     for (const [one, other] of pairsAmong(group, cluesOf)) {
-      await pace();
+      await giveWayIfDue();
       const key = one.id < other.id ? `${one.id} ${other.id}` : `${other.id} ${one.id}`;
       const [a, b] = [people.get(one)!, people.get(other)!];
       if (a === b || seen.has(key) || !a.results.length || !b.results.length) continue;
@@ -79,7 +79,7 @@ export async function doubtfulPairs(
         weight: a.evidenceWith(b),
       });
     }
-    await pace();
+    await giveWayIfDue();
   }
   return pairs.sort((a, b) => b.weight - a.weight || a.drivers[0].id - b.drivers[0].id);
 }

@@ -1,3 +1,4 @@
+import type { GiveWayIfDue } from '../pacer';
 import { groupBy } from '@autocross/rules/group-by';
 import { Person, type Context } from './person';
 import type { NameGroup } from './name-groups';
@@ -89,11 +90,11 @@ function joinBound(people: Person[], { effects }: Context): Person[] {
 export async function groupResults(
   nameGroup: NameGroup,
   context: Context,
-  pace: Joining['pace'],
+  giveWayIfDue: GiveWayIfDue,
 ): Promise<Person[]> {
   const opposed = (a: Person, b: Person): boolean => objectionTo(a, b, context) !== null;
   let people: Person[] = [];
-  const joining = { eligible: () => true, opposed, pace };
+  const joining = { eligible: () => true, opposed, giveWayIfDue };
   for (const results of nameGroup.results.values()) {
     if (results.length === 0) continue;
     const isShort = results.every(({ signature }) => isPartial(context.index.nameOf(signature)));
@@ -117,7 +118,7 @@ export async function groupResults(
     SUPPORT.some(kind => a.shares(kind, b)) && areKin(a, b);
   // Two spellings of a Sr. go together first, before a bare name can lay claim to either.
   const suffixed = people.filter(({ names }) => [...names].some(({ suffix }) => suffix));
-  await joinPeople(inFixedOrder(suffixed), { eligible, opposed, pace });
+  await joinPeople(inFixedOrder(suffixed), { eligible, opposed, giveWayIfDue });
   const left = people.filter(person => person.current === person);
-  return joinPeople(inFixedOrder(left), { eligible, opposed, pace });
+  return joinPeople(inFixedOrder(left), { eligible, opposed, giveWayIfDue });
 }

@@ -12,7 +12,7 @@ export class Holders {
   constructor(private readonly drivers: Evidence['drivers']) {}
 
   async catchUp(): Promise<void> {
-    const pace = pacer();
+    const giveWayIfDue = pacer();
     for (let id = 0; id < this.drivers.length; id++) {
       const driver = this.drivers[id];
       if (driver === this.read[id]) continue;
@@ -23,7 +23,7 @@ export class Holders {
         const ids = this.everHeld[signatureId] ?? [];
         if (!ids.includes(id)) this.everHeld[signatureId] = ids.concat(id);
       }
-      await pace();
+      await giveWayIfDue();
     }
   }
 

@@ -53,7 +53,7 @@ export async function identify(
   touched: ReadonlySet<number>,
 ): Promise<Identification> {
   const index = await nameIndexOf(evidence.signatures);
-  const pace = pacer();
+  const giveWayIfDue = pacer();
   const nameGroups = new NameGroups(
     evidence,
     index,
@@ -65,10 +65,10 @@ export async function identify(
   const assignments: Identification['assignments'] = [];
   let lastId = evidence.lastDriverId;
 
-  for await (const nameGroup of nameGroups.all(pace)) {
+  for await (const nameGroup of nameGroups.all(giveWayIfDue)) {
     const ruled = nameGroup.rulings.size > 0 ? [...nameGroup.results.values()].flat() : [];
     const context = { index, effects: effectsOf([...nameGroup.rulings], ruled, index) };
-    const people = await groupResults(nameGroup, context, pace);
+    const people = await groupResults(nameGroup, context, giveWayIfDue);
     const { recordOf, heirOf } = keepIds(people, nameGroup, index);
     const ids = new Map(people.map(person => [person, recordOf.get(person)?.id ?? ++lastId]));
     const hidden = withheldAmong(ids, nameGroup.rulings, context);
@@ -80,7 +80,7 @@ export async function identify(
       for (const { event, row, driverId } of results) {
         if (driverId !== id) assignments.push({ eventId: event.id, row, driverId: id });
       }
-      await pace();
+      await giveWayIfDue();
     }
     for (const record of nameGroup.drivers) {
       if (decided.has(record.id)) continue;
@@ -95,7 +95,7 @@ export async function identify(
   const drivers: DriverRecord[] = [];
   for (const driver of decided.values()) {
     if (contentOf(driver) !== contentOf(evidence.drivers[driver.id])) drivers.push(driver);
-    await pace();
+    await giveWayIfDue();
   }
   return { drivers, assignments };
 }

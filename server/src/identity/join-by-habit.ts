@@ -27,7 +27,10 @@ function isHabit(result: NamedResult, inClass: readonly NamedResult[]): boolean 
  * A few results with no town or member number go to the one namesake who was then a regular in
  * their class, unless the car is of a make that the regular never drove there.
  */
-export async function joinByHabit(people: Person[], { opposed, pace }: Joining): Promise<Person[]> {
+export async function joinByHabit(
+  people: Person[],
+  { opposed, giveWayIfDue }: Joining,
+): Promise<Person[]> {
   const regulars = new Map<string, { person: Person; inClass: NamedResult[] }[]>();
   for (const person of people) {
     const byClass = new Map<string, NamedResult[]>();
@@ -48,7 +51,7 @@ export async function joinByHabit(people: Person[], { opposed, pace }: Joining):
     );
     const [host, ...rivals] = [...hosts].filter(person => !opposed(person, stray));
     if (host && rivals.length === 0) host.absorb(stray);
-    await pace();
+    await giveWayIfDue();
   }
   return people.filter(person => person.current === person);
 }

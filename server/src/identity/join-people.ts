@@ -1,3 +1,4 @@
+import type { GiveWayIfDue } from '../pacer';
 import type { Person } from './person';
 import { CLUE_KINDS, CLUE_WEIGHTS } from './clues';
 import { addTo } from './collections';
@@ -6,7 +7,7 @@ export interface Joining {
   /** Whether the two could be joined on their evidence, objections aside. */
   eligible(a: Person, b: Person): boolean;
   opposed(a: Person, b: Person): boolean;
-  pace(): Promise<void> | undefined;
+  giveWayIfDue: GiveWayIfDue;
 }
 
 /** Strong evidence is acted on first, so that weak evidence is weighed against all of a person's results. */
@@ -42,7 +43,7 @@ async function joinAbove(bar: number, people: Person[], joining: Joining): Promi
       const weight = one.evidenceWith(other);
       if (weight >= bar) pairs.push({ one, other, weight });
     }
-    await joining.pace();
+    await joining.giveWayIfDue();
   }
 
   const canJoin = (a: Person, b: Person): boolean =>
@@ -64,7 +65,7 @@ async function joinAbove(bar: number, people: Person[], joining: Joining): Promi
       one.absorb(other);
       for (const sharer of sharers.get(other) ?? []) sharers.get(one)?.add(sharer);
     }
-    await joining.pace();
+    await joining.giveWayIfDue();
   }
   return people.filter(person => person.current === person);
 }

@@ -1,3 +1,4 @@
+import type { GiveWayIfDue } from '../pacer';
 import type { DriverRecord } from '../sport/driver';
 import { addTo } from './collections';
 import type { Evidence } from './evidence';
@@ -17,7 +18,7 @@ export interface Lookalikes {
 export async function* lookalikes(
   evidence: Evidence,
   index: NameIndex,
-  pace: () => Promise<void> | undefined,
+  giveWayIfDue: GiveWayIfDue,
 ): AsyncGenerator<Lookalikes> {
   const bySpelling = new Map<Spelling | undefined, DriverRecord[]>();
   const byMember = new Map<string | undefined, DriverRecord[]>();
@@ -27,14 +28,14 @@ export async function* lookalikes(
     for (const spelling of new Set(spellings)) addTo(bySpelling, spelling, driver);
     const numbers = driver.signatureIds.map(id => index.signature(id)?.memberNumber);
     for (const number of new Set(numbers)) addTo(byMember, number, driver);
-    await pace();
+    await giveWayIfDue();
   }
   for (const [spelling, drivers] of bySpelling) {
     if (drivers.length > 1) yield { drivers, others: drivers, resemblance: 'same name' };
     for (const [other, resemblance] of spelling ? index.looselyNear(spelling) : []) {
       yield { drivers, others: bySpelling.get(other) ?? [], resemblance };
     }
-    await pace();
+    await giveWayIfDue();
   }
   for (const [number, drivers] of byMember) {
     if (drivers.length > 1 && /[1-8]/.test(number ?? '')) {

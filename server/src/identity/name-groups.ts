@@ -1,3 +1,4 @@
+import type { GiveWayIfDue } from '../pacer';
 import { supportFor } from './clues';
 import { addTo } from './collections';
 import type { Holders } from './holders';
@@ -34,18 +35,18 @@ export class NameGroups {
   }
 
   /** The name groups of the touched names, and of the names that those may have been keeping apart. */
-  async *all(pace: () => Promise<void> | undefined): AsyncGenerator<NameGroup> {
+  async *all(giveWayIfDue: GiveWayIfDue): AsyncGenerator<NameGroup> {
     for (const id of this.touched) {
       const spelling = this.index.spellingOf(id);
       if (spelling) this.pending.add(spelling);
-      await pace();
+      await giveWayIfDue();
     }
     for (const spelling of this.pending) {
-      if (!this.drawn.has(spelling)) yield await this.around(spelling, pace);
+      if (!this.drawn.has(spelling)) yield await this.around(spelling, giveWayIfDue);
     }
   }
 
-  private async around(start: Spelling, pace: () => Promise<void> | undefined): Promise<NameGroup> {
+  private async around(start: Spelling, giveWayIfDue: GiveWayIfDue): Promise<NameGroup> {
     const nameGroup: NameGroup = {
       results: new Map(),
       kin: new Map(),
@@ -91,7 +92,7 @@ export class NameGroups {
           if (mayHaveBeenKin && this.hasOtherTies(near)) this.pending.add(near);
         }
       }
-      await pace();
+      await giveWayIfDue();
     }
     return nameGroup;
   }

@@ -24,8 +24,8 @@ export class NameIndex {
 
   /** Safe to call while another call is under way: both advance the same place. */
   async catchUp(signatures: readonly Signature[]): Promise<void> {
-    const pace = pacer();
-    for (let next; (next = signatures[this.read]); await pace()) {
+    const giveWayIfDue = pacer();
+    for (let next; (next = signatures[this.read]); await giveWayIfDue()) {
       this.read++;
       this.add(next);
     }

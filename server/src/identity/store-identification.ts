@@ -19,7 +19,7 @@ async function inSmallWrites<Row>(
   size: number,
   write: (tx: Database, stamped: (Row & { revision: number })[]) => Promise<unknown>,
 ): Promise<void> {
-  const pace = pacer();
+  const giveWayIfDue = pacer();
   for (let start = 0; start < rows.length; start += size) {
     await db.transaction(async tx => {
       const revision = await nextRevision(tx);
@@ -28,7 +28,7 @@ async function inSmallWrites<Row>(
         rows.slice(start, start + size).map(row => ({ ...row, revision })),
       );
     });
-    await pace();
+    await giveWayIfDue();
   }
 }
 
@@ -55,12 +55,12 @@ export async function storeIdentification(
       }),
   );
 
-  const pace = pacer();
+  const giveWayIfDue = pacer();
   const changed = new Map<number, Int32Array>();
   for (const [index, { eventId, row, driverId }] of found.assignments.entries()) {
     if (!changed.has(eventId)) changed.set(eventId, store.events.get(eventId)!.driverIds.slice());
     changed.get(eventId)![row] = driverId;
-    if (index % 10_000 === 0) await pace();
+    if (index % 10_000 === 0) await giveWayIfDue();
   }
   const lineups = [...changed].map(([id, driverIds]) => ({
     id,

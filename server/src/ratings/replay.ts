@@ -106,7 +106,7 @@ export async function replay(
   lastDriverId: number,
   earlier?: Replay,
 ): Promise<Replay> {
-  const pace = pacer();
+  const giveWayIfDue = pacer();
   const standings = {
     ratings: new Float64Array(lastDriverId + 1).fill(START_RATING),
     eventsEntered: new Uint8Array(lastDriverId + 1),
@@ -117,11 +117,11 @@ export async function replay(
   const differs = rated.findIndex(({ event }, index) => event !== events[index]);
   while (differs >= 0 && rated.length > differs) {
     undoEvent(rated.pop()!, standings);
-    if (rated.length % 100 === 0) await pace();
+    if (rated.length % 100 === 0) await giveWayIfDue();
   }
   for (const event of events.slice(rated.length)) {
     rated.push(rateEvent(event, standings));
-    const pause = pace();
+    const pause = giveWayIfDue();
     if (pause) await pause;
   }
   return { ...standings, events: rated };

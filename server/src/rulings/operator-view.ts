@@ -56,7 +56,7 @@ export async function findDrivers(
   const words = foldedWords(text);
   const { spellings } = await nameIndexOf(evidence.signatures);
   const holders = await holdersOf(evidence.drivers);
-  const pace = pacer();
+  const giveWayIfDue = pacer();
   const found = new Set<DriverRecord>();
   for (const spelling of words.length > 0 ? spellings.values() : []) {
     const key = spelling.key.toLowerCase();
@@ -65,7 +65,7 @@ export async function findDrivers(
         if (driver.mergedInto === null && isShown(driver)) found.add(driver);
     }
     if (found.size >= limit) break;
-    await pace();
+    await giveWayIfDue();
   }
   return [...found].slice(0, limit).map(driver => dossierOf(evidence, driver));
 }

@@ -52,10 +52,10 @@ export async function reviewList(
   const archive = await services.publisher.archive();
   const { evidence, pairs } = await reviewOf(services, archive);
   const rankings = rankingsOn(archive, todayOn(services.clock));
-  const pace = pacer();
+  const giveWayIfDue = pacer();
   const listed = [];
   for (const pair of pairs) {
-    await pace();
+    await giveWayIfDue();
     if (!pair.drivers.every(isShown)) continue;
     const events = pair.drivers.flatMap(({ id }) =>
       archive.entriesOf(id).map(entry => entry.event),

@@ -28,7 +28,7 @@ function fillInto(places: Uint32Array, next: Int32Array, column: Int32Array, fir
 }
 
 async function invert(columns: readonly Int32Array[], lastId: number): Promise<Inverse> {
-  const pace = pacer();
+  const giveWayIfDue = pacer();
   const starts = new Int32Array(lastId + 2);
   for (const column of columns) countInto(starts, column);
   for (let id = 1; id < starts.length; id++) starts[id]! += starts[id - 1]!;
@@ -36,7 +36,7 @@ async function invert(columns: readonly Int32Array[], lastId: number): Promise<I
   const next = starts.slice();
   for (const [index, column] of columns.entries()) {
     fillInto(places, next, column, index * ROWS_PER_EVENT);
-    if (index % 100 === 0) await pace();
+    if (index % 100 === 0) await giveWayIfDue();
   }
   return { columns, starts, places };
 }

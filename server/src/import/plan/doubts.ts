@@ -53,7 +53,7 @@ export function unfinished(sign: string): Question {
   });
 }
 
-const LIKENESSES: Partial<Record<SameEventCase, (event: string) => string>> = {
+const SAME_EVENT_DOUBTS: Partial<Record<SameEventCase, (event: string) => string>> = {
   'second-session': event =>
     `It has the date and drivers of ${event} but other times, so it may be a correction or a second session.`,
   'other-format': event =>
@@ -66,7 +66,7 @@ const LIKENESSES: Partial<Record<SameEventCase, (event: string) => string>> = {
 
 /** Nothing where the case leaves no doubt. */
 export function sameEvent(because: SameEventCase, event: string): Question | undefined {
-  const message = LIKENESSES[because]?.(event);
+  const message = SAME_EVENT_DOUBTS[because]?.(event);
   if (!message) return undefined;
   return doubt('same-event', message, {
     ...(because === 'other-drivers' && { join: `Add its classes to ${event}` }),

@@ -12,16 +12,18 @@ import {
   type Title,
 } from './titles';
 import { hasRuns } from './versions';
-import type { Terms } from './weigh-file';
 
 /** This many of the same people with the same times, to the thousandth, is no accident. */
 const TELLING_RUNS = 8;
+
+/** The batch's files. */
+type PathsByDigest = ReadonlyMap<string, string>;
 
 /** A file beside an event that it may be for. */
 interface Pair extends Overlap {
   arrival: Arrival;
   draft: Draft;
-  batch: Terms['batch'];
+  batch: PathsByDigest;
   file: Title;
   event: Title;
   thatDay: boolean;
@@ -36,7 +38,7 @@ interface Pair extends Overlap {
   compatible: boolean;
 }
 
-function pairOf(arrival: Arrival, draft: Draft, batch: Terms['batch']): Pair {
+function pairOf(arrival: Arrival, draft: Draft, batch: PathsByDigest): Pair {
   const [file, event] = [arrival.title, draft.record];
   const overlap = overlapOf(arrival.parsed.classes, draft.classes);
   const statuses = [file.status, event.status];
@@ -180,7 +182,7 @@ export interface Match {
 export function matchEvent(
   arrival: Arrival,
   drafts: readonly Draft[],
-  batch: Terms['batch'],
+  batch: PathsByDigest,
 ): Match | undefined {
   const pairs = drafts
     .map(draft => pairOf(arrival, draft, batch))
