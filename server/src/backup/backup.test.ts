@@ -17,7 +17,6 @@ import {
   standings,
 } from '../../test/sample-data';
 import { version } from '../../../package.json';
-import { caller } from '../../test/caller';
 import { sharedTestServer, startTestServer } from '../../test/server';
 import { backupStream } from './write-backup';
 

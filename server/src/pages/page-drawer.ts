@@ -32,7 +32,7 @@ export class PageDrawer {
       minThreads: 1,
       maxThreads: 1,
       maxQueue: MOST_WAITING,
-      resourceLimits: { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 16 },
+      resourceLimits: { maxYoungGenerationSizeMb: 16 },
     });
   }
 

@@ -17,7 +17,9 @@ function entriesIn(file) {
   const { classes } = JSON.parse(readFileSync(join(FOLDER, file), 'utf8'));
   const marksTrophies = classes.some(({ drivers }) => drivers.some(row => row.trophy));
   return classes.flatMap(({ drivers }) => {
-    const field = drivers.filter(started);
+    // Some files print a row twice.
+    const rows = groupBy(drivers, row => [row.name, row.carNumber, row.totalTime].join());
+    const field = [...rows.values()].map(([row]) => row).filter(started);
     return field.map(row => {
       const timed = row.totalTime > 0 || row.paxTime > 0;
       const inTopThird = timed && row.position <= Math.ceil(field.length / 3);
