@@ -1,4 +1,4 @@
-import { type ChildProcess, execFile, fork } from 'node:child_process';
+import { type ChildProcess, execFile, fork, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
@@ -26,6 +26,7 @@ export class Site {
   readonly dataDir = mkdtempSync(join(tmpdir(), 'autocross-e2e-'));
   url = '';
   private server!: ChildProcess;
+  private readonly commands: ChildProcess[] = [];
 
   async start(command: 'serve' | 'demo' = 'serve') {
     const port = await freePort();
@@ -44,6 +45,7 @@ export class Site {
   }
 
   async stop() {
+    for (const command of this.commands) command.kill();
     if (this.server.kill('SIGKILL')) await once(this.server, 'exit');
     await this.mailbox.close();
     rmSync(this.dataDir, { recursive: true, force: true });
@@ -80,6 +82,14 @@ export class Site {
   async cli(...args: string[]) {
     const command = [CLI, ...args, '--data', this.dataDir];
     return (await promisify(execFile)(process.execPath, command, { env: {} })).stdout;
+  }
+
+  /** Starts an `autocross` command as from another computer, with an operator's token. */
+  startCommand(token: string, ...args: string[]) {
+    const env = { AUTOCROSS_TOKEN: token };
+    const command = spawn(process.execPath, [CLI, ...args, '--server', this.url], { env });
+    this.commands.push(command);
+    return command;
   }
 
   async importFile(fileName: string, content: string, given: Record<string, string> = {}) {

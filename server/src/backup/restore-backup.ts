@@ -46,6 +46,15 @@ async function markRestored(tx: Database): Promise<void> {
   await tx.insert(lastRestore).values({});
 }
 
+/** A backup from before an operator was withdrawn must not let them in again. */
+async function keepWithdrawals(tx: Database): Promise<void> {
+  await tx.execute(sql`
+    update ${STAGE}.operators restored set withdrawn_at = held.withdrawn_at
+    from public.operators held
+    where (held.id, held.invited_at) = (restored.id, restored.invited_at)
+      and held.withdrawn_at is not null`);
+}
+
 function takeOver({ locks, cutOff }: Target, { replace, signal }: RestoreOptions): Promise<void> {
   return locks.archive.hold(() =>
     locks.archive.db.transaction(async tx => {
@@ -55,6 +64,7 @@ function takeOver({ locks, cutOff }: Target, { replace, signal }: RestoreOptions
       await cutOff(tx);
       // Someone may have signed up meanwhile.
       if (!replace) await refuseIfFilled(tx);
+      await keepWithdrawals(tx);
       await replaceTables(tx);
       await markRestored(tx);
     }),

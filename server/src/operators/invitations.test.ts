@@ -80,3 +80,15 @@ test('a withdrawn owner cannot come back by an invitation that they made', async
     { by: { name: 'Dee' }, summary: 'Invited Spare for everything' },
   ]);
 });
+
+test('restoring an older backup lets no withdrawn operator in again', async () => {
+  const [kept, withdrawn] = [await server.newOperator(), await server.newOperator()];
+  const backup = await ok(server.operator.get('/operator/backup'));
+  await ok(server.operator.delete(`/operator/operators/${withdrawn.id}`));
+  await ok(kept.post('/operator/restore?replace=true', backup));
+  expect((await withdrawn.get('/operator/me')).status).toBe(401);
+  expect((await ok(kept.get('/operator/changes'))).items[0]).toMatchObject({
+    by: { id: kept.id },
+    summary: 'Restored a backup',
+  });
+});
