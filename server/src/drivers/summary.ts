@@ -29,7 +29,7 @@ export const driverSummarySchema = z
     rankedCount: z.int().describe('How many drivers hold a national rank.'),
     rating: z.number(),
     ratingChange: z.number().nullable().describe('Over the latest rated event.'),
-    shownChange: z.union([shownChangeSchema, z.null()]),
+    shownChange: shownChangeSchema,
     ratingProvisional: z
       .enum(RATING_DOUBTS)
       .nullable()

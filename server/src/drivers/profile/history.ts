@@ -32,7 +32,7 @@ export const historyRowSchema = z
     win: z.boolean(),
     trophy: z.boolean(),
     ratingDelta: z.number().nullable(),
-    shownChange: z.union([shownChangeSchema, z.null()]),
+    shownChange: shownChangeSchema,
     uncounted: z
       .enum(['live', 'unrated', 'time-only'])
       .nullable()
