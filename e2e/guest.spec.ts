@@ -24,7 +24,7 @@ test('a guest tours everything with no wall, and the app contacts only its own s
   await page.goto('/');
   await expect(seen(page, 'all drivers and results are fictional')).toBeVisible();
   await expectAccessible(page);
-  await press(page, 'What is stored');
+  await press(page, 'Privacy policy');
   await expect(seen(page, 'What deleting removes')).toBeVisible();
   await expectAccessible(page);
   await page.goBack();

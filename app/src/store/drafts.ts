@@ -3,7 +3,7 @@ import type { NotebookRecord } from '@autocross/rules/notebook';
 import type { Units, User } from './session';
 import { deviceStore } from './storage';
 
-/** What was typed in a notebook editor, and neither saved nor discarded. */
+/** What was typed in a notebook editor or a report, and neither saved nor discarded. */
 export interface Draft {
   /** Only the fields that were changed, by path: `{ 'pressuresHot.fl': '34' }`. */
   typed: Record<string, unknown>;

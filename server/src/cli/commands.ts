@@ -9,6 +9,7 @@ import { importCommand } from './commands/import';
 import { watchCommand } from './commands/watch';
 import { resultsCommand } from './commands/results';
 import { originalsCommand } from './commands/originals';
+import { reportsCommand } from './commands/reports';
 import { rereadCommand } from './commands/reread';
 import { ratingsCommand } from './commands/ratings';
 import { accountsCommand } from './commands/accounts';
@@ -28,6 +29,7 @@ const operatorCommands = [
   resultsCommand,
   classIndexCommand,
   driversCommand,
+  reportsCommand,
   contestsCommand,
   ratingsCommand,
   operatorsCommand,

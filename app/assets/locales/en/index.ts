@@ -16,6 +16,7 @@ export { default as howRatingsWork } from './how-ratings-work.json';
 export { default as pace } from './pace.json';
 export { default as profile } from './profile.json';
 export { default as ratingChart } from './rating-chart.json';
+export { default as report } from './report.json';
 export { default as result } from './result.json';
 
 // Events

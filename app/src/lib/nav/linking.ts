@@ -17,7 +17,11 @@ export const stackPaths: Record<StackName, string> = {
   MagicLink: 'magic-link',
   ClaimProfile: 'claim',
   Account: 'account',
-  StoredData: 'what-is-stored',
+  Privacy: 'privacy',
+  DeleteAccount: 'delete-account',
+
+  Report: 'report',
+  Reports: 'account/reports',
 
   Ranking: 'ranking',
 
@@ -45,6 +49,6 @@ export const linking: LinkingOptions<StackRoutes> = {
   config: {
     // A screen opened from a link has the tabs under it, so there is always a way back.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: tabPaths }, ...stackPaths },
+    screens: { Tabs: { screens: tabPaths }, ...stackPaths, Privacy: { path: stackPaths.Privacy, alias: ['what-is-stored'] } },
   },
 };

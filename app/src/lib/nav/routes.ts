@@ -10,6 +10,7 @@ export const SIGN_IN_REASONS = [
   'rivals',
   'picks',
   'notebook',
+  'report',
   'account',
   'expired',
 ] as const;
@@ -32,7 +33,11 @@ export type StackRoutes = {
   MagicLink: { token?: string } | undefined;
   ClaimProfile: undefined;
   Account: undefined;
-  StoredData: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
+
+  Report: { driverId?: string; resultId?: string } | undefined;
+  Reports: undefined;
 
   Ranking: ({ driverId?: string } & RankingFilter) | undefined;
 

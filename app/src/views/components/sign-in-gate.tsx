@@ -15,13 +15,15 @@ interface Props {
 
 /** Shows its children to a user. A guest is told why to sign in, and comes back here after. */
 export function SignInGate({ reason, children }: Props): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const user = useUser();
   if (user) return <Fragment key={ownerOf(user)}>{children}</Fragment>;
+  return (<Page><SignInPrompt reason={reason} /></Page>);
+}
 
+export function SignInPrompt({ reason }: Pick<Props, 'reason'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <Page>
       <EmptyState
         icon="person-circle-outline"
         title={t(`common.gate.${reason}`)}
@@ -36,6 +38,5 @@ export function SignInGate({ reason, children }: Props): ReactElement {
           onPress={() => navigation.navigate('SignUp', { reason })}
         />
       </EmptyState>
-    </Page>
   );
 }

@@ -6,6 +6,7 @@ import type { Result } from '~/lib/api/events';
 import { Card } from '../card';
 import { EmptyState } from '../empty-state';
 import { QueryState } from '../query-state';
+import { ReportLink } from '../report-link';
 import { Sheet } from '../sheet';
 import { ListSkeleton } from '../skeleton';
 import { Text } from '../text';
@@ -70,6 +71,7 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
               {shown.corrected && `${t('result.corrected')}\n`}
               {t('result.source', shown.source)}
             </Text>
+<ReportLink resultId={resultId} onLeave={onClose} />
           </>
         )}
       </QueryState>

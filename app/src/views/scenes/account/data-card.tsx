@@ -19,9 +19,10 @@ export function DataCard(): ReactElement {
     <Card title={t('account.yourData')}>
       <Row
         chevron
-        title={t('titles.StoredData')}
-        onPress={() => navigation.navigate('StoredData')}
+        title={t('titles.Privacy')}
+        onPress={() => navigation.navigate('Privacy')}
       />
+<Row chevron title={t('titles.Reports')} onPress={() => navigation.navigate('Reports')} />
       <Row
         title={t('account.download')}
         subtitle={t(online ? note : 'common.needsConnection')}

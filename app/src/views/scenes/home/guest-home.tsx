@@ -56,8 +56,8 @@ export function GuestHome(): ReactElement {
         <ContestsCard />
         <Button
           variant="link"
-          label={t('titles.StoredData')}
-          onPress={() => navigation.navigate('StoredData')}
+          label={t('titles.Privacy')}
+          onPress={() => navigation.navigate('Privacy')}
         />
       </Page>
     </>

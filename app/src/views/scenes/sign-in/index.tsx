@@ -63,8 +63,8 @@ export function SignInScreen({
         {isNew && (
           <Button
             variant="link"
-            label={t('titles.StoredData')}
-            onPress={() => navigation.navigate('StoredData')}
+            label={t('titles.Privacy')}
+            onPress={() => navigation.navigate('Privacy')}
           />
         )}
       </Page>

@@ -5,6 +5,7 @@ import { Later } from '~/hooks/use-painted';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { LinkRow } from '~/views/components/link-row';
+import { ReportLink } from '~/views/components/report-link';
 import { ResultRow } from '~/views/components/result-row';
 import { Row } from '~/views/components/row';
 import { Text } from '~/views/components/text';
@@ -43,6 +44,7 @@ export function Overview(props: SectionProps): ReactElement {
         )}
         <RankCard {...props} />
         <WinCard {...props} />
+<ReportLink driverId={profile.id} />
       </Later>
     </Cards>
   );
