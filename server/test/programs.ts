@@ -1,0 +1,3 @@
+import { spawnSync } from 'node:child_process';
+
+export const hasProgram = (name: string) => !spawnSync(name, ['--help']).error;
