@@ -51,6 +51,11 @@ export function requestLimit(): RequestHandler {
   return limit(12_000, 1, { skip: request => isLoopback(request.ip ?? '') || isOperator(request) });
 }
 
+/** An account has its own limit, which this keeps a heap of new accounts from multiplying. */
+export function reportLimit(): Router {
+  return Router().post('/me/reports', limit(100, 60, { skipFailedRequests: true }));
+}
+
 /** Goes before bodies are read, so that a request that waits holds no memory to speak of. */
 export function notebookLimits(): Router {
   return Router()

@@ -9,7 +9,7 @@ import { type AppLocals, currentServices } from '../http/access';
 import { readBodies } from '../http/gates';
 import { keptReplies } from '../http/kept-replies';
 import { type OpenApiDocument, openApiDocument } from './openapi';
-import { notebookLimits, requestLimit, signInLimits } from '../http/rate-limits';
+import { notebookLimits, reportLimit, requestLimit, signInLimits } from '../http/rate-limits';
 import { refuse } from '../http/refusals';
 import { dropSlowCallers, PATIENCE_MS } from '../http/slow-callers';
 import type { PageDrawer } from '../pages/page-drawer';
@@ -61,7 +61,7 @@ export function createApp(
   const bodies = readBodies(routing);
   api.use(
     settings.rateLimits
-      ? [requestLimit(), awaitServices, notebookLimits(), bodies, signInLimits()]
+      ? [requestLimit(), awaitServices, notebookLimits(), bodies, signInLimits(), reportLimit()]
       : [awaitServices, bodies],
   );
   let document: OpenApiDocument | undefined;
