@@ -50,5 +50,7 @@ test("the stores' deletion link deletes an account", async ({ page, site }) => {
   await press(page, 'Delete account');
   await type(page, 'Type DELETE to confirm', 'DELETE');
   await press(page, 'Delete');
-  await expect(() => expect(site.call('POST', '/auth/login', account)).rejects.toThrow('404')).toPass();
+  await expect(() =>
+    expect(site.call('POST', '/auth/login', account)).rejects.toThrow('404'),
+  ).toPass();
 });

@@ -31,7 +31,8 @@ export class Site {
   async start(command: 'serve' | 'demo' = 'serve') {
     const port = await freePort();
     this.url = `http://127.0.0.1:${port}`;
-    this.server = fork(CLI, [command, '--data', this.dataDir, '--port', String(port)], {
+    const words = command === 'demo' ? [command, '--no-own-data'] : [command];
+    this.server = fork(CLI, [...words, '--data', this.dataDir, '--port', String(port)], {
       execArgv: ['--import', CLOCK],
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
       env: {

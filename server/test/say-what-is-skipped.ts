@@ -13,5 +13,5 @@ export default function sayWhatIsSkipped() {
     console.warn(`Skipping the tests on clubs' real files: there is no ${realFiles}.`);
   if (!POSTGRES_BIN) console.warn('Skipping the tests that start PostgreSQL: there is no initdb.');
   for (const name of ['caddy', 'systemd-analyze'].filter(name => !hasProgram(name)))
- console.warn(`Skipping a test of deploy/: there is no ${name}.`);
+    console.warn(`Skipping a test of deploy/: there is no ${name}.`);
 }

@@ -1,6 +1,7 @@
 import type { EventStatus } from '@autocross/rules/event';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
+import { refuseInDemo } from '../demo/refuse-in-demo';
 import { BY_HANDLER, operatorEndpoints } from '../http/operator-endpoints';
 import type { Change } from '../operators/changes';
 import { idInput, listOf } from '../http/schemas';
@@ -44,7 +45,10 @@ export const postImport = operatorEndpoints.build({
   output: batchInput,
   touches: BY_HANDLER,
   records: null,
-  handler: async ({ ctx: { services, operator } }) => ({ id: openBatch(services.db, operator).id }),
+  handler: async ({ ctx: { services, operator } }) => {
+    refuseInDemo(services.settings);
+    return { id: openBatch(services.db, operator).id };
+  },
 });
 
 export const postImportFile = operatorEndpoints.build({

@@ -1,6 +1,7 @@
 import { EVENT_STATUSES } from '@autocross/rules/event';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
+import { refuseInDemo } from '../demo/refuse-in-demo';
 import { BY_HANDLER, operatorEndpoints } from '../http/operator-endpoints';
 import { givenDetails } from '../sport/given-details';
 import { IMPORT_OUTCOMES, importFile } from '../import/import-file';
@@ -40,6 +41,7 @@ export const postEventFile = operatorEndpoints.build({
     input: { raw, file, answer = [], defer, ...said },
     ctx: { services, operator },
   }) => {
+    refuseInDemo(services.settings);
     const answers = Object.fromEntries([answer].flat().map(text => text.split(/=(.*)/s, 2)));
     const report = await importFile(
       services,

@@ -49,6 +49,10 @@ export const linking: LinkingOptions<StackRoutes> = {
   config: {
     // A screen opened from a link has the tabs under it, so there is always a way back.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: tabPaths }, ...stackPaths, Privacy: { path: stackPaths.Privacy, alias: ['what-is-stored'] } },
+    screens: {
+      Tabs: { screens: tabPaths },
+      ...stackPaths,
+      Privacy: { path: stackPaths.Privacy, alias: ['what-is-stored'] },
+    },
   },
 };

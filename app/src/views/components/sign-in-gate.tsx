@@ -17,26 +17,30 @@ interface Props {
 export function SignInGate({ reason, children }: Props): ReactElement {
   const user = useUser();
   if (user) return <Fragment key={ownerOf(user)}>{children}</Fragment>;
-  return (<Page><SignInPrompt reason={reason} /></Page>);
+  return (
+    <Page>
+      <SignInPrompt reason={reason} />
+    </Page>
+  );
 }
 
 export function SignInPrompt({ reason }: Pick<Props, 'reason'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-      <EmptyState
-        icon="person-circle-outline"
-        title={t(`common.gate.${reason}`)}
-        action={{
-          label: t('common.gate.signIn'),
-          onPress: () => navigation.navigate('SignIn', { reason }),
-        }}
-      >
-        <Button
-          variant="link"
-          label={t('common.gate.signUp')}
-          onPress={() => navigation.navigate('SignUp', { reason })}
-        />
-      </EmptyState>
+    <EmptyState
+      icon="person-circle-outline"
+      title={t(`common.gate.${reason}`)}
+      action={{
+        label: t('common.gate.signIn'),
+        onPress: () => navigation.navigate('SignIn', { reason }),
+      }}
+    >
+      <Button
+        variant="link"
+        label={t('common.gate.signUp')}
+        onPress={() => navigation.navigate('SignUp', { reason })}
+      />
+    </EmptyState>
   );
 }

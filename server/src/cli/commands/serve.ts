@@ -13,6 +13,6 @@ export const serveCommand = new Command('serve')
   .addOption(portOption())
   .addOption(hostOption())
   .action(async ({ data, port, host }: DataOptions & ListenOptions) => {
-    const { serveUntilStopped } = await import('../serve-until-stopped');
-    await serveUntilStopped({ dataDir: data, port, host });
+    const { serveUntilStopped, startOnFolder } = await import('../serve-until-stopped');
+    serveUntilStopped(await startOnFolder({ dataDir: data, port, host }));
   });

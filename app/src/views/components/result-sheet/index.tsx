@@ -71,7 +71,7 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
               {shown.corrected && `${t('result.corrected')}\n`}
               {t('result.source', shown.source)}
             </Text>
-<ReportLink resultId={resultId} onLeave={onClose} />
+            <ReportLink resultId={resultId} onLeave={onClose} />
           </>
         )}
       </QueryState>

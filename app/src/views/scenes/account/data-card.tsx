@@ -17,12 +17,8 @@ export function DataCard(): ReactElement {
 
   return (
     <Card title={t('account.yourData')}>
-      <Row
-        chevron
-        title={t('titles.Privacy')}
-        onPress={() => navigation.navigate('Privacy')}
-      />
-<Row chevron title={t('titles.Reports')} onPress={() => navigation.navigate('Reports')} />
+      <Row chevron title={t('titles.Privacy')} onPress={() => navigation.navigate('Privacy')} />
+      <Row chevron title={t('titles.Reports')} onPress={() => navigation.navigate('Reports')} />
       <Row
         title={t('account.download')}
         subtitle={t(online ? note : 'common.needsConnection')}

@@ -22,13 +22,18 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
   const { t } = useTranslation();
   return (
     <Page>
-<OperatorCard title={t('common.operator.title')} />
+      <OperatorCard title={t('common.operator.title')} />
       {topics.map(topic => (
         <Card key={topic} padded title={t(`account.stored.${topic}.title`)}>
           <Text color="quiet">{t(`account.stored.${topic}.text`)}</Text>
         </Card>
       ))}
-<Card><LinkRow label={t('titles.DeleteAccount')} onPress={() => navigation.navigate('DeleteAccount')} /></Card>
+      <Card>
+        <LinkRow
+          label={t('titles.DeleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Card>
       <Card title={t('account.credits.title')}>
         {credits.map(({ name, site }) => (
           <Row

@@ -23,7 +23,13 @@ function OnResult({ id }: { id: string }): ReactElement {
   return (
     <QueryState query={useResult(id)}>
       {({ driver, event, classCode }) => {
-        const result = { id, eventId: event.id, eventName: event.name, date: event.date, classCode };
+        const result = {
+          id,
+          eventId: event.id,
+          eventName: event.name,
+          date: event.date,
+          classCode,
+        };
         return <ReportPage subject={{ driver, result }} />;
       }}
     </QueryState>

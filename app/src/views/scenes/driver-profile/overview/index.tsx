@@ -44,7 +44,7 @@ export function Overview(props: SectionProps): ReactElement {
         )}
         <RankCard {...props} />
         <WinCard {...props} />
-<ReportLink driverId={profile.id} />
+        <ReportLink driverId={profile.id} />
       </Later>
     </Cards>
   );
