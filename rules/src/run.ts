@@ -1,3 +1,5 @@
+import { sumOf } from './collections';
+
 /** Off course is a DNF. Only a timed run counts. */
 export const RUN_STATUSES = ['timed', 'dnf', 'rerun', 'dns', 'dsq'] as const;
 export type RunStatus = (typeof RUN_STATUSES)[number];
@@ -38,7 +40,7 @@ export function bestRuns(runs: readonly Run[]): TimedRun[] {
 
 /** The runs' times with their cones, added. */
 export function sumMs(runs: readonly TimedRun[]): number {
-  return runs.reduce((total, run) => total + penalisedMs(run.rawMs, run.cones), 0);
+  return sumOf(runs, run => penalisedMs(run.rawMs, run.cones));
 }
 
 /** The best penalised run of each course, added. Null with no timed run. */

@@ -68,11 +68,11 @@ export async function archiveOf(events, driverDetails = {}, indexOf = () => 0.8)
   const drivers = names.map((name, id) =>
     id ? { id, name, ...plain, ...driverDetails[name] } : undefined,
   );
-  return snapshotOf(loaded.sort(byDate), drivers, labels);
+  return archiveOfLoaded(loaded.sort(byDate), drivers, labels);
 }
 
 /** An archive of events that are already loaded and in order. */
-export async function snapshotOf(loaded, drivers, labels) {
+export async function archiveOfLoaded(loaded, drivers, labels) {
   const driverRows = await new RowIndexer(event => event.driverIds).index(loaded, drivers.length);
   const rated = await replay(loaded, drivers.length);
   const paces = new Paces(await replayPace(loaded, drivers.length, labels));

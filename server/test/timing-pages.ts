@@ -63,7 +63,7 @@ const eachDriver = <T>(group: FieldClass, print: (driver: FieldDriver, place: nu
   group.drivers.flatMap((driver, at) => print(driver, at + 1));
 
 /** With no header. A second day wraps onto a row of its own. */
-export function axwareLivePage(field: FieldClass[]) {
+function axwareLivePage(field: FieldClass[]) {
   const rows = field.flatMap(group => [
     `^${group.code} - 'Class ${group.code}' Total Entries: ${group.drivers.length}<12>`,
     ...eachDriver(group, (driver, place) =>
@@ -192,7 +192,7 @@ export function mjtimingText(field: FieldClass[]) {
     .join('\n');
 }
 
-export function mjtimingData(field: FieldClass[]) {
+function mjtimingData(field: FieldClass[]) {
   const rows = field.flatMap(group =>
     eachDriver(group, ({ number, carClass, index, name, ms, paxMs, days }) => {
       const sets = days.map(runs => `${runs.map(plusCones).join(';')};`);
@@ -216,7 +216,7 @@ export function mjtimingData(field: FieldClass[]) {
   return [`${header},Day1Set1 Runs,Day1Set2 Runs,Day1Set3 Runs`, ...rows].join('\n');
 }
 
-export function axrDocument(field: FieldClass[]) {
+function axrDocument(field: FieldClass[]) {
   const classes = field.map(group => ({
     name: group.code,
     drivers: eachDriver(group, (driver, position) => {

@@ -9,7 +9,7 @@ import { openOffers } from '../../app/src/lib/notebook/offers';
 import { syncOnce } from '../../app/src/lib/notebook/sync';
 import type { Reply } from '../../server/test/caller';
 
-export class MemoryStorage {
+class MemoryStorage {
   values = new Map<string, string>();
   isFull = false;
 

@@ -1,3 +1,4 @@
+import { sumOf } from '../collections';
 import { otherFormsOf } from '../nicknames';
 import { COST, NO_MATCH } from './costs';
 import { AS_DETAIL, Fitter } from './fit';
@@ -91,7 +92,7 @@ function leadingTerms(grid: NameGrid, { terms, detailCosts }: Attempt): Term[] {
   const nameOnly = terms.filter((_, index) => !detailCosts[index]);
   if (nameOnly.length === 0 || terms.length === 1) return terms;
   const reaches = nameOnly.map(({ words }) =>
-    words.reduce((sum, word) => sum + grid.firstSlot(word + 1) - grid.firstSlot(word), 0),
+    sumOf(words, word => grid.firstSlot(word + 1) - grid.firstSlot(word)),
   );
   return [nameOnly[reaches.indexOf(Math.min(...reaches))]!];
 }

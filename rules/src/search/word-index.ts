@@ -1,3 +1,4 @@
+import { addTo } from '../collections';
 import { foldedWords } from '../fold';
 
 const ROOT = 0;
@@ -135,7 +136,7 @@ export class WordIndex {
     this.wordNumbers.set(spelled, word);
     for (const length of [SHORT_ENDING, LONG_ENDING].filter(each => each < spelled.length)) {
       const ending = spelled.slice(-length);
-      if (!this.byEnding.get(ending)?.push(word)) this.byEnding.set(ending, [word]);
+      addTo(this.byEnding, ending, word);
     }
     this.textsWith.push([]);
     this.lengths.push(spelled.length);

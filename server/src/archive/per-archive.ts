@@ -1,6 +1,6 @@
 import type { Archive } from './archive';
 
-/** Works something out once for each snapshot, and forgets it with the snapshot. */
+/** Works something out once for each archive, and forgets it with the archive. */
 export function perArchive<T extends object>(
   derive: (archive: Archive) => T,
 ): (archive: Archive) => T {

@@ -16,7 +16,7 @@ export const headerSchema = z.object({
   createdAt: z.string(),
 });
 
-export const batchSchema = z.object({ table: z.string(), rows: z.array(z.unknown()) });
+export const tableRowsSchema = z.object({ table: z.string(), rows: z.array(z.unknown()) });
 
 export const trailerSchema = z.object({
   rowCount: z.number(),
@@ -25,5 +25,5 @@ export const trailerSchema = z.object({
 });
 
 export type Header = z.infer<typeof headerSchema>;
-export type Batch = z.infer<typeof batchSchema>;
+export type TableRows = z.infer<typeof tableRowsSchema>;
 export type Trailer = z.infer<typeof trailerSchema>;

@@ -4,8 +4,8 @@ import split from 'split2';
 import { OperatorError } from '../operator-error';
 import {
   BACKUP_VERSION,
-  type Batch,
-  batchSchema,
+  type TableRows,
+  tableRowsSchema,
   CHUNK_BYTES,
   type Header,
   headerSchema,
@@ -25,7 +25,7 @@ export class NewerBackup extends OperatorError {
 
 interface BackupReader {
   header(header: Header): Promise<void>;
-  batch(batch: Batch): Promise<void>;
+  batch(batch: TableRows): Promise<void>;
 }
 
 async function* jsonLines(file: Readable): AsyncGenerator<unknown> {
@@ -53,7 +53,7 @@ export async function readBackup(file: Readable, reader?: BackupReader): Promise
       await reader?.header(header);
       continue;
     }
-    const batch = batchSchema.safeParse(line).data;
+    const batch = tableRowsSchema.safeParse(line).data;
     if (batch) {
       rowCount += batch.rows.length;
       await reader?.batch(batch);

@@ -4,7 +4,7 @@ import type { MigrationMeta } from 'drizzle-orm/migrator';
 import { giveWay } from '../pacer';
 import type { Database } from '../db/database';
 import { readMigrations, schemaObjects } from '../db/migrations';
-import type { Batch, Trailer } from './format';
+import type { TableRows, Trailer } from './format';
 import { DamagedBackup, NewerBackup, readBackup } from './read-backup';
 
 const STAGE_NAME = 'autocross_restoring';
@@ -28,7 +28,7 @@ function migrate(db: Database, migrations: MigrationMeta[]): Promise<void> {
   });
 }
 
-async function insert(db: Database, { table, rows }: Batch): Promise<void> {
+async function insert(db: Database, { table, rows }: TableRows): Promise<void> {
   const name = sql`${STAGE}.${sql.identifier(table)}`;
   await db.execute(sql`
     insert into ${name} overriding system value

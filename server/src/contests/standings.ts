@@ -1,3 +1,4 @@
+import { countOne } from '@autocross/rules/collections';
 import { winsClass } from '@autocross/rules/finish';
 import { placesOf } from '@autocross/rules/places';
 import type { Entry } from '../archive/archive';
@@ -34,7 +35,7 @@ function score(contest: Contest, pool: Pool): Standings {
       [...new Set(made.values())].filter(choice => pickOf(contest, choice).state === 'first'),
     );
     made.forEach((choice, userId) => {
-      if (winning.has(choice)) points.set(userId, (points.get(userId) ?? 0) + 1);
+      if (winning.has(choice)) countOne(points, userId);
     });
   }
   const table = [...pool.claims]

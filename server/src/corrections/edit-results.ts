@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import { countingRuns } from '@autocross/rules/counting-runs';
 import { isTimed, totalMs } from '@autocross/rules/run';
 import { eq, inArray } from 'drizzle-orm';
@@ -12,7 +13,7 @@ import { readEventRecord } from '../store/event-record';
 import type { ResultStore } from '../store/result-store';
 import { applyEdits, findResult } from './apply-edits';
 import { nextResultNumber } from './number-results';
-import { type Revision, saveRevision } from './save-event';
+import { type Reprint, saveReprint } from './save-event';
 import { readEdits, type StoredEdit } from './stored-edits';
 
 export interface WantedChange extends ResultChange {
@@ -70,7 +71,7 @@ function refuseUnsound(
 async function revise(
   store: ResultStore,
   eventId: number,
-  plan: (revision: Omit<Revision, 'edits'> & { edits: StoredEdit[] }) => {
+  plan: (reprint: Omit<Reprint, 'edits'> & { edits: StoredEdit[] }) => {
     edits: readonly ResultEdit[];
     resultNumber: number;
     write: (tx: ResultStore['db']) => Promise<StoredEdit[]>;
@@ -85,13 +86,13 @@ async function revise(
     edits: await readEdits(store.db, eventId),
   });
   const { sheets } = applyEdits(printed, edits);
-  const count = sheets.reduce((sum, { entries }) => sum + entries.length, 0);
+  const count = sumOf(sheets, ({ entries }) => entries.length);
   if (!count) throw createHttpError(409, 'That is the last result. Delete the event instead.');
   if (count > LIMITS.entries) throw createHttpError(409, 'The event has no room for more results.');
 
   let written: StoredEdit[] = [];
   const next = { ...record, edition: record.edition + 1 };
-  await saveRevision(
+  await saveReprint(
     store,
     next,
     { before, printed, edits },

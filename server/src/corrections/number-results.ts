@@ -4,7 +4,7 @@ import { isCloseEnoughToJoin, likenessOf } from '../identity/likeness';
 import { type Name, parseName } from '../identity/name';
 import { namesNobody } from '../sport/driver';
 import { hasTimes, type ParsedClass, type ParsedEntry } from '../sport/parsed-event';
-import type { EventSheets, NumberedEntry, NumberedSheet, Sheet } from '../store/class-sheets';
+import type { EventSheets, NumberedEntry, NumberedSheet, ClassSheet } from '../store/class-sheets';
 
 interface Listing<Entry = ParsedEntry> {
   entry: Entry;
@@ -46,7 +46,9 @@ const MATCHES: Record<string, Match> = {
   },
 };
 
-function listingsOf<Entry extends ParsedEntry>(sheets: readonly Sheet<Entry>[]): Listing<Entry>[] {
+function listingsOf<Entry extends ParsedEntry>(
+  sheets: readonly ClassSheet<Entry>[],
+): Listing<Entry>[] {
   return sheets.flatMap(({ code, entries }) =>
     entries.map(entry => ({
       entry,

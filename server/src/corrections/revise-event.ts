@@ -14,7 +14,7 @@ import { readEventSheets } from '../store/class-sheets';
 import { eventRecord, readEventRecord } from '../store/event-record';
 import type { ResultStore } from '../store/result-store';
 import { dropEvent, type EventRecord } from '../store/store-event';
-import { saveRevision } from './save-event';
+import { saveReprint } from './save-event';
 import { readEdits } from './stored-edits';
 
 /** Scores an event again from what its file printed, with the index of its season as it is now. */
@@ -34,7 +34,7 @@ export async function rescoreEvent(
     edition: stored.edition + 1,
   };
   const edits = await readEdits(store.db, stored.id);
-  await saveRevision(store, record, { before, printed: before.printed, edits });
+  await saveReprint(store, record, { before, printed: before.printed, edits });
 }
 
 export async function correctEvent(

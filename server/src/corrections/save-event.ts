@@ -23,7 +23,8 @@ import { readEdits } from './stored-edits';
 
 type AlsoWrite = (tx: Database) => Promise<unknown>;
 
-export interface Revision {
+/** The next edition of a stored event: what its file prints now, and the operator's edits. */
+export interface Reprint {
   before: EventSheets;
   printed: NumberedSheet[];
   edits: readonly ResultEdit[];
@@ -43,7 +44,7 @@ function scored({ record, classes }: Printing, indexOf: IndexLookup): ScoredEven
 
 function scoredWithEdits(
   record: EventRecord,
-  { printed, edits }: Revision,
+  { printed, edits }: Reprint,
   indexOf: IndexLookup,
 ): ScoredEvent {
   const edited = applyEdits(printed, edits);
@@ -54,17 +55,17 @@ function scoredWithEdits(
   return { classes, warnings: [...notices, ...warnings] };
 }
 
-function keepUnshown(tx: Database, eventId: number, revision: Revision): Promise<void> {
-  const { before, printed, edits } = revision;
+function keepUnshown(tx: Database, eventId: number, reprint: Reprint): Promise<void> {
+  const { before, printed, edits } = reprint;
   return writeUnshown(tx, eventId, edits.length ? printed : null, withdrawnFrom(printed, before));
 }
 
 /** New classes against an edition that is stored, or null where there is none. */
-async function revisionOf(
+async function reprintOf(
   db: Database,
   stored: EventRecord,
   classes: readonly ParsedClass[],
-): Promise<Revision | null> {
+): Promise<Reprint | null> {
   const before = stored.edition > 0 && (await readEventSheets(db, stored));
   if (!before || !before.printed.length) return null;
   await giveWay();
@@ -77,24 +78,22 @@ export async function previewEvent(
   record: EventRecord,
   classes: readonly ParsedClass[],
 ): Promise<ScoredEvent> {
-  const revision = await revisionOf(db, record, classes);
+  const reprint = await reprintOf(db, record, classes);
   const indexOf = await indexLookup(db, seasonOf(record.date));
-  return revision
-    ? scoredWithEdits(record, revision, indexOf)
-    : scored({ record, classes }, indexOf);
+  return reprint ? scoredWithEdits(record, reprint, indexOf) : scored({ record, classes }, indexOf);
 }
 
 /** Stores a later edition of an event: what was printed, with the edits laid over it. */
-export async function saveRevision(
+export async function saveReprint(
   store: ResultStore,
   record: EventRecord,
-  revision: Revision,
+  reprint: Reprint,
   alsoWrite?: AlsoWrite,
 ): Promise<string[]> {
   const indexOf = await indexLookup(store.db, seasonOf(record.date));
-  const { classes, warnings } = scoredWithEdits(record, revision, indexOf);
+  const { classes, warnings } = scoredWithEdits(record, reprint, indexOf);
   await storeEvents(store, [{ record, classes }], async tx => {
-    await keepUnshown(tx, record.id, revision);
+    await keepUnshown(tx, record.id, reprint);
     await alsoWrite?.(tx);
   });
   return warnings;
@@ -110,36 +109,22 @@ export async function saveEvents(
   alsoWrite?: AlsoWrite,
 ): Promise<string[][]> {
   const indexes = new Map<number, IndexLookup>();
-  const editions: (ScoredEvent & { record: EventRecord; revision: Revision | null })[] = [];
+  const editions: (ScoredEvent & { record: EventRecord; reprint: Reprint | null })[] = [];
   for (const printing of printings) {
     const { record, classes } = printing;
     const season = seasonOf(record.date);
     const indexOf = indexes.get(season) ?? (await indexLookup(store.db, season));
     indexes.set(season, indexOf);
-    const revision = await revisionOf(
-      store.db,
-      { ...record, edition: record.edition - 1 },
-      classes,
-    );
-    const event = revision ? scoredWithEdits(record, revision, indexOf) : scored(printing, indexOf);
-    editions.push({ ...event, record, revision });
+    const reprint = await reprintOf(store.db, { ...record, edition: record.edition - 1 }, classes);
+    const event = reprint ? scoredWithEdits(record, reprint, indexOf) : scored(printing, indexOf);
+    editions.push({ ...event, record, reprint });
     await giveWay();
   }
   await storeEvents(store, editions, async tx => {
-    for (const { record, revision } of editions) {
-      if (revision) await keepUnshown(tx, record.id, revision);
+    for (const { record, reprint } of editions) {
+      if (reprint) await keepUnshown(tx, record.id, reprint);
     }
     await alsoWrite?.(tx);
   });
   return editions.map(({ warnings }) => warnings);
-}
-
-export async function saveEvent(
-  store: ResultStore,
-  record: EventRecord,
-  classes: readonly ParsedClass[],
-  alsoWrite?: AlsoWrite,
-): Promise<string[]> {
-  const [warnings] = await saveEvents(store, [{ record, classes }], alsoWrite);
-  return warnings!;
 }

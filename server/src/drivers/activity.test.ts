@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { archiveOf, snapshotOf } from '../../test/archive';
+import { archiveOf, archiveOfLoaded } from '../../test/archive';
 import { UNSETTLED_EVENTS } from '../archive/running-total';
 import { daysAfter } from '../demo/calendar';
 import { Chance } from '../demo/chance';
@@ -29,7 +29,7 @@ it('equals a count of the entries, whichever events came or went since the last 
   const without = index => whole.events.toSpliced(index, 1);
 
   for (const events of [whole.events.slice(0, -20), whole.events, without(300), without(5)]) {
-    const archive = await snapshotOf(events, drivers, labels);
+    const archive = await archiveOfLoaded(events, drivers, labels);
     for (const { id } of archive.drivers) {
       expect(careerOf(archive, id)).toMatchObject(tallyOf(archive.entriesOf(id)));
     }

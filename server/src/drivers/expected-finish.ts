@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import { z } from 'zod';
 import type { Archive, Entry } from '../archive/archive';
 import { chanceAhead } from '../pace/chance';
@@ -27,7 +28,7 @@ export function expectedFinish(
     const others = [...new Set(ids)]
       .flatMap(id => (id !== driverId && paces.outlookOf(id, today, scale!)) || [])
       .map(other => chanceAhead(own.pace - other.pace, own.variance + other.variance));
-    const ahead = others.reduce((sum, chance) => sum + chance, 0);
+    const ahead = sumOf(others, chance => chance);
     return { place: Math.round(1 + ahead), of: others.length + 1 };
   }
   return {

@@ -1,6 +1,6 @@
+import { best, compareText, sumOf } from '@autocross/rules/collections';
 import { foldedWords } from '@autocross/rules/fold';
 import { groupBy } from '@autocross/rules/group-by';
-import { best, compareText } from './collections';
 import { isKnownGiven } from './likeness';
 import type { Name } from './name';
 
@@ -56,7 +56,7 @@ export function bestSpelling(weights: ReadonlyMap<Name, number>): {
   if (uses.length === 1) return { name: uses[0]?.shown ?? '', spellings: [] };
 
   const commonest = best(groupBy(uses, use => use.name.key).values(), group => {
-    const weight = group.reduce((sum, use) => sum + use.weight, 0);
+    const weight = sumOf(group, use => use.weight);
     // A suffix tells a son from his father, and a known given name is seldom the slip.
     const hasSuffix = group.some(({ name }) => name.suffix !== '');
     const isKnown = group.some(({ name }) => isKnownGiven(name.givens[0] ?? ''));

@@ -1,6 +1,6 @@
+import { overlap } from '@autocross/rules/collections';
 import { COLOURS } from '@autocross/rules/colours';
 import { foldedWords } from '@autocross/rules/fold';
-import { overlap } from './collections';
 import type { NamedResult } from './evidence';
 
 const MOST_REMEMBERED = 100_000;

@@ -1,7 +1,7 @@
+import { best, compareText, countOne } from '@autocross/rules/collections';
 import { seasonOf } from '@autocross/rules/event';
 import { bestSpelling } from './best-spelling';
 import { hostOf, ownRegionOf, regionName } from './clues';
-import { best, compareText } from './collections';
 import type { NameIndex } from './name-index';
 import type { NamedResult } from './evidence';
 import type { DriverRecord } from '../sport/driver';
@@ -24,7 +24,7 @@ function commonestOfLatest(
   for (const result of newestFirst) {
     const region = regionOf(result);
     if (region === '') continue;
-    counts.set(region, (counts.get(region) ?? 0) + 1);
+    countOne(counts, region);
     if (--left === 0) break;
   }
   return best(counts, ([, times]) => times)?.[0] ?? '';

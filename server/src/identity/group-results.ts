@@ -1,9 +1,9 @@
+import { compareText } from '@autocross/rules/collections';
 import type { GiveWayIfDue } from '../pacer';
 import { groupBy } from '@autocross/rules/group-by';
 import { Person, type Context } from './person';
 import type { NameGroup } from './name-groups';
 import { hostOf, modelOf, regionKey, SUPPORT } from './clues';
-import { compareText } from './collections';
 import { joinByHabit } from './join-by-habit';
 import { joinPeople, type Joining } from './join-people';
 import { isPartial } from './name';

@@ -10,7 +10,7 @@ import type { DriverRecord } from '../sport/driver';
 import { effectsOf, type Ruling } from './ruling';
 import { withheldAmong } from './withhold';
 
-export const HIDDEN_NAME = 'Name withheld';
+const HIDDEN_NAME = 'Name withheld';
 
 function withheld(driver: DriverRecord): DriverRecord {
   return { ...driver, name: HIDDEN_NAME, spellings: [], hidden: true };

@@ -1,6 +1,6 @@
+import { addTo } from '@autocross/rules/collections';
 import { seasonOf } from '@autocross/rules/event';
 import { makeOf } from './clues';
-import { addTo } from './collections';
 import type { NamedResult } from './evidence';
 import type { Joining } from './join-people';
 import type { Person } from './person';

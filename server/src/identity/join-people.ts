@@ -1,7 +1,7 @@
+import { addTo } from '@autocross/rules/collections';
 import type { GiveWayIfDue } from '../pacer';
 import type { Person } from './person';
 import { CLUE_KINDS, CLUE_WEIGHTS } from './clues';
-import { addTo } from './collections';
 
 export interface Joining {
   /** Whether the two could be joined on their evidence, objections aside. */

@@ -1,6 +1,6 @@
+import { best, countOne } from '@autocross/rules/collections';
 import type { Person } from './person';
 import type { NameGroup } from './name-groups';
-import { best } from './collections';
 import { isCloseEnoughToJoin, likenessOf } from './likeness';
 import type { NameIndex } from './name-index';
 import type { DriverRecord } from '../sport/driver';
@@ -29,8 +29,7 @@ function claimsByResults(people: Person[], records: DriverRecord[]): Claim[] {
   const byId = new Map(records.map(record => [record.id, record]));
   return people.flatMap(person => {
     const counts = new Map<number, number>();
-    for (const { driverId } of person.results)
-      counts.set(driverId, (counts.get(driverId) ?? 0) + 1);
+    for (const { driverId } of person.results) countOne(counts, driverId);
     return [...counts].flatMap(([id, strength]) => {
       const record = byId.get(id);
       return record ? [{ person, record, strength }] : [];

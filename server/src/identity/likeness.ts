@@ -1,6 +1,5 @@
 import { otherFormsOf } from '@autocross/rules/nicknames';
-import { differ } from './collections';
-import type { Name } from './name';
+import { differ, type Name } from './name';
 
 /** Given names with no other form that lie one letter from another name, as Dana does from Dan. */
 const DISTINCT_GIVENS = new Set(

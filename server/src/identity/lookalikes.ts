@@ -1,6 +1,6 @@
+import { addTo } from '@autocross/rules/collections';
 import type { GiveWayIfDue } from '../pacer';
 import type { DriverRecord } from '../sport/driver';
-import { addTo } from './collections';
 import type { Evidence } from './evidence';
 import type { Likeness } from './likeness';
 import type { NameIndex, Spelling } from './name-index';

@@ -1,6 +1,6 @@
+import { addTo } from '@autocross/rules/collections';
 import type { GiveWayIfDue } from '../pacer';
 import { supportFor } from './clues';
-import { addTo } from './collections';
 import type { Holders } from './holders';
 import { isCloseEnoughToJoin, likenessOf } from './likeness';
 import type { NameIndex, Spelling } from './name-index';
@@ -70,8 +70,8 @@ export class NameGroups {
       for (const ruling of this.rulingsOf.get(spelling) ?? []) {
         if (nameGroup.rulings.has(ruling)) continue;
         nameGroup.rulings.add(ruling);
-        for (const mark of resultsUnder(ruling.decision))
-          include(this.index.spellingOf(mark.signatureId));
+        for (const ruled of resultsUnder(ruling.decision))
+          include(this.index.spellingOf(ruled.signatureId));
       }
       const isSupportedBy = supportFor(results);
       for (const near of this.index.near(spelling)) {

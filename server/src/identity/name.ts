@@ -119,3 +119,8 @@ export function parseName(printed: string): Name {
     printedWords: printedWords.length > 0 ? printedWords : [printed],
   };
 }
+
+/** Empty text is unknown, and differs from nothing. */
+export function differ(a: string, b: string): boolean {
+  return a !== '' && b !== '' && a !== b;
+}

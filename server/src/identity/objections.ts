@@ -1,3 +1,4 @@
+import { overlap } from '@autocross/rules/collections';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Person, Context } from './person';
 import {
@@ -10,9 +11,8 @@ import {
   townsDiffer,
   type MemberNumber,
 } from './clues';
-import { differ, overlap } from './collections';
 import { contradict } from './likeness';
-import { isPartial } from './name';
+import { differ, isPartial } from './name';
 import type { NamedResult } from './evidence';
 
 /** Why two people are not one person's. */

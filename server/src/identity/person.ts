@@ -1,6 +1,6 @@
+import { addTo, overlap } from '@autocross/rules/collections';
 import { CLUE_KINDS, CLUE_WEIGHTS, cluesOf, memberNumberOf } from './clues';
 import type { ClueKind, Clues, MemberNumber } from './clues';
-import { addTo, overlap } from './collections';
 import type { Name } from './name';
 import type { NameIndex } from './name-index';
 import type { NamedResult } from './evidence';

@@ -1,5 +1,5 @@
+import { compareText } from '@autocross/rules/collections';
 import createHttpError from 'http-errors';
-import { compareText } from './collections';
 import type { NamedResult, Evidence } from './evidence';
 import type { DriverRecord } from '../sport/driver';
 

@@ -1,7 +1,7 @@
+import { addTo } from '@autocross/rules/collections';
 import { foldedWords } from '@autocross/rules/fold';
 import { groupBy } from '@autocross/rules/group-by';
-import type { Decision, Mark } from '../sport/decision';
-import { addTo } from './collections';
+import type { Decision, RuledResult } from '../sport/decision';
 import type { NameIndex, Spelling } from './name-index';
 import type { NamedResult } from './evidence';
 
@@ -12,59 +12,63 @@ export interface Ruling {
   decision: Decision;
 }
 
-export function markOf({ event, signature, classCode, car, row }: NamedResult): Mark {
+export function ruledResultOf({ event, signature, classCode, car, row }: NamedResult): RuledResult {
   const { id: eventId, date, name: eventName } = event;
   return { eventId, date, eventName, signatureId: signature.id, classCode, car, row };
 }
 
-export function resultsNamedIn(decision: Decision): Mark[] {
+export function resultsNamedIn(decision: Decision): RuledResult[] {
   if (decision.kind === 'rename') return [];
   return decision.kind === 'split' ? [...decision.results, ...decision.others] : decision.results;
 }
 
-const bystandersIn = (decision: Decision): Mark[][] =>
+const bystandersIn = (decision: Decision): RuledResult[][] =>
   (decision.kind === 'merge' && decision.bystanders) || [];
 
 /** Every result that a ruling bears on, named or not. */
-export function resultsUnder(decision: Decision): Mark[] {
+export function resultsUnder(decision: Decision): RuledResult[] {
   return [...resultsNamedIn(decision), ...bystandersIn(decision).flat()];
 }
 
-function resemblance(mark: Mark, result: NamedResult, index: NameIndex): number {
+function resemblance(ruled: RuledResult, result: NamedResult, index: NameIndex): number {
   const title = (name: string): string => foldedWords(name).join('');
   const sameEvent =
-    mark.eventId === result.event.id || title(mark.eventName) === title(result.event.name);
-  const sameName = index.spellingOf(mark.signatureId) === index.spellingOf(result.signature.id);
-  const sameClass = mark.classCode === result.classCode;
-  const sameCar = mark.car === result.car;
+    ruled.eventId === result.event.id || title(ruled.eventName) === title(result.event.name);
+  const sameName = index.spellingOf(ruled.signatureId) === index.spellingOf(result.signature.id);
+  const sameClass = ruled.classCode === result.classCode;
+  const sameCar = ruled.car === result.car;
   if (!sameEvent || !(sameName || (sameClass && sameCar))) return 0;
-  const sameSignature = mark.signatureId === result.signature.id;
+  const sameSignature = ruled.signatureId === result.signature.id;
   return (
-    16 * +sameName + 8 * +sameSignature + 4 * +sameCar + 2 * +sameClass + +(mark.row === result.row)
+    16 * +sameName +
+    8 * +sameSignature +
+    4 * +sameCar +
+    2 * +sameClass +
+    +(ruled.row === result.row)
   );
 }
 
-/** Pairs each mark with the result that is most like it, and no result with two marks. */
-export function findMarked(
-  marks: readonly Mark[],
+/** Pairs each ruled result with the one that is most like it today, and none twice. */
+export function findRuled(
+  remembered: readonly RuledResult[],
   results: readonly NamedResult[],
   index: NameIndex,
-): Map<Mark, NamedResult> {
+): Map<RuledResult, NamedResult> {
   const byEvent = groupBy(results, result => result.event.id);
   const byDate = groupBy(results, result => result.event.date);
-  const byResemblance = new Map<number, [Mark, NamedResult][]>();
-  for (const mark of marks) {
-    for (const result of byEvent.get(mark.eventId) ?? byDate.get(mark.date) ?? []) {
-      const score = resemblance(mark, result, index);
-      if (score > 0) addTo(byResemblance, score, [mark, result]);
+  const byResemblance = new Map<number, [RuledResult, NamedResult][]>();
+  for (const ruled of remembered) {
+    for (const result of byEvent.get(ruled.eventId) ?? byDate.get(ruled.date) ?? []) {
+      const score = resemblance(ruled, result, index);
+      if (score > 0) addTo(byResemblance, score, [ruled, result]);
     }
   }
-  const found = new Map<Mark, NamedResult>();
+  const found = new Map<RuledResult, NamedResult>();
   const taken = new Set<NamedResult>();
   for (const [, pairs] of [...byResemblance].sort(([a], [b]) => b - a)) {
-    for (const [mark, result] of pairs) {
-      if (found.has(mark) || taken.has(result)) continue;
-      found.set(mark, result);
+    for (const [ruled, result] of pairs) {
+      if (found.has(ruled) || taken.has(result)) continue;
+      found.set(ruled, result);
       taken.add(result);
     }
   }
@@ -95,22 +99,22 @@ export function effectsOf(
   const effects: RulingEffects = { of: new Map(), merged: [] };
   for (const { id, decision } of [...rulings].sort((a, b) => a.id - b.id)) {
     if (decision.kind === 'hide') continue;
-    const marks = resultsNamedIn(decision);
+    const remembered = resultsNamedIn(decision);
     const partyOf = new Map(
-      bystandersIn(decision).flatMap((own, at) => own.map(mark => [mark, at + 1] as const)),
+      bystandersIn(decision).flatMap((own, at) => own.map(ruled => [ruled, at + 1] as const)),
     );
     const stayed = new Set(decision.kind === 'split' ? decision.others : []);
     if (decision.kind === 'merge')
-      effects.merged.push(new Set(marks.map(mark => mark.signatureId)));
-    for (const [mark, result] of findMarked(resultsUnder(decision), results, index)) {
+      effects.merged.push(new Set(remembered.map(ruled => ruled.signatureId)));
+    for (const [ruled, result] of findRuled(resultsUnder(decision), results, index)) {
       const effect: RulingEffect = effects.of.get(result) ?? {
         boundBy: 0,
         sides: [],
         parties: new Map(),
       };
       effects.of.set(result, effect);
-      if (partyOf.size > 0) effect.parties.set(id, partyOf.get(mark) ?? 0);
-      if (!partyOf.has(mark)) effect.boundBy = stayed.has(mark) ? -id : id;
+      if (partyOf.size > 0) effect.parties.set(id, partyOf.get(ruled) ?? 0);
+      if (!partyOf.has(ruled)) effect.boundBy = stayed.has(ruled) ? -id : id;
       if (decision.kind === 'split') effect.sides.push(effect.boundBy);
     }
   }
@@ -129,7 +133,9 @@ export function rulingsBySpelling(
 ): Map<Spelling | undefined, Ruling[]> {
   const found = new Map<Spelling | undefined, Ruling[]>();
   for (const ruling of rulings) {
-    const spellings = resultsUnder(ruling.decision).map(mark => index.spellingOf(mark.signatureId));
+    const spellings = resultsUnder(ruling.decision).map(ruled =>
+      index.spellingOf(ruled.signatureId),
+    );
     for (const spelling of new Set(spellings)) addTo(found, spelling, ruling);
   }
   return found;

@@ -1,7 +1,7 @@
 import { isCloseEnoughToJoin, likenessOf } from './likeness';
 import { objectionTo } from './objections';
 import type { Context, Person } from './person';
-import { findMarked, type Ruling } from './ruling';
+import { findRuled, type Ruling } from './ruling';
 
 function haveLikeNames(a: Person, b: Person): boolean {
   return [...a.names].some(one =>
@@ -28,9 +28,9 @@ export function withheldAmong(
   } of rulings) {
     if (decision.kind !== 'hide') continue;
     const results = people.flatMap(person => person.results);
-    const marked = new Set(findMarked(decision.results, results, context.index).values());
+    const ruledOn = new Set(findRuled(decision.results, results, context.index).values());
     const hidden = people.filter(
-      person => ids.get(person) === hiddenId || person.results.some(result => marked.has(result)),
+      person => ids.get(person) === hiddenId || person.results.some(result => ruledOn.has(result)),
     );
     for (const [person, id] of ids) {
       const mayBe = (other: Person): boolean =>

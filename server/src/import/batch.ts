@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sumOf } from '@autocross/rules/collections';
 import createHttpError from 'http-errors';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../db/database';
@@ -34,7 +35,7 @@ export class Batch {
     try {
       const files = await unzipped({ path, bytes });
       const held = [...this.files.values()].filter(file => file instanceof Upload);
-      const size = [...held, ...files].reduce((sum, file) => sum + file.bytes.length, 0);
+      const size = sumOf([...held, ...files], file => file.bytes.length);
       if (size > MOST_BYTES || this.files.size + files.length > MOST_FILES) {
         throw createHttpError(
           413,

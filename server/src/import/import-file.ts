@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import type { EventStatus } from '@autocross/rules/event';
 import { FOLDER_OWNER, type Operator } from '../operators/operator';
 import { FileRefusal } from '../sport/refusal';
@@ -64,7 +65,7 @@ export async function importFile(
     outcome: held ? 'held' : (outcome as ImportReport['outcome']),
     eventId: Number(eventId),
     ...event!,
-    results: plans.reduce((sum, { results }) => sum + results, 0),
+    results: sumOf(plans, ({ results }) => results),
     warnings: plans.flatMap(({ warnings }) => warnings),
   };
 }

@@ -1,11 +1,12 @@
 import { buffer } from 'node:stream/consumers';
+import { sumOf } from '@autocross/rules/collections';
 import { type Entry, fromBufferPromise } from 'yauzl';
 import { LIMITS, refuseOver } from '../sport/limits';
 import { quoted } from '../sport/printable';
 import { FileRefusal } from '../sport/refusal';
 import { isClutter } from '@autocross/rules/clutter';
 
-export const ZIP_LIMITS = { files: 2000, unpackedBytes: 64 * 2 ** 20 } as const;
+const ZIP_LIMITS = { files: 2000, unpackedBytes: 64 * 2 ** 20 } as const;
 
 /** A workbook or an office document is a zip too, and has one of these. */
 const OFFICE_PART = /^(\[Content_Types\]\.xml|mimetype|xl\/workbook\.xml)$/;
@@ -36,7 +37,7 @@ async function filesInZip(file: NamedBytes): Promise<NamedBytes[]> {
   const wanted = entries.filter(({ fileName }) => !fileName.endsWith('/') && !isClutter(fileName));
   if (!wanted.length) throw new FileRefusal('The zip has no files in it.');
   // The library stops at an entry that unpacks to more than its stated size.
-  const unpacked = wanted.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
+  const unpacked = sumOf(wanted, entry => entry.uncompressedSize);
   refuseOver(ZIP_LIMITS.unpackedBytes, unpacked, 'bytes when unpacked');
 
   const files = [];

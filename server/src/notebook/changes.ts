@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import { byKind, type NotebookPage, type NotebookRecord } from '@autocross/rules/notebook';
 import { and, eq, gt, inArray, isNotNull, isNull } from 'drizzle-orm';
 import type { Database } from '../db/database';
@@ -78,7 +79,7 @@ export async function changesSince(
   since?: string,
 ): Promise<NotebookPage> {
   const { records, ...page } = await sliceSince(db, userId, since);
-  const textBytes = (): number => records.reduce((sum, record) => sum + textBytesOf(record), 0);
+  const textBytes = (): number => sumOf(records, textBytesOf);
   while (page.more && records.length < PAGE_SIZE && textBytes() < PAGE_TEXT_BYTES) {
     await giveWay();
     const next = await sliceSince(db, userId, page.cursor);

@@ -1,8 +1,8 @@
 import type { Evidence } from '../identity/evidence';
 import { identify } from '../identity/identify';
 import { resultsOfDriver } from '../identity/records';
-import { markOf, type Ruling } from '../identity/ruling';
-import type { Mark } from '../sport/decision';
+import { ruledResultOf, type Ruling } from '../identity/ruling';
+import type { RuledResult } from '../sport/decision';
 
 /**
  * The results of each driver whom a merge does not name but would change, as a third namesake who
@@ -12,12 +12,12 @@ export async function bystandersOf(
   evidence: Evidence,
   earlier: readonly Ruling[],
   driverIds: number[],
-  results: Mark[],
-): Promise<Mark[][]> {
+  results: RuledResult[],
+): Promise<RuledResult[][]> {
   const id = (earlier.at(-1)?.id ?? 0) + 1;
-  const touched = new Set(results.map(mark => mark.signatureId));
+  const touched = new Set(results.map(ruled => ruled.signatureId));
   const settled = new Set(driverIds);
-  const bystanders: Mark[][] = [];
+  const bystanders: RuledResult[][] = [];
   for (;;) {
     const trial: Ruling = { id, driverIds, decision: { kind: 'merge', results, bystanders } };
     const { drivers } = await identify(evidence, [...earlier, trial], touched);
@@ -30,8 +30,8 @@ export async function bystandersOf(
     if (!changed.length) return bystanders;
     for (const driver of changed) {
       settled.add(driver.id);
-      const marks = resultsOfDriver(evidence, driver).map(markOf);
-      if (marks.length) bystanders.push(marks);
+      const remembered = resultsOfDriver(evidence, driver).map(ruledResultOf);
+      if (remembered.length) bystanders.push(remembered);
     }
   }
 }

@@ -6,8 +6,14 @@ import type { Services } from '../services';
 import { currentRecord, requireRecord, resultsOfDriver } from '../identity/records';
 import type { NamedResult, Evidence } from '../identity/evidence';
 import type { DriverRecord } from '../sport/driver';
-import { findMarked, markOf, resultsNamedIn, resultsUnder, type Ruling } from '../identity/ruling';
-import type { Decision, Mark } from '../sport/decision';
+import {
+  findRuled,
+  ruledResultOf,
+  resultsNamedIn,
+  resultsUnder,
+  type Ruling,
+} from '../identity/ruling';
+import type { Decision, RuledResult } from '../sport/decision';
 import { nameIndexOf } from '../identity/name-index';
 import { readRulings, type StoredRuling } from '../identity/stored-rulings';
 import { bystandersOf } from './bystanders';
@@ -40,11 +46,12 @@ function draftForTwo(
   other: DriverRecord,
 ): Draft {
   if (one === other) throw createHttpError(409, `Both IDs lead to driver ${one.id}.`);
-  const marks = (driver: DriverRecord): Mark[] => requireResults(evidence, driver).map(markOf);
+  const ruledOf = (driver: DriverRecord): RuledResult[] =>
+    requireResults(evidence, driver).map(ruledResultOf);
   const decision: Decision =
     kind === 'merge'
-      ? { kind, results: [...marks(one), ...marks(other)] }
-      : { kind: 'split', results: marks(other), others: marks(one) };
+      ? { kind, results: [...ruledOf(one), ...ruledOf(other)] }
+      : { kind: 'split', results: ruledOf(other), others: ruledOf(one) };
   return { driverIds: [one.id, other.id], decision };
 }
 
@@ -64,7 +71,7 @@ function draftSplit(evidence: Evidence, driver: DriverRecord, resultIds: string[
       `Those are all of driver ${driver.id}'s results. Leave at least one.`,
     );
   }
-  const [results, others] = [leaving.map(markOf), [...staying.values()].map(markOf)];
+  const [results, others] = [leaving.map(ruledResultOf), [...staying.values()].map(ruledResultOf)];
   return { driverIds: [driver.id], decision: { kind: 'split', results, others } };
 }
 
@@ -82,7 +89,7 @@ function draft(evidence: Evidence, request: Request): Draft {
       return { driverIds: [driver.id], decision: { kind: 'rename', name: request.name } };
     case 'hide': {
       if (driver.hidden) throw createHttpError(409, `Driver ${driver.id} is hidden already.`);
-      const results = resultsOfDriver(evidence, driver).map(markOf);
+      const results = resultsOfDriver(evidence, driver).map(ruledResultOf);
       return {
         driverIds: [driver.id],
         decision: { kind: 'hide', results, lastDriverId: evidence.lastDriverId },
@@ -94,13 +101,13 @@ function draft(evidence: Evidence, request: Request): Draft {
 function signaturesUnder(evidence: Evidence, { driverIds, decision }: Draft): Set<number> {
   return new Set([
     ...driverIds.flatMap(id => currentRecord(evidence, id)?.signatureIds ?? []),
-    ...resultsUnder(decision).map(mark => mark.signatureId),
+    ...resultsUnder(decision).map(ruled => ruled.signatureId),
   ]);
 }
 
 async function outcomeOf(evidence: Evidence, ruling: StoredRuling): Promise<Outcome> {
   const results = [...signaturesUnder(evidence, ruling)].flatMap(id => evidence.resultsWith(id));
-  const marked = findMarked(
+  const marked = findRuled(
     resultsNamedIn(ruling.decision),
     results,
     await nameIndexOf(evidence.signatures),

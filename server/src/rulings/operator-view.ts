@@ -122,7 +122,7 @@ export async function rulingView(evidence: Evidence, ruling: StoredRuling): Prom
   const names =
     decision.kind === 'rename'
       ? [decision.name]
-      : decision.results.flatMap(mark => index.signature(mark.signatureId)?.name ?? []);
+      : decision.results.flatMap(ruled => index.signature(ruled.signatureId)?.name ?? []);
   return {
     id: String(id),
     kind: decision.kind === 'split' && driverIds.length > 1 ? 'keep-apart' : decision.kind,

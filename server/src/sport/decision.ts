@@ -1,5 +1,5 @@
 /** A result as a ruling remembers it. Rows move when a file is corrected, so it is described. */
-export interface Mark {
+export interface RuledResult {
   eventId: number;
   /** Finds an event that was deleted and imported again. */
   date: string;
@@ -15,14 +15,14 @@ export interface Mark {
 export type Decision =
   | {
       kind: 'merge';
-      results: Mark[];
+      results: RuledResult[];
       /** The results of each other driver whom the merge would have taken in. They stay apart. */
-      bystanders?: Mark[][];
+      bystanders?: RuledResult[][];
     }
-  | { kind: 'split'; results: Mark[]; others: Mark[] }
+  | { kind: 'split'; results: RuledResult[]; others: RuledResult[] }
   | {
       kind: 'hide';
-      results: Mark[];
+      results: RuledResult[];
       /** Drivers with a like name and a later ID may be the hidden one come back. */
       lastDriverId?: number;
     }

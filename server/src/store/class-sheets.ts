@@ -13,18 +13,18 @@ export interface SheetEntry extends ParsedEntry {
   corrected?: boolean;
 }
 
-export interface Sheet<Entry = SheetEntry> extends Omit<ParsedClass, 'entries'> {
+export interface ClassSheet<Entry = SheetEntry> extends Omit<ParsedClass, 'entries'> {
   entries: Entry[];
 }
 
 // A sheet is deflated JSON, a tenth of its plain size. To change its shape, raise FORMAT.
 const FORMAT = 1;
 
-export function packSheet(sheet: Sheet | readonly Sheet[]): string {
+export function packSheet(sheet: ClassSheet | readonly ClassSheet[]): string {
   return deflateRawSync(JSON.stringify([FORMAT, sheet]), { memLevel: 5 }).toString('base64');
 }
 
-function unpackSheet<Packed extends Sheet | Sheet[]>(packed: string): Packed {
+function unpackSheet<Packed extends ClassSheet | ClassSheet[]>(packed: string): Packed {
   const json = inflateRawSync(Buffer.from(packed, 'base64')).toString();
   const [format, sheet] = JSON.parse(json) as [number, Packed];
   if (format !== FORMAT)
@@ -37,7 +37,7 @@ export async function readSheets(
   db: Database,
   { id, edition }: Pick<ArchivedEvent, 'id' | 'edition'>,
   only?: EventClass,
-): Promise<Sheet[]> {
+): Promise<ClassSheet[]> {
   const rows = await db
     .select({ sheet: classSheets.sheet })
     .from(classSheets)
@@ -49,7 +49,7 @@ export async function readSheets(
       ),
     )
     .orderBy(asc(classSheets.firstRow));
-  return rows.map(({ sheet }) => unpackSheet<Sheet>(sheet));
+  return rows.map(({ sheet }) => unpackSheet<ClassSheet>(sheet));
 }
 
 /** An event's classes as its file printed them, without the operator's edits. */
@@ -65,7 +65,7 @@ export async function readPrinted(
 }
 
 export type NumberedEntry = SheetEntry & { resultNumber: number };
-export type NumberedSheet = Sheet<NumberedEntry>;
+export type NumberedSheet = ClassSheet<NumberedEntry>;
 
 /** Every result that an event has had, each with its number. */
 export interface EventSheets {

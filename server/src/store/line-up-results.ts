@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import { countingRuns } from '@autocross/rules/counting-runs';
 import { RESULT_STATUSES } from '@autocross/rules/event';
 import { isTimed } from '@autocross/rules/run';
@@ -14,7 +15,7 @@ export interface LineupIds {
 }
 
 export function lineUpResults(classes: readonly ScoredClass[], ids: LineupIds): Lineup {
-  const rows = classes.reduce((sum, { results }) => sum + results.length, 0);
+  const rows = sumOf(classes, ({ results }) => results.length);
   const lineup = emptyLineup(classes.length, rows);
   let row = 0;
   classes.forEach((scored, index) => {
@@ -32,7 +33,7 @@ export function lineUpResults(classes: readonly ScoredClass[], ids: LineupIds): 
         : UNKNOWN_SAVING;
       lineup.position[row] = result.position ?? 0;
       lineup.overallPosition[row] = result.overallPosition ?? 0;
-      lineup.cones[row] = timed.reduce((sum, run) => sum + run.cones, 0);
+      lineup.cones[row] = sumOf(timed, run => run.cones);
       lineup.runs[row] = taken.length;
       lineup.cleanRuns[row] = timed.filter(run => run.cones === 0).length;
       lineup.status[row] = RESULT_STATUSES.indexOf(result.status);

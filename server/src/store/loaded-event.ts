@@ -1,3 +1,4 @@
+import { compareText } from '@autocross/rules/collections';
 import { RESULT_STATUSES } from '@autocross/rules/event';
 import type { ArchivedEvent, EventClass } from '../sport/event';
 import type { Lineup } from './lineup';
@@ -81,5 +82,5 @@ export function classOfRow(
 
 /** By date and then name, with nothing left to the order of import or the server's locale. */
 export function byDate(a: LoadedEvent, b: LoadedEvent): number {
-  return a.order < b.order ? -1 : Number(a.order > b.order);
+  return compareText(a.order, b.order);
 }

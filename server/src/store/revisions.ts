@@ -31,13 +31,16 @@ export async function nextRevision(tx: Database, count = 1): Promise<number> {
   return row!.written;
 }
 
-export interface Change {
+export interface StoredChange {
   signatureIds: Iterable<number>;
   outdatedEventId: number | null;
 }
 
 /** Notes changes for the next publication, and returns the revisions to stamp their rows with. */
-export async function recordChanges(tx: Database, changes: readonly Change[]): Promise<number[]> {
+export async function recordChanges(
+  tx: Database,
+  changes: readonly StoredChange[],
+): Promise<number[]> {
   const before = (await nextRevision(tx, changes.length)) - changes.length;
   const rows = changes.map(({ signatureIds, outdatedEventId }, at) => ({
     revision: before + at + 1,

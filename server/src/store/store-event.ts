@@ -13,7 +13,7 @@ import { lineUpResults } from './line-up-results';
 import { type Lineup, packIds, packLineup } from './lineup';
 import type { LoadedEvent } from './loaded-event';
 import { giveWay } from '../pacer';
-import { type Change, recordChange, recordChanges } from './revisions';
+import { type StoredChange, recordChange, recordChanges } from './revisions';
 
 export type EventRow = typeof events.$inferSelect;
 export type EventRecord = Omit<
@@ -36,7 +36,7 @@ export interface Edition {
   classes: readonly ScoredClass[];
 }
 
-interface PackedEdition extends Change {
+interface PackedEdition extends StoredChange {
   row: Omit<EventRow, 'revision'>;
   sheets: (typeof classSheets.$inferSelect)[];
 }

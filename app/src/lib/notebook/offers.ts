@@ -30,7 +30,7 @@ function eventOf(entries: Entries, { record }: Entry): Entry | undefined {
 }
 
 /** Whether the entry, or its event, is deleted. */
-export function isGone(entries: Entries, entry: Entry): boolean {
+function isGone(entries: Entries, entry: Entry): boolean {
   return entry.record.deleted || (eventOf(entries, entry)?.record.deleted ?? true);
 }
 

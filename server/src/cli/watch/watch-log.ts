@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import { format } from 'date-fns/format';
 import type { FilePlan } from '../../import/plan/file-plan';
 import { counted, printQuestions } from '../import-log';
@@ -50,7 +51,7 @@ export class WatchLog {
     if (!event) return;
     this.throughAt = Date.now();
     const changed = placed.filter(({ outcome }) => outcome !== 'unchanged');
-    const results = changed.reduce((sum, plan) => sum + plan.results, 0);
+    const results = sumOf(changed, plan => plan.results);
     const what = changed.length ? `Sent ${counted(results, 'result')} to` : 'Nothing new for';
     this.say(`${what} event ${eventId}, ${event.name} (${event.status}).`);
     for (const plan of placed) {

@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import { z } from 'zod';
 import type { Entry } from '../../archive/archive';
 import { tallyOf } from '../tally';
@@ -22,7 +23,7 @@ export function coneRecord(
   const known = entries.filter(entry => entry.counts && entry.runTally);
   if (known.length === 0) return null;
   const total = (figure: 'runs' | 'cleanRuns' | 'cones'): number =>
-    known.reduce((sum, entry) => sum + (entry.runTally?.[figure] ?? 0), 0);
+    sumOf(known, entry => entry.runTally?.[figure] ?? 0);
   return {
     events: tallyOf(known).events,
     runs: total('runs'),

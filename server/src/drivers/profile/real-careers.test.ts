@@ -3,10 +3,11 @@ import { join } from 'node:path';
 import { groupBy } from '@autocross/rules/group-by';
 import { describe, expect, it } from 'vitest';
 import { disagreementsIn } from '../../../test/careers-agree';
+import { REAL_RESULTS } from '../../../test/inspect';
 import { upload } from '../../../test/results';
 import { sharedTestServer } from '../../../test/server';
 
-const FOLDER = join(import.meta.dirname, '../../../../../shared/results/national');
+const FOLDER = join(REAL_RESULTS, 'national');
 
 const plain = name => name.toLowerCase().replace(/[^a-z]/g, '');
 const runsOf = row => [1, 2, 3, 4].flatMap(course => row[`course${course}Runs`] ?? []);

@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import { z } from 'zod';
 import { tallyOf } from '../tally';
 import type { ClassFinish } from './class-finish';
@@ -19,7 +20,7 @@ export function winRecord(finishes: readonly ClassFinish[]): z.infer<typeof winR
     unopposedWins: tallyOf(entries).classWins - contested.classWins,
     contestedEvents: contested.events,
     contestedWins: contested.classWins,
-    opponentsFaced: finishes.reduce((sum, finish) => sum + finish.opponentsFaced, 0),
-    opponentsBeaten: finishes.reduce((sum, finish) => sum + finish.opponentsBeaten, 0),
+    opponentsFaced: sumOf(finishes, finish => finish.opponentsFaced),
+    opponentsBeaten: sumOf(finishes, finish => finish.opponentsBeaten),
   };
 }

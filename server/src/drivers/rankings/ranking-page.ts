@@ -1,3 +1,4 @@
+import { countOne } from '@autocross/rules/collections';
 import { z } from 'zod';
 import type { Archive } from '../../archive/archive';
 import { publicScale, scaleOrNull } from '../pace-scale';
@@ -94,7 +95,7 @@ function choicesAmong(
   valueOf: (ranked: RankedDriver) => string,
 ): Choices {
   const counts = new Map<string, number>();
-  for (const value of list.map(valueOf)) counts.set(value, (counts.get(value) ?? 0) + 1);
+  for (const value of list.map(valueOf)) countOne(counts, value);
   counts.delete('');
   return [...counts].map(([value, count]) => ({ value, count })).sort(byValue);
 }

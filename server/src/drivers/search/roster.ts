@@ -6,7 +6,7 @@ import { runningTotal, tableOfDrivers } from '../../archive/running-total';
 
 const DRIVERS_A_STEP = 500;
 
-/** Only a cache of texts: a name that no driver of a snapshot bears finds nobody in it. */
+/** Only a cache of texts: a name that no driver of an archive bears finds nobody in it. */
 const vocabulary = new Vocabulary();
 
 interface Driven {

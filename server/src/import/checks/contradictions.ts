@@ -1,3 +1,4 @@
+import { addTo } from '@autocross/rules/collections';
 import { countingRuns, SCORINGS } from '@autocross/rules/counting-runs';
 import { formatIndex } from '@autocross/rules/pax';
 import { CONE_MS, sumMs, totalMs } from '@autocross/rules/run';
@@ -110,8 +111,7 @@ function testOneIndex({ entries, counted, indexed }: ParsedClass): Tested[] {
     if (!paxMs || !time || (indexed && !carClass) || (status ?? 'finished') !== 'finished')
       continue;
     const one = { entry, implied: paxMs / time };
-    if (one.implied < IMPLIED_INDEX.most && !byCarClass.get(carClass)?.push(one))
-      byCarClass.set(carClass, [one]);
+    if (one.implied < IMPLIED_INDEX.most) addTo(byCarClass, carClass, one);
   }
   return [...byCarClass.values()].flatMap(cars => {
     const usual = cars.map(({ implied }) => implied).sort((a, b) => a - b)[cars.length >> 1]!;

@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import { MIN_RAW_MS, formatTime, isConeCount, isRawTime } from '@autocross/rules/time';
 import { LIMITS, refuseOver } from '../../sport/limits';
 import type { ParsedClass, ParsedEntry, ParsedEvent, ParsedRun } from '../../sport/parsed-event';
@@ -15,7 +16,7 @@ export function holdToLimits(event: ParsedEvent): ParsedEvent {
   const filled = event.classes.filter(({ entries }) => entries.length > 0);
   if (filled.length === 0) throw new FileRefusal('The file has no entries.');
   refuseOver(LIMITS.classes, filled.length, 'classes');
-  const entryCount = filled.reduce((sum, { entries }) => sum + entries.length, 0);
+  const entryCount = sumOf(filled, ({ entries }) => entries.length);
   refuseOver(LIMITS.entries, entryCount, 'entries');
 
   if (filled.every(({ entries }) => entries.every(({ name }) => !name))) {

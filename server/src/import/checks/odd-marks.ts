@@ -1,3 +1,4 @@
+import { groupBy } from '@autocross/rules/group-by';
 import { countingRuns } from '@autocross/rules/counting-runs';
 import { totalMs } from '@autocross/rules/run';
 import type { ParsedClass, ParsedEntry, ParsedRun } from '../../sport/parsed-event';
@@ -20,11 +21,7 @@ interface Marked {
  * that total, with a warning. Any other mark is one question, however often it is printed.
  */
 export function settleOddMarks(classes: readonly ParsedClass[], interview: Interview): string[] {
-  const byMark = new Map<string, Marked[]>();
-  for (const marked of classes.flatMap(takeMarks)) {
-    const key = marked.mark.toLowerCase();
-    if (!byMark.get(key)?.push(marked)) byMark.set(key, [marked]);
-  }
+  const byMark = groupBy(classes.flatMap(takeMarks), ({ mark }) => mark.toLowerCase());
   return [...byMark].flatMap(([key, all]) => {
     if (all.length <= MOST_SLIPS && all.every(isSettledByTotal)) return all.map(settleByTotal);
     const answer = interview.ask(questionOf(key, all));

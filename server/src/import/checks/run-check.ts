@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import type { Finding, FindingCode } from '../../sport/finding';
 import type { ParsedClass, ParsedEntry } from '../../sport/parsed-event';
 import type { Interview } from '../../sport/question';
@@ -40,7 +41,7 @@ export function runCheck(
   });
   const whole = {
     findings: outcomes.flatMap(({ findings }) => findings),
-    tested: outcomes.reduce((sum, { tested }) => sum + tested, 0),
+    tested: sumOf(outcomes, ({ tested }) => tested),
     where: '',
   };
   const failed = failsFile(whole.findings.length, whole.tested)

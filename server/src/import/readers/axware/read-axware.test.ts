@@ -4,6 +4,7 @@ import { isTimed } from '@autocross/rules/run';
 import { toSeconds } from '@autocross/rules/time';
 import { describe, expect, it } from 'vitest';
 import { axwarePage, readAxwareHtml } from '../../../../test/axware-page';
+import { REAL_RESULTS } from '../../../../test/inspect';
 import { readEvent } from '../../read-event';
 import { FileRefusal } from '../../../sport/refusal';
 
@@ -45,8 +46,7 @@ it('reads a page with a stray control character', async () => {
   expect(event.classes[0]?.entries[0]?.timeMs).toBe(50000);
 });
 
-const RESULTS = path.resolve(import.meta.dirname, '../../../../../../shared/results');
-const KEY = path.join(RESULTS, 'answer-key.json');
+const KEY = path.join(REAL_RESULTS, 'answer-key.json');
 
 interface KeyEntry {
   name: string;
@@ -61,7 +61,7 @@ describe.skipIf(!existsSync(KEY))("clubs' own pages", () => {
   const spell = (runs: unknown[][]) => runs.map(String).sort().join(' ');
 
   it.each(Object.keys(key).filter(file => file.startsWith('axware/')))('%s', async file => {
-    const { classes } = await readEvent(readFileSync(path.join(RESULTS, file)));
+    const { classes } = await readEvent(readFileSync(path.join(REAL_RESULTS, file)));
     const entries = classes
       .flatMap(parsed => parsed.entries)
       .map(entry => ({

@@ -1,3 +1,4 @@
+import { addTo, countOne } from '@autocross/rules/collections';
 import { totalMs } from '@autocross/rules/run';
 import { bareCode, isNationalClass } from '../../../sport/class-codes';
 import { hasTimes } from '../../../sport/parsed-event';
@@ -39,11 +40,11 @@ export function placementsOf(
     placements.set(listing, { classText: listing.classText || listing.heading, carText: null });
     const member = memberOf(listing);
     const code = member && codeOf(member.group);
-    if (code && !groups.get(code)?.push(member)) groups.set(code, [member]);
+    if (code) addTo(groups, code, member);
   }
   const winners = new Map<string, number>();
   for (const { classText } of listings.filter(({ entry }) => entry.position === 1)) {
-    winners.set(classText, (winners.get(classText) ?? 0) + 1);
+    countOne(winners, classText);
   }
 
   for (const [code, members] of groups) {

@@ -1,3 +1,4 @@
+import { countOne } from '@autocross/rules/collections';
 import { isNationalClass } from '../../../sport/class-codes';
 
 const LONGEST_PREFIX = 5;
@@ -22,7 +23,7 @@ export function joinedCodes(codes: ReadonlySet<string>): Map<string, JoinedCode>
     for (const prefix of prefixesOf(code).filter(({ length }) =>
       isNationalClass(code.slice(length)),
     )) {
-      classesAfter.set(prefix, (classesAfter.get(prefix) ?? 0) + 1);
+      countOne(classesAfter, prefix);
     }
   }
   const support = (prefix: string): number => classesAfter.get(prefix) ?? 0;

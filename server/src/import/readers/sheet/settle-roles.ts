@@ -1,3 +1,4 @@
+import { addTo } from '@autocross/rules/collections';
 import { printable, quoted } from '../../../sport/printable';
 import type { Interview, Question } from '../../../sport/question';
 import type { Layout } from './layouts';
@@ -74,7 +75,7 @@ function sameKinds(columns: readonly Column[]): Column[][] {
     const { role, label, misfits } = column;
     const repeats = !misfits && (role === 'run' || isPenaltyRole(role));
     const kind = repeats ? `${role === 'run'} ${label.replace(/\d+(st|nd|rd|th)?/g, '')}` : column;
-    if (!kinds.get(kind)?.push(column)) kinds.set(kind, [column]);
+    addTo(kinds, kind, column);
   }
   return [...kinds.values()];
 }

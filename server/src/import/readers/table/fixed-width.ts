@@ -1,4 +1,5 @@
 import { stripVTControlCharacters } from 'node:util';
+import { groupBy } from '@autocross/rules/group-by';
 import { LIMITS, refuseOver } from '../../../sport/limits';
 import { type Row, toRow } from './table';
 
@@ -33,10 +34,7 @@ export function readFixedWidth(texts: readonly string[], isHeader: (row: Row) =>
   });
 
   const [titles = [], ...tables] = sections;
-  const byHeader = new Map<string, Line[][]>();
-  for (const lines of tables) {
-    if (!byHeader.get(lines[0]!.text)?.push(lines)) byHeader.set(lines[0]!.text, [lines]);
-  }
+  const byHeader = groupBy(tables, lines => lines[0]!.text);
   const rows = [...byHeader.values()].flatMap(same => {
     const lines = same.flat();
     const header = lines[0]!;

@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { LIMITS, refuseOver } from '../../../sport/limits';
@@ -16,7 +17,7 @@ export async function readWorkbook(bytes: Buffer): Promise<Worksheet[]> {
   try {
     const sheets = await readExcelFile(repacked(bytes), { trim: false });
     // One grid can be listed as many sheets.
-    const cells = sheets.reduce((sum, { data }) => sum + data.length * (data[0]?.length || 1), 0);
+    const cells = sumOf(sheets, ({ data }) => data.length * (data[0]?.length || 1));
     refuseOver(LIMITS.cells, cells, 'cells');
     refuseOver(LIMITS.rows, Math.max(...sheets.map(({ data }) => data.length)), 'rows');
     return sheets.map(({ sheet, data }) => ({

@@ -4,6 +4,14 @@ export function addTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Val
   else lists.set(key, [value]);
 }
 
+export function countOne<Key>(counts: Map<Key, number>, key: Key): void {
+  counts.set(key, (counts.get(key) ?? 0) + 1);
+}
+
+export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
+}
+
 export function overlap<Value>(a: ReadonlySet<Value>, b: ReadonlySet<Value>): boolean {
   if (a.size > b.size) return overlap(b, a);
   for (const value of a) if (b.has(value)) return true;
@@ -27,9 +35,4 @@ export function best<Value>(
 /** By code unit, so that the order is the same on every machine. */
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
-}
-
-/** Empty text is unknown, and differs from nothing. */
-export function differ(a: string, b: string): boolean {
-  return a !== '' && b !== '' && a !== b;
 }
