@@ -36,6 +36,12 @@ describe('times', () => {
     ]);
   });
 
+  it('takes an indexed total for the time only where the index is 1', () => {
+    const entries = [1, 0.85].map(index => entry('A', '', { paxMs: 60_000, index }));
+    const results = score(aClass('N', entries, { indexed: true }));
+    expect(results.map(({ timeMs }) => timeMs)).toEqual([60_000, null]);
+  });
+
   it('gives no total without a time on every course', () => {
     expect(score(aClass('AS', [entry('B', '49 / DNF'), entry('A', '50 / 51')]))).toMatchObject([
       { name: 'A', position: 1, timeMs: 101_000 },

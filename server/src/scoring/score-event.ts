@@ -40,7 +40,9 @@ function usualCourseCount(entries: readonly ParsedEntry[]): number {
 function timeEntry(printed: ParsedEntry, courses: number, index: number | null): ScoredResult {
   const hasTotal = printed.paxMs !== null || printed.status === 'finished';
   const ranEveryCourse = bestRuns(printed.runs).length >= courses;
-  const time = printed.timeMs ?? (hasTotal || ranEveryCourse ? totalMs(printed.runs) : null);
+  const fromRuns = hasTotal || ranEveryCourse ? totalMs(printed.runs) : null;
+  // Any other index has been rounded, so it cannot be taken out of an indexed total again.
+  const time = printed.timeMs ?? fromRuns ?? (index === 1 ? printed.paxMs : null);
   const pax = printed.paxMs ?? (time === null || index === null ? null : paxMs(time, index));
   const status = statusOf(printed, time !== null || pax !== null);
   return {

@@ -5,6 +5,8 @@ export interface Span {
   right: number;
   baseline: number;
   height: number;
+  /** Set where it is known to be one cell. */
+  isWhole?: boolean;
 }
 
 export interface Line {
@@ -16,6 +18,7 @@ export interface Line {
 
 /** One row's baselines differ by up to this share of the text's height. */
 const SAME_LINE = 0.3;
+const LIGATURE = /^f(f?[il]|f)$/;
 
 /** A page's spans in reading order, which is not the order in which they are drawn. */
 export function linesOf(spans: readonly Span[], page: number): Line[] {
@@ -25,11 +28,25 @@ export function linesOf(spans: readonly Span[], page: number): Line[] {
     if (row && span.baseline - row[0]!.baseline <= span.height * SAME_LINE) row.push(span);
     else rows.push([span]);
   }
-  return rows.map(row => ({
-    page,
-    spans: row.sort((a, b) => a.left - b.left),
-    text: textOf(row),
-  }));
+  return rows.map(row => {
+    const spans = withLigatures(row.sort((a, b) => a.left - b.left));
+    return { page, spans, text: textOf(spans) };
+  });
+}
+
+/** A browser draws the "ff" of "Jeff" apart from the letters on each side. */
+function withLigatures(row: readonly Span[]): Span[] {
+  const spans: Span[] = [];
+  row.forEach((span, at) => {
+    const before = row[at - 1];
+    const gap = before ? (span.left - before.right) / span.height : Infinity;
+    if (gap > -0.1 && gap < 0.4 && [before!, span].some(({ text }) => LIGATURE.test(text))) {
+      const last = spans.pop()!;
+      const text = `${last.text}${gap > 0.1 ? ' ' : ''}${span.text}`;
+      spans.push({ ...last, text, right: span.right });
+    } else spans.push(span);
+  });
+  return spans;
 }
 
 export function textOf(spans: readonly Span[]): string {
@@ -38,13 +55,32 @@ export function textOf(spans: readonly Span[]): string {
 
 /** A PDF says only where a whole span is, so each word's place is judged by its letters. */
 export function wordsOf(span: Span, word = /\S+/g): Span[] {
-  const perLetter = (span.right - span.left) / span.text.length;
-  return [...span.text.matchAll(word)].map(({ 0: text, index }) => ({
+  const matches = [...span.text.matchAll(word)];
+  if (matches[0]?.[0] === span.text) return [span];
+  const ends = [0];
+  for (const letter of span.text.split('')) ends.push(ends.at(-1)! + widthOf(letter));
+  const at = (index: number): number =>
+    span.left + ((span.right - span.left) * ends[index]!) / ends.at(-1)!;
+  return matches.map(({ 0: text, index }) => ({
     ...span,
     text,
-    left: span.left + index * perLetter,
-    right: span.left + (index + text.length) * perLetter,
+    left: at(index),
+    right: at(index + text.length),
   }));
+}
+
+/** Roughly, in widths of a digit. */
+const widthOf = (letter: string): number =>
+  /[ .,:'()/fijlrtI-]/.test(letter) ? 0.6 : /[A-Zmw]/.test(letter) ? 1.3 : 1;
+
+/** Parts a span's words at the one that begins nearest to `start`. */
+export function partAt(words: readonly Span[], start: number): [Span[], Span[]] {
+  // A car begins with its year, if it has one.
+  const distances = words
+    .slice(1)
+    .map(({ left, text }) => Math.abs(left - start) / (/^(19|20)\d\d$/.test(text) ? 4 : 1));
+  const cut = distances.indexOf(Math.min(...distances)) + 1;
+  return [words.slice(0, cut), words.slice(cut)];
 }
 
 export function joined(words: readonly Span[]): Span {

@@ -203,6 +203,73 @@ describe("AXWare's final results", () => {
       ]);
     },
   );
+
+  const twoDays = (...lines) => [
+    'Lakeside Region - #3 - Points 3 - Sun 05-17-2026',
+    '2 Day: Total Registered: 2, with Times: 2',
+    [
+      [20, 'Pos. Class'],
+      [80, '# Driver'],
+      [200, 'Car Model'],
+      [300, 'Day Times'],
+      [450, 'Total'],
+    ],
+    ...lines,
+  ];
+
+  it('reads runs under one label, a session on each line, and a name that runs into its car', async () => {
+    const { results } = await inspect([
+      twoDays(
+        [
+          [20, '1Tm SS'],
+          [80, '4 Pat Lee'],
+          [200, 'Corvette'],
+          [300, 'D1'],
+          [320, '50.000'],
+          [370, '49.000+1'],
+          [445, '98.000'],
+        ],
+        [
+          [300, 'D2'],
+          [320, '48.000'],
+          [370, '47.000+DNF'],
+          [445, '[-]3.000'],
+        ],
+        [
+          [20, '2 m'],
+          [45, 'SS'],
+          [80, '14 Alexandria Featherstonehaugh Lotus Elise'],
+          [300, 'D1'],
+          [320, '51.000'],
+          [445, '101.000'],
+        ],
+        'https://lakeside.example/points-3.htm 1/2',
+      ),
+      [
+        '5/19/26, 8:26 AM Event 10',
+        [
+          [300, 'D2'],
+          [320, '50.000'],
+          [445, '+3.000'],
+        ],
+        [[150, 'Current Day - Top Times Of Day']],
+        [
+          [20, 'Raw time'],
+          [320, '48.000'],
+          [370, 'ss 44'],
+        ],
+      ],
+    ]);
+    expect(results.map(r => [r.position, r.trophy, r.name, r.car, r.time, ...runs(r)])).toEqual([
+      [1, true, 'Pat Lee', 'Corvette', 98, '1:50+0', '1:49+1', '2:48+0', '2:47+0 void'],
+      [2, false, 'Alexandria Featherstonehaugh', 'Lotus Elise', 101, '1:51+0', '2:50+0'],
+    ]);
+  });
+
+  it('refuses a page that is cut off before its totals', async () => {
+    const cutOff = pages[0].map(line => (line === header ? header.slice(0, -1) : line));
+    await expect(inspect([cutOff])).rejects.toThrow('cut off at its right edge');
+  });
 });
 
 it("reads a club's own table as it would the spreadsheet", async () => {

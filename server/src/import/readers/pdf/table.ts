@@ -1,8 +1,8 @@
 import { groupBy } from '@autocross/rules/group-by';
 import { fieldOf, labelOf } from '../labels';
 import { headerOf } from './header';
-import { LEAD_LABELS, leadOf } from './lead';
-import { joined, type Line, overlap, type Span, wordsOf } from './lines';
+import { joined, type Line, overlap, partAt, type Span, wordsOf } from './lines';
+import { rowLines } from './rows';
 
 /** A title or heading has one cell. */
 export interface TableRow {
@@ -10,116 +10,109 @@ export interface TableRow {
   cells: string[];
 }
 
-const FIGURE = /^(\[-\]|[-+*(])?\d+[.:]\d|^(dn[fs]|dsq|off)$/i;
-const TIME = /^\d{2,}[.:]\d|^(dn[fs]|dsq|off)$/i;
+const FIGURE = /^(\[-\]|[-+*(])?\d+[.,:]\d\d|^(dn[fs]|dsq|off)$/i;
 const PLACE = /^\d{1,4}T?m?$/i;
-const CAR_NUMBER = /^\d{1,4}[a-z]?$/i;
-/** Text begins at the same point down a column, in at least this share of the rows. */
-const COLUMN_SHARE = 0.3;
-const SLACK = 3;
+/** A word's place in its span is judged to within this many heights of the text. */
+const WORD_WITHIN = 1.5;
 
 /** Recovers the table that a PDF's lines were printed from, by where its labels and cells stand. */
-export function tableOf(lines: readonly Line[]): TableRow[] {
+export function tableOf(printed: readonly Line[]): TableRow[] {
+  const lines = rowLines(printed);
   const headers = lines
     .map((line, at) => headerOf(line, lines[at - 1]))
     // The upper half of a header of two lines is in the lower.
     .map((header, at, all) => (all[at + 1] ? null : header));
-  const first = headers.findIndex(Boolean);
-  const entries = new Set(lines.filter((line, at) => at > first && !headers[at] && isEntry(line)));
-  const starts = columnStarts([...entries]);
+  let open: Span[] | null = null;
+  const entries = lines.flatMap((line, at) => {
+    open = headers[at] ?? open;
+    return open && !headers[at] && isEntry(line) ? { line, labels: open } : [];
+  });
 
-  let columns: Columns | undefined;
+  const cells = new Map<Line, string[]>();
+  const tables = groupBy(entries, ({ labels }) =>
+    labels.map(({ left }) => Math.round(left)).join(),
+  );
+  for (const table of tables.values()) {
+    const spans = table.flatMap(({ line }) => line.spans.flatMap(withFiguresApart));
+    const starts = columnStarts(table[0].labels, spans);
+    for (const { line } of table) cells.set(line, cellsOf(line, table[0].labels, starts));
+  }
   return lines.map((line, at): TableRow => {
     const header = headers[at];
-    if (header) {
-      columns = columnsOf(header, starts);
-      return { kind: 'header', cells: columns.labels };
-    }
-    return columns && entries.has(line)
-      ? { kind: 'entry', cells: cellsOf(line, columns, starts) }
-      : { kind: 'text', cells: [line.text] };
+    if (header) return { kind: 'header', cells: header.map(({ text }) => text) };
+    return { kind: cells.has(line) ? 'entry' : 'text', cells: cells.get(line) ?? [line.text] };
   });
 }
 
-function isEntry({ text }: Line): boolean {
+function isEntry({ text, spans }: Line): boolean {
   const words = text.split(' ');
-  return (
-    words.some(word => /^(\[-\]|[-+])?\d+\.\d/.test(word)) ||
-    (PLACE.test(words[0]!) && words.length > 3)
-  );
+  const isTimed = words.some(word => FIGURE.test(word) && !/^\(?[01][.,]/.test(word));
+  return isTimed || (PLACE.test(words[0]!) && words.length > 3 && spans.length > 1);
 }
 
-/** The first span of each column that is set flush left. */
-function columnStarts(lines: readonly Line[]): Span[] {
-  const placed = lines.filter(({ text }) => PLACE.test(text.split(' ', 1)[0]!));
-  const spans = placed.flatMap(line => leadOf(line).rest);
-  return [...groupBy(spans, ({ left }) => Math.round(left)).values()]
-    .filter(column => column.length >= placed.length * COLUMN_SHARE)
-    .map(([span]) => span)
-    .sort((a, b) => a.left - b.left)
-    .filter((span, at, all) => span.left - (all[at - 1]?.left ?? -Infinity) > SLACK);
-}
-
-interface Columns {
-  /** AXWare prints no labels over the place, class, number, driver and car. */
-  unlabelledLead: boolean;
-  /** The columns after such a lead. */
-  placed: Span[];
-  labels: string[];
-}
-
-function columnsOf(header: Span[], starts: readonly Span[]): Columns {
-  const named = header.map(({ text }) => fieldOf(labelOf(text)));
-  if (named.includes('name') || named.includes('lastName'))
-    return { unlabelledLead: false, placed: header, labels: header.map(({ text }) => text) };
-
-  const unlabelled = starts
-    .filter(({ right }) => right < header[0]!.left + SLACK)
-    .map((span, at) => ({ ...span, text: TIME.test(span.text) ? 'Times' : at ? '' : 'Car' }));
-  const placed = [...unlabelled, ...header];
-  return {
-    unlabelledLead: true,
-    placed,
-    labels: [...LEAD_LABELS, ...placed.map(({ text }) => text)],
-  };
-}
-
-function cellsOf(
-  line: Line,
-  { unlabelledLead, placed }: Columns,
-  starts: readonly Span[],
-): string[] {
-  const { lead, rest } = unlabelledLead ? leadOf(line) : { lead: [], rest: line.spans };
-  const cells = placed.map((): string[] => []);
-  for (const piece of rest.flatMap(span => piecesOf(span, placed, starts)))
-    cells[columnOf(piece, placed)]!.push(piece.text);
-  return [...lead, ...cells.map(words => words.join(' '))];
-}
-
-/** Cells that nearly touch are drawn as one span: `1 Pat Lee`, `45.268 43.725+dnf`. */
-function piecesOf(span: Span, columns: readonly Span[], starts: readonly Span[]): Span[] {
-  const words = wordsOf(span);
-  const cut = words.findIndex((word, at) => {
-    if (at === 0) return false;
-    const [before, after] = [joined(words.slice(0, at)), joined(words.slice(at))];
-    if (TIME.test(word.text) || FIGURE.test(before.text)) return true;
-    const mayBeginCell =
-      [before, word].some(({ text }) => CAR_NUMBER.test(text)) ||
-      starts.some(({ left }) => Math.abs(left - word.left) < SLACK);
-    const column = columnOf(after, columns);
-    return (
-      mayBeginCell && column !== columnOf(before, columns) && overlap(after, columns[column]!) > 0
-    );
+/** Cells that nearly touch are drawn as one span: `1 Pat Lee 2003 Miata 45.268 43.725+dnf`. */
+function withFiguresApart(span: Span): Span[] {
+  if (span.isWhole) return [span];
+  const pieces: Span[][] = [];
+  const standsAlone = ({ text }: Span): boolean => FIGURE.test(text) || /^\d{1,3}T?$/.test(text);
+  wordsOf(span).forEach((word, at, words) => {
+    if (at === 0 || [word, words[at - 1]!].some(standsAlone) || /^\d{4}$/.test(word.text))
+      pieces.push([]);
+    pieces.at(-1)!.push(word);
   });
-  if (cut < 0) return [span];
-  return [joined(words.slice(0, cut)), ...piecesOf(joined(words.slice(cut)), columns, starts)];
+  return pieces.map(joined);
 }
 
-/** Text may run on into later columns, so it belongs to the first whose whole label it is under. */
-function columnOf(piece: Span, columns: readonly Span[]): number {
-  const overlaps = columns.map(column => overlap(column, piece));
-  const covers = (column: Span): boolean =>
-    overlap(column, piece) > (column.right - column.left) * 0.9;
-  const touched = FIGURE.test(piece.text) ? -1 : columns.findIndex(covers);
-  return touched >= 0 ? touched : overlaps.indexOf(Math.max(...overlaps));
+/** A label may be centred over its column, so the cells under it show where that begins. */
+function columnStarts(labels: readonly Span[], spans: readonly Span[]): number[] {
+  const lefts = labels.map((): number[] => []);
+  for (const span of spans) {
+    const overlaps = labels.map(label => overlap(label, span));
+    const under = overlaps.findIndex(width => width > 0);
+    lefts[under < 0 ? overlaps.indexOf(Math.max(...overlaps)) : under]!.push(span.left);
+  }
+  const starts: number[] = [];
+  labels.forEach(({ left, height }, at) => {
+    const before = labels[at - 1];
+    const clear = lefts[at]!.filter(x => x > (before?.right ?? 0) - 1).sort((a, b) => a - b);
+    // A column ends as far after a centred label as it begins before it.
+    const indent = before ? before.left - starts[at - 1]! : 0;
+    const mirrored = indent > height ? before!.right + indent : left;
+    starts.push(Math.min(left, mirrored, clear[clear.length >> 1] ?? left));
+  });
+  return starts;
+}
+
+const holdsNumber = ({ text }: Span): boolean =>
+  ['position', 'number'].includes(fieldOf(labelOf(text))!);
+
+function cellsOf({ spans }: Line, labels: readonly Span[], starts: readonly number[]): string[] {
+  // Text may run on into later columns, so its beginning says where it belongs.
+  const columnOf = ({ left, right, height }: Span): number => {
+    const x = Math.min((left + right) / 2, left + height * WORD_WITHIN);
+    return Math.max(
+      0,
+      starts.findLastIndex(start => start <= x),
+    );
+  };
+  const pieces = spans.flatMap(withFiguresApart);
+  const taken = new Set(pieces.map(columnOf));
+  const cells = starts.map((): string[] => []);
+  for (const piece of pieces) {
+    let words = piece.isWhole ? [piece] : wordsOf(piece);
+    let column = columnOf(words[0]!);
+    if (cells[column]!.length > 0 && holdsNumber(labels[column]!) && /^\p{L}../u.test(piece.text))
+      column = Math.min(column + 1, starts.length - 1);
+    for (let next = column + 1; words.length > 1 && starts[next]! < piece.right; next++) {
+      const [cell, rest] = partAt(words, starts[next]!);
+      const isNear = Math.abs(rest[0]!.left - starts[next]!) < piece.height * WORD_WITHIN;
+      if (!isNear || (taken.has(next) && next !== columnOf(piece))) continue;
+      cells[column]!.push(joined(cell).text);
+      [words, column] = [rest, next];
+    }
+    cells[words.length > 1 ? Math.max(column, columnOf(joined(words))) : column]!.push(
+      joined(words).text,
+    );
+  }
+  return cells.map(words => words.join(' '));
 }
