@@ -34,7 +34,7 @@ export interface HistoryFilter {
   wins?: boolean;
   trophies?: boolean;
   season?: number;
-  /** These two take only results that count, as the totals that they open do. */
+  /** These two take only results that count, so that they agree with the profile's totals. */
   carClass?: string;
   car?: string;
   only?: keyof typeof SUBSETS;

@@ -11,7 +11,7 @@ export const COST = {
   unfinished: 6,
   /** A space missing, added or misplaced. */
   respaced: 6,
-  /** A title before one word, as in `dr reed`. Before more, it is simply left out. */
+  /** A title before one word, as in `dr reed`. Before several words, it is left out. */
   title: 7,
   nickname: 8,
   /** The word is a class, a region or a car, and no part of the name. */

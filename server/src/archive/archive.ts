@@ -67,7 +67,10 @@ export interface Archive {
   predictionsAt(event: ArchivedEvent): Predictions;
   /** 1 for each row whose entry `counts`, for scans too wide to make entries. */
   countingRows(event: ArchivedEvent): Uint8Array;
-  /** For the same scans: an entry's fields by row, with texts as numbers that `label` spells out. `classCode` is by class. */
+  /**
+   * An event's results as columns, for the same scans. `classCode` has a value for each class, and
+   * the rest one for each row. Texts are numbers that `label` spells out.
+   */
   columnsOf(
     event: ArchivedEvent,
   ): Record<'car' | 'carClass' | 'classCode' | 'position' | 'timeMs' | 'paxMs', Int32Array> &

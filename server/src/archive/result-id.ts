@@ -19,7 +19,7 @@ export function resultId({ event, row }: EventRow): string {
   return formatResultId(event.id, resultNumberOf({ event, row }));
 }
 
-/** Text that is no ID gives event 0, which there never is. */
+/** Text that is no ID gives event 0, and no event has that ID. */
 export function parseResultId(id: string): { eventId: number; resultNumber: number } {
   const [, eventId = 0, resultNumber = 0] = /^(\d{1,9})-(\d{1,9})$/.exec(id) ?? [];
   return { eventId: Number(eventId), resultNumber: Number(resultNumber) };

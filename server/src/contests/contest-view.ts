@@ -1,7 +1,7 @@
 import { toSeconds } from '@autocross/rules/time';
 import { z } from 'zod';
 import type { Entry } from '../archive/archive';
-import { published } from '../ratings/published';
+import { toHundredths } from '../ratings/rounding';
 import type { Services } from '../services';
 import {
   type Contest,
@@ -60,7 +60,7 @@ async function beforeResults(
       .map(({ driverId, car }) => ({
         ...named(contest, driverId),
         car,
-        rating: published(archive.rating(driverId)),
+        rating: toHundredths(archive.rating(driverId)),
       }))
       .sort((a, b) => b.rating - a.rating);
   const own = userId ? await picksOf(services.db, userId, contest.id) : [];

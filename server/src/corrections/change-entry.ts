@@ -18,7 +18,7 @@ function printedIndex({ index, timeMs, paxMs: pax, runs }: ParsedEntry): number 
 function changedRuns(printed: readonly Run[], changes: readonly RunChange[]): Run[] {
   const runs = [...printed];
   for (const { run: place, ...change } of changes) {
-    // A later file may print fewer runs. Then only a whole run can be put back.
+    // A later file may lack the run. An edit can then restore it only if it gives the whole run.
     if (place > runs.length && change.rawMs === undefined && !change.status) continue;
     const at = Math.min(place - 1, runs.length);
     const run = runs[at] ?? {

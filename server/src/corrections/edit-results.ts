@@ -71,7 +71,7 @@ function refuseUnsound(
 async function revise(
   store: ResultStore,
   eventId: number,
-  plan: (reprint: Omit<Reprint, 'edits'> & { edits: StoredEdit[] }) => {
+  decide: (reprint: Omit<Reprint, 'edits'> & { edits: StoredEdit[] }) => {
     edits: readonly ResultEdit[];
     resultNumber: number;
     write: (tx: ResultStore['db']) => Promise<StoredEdit[]>;
@@ -80,7 +80,7 @@ async function revise(
   const record = await readEventRecord(store.db, eventId);
   const before = await readEventSheets(store.db, record);
   const { printed } = before;
-  const { edits, resultNumber, write } = plan({
+  const { edits, resultNumber, write } = decide({
     before,
     printed,
     edits: await readEdits(store.db, eventId),

@@ -78,7 +78,7 @@ export function nextResultNumber({ printed, shown, withdrawn }: EventSheets): nu
 function knownListings({ printed, shown, withdrawn }: EventSheets): Listing<NumberedEntry>[] {
   const showing = numbersIn(shown);
   const isShown = ({ entry }: Listing<NumberedEntry>): number => +showing.has(entry.resultNumber);
-  // Of a row printed twice, the one that the operator left in is the one that goes on.
+  // Of a row printed twice, the one that the operator left in keeps the number.
   return listingsOf([...printed, ...(shown === printed ? [] : shown), ...withdrawn]).sort(
     (a, b) => isShown(b) - isShown(a),
   );

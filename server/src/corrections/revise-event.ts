@@ -58,7 +58,7 @@ export async function deleteEvent({ publisher }: Services, id: number): Promise<
   return deleted;
 }
 
-/** Release 0.1 erased a deleted event's results, which leaves nothing to restore. */
+/** An event that was deleted under release 0.1 has no results left to restore. */
 const isRestorable = and(events.deleted, ne(events.lineup, ''));
 
 /** The last to be deleted comes first. */

@@ -60,7 +60,7 @@ function keepUnshown(tx: Database, eventId: number, reprint: Reprint): Promise<v
   return writeUnshown(tx, eventId, edits.length ? printed : null, withdrawnFrom(printed, before));
 }
 
-/** New classes against an edition that is stored, or null where there is none. */
+/** Lines new classes up with the stored edition. Null if none is stored. */
 async function reprintOf(
   db: Database,
   stored: EventRecord,

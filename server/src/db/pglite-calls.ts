@@ -74,7 +74,7 @@ export function clientThrough(port: MessagePort | Worker): Client {
     near.work = async () => {
       await (outcome = work({ query } as Transaction).finally(() => (isOpen = false)));
     };
-    // The work's own error goes before the copy of it that comes back.
+    // Throws the work's own error in place of the copy that the other thread sends back.
     await database.transaction().finally(() => outcome);
     return outcome;
   }

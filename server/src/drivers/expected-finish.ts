@@ -12,7 +12,7 @@ export const expectedFinishSchema = z
   .object({ overall: placeSchema, inClass: placeSchema })
   .meta({ id: 'ExpectedFinish' });
 
-/** Where an entrant should finish on PAX: one place down for each other's chance of being ahead. */
+/** Where an entrant should finish on PAX: 1, plus each opponent's chance of being ahead. */
 export function expectedFinish(
   archive: Archive,
   { event, class: eventClass, driverId }: Entry,

@@ -1,5 +1,5 @@
 import type { Archive, Entry } from '../archive/archive';
-import { shownGap, shownSteps } from '../ratings/published';
+import { shownGap, shownSteps } from '../ratings/rounding';
 import type { ArchivedEvent } from '../sport/event';
 
 /** What one event did to a driver's rating. Each class that they ran is a part of it. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Archive } from '../archive/archive';
 import type { Scale } from '../pace/scales';
 import type { Driver } from '../sport/driver';
-import { published } from '../ratings/published';
+import { toHundredths } from '../ratings/rounding';
 import { rankingsOn } from './rankings/rankings';
 import { oppositionIn, RATING_DOUBTS } from './opposition';
 import { careerOf } from './career';
@@ -63,8 +63,8 @@ export function driverSummary(
     region: driver.region,
     rank: rankings.rankOf(driver.id),
     rankedCount: rankings.national.length,
-    rating: published(archive.rating(driver.id)),
-    ratingChange: career.ratingChange === null ? null : published(career.ratingChange),
+    rating: toHundredths(archive.rating(driver.id)),
+    ratingChange: career.ratingChange === null ? null : toHundredths(career.ratingChange),
     shownChange: career.shownChange,
     ratingProvisional: oppositionIn(archive).doubtAbout(driver.id),
     pace: archive.paces.of(driver.id, today, scale),

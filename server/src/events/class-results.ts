@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { Archive, Entry } from '../archive/archive';
 import { readSheets } from '../store/class-sheets';
 import type { ParsedEntry } from '../sport/parsed-event';
-import { published } from '../ratings/published';
+import { toHundredths } from '../ratings/rounding';
 import type { Services } from '../services';
 import { requireEvent } from './event-summary';
 import { resultId } from '../archive/result-id';
@@ -95,7 +95,7 @@ export function resultOf(archive: Archive, entry: Entry, printed: ParsedEntry): 
     gap: gapBetween(entry, archive.entry(entry.event, entry.class.start)),
     trophy: entry.trophy,
     overallPosition: entry.overallPosition,
-    ratingDelta: entry.ratingDelta === null ? null : published(entry.ratingDelta),
+    ratingDelta: entry.ratingDelta === null ? null : toHundredths(entry.ratingDelta),
   };
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Archive, Entry } from '../archive/archive';
 import { entriesAt, ratingMoveOver } from '../drivers/rating-move';
 import { expectedPlace, pointsByOpponent } from '../ratings/elo';
-import { published, shownSteps } from '../ratings/published';
+import { toHundredths, shownSteps } from '../ratings/rounding';
 
 const NAMED_OPPONENTS = 5;
 const OUTCOMES = ['lost', 'tied', 'beat'] as const;
@@ -49,20 +49,20 @@ export function explainChange(
     games.map(game => game.points),
   );
   return {
-    before: published(before),
-    after: published(after),
+    before: toHundredths(before),
+    after: toHundredths(after),
     change: sum(points),
     otherClasses: parts
       .filter(part => part.entry.row !== entry.row)
       .map(part => ({ classCode: part.entry.class.code, change: part.shownChange })),
-    expectedPlace: published(expectedPlace(field, own)),
+    expectedPlace: toHundredths(expectedPlace(field, own)),
     place,
     opponents: games.slice(0, NAMED_OPPONENTS).map(({ index }, nth) => {
       const driverId = entry.event.driverIds[field.rows[index]!]!;
       return {
         driverId: String(driverId),
         name: archive.driver(driverId)?.name ?? '',
-        rating: published(field.ratings[index]!),
+        rating: toHundredths(field.ratings[index]!),
         outcome: OUTCOMES[Math.sign(field.places[index]! - place) + 1]!,
         points: points[nth]!,
       };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Archive, Entry } from '../archive/archive';
 import { publicScale, scaleSchema } from '../drivers/pace-scale';
-import { published } from '../ratings/published';
+import { toHundredths } from '../ratings/rounding';
 import { median } from '../sport/median';
 
 export const driveSchema = z
@@ -42,7 +42,7 @@ export function explainDrive(
     driven,
     expected,
     paceAfter,
-    fieldPace: published(median(field)),
+    fieldPace: toHundredths(median(field)),
     quickestPace: field.reduce((quickest, pace) => Math.min(quickest, pace)),
     scale: publicScale(scale),
   };

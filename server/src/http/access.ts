@@ -44,7 +44,7 @@ function holdsFolderToken(request: Request): boolean {
 
 const invited = new WeakSet<Request>();
 
-/** Needs no query, so an invited operator is known only once `requireOperator` has admitted them. */
+/** Makes no query, so it knows an invited operator only after `requireOperator` has run. */
 export function isOperator(request: Request): boolean {
   return invited.has(request) || holdsFolderToken(request);
 }

@@ -51,7 +51,7 @@ export function requestLimit(): RequestHandler {
   return limit(12_000, 1, { skip: request => isLoopback(request.ip ?? '') || isOperator(request) });
 }
 
-/** An account has its own limit, which this keeps a heap of new accounts from multiplying. */
+/** Each account has its own limit. This stops one caller multiplying it with new accounts. */
 export function reportLimit(): Router {
   return Router().post('/me/reports', limit(100, 60, { skipFailedRequests: true }));
 }

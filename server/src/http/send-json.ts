@@ -23,7 +23,7 @@ export function acceptedEncoding(request: Request): Encoding | undefined {
   return (['br', 'gzip'] as const).find(name => request.acceptsEncodings(name));
 }
 
-/** Compresses in one call: the stream that `compression` sets up would halve the requests that a process can answer. */
+/** Compresses in one call. Through `compression`'s stream, a process answers half as many. */
 export async function encodeJson(request: Request, reply: unknown): Promise<EncodedJson> {
   const body = Buffer.from(JSON.stringify(reply));
   const encoding = body.length >= LEAST_BYTES && acceptedEncoding(request);

@@ -89,7 +89,7 @@ const MAKE_NAMES = new Map([
   ['vw', 'volkswagen'],
 ]);
 
-/** Empty where the car has none that is well known. */
+/** Empty unless the car is of a well-known make. */
 export const makeOf = remembering((car): string => {
   const make = foldedWords(car).find(word => MAKES.has(word)) ?? '';
   return MAKE_NAMES.get(make) ?? make;

@@ -86,7 +86,7 @@ function joinBound(people: Person[], { effects }: Context): Person[] {
   return people.filter(person => person.current === person);
 }
 
-/** Decides who is who among the results of a name group of names. */
+/** Decides who is who among the results of one name group. */
 export async function groupResults(
   nameGroup: NameGroup,
   context: Context,

@@ -44,7 +44,7 @@ function signatureShare(person: Person, record: DriverRecord): number {
   return common / (ids.size + record.signatureIds.length - common);
 }
 
-/** How like the person who last held an unused ID a person is. */
+/** How much a person resembles the last holder of an unused ID. */
 function resemblance(person: Person, record: DriverRecord, index: NameIndex): number {
   const share = signatureShare(person, record);
   if (share > 0) return 2 + share;

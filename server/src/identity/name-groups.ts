@@ -18,7 +18,7 @@ export interface NameGroup {
   rulings: Set<Ruling>;
 }
 
-/** Draws name groups one at a time, so that few results are in hand at once. No name is ever in two. */
+/** Makes name groups one at a time, so that few results are in hand at once. No name is ever in two. */
 export class NameGroups {
   private readonly drawn = new Set<Spelling>();
   private readonly pending = new Set<Spelling>();

@@ -15,7 +15,7 @@ import { contradict } from './likeness';
 import { differ, isPartial } from './name';
 import type { NamedResult } from './evidence';
 
-/** Why two people are not one person's. */
+/** Why two sets of results cannot be one person's. */
 export type Objection =
   'ruling' | 'name' | 'same event' | 'member number' | 'same day' | 'left out of a merge';
 

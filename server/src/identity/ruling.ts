@@ -118,7 +118,7 @@ export function effectsOf(
       if (decision.kind === 'split') effect.sides.push(effect.boundBy);
     }
   }
-  // What a split keeps from one result, it keeps from all that are bound to it.
+  // A split that applies to one result applies to all that are bound to it.
   for (const [boundBy, bound] of groupBy(effects.of.values(), effect => effect.boundBy)) {
     const sides = [...new Set(bound.flatMap(effect => effect.sides))];
     if (boundBy !== 0) for (const effect of bound) effect.sides = sides;

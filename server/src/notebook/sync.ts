@@ -46,7 +46,7 @@ export async function syncNotebook(
       });
       if (unsettled.length === 0) continue;
       await settleRuns(services, userId, unsettled);
-      // Settling has moved the cursor on.
+      // Settling the runs has moved the cursor on.
       if (merged && since) since = formatCursor(await latestCursor(services.db, userId));
     }
   }

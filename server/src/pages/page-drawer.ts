@@ -8,7 +8,7 @@ export interface DrawnPage {
   body: string;
 }
 
-/** More than this waiting, and a link gets the plain app at once. */
+/** When this many are waiting, a link gets the plain app at once. */
 const MOST_WAITING = 32;
 const LONGEST_MS = 5000;
 

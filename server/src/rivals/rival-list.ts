@@ -4,7 +4,7 @@ import { todayOn } from '../clock';
 import { appearancesOf } from '../drivers/profile/appearances';
 import { scorelinesAgainst, scorelineSchema } from '../drivers/profile/head-to-head';
 import { driverSummary, driverSummarySchema } from '../drivers/summary';
-import { published, shownGap } from '../ratings/published';
+import { toHundredths, shownGap } from '../ratings/rounding';
 import type { Services } from '../services';
 import { followedDrivers } from './following';
 
@@ -40,7 +40,7 @@ export async function rivalList(
   return rivals
     .map(driver => ({
       ...driverSummary(archive, driver, today),
-      ratingGap: own ? published(archive.rating(own.id) - archive.rating(driver.id)) : null,
+      ratingGap: own ? toHundredths(archive.rating(own.id) - archive.rating(driver.id)) : null,
       shownGap: own ? shownGap(archive.rating(driver.id), archive.rating(own.id)) : null,
       sharedEvents: scorelines?.get(driver.id)?.sharedEvents ?? null,
       classRecord: scorelines?.get(driver.id)?.inClass ?? null,

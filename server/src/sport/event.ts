@@ -38,6 +38,6 @@ export interface ArchivedEvent extends EventDetails {
   overallFieldSize: number;
   /** The driver in each row, and 0 where the file gave no name. */
   driverIds: Int32Array;
-  /** The lasting part of each row's result ID, where that is not the row itself. */
+  /** The part of each row's result ID after the event's. Unset while each is its row number. */
   resultNumbers?: Int32Array;
 }

@@ -4,7 +4,7 @@ import { ResultStore } from './result-store';
 
 export type StoreAccess = <T>(work: (store: ResultStore) => Promise<T>) => Promise<T>;
 
-/** Lets one piece of work at a time, across processes, have the store brought up to date. */
+/** Runs one piece of work at a time, across processes, on a store that is up to date. */
 export function storeAccess(lock: Connection['locks']['archive']): StoreAccess {
   const store = new ResultStore(lock.db);
   return work =>

@@ -14,7 +14,7 @@ export const contests = pgTable(
     lockAt: instant().notNull(),
     /** Rises when its picks change, which tells every process to read them again. */
     revision: integer().notNull().default(0),
-    /** The same for its players' claims and accounts, which are far fewer to read. */
+    /** Rises when a player's claim or account changes. Those are read apart from the picks. */
     playersRevision: integer().notNull().default(0),
     /** A deleted contest keeps its picks, so that it can be restored. */
     deleted: boolean().notNull().default(false),

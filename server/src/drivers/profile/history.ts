@@ -3,7 +3,7 @@ import { toSeconds } from '@autocross/rules/time';
 import { z } from 'zod';
 import type { Entry } from '../../archive/archive';
 import { resultId } from '../../archive/result-id';
-import { published } from '../../ratings/published';
+import { toHundredths } from '../../ratings/rounding';
 import { isClassWin } from '../tally';
 import { shownChangeSchema } from '../summary';
 import type { RatingMove } from '../rating-move';
@@ -75,7 +75,7 @@ export function historyOf(
     cones: entry.runTally?.cones ?? null,
     win: isClassWin(entry),
     trophy: entry.counts && entry.trophy,
-    ratingDelta: entry.ratingDelta === null ? null : published(entry.ratingDelta),
+    ratingDelta: entry.ratingDelta === null ? null : toHundredths(entry.ratingDelta),
     shownChange: changes.get(entry) ?? null,
     uncounted: whyUncounted(entry),
     conesCostWin: costs.get(entry)?.win ?? false,

@@ -3,7 +3,7 @@ import type { Archive, Entry } from '../../archive/archive';
 import { resultId } from '../../archive/result-id';
 import { yearOf } from '../../pace/knowledge';
 import type { Drive } from '../../pace/paces';
-import { published } from '../../ratings/published';
+import { toHundredths } from '../../ratings/rounding';
 import { median } from '../../sport/median';
 import { publicScale, scaleSchema } from '../pace-scale';
 
@@ -61,7 +61,7 @@ export function paceRecord(
   return {
     scale: publicScale(scale),
     drives: all.length,
-    change: previous ? published(latest.paceAfter - previous.paceAfter) : null,
+    change: previous ? toHundredths(latest.paceAfter - previous.paceAfter) : null,
     trend: previous ? { from: start.paceAfter, since: start.date } : null,
     best: best
       ? {
@@ -71,6 +71,7 @@ export function paceRecord(
           date: best.date,
         }
       : null,
-    consistency: misses.length >= DRIVES_FOR_CONSISTENCY.least ? published(median(misses)) : null,
+    consistency:
+      misses.length >= DRIVES_FOR_CONSISTENCY.least ? toHundredths(median(misses)) : null,
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Entry } from '../../archive/archive';
 import { resultId } from '../../archive/result-id';
-import { published } from '../../ratings/published';
+import { toHundredths } from '../../ratings/rounding';
 import { type RatingMove, ratingMoveOver } from '../rating-move';
 import { byEvent } from './appearances';
 
@@ -35,8 +35,8 @@ export function ratingPoint({ before, after, shownChange, parts }: RatingMove): 
   );
   return {
     date: entry.event.date,
-    rating: published(after),
-    change: published(after - before),
+    rating: toHundredths(after),
+    change: toHundredths(after - before),
     shownChange,
     eventName: entry.event.name,
     resultId: resultId(entry),

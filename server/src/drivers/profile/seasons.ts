@@ -2,7 +2,7 @@ import { seasonOf } from '@autocross/rules/event';
 import { groupBy } from '@autocross/rules/group-by';
 import { z } from 'zod';
 import type { Archive, Entry } from '../../archive/archive';
-import { published } from '../../ratings/published';
+import { toHundredths } from '../../ratings/rounding';
 import { median } from '../../sport/median';
 import { tallyOf } from '../tally';
 import { appearancesIn, bestEntry } from './appearances';
@@ -45,7 +45,7 @@ export function seasonsOf(
       events,
       classWins,
       trophies,
-      ratingChange: change === null ? null : published(change),
+      ratingChange: change === null ? null : toHundredths(change),
       pace: typical(
         inSeason.map(entry => drives.get(entry)?.driven ?? null),
         2,

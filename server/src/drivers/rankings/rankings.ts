@@ -3,7 +3,7 @@ import type { Archive } from '../../archive/archive';
 import type { Driver } from '../../sport/driver';
 import type { Steps } from '../../archive/in-steps';
 import { activityOf } from '../activity';
-import { published } from '../../ratings/published';
+import { toHundredths } from '../../ratings/rounding';
 import { daily, EVENTS_TO_RANK, expiryOf, firstRecentEvent } from './recent';
 
 export interface RankedDriver {
@@ -66,7 +66,7 @@ function* rank(archive: Archive, today: string): Steps<Rankings> {
   const eligible = archive.drivers.filter(driver => isRecent(driver.id, EVENTS_TO_RANK));
   yield;
   // Sorting indexes by plain numbers is faster than sorting the objects.
-  const ratings = new Float64Array(eligible.map(({ id }) => published(archive.rating(id))));
+  const ratings = new Float64Array(eligible.map(({ id }) => toHundredths(archive.rating(id))));
   const order = eligible.map((_, index) => index).sort((a, b) => ratings[b]! - ratings[a]!);
   yield;
   const classes = eligible.map(({ id }) => activity.usualClass(id)!);
@@ -101,7 +101,7 @@ function* rank(archive: Archive, today: string): Steps<Rankings> {
       const { region } = archive.driver(id)!;
       const classCode = activity.usualClass(id)!;
       const placeIn = (list: readonly RankedDriver[] = []): Place => ({
-        rank: rankAmong(list, published(archive.rating(id))),
+        rank: rankAmong(list, toHundredths(archive.rating(id))),
         of: list.length,
       });
       return {

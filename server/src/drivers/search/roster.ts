@@ -6,7 +6,7 @@ import { runningTotal, tableOfDrivers } from '../../archive/running-total';
 
 const DRIVERS_A_STEP = 500;
 
-/** Only a cache of texts: a name that no driver of an archive bears finds nobody in it. */
+/** Shared by every archive. A name that is left over from an earlier one finds nobody. */
 const vocabulary = new Vocabulary();
 
 interface Driven {

@@ -129,7 +129,7 @@ interface Placed {
   ms: number;
 }
 
-/** The finishers in printed order, on time and on PAX time, for each that most of them have. */
+/** The finishers in printed order: with their times, and with their PAX times, if most have them. */
 function placings({ entries, counted, indexed }: ParsedClass): Placed[][] {
   const finishers = entries
     .filter(({ position, status }) => counted && position && (status ?? 'finished') === 'finished')

@@ -15,7 +15,7 @@ export interface Check {
   /** Reads after "In 12 of 40 entries". */
   failure: string;
   remedy: string;
-  /** Set where one class can fail through the club's own doing. */
+  /** Set where a club's own rules can make one whole class fail. */
   byFileOnly?: boolean;
 }
 

@@ -12,10 +12,10 @@ import { entriesOf } from './overlap';
 
 /** The embedded database answers nobody during a transaction, so one takes about a championship. */
 const RESULTS_AT_ONCE = 2000;
-/** What takes as long to store as one result. */
+/** This much of a file takes as long to store as one result. */
 const BYTES_PER_RESULT = 2000;
 
-/** Of each kind: entry lists, and live saves. */
+/** How many replaced entry lists an event keeps, and how many replaced live saves. */
 const OVERTAKEN_KEPT = 3;
 
 type Write = (tx: Database) => Promise<unknown>;

@@ -78,7 +78,7 @@ function changesBetween(before: ShownEvent, after: ShownEvent): string[] {
   return more > 0 ? [...changes.slice(0, MOST_CHANGES), `${more} more changes`] : changes;
 }
 
-/** What comes of an event as a whole. */
+/** The changes and warnings that concern a whole event, and not one of its files. */
 export interface EventNotes {
   changes: string[];
   warnings: string[];

@@ -84,7 +84,7 @@ export function otherThanPinned(event: string): Question {
   });
 }
 
-/** The answer is the printed name, so that it settles no other. */
+/** The answer is the printed name, so that it cannot approve a file that prints another. */
 export function otherClubNamed(printed: string, club: string): Question {
   return doubt('club', `The file names the club ${printed}. Is that ${club}?`, {
     [printed]: 'Yes, and do not ask again',

@@ -20,7 +20,7 @@ export interface Overlap {
   times: [number, number];
   /** Cones and DNFs on the same run of the same person, which a second event does not repeat. */
   sharedPenalties: number;
-  /** Those are at least half of each file's, or neither has any. */
+  /** At least half of each file's penalties are shared, or neither has any. */
   penaltiesAgree: boolean;
   /** The runs that both have, two or more, differ by one amount: a timer's offset was mended. */
   shifted: boolean;

@@ -60,7 +60,7 @@ function pairOf(arrival: Arrival, draft: Draft, batch: PathsByDigest): Pair {
   };
 }
 
-/** One of the event's files. One that was replaced counts only beside the file that replaced it. */
+/** The event has this file already. A replaced one counts only if its replacement is sent too. */
 function isKeptFile({ arrival, draft, file, event, thatDay, batch }: Pair): boolean {
   const kept = draft.sources.some(({ digest }) => digest === arrival.upload.digest);
   const inUse = draft.sources.some(source => stands(source) && batch.has(source.digest));
@@ -140,7 +140,7 @@ function mayBeSecondSession({ file, event, raced, sameField, compatible }: Pair)
   return raced && sameField && compatible && [file.sourceDate, event.date].includes(file.date);
 }
 
-/** One prints PAX times and the other raw ones, say, so that no time can agree. */
+/** No time can agree if, say, one prints PAX times and the other raw ones. */
 function mayBeOtherFormat({ arrival, draft, file, event, raced, entrantShare }: Pair): boolean {
   const totalsOnly = !hasRuns(arrival.parsed.classes) || !hasRuns(draft.classes);
   return raced && file.sourceFormat !== event.sourceFormat && totalsOnly && entrantShare >= 0.8;

@@ -141,7 +141,7 @@ function weighWhole(arrival: Arrival, draft: Draft, terms: Terms): Share | LeftO
   return { classes: parsed.classes, partial: false };
 }
 
-/** Where the classes that a file would change in a published event disagree with themselves. */
+/** Asks before a final class is replaced by one that contradicts itself. True to skip the file. */
 function contradicts({ parsed, answers }: Arrival, { stored }: Draft, share: Share): boolean {
   if (stored?.record.status !== 'final') return false;
   const findings = parsed.findings.filter(({ code, classCode }) => {
