@@ -32,6 +32,12 @@ test('a save is taken once, when it has stood still, even with the size and date
 
 test.each([
   ['a page', '<html>Ann 50.1</html>', '<html>Ann 50.123 Bo 51.2', '</html>'],
+  [
+    'an unclosed page',
+    '<html><td>Ann</td></table>\n',
+    '<html><td>Ann</td>\n<td>Bo</td>\n',
+    '</table>\n',
+  ],
   ['a sheet', 'Ann,50.123\n', 'Ann,50.123\nBo,51', '.234\n'],
   ['an emptied file', 'Ann,50.123', '', 'Ann,50.123,49.000'],
 ])('%s that is half written is waited out', async (_, whole, half, rest) => {
@@ -42,7 +48,7 @@ test.each([
   expect(await file.after(300, half + rest)).toEqual([half + rest]);
 });
 
-test('a page that never closes is slow only at its first save', async () => {
+test('a page with an odd ending is slow only at its first save', async () => {
   const file = watched();
   expect(await file.after(5000, '<html>Ann')).toEqual([]);
   expect(await file.after(5000)).toHaveLength(1);

@@ -25,15 +25,24 @@ interface Watched {
 }
 
 const opensPage = (bytes: Buffer): boolean => /<html/i.test(bytes.toString('latin1', 0, 2000));
-const closesPage = (bytes: Buffer): boolean =>
-  /<\/html>/i.test(bytes.subarray(-2000).toString('latin1'));
-const endsLine = (bytes: Buffer): boolean => bytes.at(-1) === 0x0a;
+
+/** Pronto's pages end with their table, and never close. */
+const PAGE_ENDINGS = ['</html>', '</body>', '</table>', '</pre>'];
+
+/** A closing tag, a line's end, or nothing. */
+function endingOf(bytes: Buffer): string {
+  const tail = bytes.subarray(-2000).toString('latin1').toLowerCase();
+  return /<\/html>|<\/\w+>(?=\s*$)|\n$/.exec(tail)?.[0] ?? '';
+}
 
 /** A program ends each save as it ended the last, so one that ends otherwise is still being written. */
 function quietNeeded(bytes: Buffer, taken: Buffer | undefined): number {
-  if (!bytes.length || (taken && closesPage(taken) && !closesPage(bytes))) return Infinity;
-  const unended = taken ? endsLine(taken) && !endsLine(bytes) : opensPage(bytes);
-  if (unended && !closesPage(bytes)) return QUIET_MS.unended;
+  const [ending, usual] = [endingOf(bytes), taken && endingOf(taken)];
+  if (!bytes.length || (usual === '</html>' && ending !== usual)) return Infinity;
+  const unended = taken
+    ? usual && ending !== usual && ending !== '</html>'
+    : opensPage(bytes) && !PAGE_ENDINGS.includes(ending);
+  if (unended) return QUIET_MS.unended;
   return taken && bytes.length < taken.length ? QUIET_MS.shorter : QUIET_MS.usual;
 }
 
