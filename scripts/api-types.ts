@@ -9,7 +9,7 @@ import { openApiDocument } from '../server/src/site/openapi';
 const CLIENTS = {
   'app/src/lib/api/schema.d.ts': /^\/(?!operator\b)/,
   'operator/src/api/schema.d.ts':
-    /^\/(operator|auth\/invitation|server|events|class-index|contests$)/,
+    /^\/(operator|auth\/invitation|server|events|class-index)/,
 };
 
 const document = openApiDocument();

@@ -24,7 +24,7 @@ export async function importIndex(
   const rows = readClassIndex(bytes, givenSeason).map(({ season, ...row }) => {
     if (!season)
       throw new FileRefusal(
-        `The file has no season for class ${row.classCode}. Give one with --season.`,
+        `The file has no season for class ${row.classCode}. Give the season (--season).`,
       );
     if (givenSeason && season !== givenSeason)
       throw new FileRefusal(`The file has rows for ${season}, not only ${givenSeason}.`);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { contestSummary, contestSummarySchema, listContests } from '../contests/contest';
+import { type ContestSummary, contestSummary, contestSummarySchema, listContests } from '../contests/contest';
 import { contestView, contestViewSchema } from '../contests/contest-view';
 import { savePick } from '../contests/picks';
 import { deleteContest, moveLock, openContest, restoreContest } from '../contests/run-contest';
@@ -8,6 +8,8 @@ import { BY_HANDLER, operatorEndpoints } from '../http/operator-endpoints';
 import { contestsEvent } from '../operators/events-behind';
 import { onlyOwn } from '../operators/scope';
 import { idInput, listOf } from '../http/schemas';
+import type { Operator } from '../operators/operator';
+import type { Services } from '../services';
 
 const lockAt = z.iso
   .datetime({ offset: true, error: 'A lock time is written like 2027-05-01T08:30:00-05:00.' })
@@ -78,15 +80,27 @@ export const removeContest = operatorEndpoints.buildVoid({
   handler: ({ input, ctx }) => deleteContest(ctx.services, input.id),
 });
 
+async function ownContests(
+  { services, operator }: { services: Services; operator: Operator },
+  deleted: boolean,
+): Promise<{ items: ContestSummary[] }> {
+  const all = await listContests(services, { deleted });
+  const own = await onlyOwn(services.db, operator, all, ({ eventId }) => [eventId]);
+  return { items: own.map(contestSummary) };
+}
+
+export const getOwnContests = operatorEndpoints.build({
+  shortDescription: 'The contests that this operator may change',
+  output: listOf(contestSummarySchema),
+  touches: BY_HANDLER,
+  handler: ({ ctx }) => ownContests(ctx, false),
+});
+
 export const getDeletedContests = operatorEndpoints.build({
   shortDescription: 'The deleted contests that can be restored',
   output: listOf(contestSummarySchema),
   touches: BY_HANDLER,
-  handler: async ({ ctx: { services, operator } }) => {
-    const deleted = await listContests(services, { deleted: true });
-    const own = await onlyOwn(services.db, operator, deleted, ({ eventId }) => [eventId]);
-    return { items: own.map(contestSummary) };
-  },
+  handler: ({ ctx }) => ownContests(ctx, true),
 });
 
 export const postContestRestore = operatorEndpoints.build({

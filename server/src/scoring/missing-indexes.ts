@@ -18,6 +18,6 @@ export function missingIndexes(classes: readonly ScoredClass[], season: number):
   const who = lacking.length === finishers.length ? 'nobody has a' : 'their drivers have no';
   return [
     `These classes have no index for ${season}, so ${who} PAX time: ` +
-      `${codes.slice(0, MOST_NAMED).join(', ')}${others}. Add them with autocross index import.`,
+      `${codes.slice(0, MOST_NAMED).join(', ')}${others}. The site's owner can add them in an index table.`,
   ];
 }

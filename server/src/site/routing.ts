@@ -12,7 +12,7 @@ import { getClassIndex, postClassIndex } from '../controllers/class-index';
 import * as contests from '../controllers/contests';
 import { deleteRival, getRivals, postRival } from '../controllers/rivals';
 import { getEntryList, getOverall } from '../controllers/entrants';
-import { getEvent, getEventFilters, listEvents } from '../controllers/events';
+import { getEvent, getEventFilters, getOwnEvent, listEvents, listOwnEvents } from '../controllers/events';
 import * as eventEdits from '../controllers/event-edits';
 import * as batches from '../controllers/import-batches';
 import * as operators from '../controllers/operators';
@@ -99,7 +99,9 @@ export const routing: Routing = {
   'post /operator/class-index': postClassIndex,
 
   // Operator: corrections
+  'get /operator/events': listOwnEvents,
   'get /operator/events/deleted': eventEdits.getDeletedEvents,
+  'get /operator/events/:id': getOwnEvent,
   'patch /operator/events/:id': eventEdits.patchEvent,
   'delete /operator/events/:id': eventEdits.removeEvent,
   'post /operator/events/:id/restore': eventEdits.postEventRestore,
@@ -118,6 +120,7 @@ export const routing: Routing = {
   'delete /operator/rulings/:id': rulings.deleteRuling,
 
   // Operator: contests
+  'get /operator/contests': contests.getOwnContests,
   'get /operator/contests/deleted': contests.getDeletedContests,
   'post /operator/contests': contests.postContest,
   'patch /operator/contests/:id': contests.patchContest,

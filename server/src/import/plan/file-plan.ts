@@ -1,5 +1,5 @@
-import { EVENT_STATUSES } from '@autocross/rules/event';
 import { z } from 'zod';
+import { eventSummarySchema } from '../../events/event-summary';
 import { OpenQuestions, questionSchema } from '../../sport/question';
 import { soundsLikePractice } from '../../sport/given-details';
 import { stands } from '../originals';
@@ -9,6 +9,8 @@ import { entriesOf } from './overlap';
 import { EventDoubt } from './place-file';
 import type { Step } from './plan-batch';
 import type { LeftOut } from './weigh-file';
+
+const plannedEventSchema = eventSummarySchema.omit({ id: true, endDate: true, entrantCount: true });
 
 export const filePlanSchema = z
   .object({
@@ -24,9 +26,7 @@ export const filePlanSchema = z
       .describe('The case that ties it to its event, or leaves it out.'),
     message: z.string().nullable().describe('Why it is refused or waiting.'),
     eventId: z.string().nullable().describe('Of its event, or of the one that it is asked about.'),
-    event: z
-      .object({ name: z.string(), date: z.string(), status: z.enum(EVENT_STATUSES) })
-      .nullable(),
+    event: z.union([plannedEventSchema, z.null()]),
     results: z.int().describe('In the file.'),
     changes: z.array(z.string()).describe('To a replaced event, on the last of its files.'),
     warnings: z.array(z.string()),
@@ -38,7 +38,7 @@ export type FilePlan = z.infer<typeof filePlanSchema>;
 
 function whyLeftOut(reason: LeftOut, draft: Draft): string[] {
   const { id, status } = draft.record;
-  const insist = `Give --replace ${id} to use this file all the same.`;
+  const insist = `You can use this file all the same (--replace ${id}).`;
   const others = draft.sources.filter(stands).map(({ fileName }) => fileName);
   const standing = others.length === 1 ? others[0] : `Another file of event ${id}`;
   return {
@@ -58,7 +58,7 @@ function notices({ arrival, draft, namesake }: Step & { draft: Draft }): string[
       `It has the name and date of ${labelOf(namesake)} but other results. Both are kept.`,
     given.rated === undefined &&
       soundsLikePractice(name) &&
-      'Its name says that it is practice, so it is not rated. Give --rated if it should be.',
+      'Its name says that it is practice, so it is not rated. Mark it as rated (--rated) if it should be.',
   ].filter(notice => typeof notice === 'string');
 }
 
@@ -71,9 +71,7 @@ export function filePlanOf(step: Step, notes: ReadonlyMap<Draft, EventNotes>): F
     because: null,
     message: null,
     eventId: null,
-    event: described
-      ? { name: described.name, date: described.date, status: described.status }
-      : null,
+    event: described ? plannedEventSchema.parse(described) : null,
     results: entriesOf(arrival?.parsed.classes ?? []).length,
     changes: [],
     warnings: [],

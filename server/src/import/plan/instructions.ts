@@ -9,6 +9,13 @@ export const answersSchema = z
 
 const wordSchema = givenDetails.extend({ answers: answersSchema.optional() });
 
+const ownWordSchema = wordSchema.extend({
+  use: z
+    .enum(['anyway', 'never'])
+    .optional()
+    .describe("It replaces its event's results even if they are newer, or it is left out."),
+});
+
 /** What the operator says of a batch. It is sent whole with every plan. */
 export const instructionsSchema = wordSchema.extend({
   underWay: z
@@ -16,7 +23,7 @@ export const instructionsSchema = wordSchema.extend({
     .optional()
     .describe('Every file with a time is live, whatever it says. A final event stays final.'),
   files: z
-    .record(z.string().max(1000), wordSchema)
+    .record(z.string().max(1000), ownWordSchema)
     .optional()
     .describe("What holds for one file only, by its path or its path's last parts."),
 });
@@ -28,15 +35,16 @@ export type Instructions = z.infer<typeof instructionsSchema> & {
   event?: number;
 };
 
-export type Word = z.infer<typeof wordSchema> & { answers: Answers };
+export type Word = z.infer<typeof ownWordSchema> & { answers: Answers };
 
-/** What was said of every file, and what of this one alone. */
+/** What was said of every file, and what of this one alone. A whole path names no other file. */
 export function wordsFor(
   path: string,
   { files = {}, replace, event, underWay, ...forAll }: Instructions,
+  batch: ReadonlyMap<string, unknown>,
 ): { forAll: Word; own: Word } {
   const own = Object.entries(files)
-    .filter(([name]) => isNamedBy(path, name))
+    .filter(([name]) => (batch.has(name) ? name === path : isNamedBy(path, name)))
     .reduce<Word>(
       (said, [, word]) => ({ ...said, ...word, answers: { ...said.answers, ...word.answers } }),
       { answers: {} },

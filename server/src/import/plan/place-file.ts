@@ -31,6 +31,8 @@ export interface PlacingTerms extends Terms {
   calendar: Calendar;
   /** The event that the operator says the file is for. */
   pinned?: Draft;
+  /** The operator wants this file used, even where its event has newer results. */
+  anyway?: boolean;
 }
 
 /** `separate`, `skip`, or the order to follow, where the match is one to ask about. */
@@ -43,10 +45,10 @@ function operatorSays(arrival: Arrival, { draft, because }: Placing): string | u
 }
 
 /** Nothing, if the operator says that the file is another event. */
-function placeIn(placing: Placing, arrival: Arrival, terms: Terms): Placing | undefined {
+function placeIn(placing: Placing, arrival: Arrival, terms: PlacingTerms): Placing | undefined {
   const { draft } = placing;
   try {
-    const answer = terms.order ?? operatorSays(arrival, placing);
+    const answer = terms.order ?? (terms.anyway ? 'replace' : operatorSays(arrival, placing));
     if (answer === 'separate') return undefined;
     const share =
       answer === 'skip'

@@ -48,6 +48,21 @@ const times = async (eventId, code = 'AS') =>
 const codes = plans => plans.flatMap(({ questions }) => questions.map(({ code }) => code));
 
 describe('a plan', () => {
+  it('leaves a file out, or uses an older one, when told to of that file', async () => {
+    const drivers = ['Ann Lee', 'Bo Diaz'];
+    const at = (time, clock) => page('AS', drivers.map((name, n) => [name, `5${n}.${time}`]), clock);
+    const [{ eventId }] = await publish({ 'AS.html': at('100', '11:00:00') });
+    const batch = await batchOf({ 'AS.html': at('900', '10:00:00'), 'old/AS.html': sheet(BS) });
+    expect(await batch.plan({ files: { 'AS.html': { use: 'never' } } })).toMatchObject([
+      { outcome: 'refused', message: 'You left it out.' },
+      { outcome: 'added', event: { name: 'Opener', level: 'local', rated: true } },
+    ]);
+    expect((await batch.plan())[0]).toMatchObject({ outcome: 'unchanged', because: 'older' });
+    await batch.publish({ files: { 'AS.html': { use: 'anyway' }, 'old/AS.html': { use: 'never' } } });
+    expect(await times(eventId)).toEqual(['Ann Lee 50.9', 'Bo Diaz 51.9']);
+    expect(await events()).toHaveLength(1);
+  });
+
   it('shows what would change, with edits in force, and writes nothing', async () => {
     const [{ eventId }] = await publish({ 'a.csv': sheet(AS) });
     const [, , cy] = await resultsOf(server, eventId);

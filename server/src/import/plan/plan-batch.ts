@@ -51,11 +51,11 @@ export async function readBatch(
   const files: ReadBatch = new Map();
   for (const [path, upload] of batch.files) {
     batch.progress.read = files.size;
-    if (upload instanceof FileRefusal) {
-      files.set(path, upload);
+    const words = wordsFor(path, instructions, batch.files);
+    if (upload instanceof FileRefusal || words.own.use === 'never') {
+      files.set(path, upload instanceof FileRefusal ? upload : new FileRefusal('You left it out.'));
       continue;
     }
-    const words = wordsFor(path, instructions);
     const earlier = keptByDigest.get(upload.digest);
     const answers = { ...earlier?.answers, ...words.forAll.answers, ...words.own.answers };
     files.set(
@@ -113,7 +113,7 @@ async function placeAll(
       continue;
     }
     const { upload, reading, forAll, own, earlier } = file;
-    const { answers: said, ...told } = { ...forAll, ...own };
+    const { answers: said, use, ...told } = { ...forAll, ...own };
     const answers = { ...forAll.answers, ...said };
     if (answers.version) answers.version = chosenVersion(answers.version, file, read);
     const known =
@@ -135,7 +135,8 @@ async function placeAll(
         dateInDoubt: dateInDoubt && !own.date,
       };
       arrival = arrive(upload, reading, facts);
-      steps.push({ path, arrival, ...(await placeFile(arrival, terms)) });
+      const placing = await placeFile(arrival, { ...terms, anyway: use === 'anyway' });
+      steps.push({ path, arrival, ...placing });
     } catch (error) {
       steps.push({ path, arrival, stopped: asRefusal(error) });
     }

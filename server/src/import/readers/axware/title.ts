@@ -56,7 +56,7 @@ export function readTitle(page: Pick<Page, 'title' | 'notes'>, titleLines: strin
     writtenAt,
     warnings: yearSlipped
       ? [
-          `The title's date is ${date}, but the page was made on ${madeOn}. The year is mended if a date in the file's name agrees; otherwise give --date.`,
+          `The title's date is ${date}, but the page was made on ${madeOn}. The year is mended if a date in the file's name agrees; otherwise set the date (--date).`,
         ]
       : [],
   };
