@@ -8,8 +8,7 @@ import { openApiDocument } from '../server/src/site/openapi';
 /** Each client's types, and the routes that it may call. */
 const CLIENTS = {
   'app/src/lib/api/schema.d.ts': /^\/(?!operator\b)/,
-  'operator/src/api/schema.d.ts':
-    /^\/(operator|auth\/invitation|server|events|class-index)/,
+  'operator/src/api/schema.d.ts': /^\/(operator|auth\/invitation|server|events|class-index)/,
 };
 
 const document = openApiDocument();

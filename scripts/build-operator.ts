@@ -23,7 +23,7 @@ export async function buildOperator(outdir: string): Promise<void> {
     minify: true,
     metafile: true,
     format: 'esm',
-    target: ['chrome109', 'firefox115', 'safari16'],
+    target: ['chrome109', 'firefox115', 'safari16.4'],
     logLevel: 'warning',
   });
   const address = (extension: string): string =>

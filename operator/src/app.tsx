@@ -2,13 +2,22 @@ import type { ComponentType, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Link, Route, Switch, useLocation } from 'wouter';
 import { useLocationProperty } from 'wouter/use-browser-location';
-import { api, client } from './api/client';
+import { api } from './api/client';
 import { Me, useMe } from './api/me';
 import { useSession } from './api/session';
 import { dotted } from './lib/words';
+import { BackupPage } from './pages/backup-page';
+import { ContestsPage } from './pages/contests-page';
+import { DriverPage } from './pages/drivers/driver-page';
+import { FindDriverPage, ReviewPage, RulingsPage } from './pages/drivers/drivers-page';
+import { EventPage } from './pages/events/event-page';
+import { DeletedEventsPage, EventsPage } from './pages/events/events-page';
 import { ImportPage } from './pages/import/import-page';
+import { IndexPage } from './pages/index-page';
+import { MyPage } from './pages/operators/my-page';
+import { OperatorsPage } from './pages/operators/operators-page';
+import { ReportsPage, ReportsTab } from './pages/reports/reports-page';
 import { InvitationPage, secretIn, SignInPage } from './pages/sign-in';
-import { ConfirmButton } from './parts/action-button';
 import { Loaded } from './parts/loaded';
 import { Failure, Notice } from './parts/notice';
 import { Page } from './parts/page';
@@ -17,20 +26,31 @@ interface Place {
   path: string;
   page: ComponentType;
   /** Its name in the header, if it is there. */
-  tab?: string;
+  tab?: ReactNode;
   ownersOnly?: boolean;
 }
 
-const PLACES: Place[] = [{ path: '/', page: ImportPage, tab: 'Import' }];
+const PLACES: Place[] = [
+  { path: '/', page: ImportPage, tab: 'Import' },
+  { path: '/events', page: EventsPage, tab: 'Events' },
+  { path: '/events/deleted', page: DeletedEventsPage },
+  { path: '/events/:id/:part?', page: EventPage },
+  { path: '/drivers', page: ReviewPage, tab: 'Drivers' },
+  { path: '/drivers/find', page: FindDriverPage },
+  { path: '/drivers/rulings', page: RulingsPage },
+  { path: '/drivers/:id', page: DriverPage },
+  { path: '/reports', page: ReportsPage, tab: <ReportsTab /> },
+  { path: '/reports/settled', page: ReportsPage },
+  { path: '/contests', page: ContestsPage, tab: 'Contests' },
+  { path: '/index', page: IndexPage, tab: 'Index tables', ownersOnly: true },
+  { path: '/backup', page: BackupPage, tab: 'Backup', ownersOnly: true },
+  { path: '/operators', page: OperatorsPage, tab: 'Operators', ownersOnly: true },
+  { path: '/me', page: MyPage },
+];
 
 function usePlaces(): Place[] {
   const { club } = useMe();
   return PLACES.filter(({ ownersOnly }) => !ownersOnly || club === null);
-}
-
-async function signOut(): Promise<void> {
-  await client.DELETE('/operator/me/token');
-  useSession.setState({ token: null, ended: false });
 }
 
 function Navigation(): ReactNode {
@@ -49,15 +69,9 @@ function Navigation(): ReactNode {
             ),
         )}
       </nav>
-      <span className="me">{dotted(name, club)}</span>
-      <ConfirmButton
-        label="Sign out"
-        look="link"
-        question="Sign out of this browser?"
-        onPress={signOut}
-      >
-        To get back in, you will need a new invitation link.
-      </ConfirmButton>
+      <Link href="/me" className="me" aria-current={here === '/me' ? 'page' : undefined}>
+        {dotted(name, club)}
+      </Link>
     </>
   );
 }

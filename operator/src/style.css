@@ -103,12 +103,10 @@ header {
   background: var(--brand);
   color: var(--onBrand);
 }
-header :is(a, button.link) {
+header a {
   color: inherit;
   outline-color: var(--onBrand);
   outline-offset: -2px;
-}
-header a {
   padding: 15px 10px;
   text-decoration: none;
 }
@@ -121,13 +119,12 @@ header nav {
   flex-wrap: wrap;
   margin-right: auto;
 }
-header nav a:is(:hover, [aria-current]) {
+header a:is(:hover, [aria-current]):not(.brand) {
   background: var(--brandDeep);
 }
 .me {
   max-width: 18rem;
   overflow: hidden;
-  font-size: 0.875rem;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
@@ -241,7 +238,42 @@ dialog form > .row:last-child {
   color: var(--accent);
 }
 
+.count {
+  padding: 0 6px;
+  border-radius: 12px;
+  background: var(--onBrand);
+  color: var(--brand);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+blockquote {
+  margin: 0;
+  padding: 8px 12px;
+  border-left: 3px solid var(--accent);
+  background: var(--tint);
+}
+
 /* Controls */
+
+.tabs {
+  display: flex;
+  flex-wrap: wrap;
+  border-bottom: 1px solid var(--hairline);
+}
+.tabs a {
+  padding: 8px 12px;
+  border-bottom: 3px solid transparent;
+  text-decoration: none;
+}
+.tabs a[aria-current] {
+  border-color: var(--accent);
+  color: var(--text);
+  font-weight: 600;
+}
+button:disabled {
+  opacity: 0.5;
+  cursor: default;
+}
 
 button,
 input,
@@ -316,6 +348,10 @@ dialog .row > .field {
   flex-wrap: wrap;
   gap: 0 20px;
 }
+.choices.many {
+  display: block;
+  columns: 20rem;
+}
 .choices label {
   display: flex;
   align-items: center;
@@ -376,6 +412,32 @@ tbody th {
 }
 .runs span {
   color: var(--quiet);
+}
+
+.dossiers {
+  table-layout: fixed;
+}
+.dossiers :is(th, td) {
+  padding: 4px 12px 4px 0;
+  background: none;
+}
+.dossiers tr > :first-child {
+  width: 10rem;
+  color: var(--quiet);
+  font-weight: 400;
+}
+.dossiers thead th {
+  font-size: 1rem;
+  white-space: normal;
+}
+.run-rows :is(th, td) {
+  padding: 2px 8px 2px 0;
+}
+.run-rows tr {
+  border: 0;
+}
+.heading:has(.field) {
+  align-items: end;
 }
 
 /* Import */

@@ -31,3 +31,4 @@ export type ResultChange = Body<'patch', '/operator/results/{id}'>;
 export type WantedRuling = Body<'post', '/operator/rulings'>;
 export type Ruling = Reply<'get', '/operator/rulings'>['items'][number];
 export type Dossier = Reply<'get', '/operator/drivers'>['items'][number];
+export type Report = Reply<'get', '/operator/reports'>['items'][number];

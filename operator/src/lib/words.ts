@@ -2,6 +2,7 @@ import type { EventLevel, EventStatus, ResultStatus } from '@autocross/rules/eve
 import type { RunStatus } from '@autocross/rules/run';
 import { formatTime, toMs } from '@autocross/rules/time';
 import { format, parseISO } from 'date-fns';
+import type { FilePlan } from '../api/types';
 
 export const LEVELS: Record<EventLevel, string> = {
   local: 'Local',
@@ -52,4 +53,14 @@ export function time(seconds: number | null): string {
 /** The parts that are there, on one line. */
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function detailsLine({
+  date,
+  region,
+  locationName,
+  level,
+  rated,
+}: NonNullable<FilePlan['event']>): string {
+  return dotted(day(date), region || 'No club', locationName, LEVELS[level], !rated && 'Not rated');
 }

@@ -5,11 +5,19 @@ import { Failure } from './notice';
 
 interface FormProps extends ButtonProps {
   onSend: Work<FormData>;
+  /** Its dialog has more to show. */
+  staysOpen?: boolean;
   children?: ReactNode;
 }
 
 /** Keeps what was typed after a failure. In a dialog, success closes it. */
-export function Form({ label, look = 'primary', onSend, children }: FormProps): ReactNode {
+export function Form({
+  label,
+  look = 'primary',
+  onSend,
+  staysOpen,
+  children,
+}: FormProps): ReactNode {
   const close = use(CloseDialog);
   const { run, busy, failure } = useAction(onSend);
   return (
@@ -18,7 +26,7 @@ export function Form({ label, look = 'primary', onSend, children }: FormProps): 
         event.preventDefault();
         // React passes a dialog's events up to the form that holds its button.
         event.stopPropagation();
-        if (await run(new FormData(event.currentTarget))) close?.();
+        if ((await run(new FormData(event.currentTarget))) && !staysOpen) close?.();
       }}
     >
       {children}

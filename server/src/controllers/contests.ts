@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { type ContestSummary, contestSummary, contestSummarySchema, listContests } from '../contests/contest';
+import {
+  type ContestSummary,
+  contestSummary,
+  contestSummarySchema,
+  listContests,
+} from '../contests/contest';
 import { contestView, contestViewSchema } from '../contests/contest-view';
 import { savePick } from '../contests/picks';
 import { deleteContest, moveLock, openContest, restoreContest } from '../contests/run-contest';

@@ -23,9 +23,15 @@ const eventQuery = z.object({
   limit: z.coerce.number().int().min(1).max(500).default(50),
 });
 
-const eventPage = listOf(eventSummarySchema).extend({ total: z.int(), nextOffset: z.int().nullable() });
+const eventPage = listOf(eventSummarySchema).extend({
+  total: z.int(),
+  nextOffset: z.int().nullable(),
+});
 
-function pageOf(events: readonly ArchivedEvent[], { offset, limit }: z.infer<typeof eventQuery>): z.infer<typeof eventPage> {
+function pageOf(
+  events: readonly ArchivedEvent[],
+  { offset, limit }: z.infer<typeof eventQuery>,
+): z.infer<typeof eventPage> {
   const end = offset + limit;
   return {
     items: events.slice(offset, end).map(eventSummary),

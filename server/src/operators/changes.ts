@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, lt, or } from 'drizzle-orm';
 import { z } from 'zod';
+import { events } from '../db/schema/events';
 import { operatorChanges, operators } from '../db/schema/operators';
 import type { Services } from '../services';
 import { FOLDER_OWNER, type Operator, operatorOf, operatorSchema, operatorView } from './operator';
@@ -18,6 +19,7 @@ export const changeSchema = z
     id: z.string(),
     by: operatorSchema,
     eventId: z.string().nullable(),
+    eventName: z.string().nullable(),
     summary: z.string(),
     times: z.int().describe('How often it was made in a row, as a live file is.'),
     madeAt: z.iso.datetime().describe('The last time.'),
@@ -67,8 +69,9 @@ export async function listChanges(
 ): Promise<ChangeView[]> {
   const own = await eventsOf(db, reader);
   const rows = await db
-    .select({ change: operatorChanges, by: operators })
+    .select({ change: operatorChanges, by: operators, eventName: events.name })
     .from(operatorChanges)
+    .leftJoin(events, eq(events.id, operatorChanges.eventId))
     .leftJoin(operators, eq(operators.id, operatorChanges.operatorId))
     .where(
       and(
@@ -85,10 +88,11 @@ export async function listChanges(
     )
     .orderBy(desc(operatorChanges.id))
     .limit(limit);
-  return rows.map(({ change, by }) => ({
+  return rows.map(({ change, by, eventName }) => ({
     id: String(change.id),
     by: operatorView(by ? operatorOf(by) : FOLDER_OWNER),
     eventId: change.eventId === null ? null : String(change.eventId),
+    eventName,
     summary: change.summary,
     times: change.times,
     madeAt: change.madeAt.toISOString(),

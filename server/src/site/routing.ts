@@ -12,7 +12,13 @@ import { getClassIndex, postClassIndex } from '../controllers/class-index';
 import * as contests from '../controllers/contests';
 import { deleteRival, getRivals, postRival } from '../controllers/rivals';
 import { getEntryList, getOverall } from '../controllers/entrants';
-import { getEvent, getEventFilters, getOwnEvent, listEvents, listOwnEvents } from '../controllers/events';
+import {
+  getEvent,
+  getEventFilters,
+  getOwnEvent,
+  listEvents,
+  listOwnEvents,
+} from '../controllers/events';
 import * as eventEdits from '../controllers/event-edits';
 import * as batches from '../controllers/import-batches';
 import * as operators from '../controllers/operators';

@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { client } from '../../api/client';
 import type { FilePlan, ResultLine } from '../../api/types';
-import { counted, day, dotted, EVENT_STATUSES } from '../../lib/words';
+import { counted, detailsLine, dotted } from '../../lib/words';
+import { ActionButton } from '../../parts/action-button';
 import { DetailsForm } from '../../parts/details-form';
 import { DialogButton } from '../../parts/dialog';
 import { LoadedList } from '../../parts/loaded';
 import { Folded } from '../../parts/page';
 import { resultColumns } from '../../parts/result-columns';
 import { Table } from '../../parts/table';
+import { EventStatus } from '../events/event-columns';
 import { sayOf, useImport } from './import-store';
 
 const LINES_SHOWN = 5;
@@ -19,6 +21,9 @@ const OUTCOMES = {
   replaced: { planned: 'Updates the event', done: 'Updated' },
   unchanged: { planned: 'No change', done: 'No change' },
 };
+
+/** The cases in which an event keeps what it has, though the file differs. */
+const OUTRANKED = ['earlier-stage', 'thinner', 'older'];
 
 /** The files of one event. The first is one that changes it, if any does. */
 export type EventFiles = [FilePlan, ...FilePlan[]];
@@ -74,8 +79,11 @@ function Preview({ file }: { file: string }): ReactNode {
 export function EventPlan({ files, isAlone }: { files: EventFiles; isAlone: boolean }): ReactNode {
   const isPublished = useImport(now => now.isPublished);
   const [{ file, outcome, eventId, event }] = files;
-  const { name, date, status } = event!;
+  const { name, status } = event!;
   const paths = files.map(plan => plan.file);
+  const outranked = files
+    .filter(({ because }) => OUTRANKED.includes(because!))
+    .map(plan => plan.file);
   const standing = files.filter(plan => plan.outcome === outcome);
   const results = standing.reduce((sum, plan) => sum + plan.results, 0);
   const warnings = files.flatMap(plan =>
@@ -97,18 +105,32 @@ export function EventPlan({ files, isAlone }: { files: EventFiles; isAlone: bool
         {isPublished ? (
           <a href={`/events/${eventId}`}>See it as drivers do</a>
         ) : (
-          <DialogButton label="Change details" about={name} look="link" title="Event details">
-            <DetailsForm details={event!} onSave={details => sayOf(paths, details)} />
-          </DialogButton>
+          <>
+            {outranked.length > 0 && (
+              <ActionButton
+                label="Use it all the same"
+                about={name}
+                look="link"
+                onPress={() => sayOf(outranked, { use: 'anyway' })}
+              />
+            )}
+            <DialogButton label="Change details" about={name} look="link" title="Event details">
+              <DetailsForm details={event!} onSave={details => sayOf(paths, details)} />
+            </DialogButton>
+            <ActionButton
+              label="Leave out"
+              about={name}
+              look="link"
+              onPress={() => sayOf(paths, { use: 'never' })}
+            />
+          </>
         )}
       </div>
-      <p className="quiet">
-        {dotted(
-          day(date),
-          EVENT_STATUSES[status],
-          counted(results, 'result'),
-          files.length === 1 && file,
-        )}
+      <p className="row">
+        <EventStatus status={status} />
+        <span className="quiet">
+          {dotted(detailsLine(event!), counted(results, 'result'), files.length === 1 && file)}
+        </span>
       </p>
       {files.length > 1 && <Lines what="file" lines={paths} />}
       <Lines what="change" lines={files.flatMap(({ changes }) => changes)} />

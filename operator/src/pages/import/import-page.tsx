@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { counted, dotted } from '../../lib/words';
+import { ActionButton } from '../../parts/action-button';
 import { DetailsForm } from '../../parts/details-form';
 import { DialogButton } from '../../parts/dialog';
 import { Failure } from '../../parts/notice';
@@ -7,7 +8,7 @@ import { Page, Section } from '../../parts/page';
 import { Table } from '../../parts/table';
 import { DropZone } from './drop-zone';
 import { EventPlan, eventsOf } from './event-plan';
-import { isFinished, publish, replan, startOver, useImport } from './import-store';
+import { isFinished, publish, replan, sayOf, startOver, useImport } from './import-store';
 import { Progress } from './progress';
 import { doubtsOf, GivenAnswers, Questions } from './questions';
 
@@ -22,7 +23,7 @@ function useAskBeforeLeaving(isAsked: boolean): void {
 
 export function ImportPage(): ReactNode {
   const now = useImport();
-  const { sent, unsent, plans, answers, forAll, step, failure, isPublished } = now;
+  const { sent, unsent, plans, answers, forAll, own, step, failure, isPublished } = now;
   useAskBeforeLeaving(!!step || (answers.length > 0 && !isPublished));
 
   const doubts = doubtsOf(plans);
@@ -56,6 +57,19 @@ export function ImportPage(): ReactNode {
             columns={[
               { title: 'File', cell: ({ file }) => file },
               { title: 'Why', cell: ({ cause }) => cause },
+              {
+                title: 'Actions',
+                kind: 'actions',
+                cell: ({ file }) =>
+                  own[file]?.use === 'never' && (
+                    <ActionButton
+                      label="Put back"
+                      about={file}
+                      look="link"
+                      onPress={() => sayOf([file], { use: undefined })}
+                    />
+                  ),
+              },
             ]}
           />
         </Section>

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import type { FilePlan, Question } from '../../api/types';
 import { counted, day } from '../../lib/words';
+import { ActionButton } from '../../parts/action-button';
 import { Form, typed } from '../../parts/form';
 import { Folded, Section } from '../../parts/page';
 import { Table } from '../../parts/table';
-import { type Answer, type Doubt, replan } from './import-store';
+import { type Answer, type Doubt, replan, sayOf } from './import-store';
 
 /** A question about a header is one question, however many files have that header. */
 export function doubtsOf(plans: readonly FilePlan[]): Doubt[] {
@@ -30,7 +31,7 @@ function answerText({ choices, typed }: Question, answer: string): string {
 }
 
 function QuestionCard({ doubt }: { doubt: Doubt }): ReactNode {
-  const { key, question } = doubt;
+  const { key, question, files } = doubt;
   const { message, samples, choices, typed, guess } = question;
   const [answer, setAnswer] = useState('');
   return (
@@ -46,7 +47,7 @@ function QuestionCard({ doubt }: { doubt: Doubt }): ReactNode {
           ))}
         </ul>
       )}
-      <div className="choices">
+      <div className={choices.length > 4 ? 'choices many' : 'choices'}>
         {choices.map(choice => (
           <label key={choice.answer}>
             <input
@@ -72,6 +73,14 @@ function QuestionCard({ doubt }: { doubt: Doubt }): ReactNode {
         )}
       </div>
       <input type="hidden" name={key} value={answer} />
+      <div className="row">
+        <ActionButton
+          label={files.length > 1 ? 'Leave these files out' : 'Leave this file out'}
+          about={filesText(doubt)}
+          look="link"
+          onPress={() => sayOf(files, { use: 'never' })}
+        />
+      </div>
     </fieldset>
   );
 }

@@ -72,7 +72,9 @@ export function arrive(upload: Upload, reading: Reading, facts: Circumstances): 
     title.status = facts.earlier.status === 'live' ? 'live' : 'final';
   } else if (sign && underWay && !answers.status) {
     title.status = 'live';
-    warnings.push(`${sign}, so it is taken as live. Mark it final (--status final) if the event is over.`);
+    warnings.push(
+      `${sign}, so it is taken as live. Mark it final (--status final) if the event is over.`,
+    );
   } else if (sign) {
     title.status = answerTo(unfinished(sign), answers) === 'live' ? 'live' : 'final';
   }

@@ -50,7 +50,12 @@ const codes = plans => plans.flatMap(({ questions }) => questions.map(({ code })
 describe('a plan', () => {
   it('leaves a file out, or uses an older one, when told to of that file', async () => {
     const drivers = ['Ann Lee', 'Bo Diaz'];
-    const at = (time, clock) => page('AS', drivers.map((name, n) => [name, `5${n}.${time}`]), clock);
+    const at = (time, clock) =>
+      page(
+        'AS',
+        drivers.map((name, n) => [name, `5${n}.${time}`]),
+        clock,
+      );
     const [{ eventId }] = await publish({ 'AS.html': at('100', '11:00:00') });
     const batch = await batchOf({ 'AS.html': at('900', '10:00:00'), 'old/AS.html': sheet(BS) });
     expect(await batch.plan({ files: { 'AS.html': { use: 'never' } } })).toMatchObject([
@@ -58,7 +63,9 @@ describe('a plan', () => {
       { outcome: 'added', event: { name: 'Opener', level: 'local', rated: true } },
     ]);
     expect((await batch.plan())[0]).toMatchObject({ outcome: 'unchanged', because: 'older' });
-    await batch.publish({ files: { 'AS.html': { use: 'anyway' }, 'old/AS.html': { use: 'never' } } });
+    await batch.publish({
+      files: { 'AS.html': { use: 'anyway' }, 'old/AS.html': { use: 'never' } },
+    });
     expect(await times(eventId)).toEqual(['Ann Lee 50.9', 'Bo Diaz 51.9']);
     expect(await events()).toHaveLength(1);
   });
