@@ -29,7 +29,7 @@ export function isSoAlready(archive: Archive, report: StoredReport): boolean {
   const driver = archive.driver(report.driverId ?? 0);
   switch (report.kind) {
     case 'not-mine':
-      return entryWithId(archive, report.resultId!)?.driverId !== driver?.id;
+      return !driver || entryWithId(archive, report.resultId!)?.driverId !== driver.id;
     case 'also-me':
       return archive.driver(report.claimedId!) === driver;
     case 'withhold':

@@ -101,6 +101,7 @@ test('a ruling that cannot be made leaves the report open', async () => {
   const resultId = `${await importEvent(['Ed Only'])}-0`;
   const user = await server.newUser();
   const { id } = await ok(user.post('/me/reports', { kind: 'not-mine', resultId }));
+  expect((await queued(id)).notes[1]).toMatch(/only result/);
   expect((await rule(id, 'split')).body.message).toMatch(/Leave at least one/);
   expect((await latest(user)).ruling).toBeNull();
 });
