@@ -1,7 +1,7 @@
 import type { EventStatus } from '@autocross/rules/event';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
-import { refuseInDemo } from '../demo/refuse-in-demo';
+import { refuseInDemo } from '../demo/demo-folder';
 import { BY_HANDLER, operatorEndpoints } from '../http/operator-endpoints';
 import type { Change } from '../operators/changes';
 import { idInput, listOf } from '../http/schemas';

@@ -1,7 +1,7 @@
 import { EVENT_STATUSES } from '@autocross/rules/event';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
-import { refuseInDemo } from '../demo/refuse-in-demo';
+import { refuseInDemo } from '../demo/demo-folder';
 import { BY_HANDLER, operatorEndpoints } from '../http/operator-endpoints';
 import { givenDetails } from '../sport/given-details';
 import { IMPORT_OUTCOMES, importFile } from '../import/import-file';

@@ -37,11 +37,15 @@ function notesOn(archive: Archive, report: StoredReport): string[] {
   if (isSoAlready(archive, report)) return ['This has been done since it was reported.'];
   const [driver, claimed] = [report.driverId, report.claimedId].map(id => archive.driver(id ?? 0));
   if (report.kind !== 'also-me') {
-    const claim = driver && driver === claimed
-      ? 'The reporter has claimed this profile, which anyone can do.'
-      : 'The reporter has not claimed this profile.';
+    const claim =
+      driver && driver === claimed
+        ? 'The reporter has claimed this profile, which anyone can do.'
+        : 'The reporter has not claimed this profile.';
     return report.kind === 'not-mine' && archive.entriesOf(driver!.id).length === 1
-      ? [claim, "It is the profile's only result, so it cannot be split off. Correct its name, or decline."]
+      ? [
+          claim,
+          "It is the profile's only result, so it cannot be split off. Correct its name, or decline.",
+        ]
       : [claim];
   }
   const [own, others] = [claimed, driver].map(

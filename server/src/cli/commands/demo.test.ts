@@ -34,6 +34,8 @@ test("the demo's link leads to a site whose results stay out of the demo, and ou
   expect((await operator.post('/operator/imports', {})).status).toBe(409);
 
   expect(await stop('SIGTERM')).toBe(0);
+  const file = join(import.meta.dirname, '../../../test/files/axr.json');
+  expect((await cli.run({ dataDir }, 'import', file)).stderr).toMatch(/only fictional/);
   rmSync(dataDir, { recursive: true });
   expect((await cli.run({ dataDir: ownDir }, 'events', 'list')).stdout).toContain('Round 1');
 });
