@@ -19,7 +19,7 @@ const linkHosts = server.startsWith('https://') ? [new URL(server).hostname] : [
 const config: ExpoConfig = {
   name: 'Autocross',
   slug: 'autocross-results-tracker',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'autocross',
   icon: './assets/images/icon.png',
   orientation: 'portrait',
