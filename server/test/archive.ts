@@ -1,4 +1,4 @@
-import { buildArchive } from '../src/archive/build-archive';
+import { buildArchive } from '../src/archive/assemble-archive';
 import { lineUpResults } from '../src/store/line-up-results';
 import { byDate, loadEvent } from '../src/store/loaded-event';
 import { RowIndexer } from '../src/store/row-index';

@@ -4,7 +4,7 @@ import { giveWay } from '../pacer';
 import { type Replay, replay } from '../ratings/replay';
 import type { ResultStore } from '../store/result-store';
 import type { Archive } from './archive';
-import { buildArchive } from './build-archive';
+import { buildArchive } from './assemble-archive';
 
 /** Derives what readers will want from a new archive, before any of them can see it. */
 export type Preparation = (archive: Archive) => Promise<unknown> | unknown;

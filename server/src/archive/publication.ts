@@ -5,10 +5,11 @@ import { archiveRevision } from '../db/schema/archive-revision';
 import { classSheets } from '../db/schema/class-sheets';
 import { events } from '../db/schema/events';
 import { unpublishedChanges } from '../db/schema/unpublished-changes';
-import { identifyDrivers } from '../identity/identify-drivers';
-import type { ResultStore } from '../store/result-store';
+import { identify } from '../identity/identify';
 import { readEvidence } from '../identity/read-evidence';
 import { storeIdentification } from '../identity/store-identification';
+import { readRulings } from '../identity/stored-rulings';
+import type { ResultStore } from '../store/result-store';
 
 const CHANGES_PER_PAGE = 500;
 
@@ -45,7 +46,8 @@ export async function identifyChanged(
 ): Promise<void> {
   if (!signatureIds.size) return;
   const evidence = { ...(await readEvidence(store)), onlyGrew: !outdatedEventIds.size };
-  await storeIdentification(store, await identifyDrivers(store.db, evidence, signatureIds));
+  const rulings = await readRulings(store.db);
+  await storeIdentification(store, await identify(evidence, rulings, signatureIds));
   await store.catchUp();
 }
 

@@ -1,9 +1,11 @@
 import type { Connection, Database } from '../db/database';
 import { vacuum } from '../db/vacuum';
 import type { Evidence } from '../identity/evidence';
-import { warmIdentity } from '../identity/identify-drivers';
+import { holdersOf } from '../identity/holders';
+import { nameIndexOf } from '../identity/name-index';
 import { readEvidence } from '../identity/read-evidence';
 import type { Log } from '../log';
+import { giveWay } from '../pacer';
 import type { ResultStore } from '../store/result-store';
 import { readRevision, recordChange } from '../store/revisions';
 import { type StoreAccess, storeAccess } from '../store/store-access';
@@ -37,9 +39,15 @@ export class Publisher {
   /** Loads the archive, and finishes whatever a crash left unpublished. */
   async open(): Promise<void> {
     await this.publish();
-    this.upkeep.add(() => this.withEvidence(warmIdentity));
+    // The first import after a start would otherwise wait for these indexes.
     this.upkeep.add(() =>
-      this.withStore(async store => (await store.catchUpSignatures()).indexValues()),
+      this.withStore(async store => {
+        const signatures = await store.catchUpSignatures();
+        await nameIndexOf(signatures.values);
+        await holdersOf(store.drivers);
+        await giveWay();
+        signatures.indexValues();
+      }),
     );
   }
 

@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import { seasonOf } from '@autocross/rules/event';
 import { z } from 'zod';
 import type { Archive } from '../archive/archive';
@@ -30,9 +31,6 @@ export interface Seasons {
   to?: number;
 }
 
-const sum = <T>(items: readonly T[], valueOf: (item: T) => number): number =>
-  items.reduce((total, item) => total + valueOf(item), 0);
-
 /** How well rating and pace foretold each event from earlier ones, by default in the last five seasons. */
 export async function backtest(archive: Archive, { from, to }: Seasons = {}): Promise<Backtest> {
   const seasonAt = ({ date }: ArchivedEvent): number => seasonOf(date);
@@ -51,8 +49,8 @@ export async function backtest(archive: Archive, { from, to }: Seasons = {}): Pr
     await giveWayIfDue();
   }
   const inClass = tested.map(archive.predictionsAt);
-  const pairs = sum(inClass, event => event.pairs);
-  const correct = sum(inClass, event => event.correct);
+  const pairs = sumOf(inClass, event => event.pairs);
+  const correct = sumOf(inClass, event => event.correct);
   return {
     since: tested[0] ? seasonAt(tested[0]) : null,
     until: tested[0] ? until : null,
@@ -67,7 +65,7 @@ export async function backtest(archive: Archive, { from, to }: Seasons = {}): Pr
 function onPax(counts: readonly PaxPairs[]): Backtest['onPax'] {
   return PAIRINGS.flatMap((pairing, at) => {
     const total = (field: 'pairs' | 'rating' | 'pace'): number =>
-      sum(counts, ({ pairings }) => pairings[at]![field]);
+      sumOf(counts, ({ pairings }) => pairings[at]![field]);
     const pairs = total('pairs');
     return pairs
       ? { pairing, pairs, rating: total('rating') / pairs, pace: total('pace') / pairs }
@@ -78,7 +76,7 @@ function onPax(counts: readonly PaxPairs[]): Backtest['onPax'] {
 function calibration(counts: readonly PaxPairs[]): Backtest['calibration'] {
   return TENTHS.flatMap((tenth, at) => {
     const total = (field: 'pairs' | 'chances' | 'wins'): number =>
-      sum(counts, ({ tenths }) => tenths[at]![field]);
+      sumOf(counts, ({ tenths }) => tenths[at]![field]);
     const pairs = total('pairs');
     return pairs
       ? { tenth, pairs, foretold: total('chances') / pairs, happened: total('wins') / pairs }

@@ -11,9 +11,9 @@ import {
   withGiven,
 } from '../sport/given-details';
 import { readEventSheets } from '../store/class-sheets';
-import { eventRecord, readEventRecord } from '../store/event-record';
+import { type EventRecord, eventRecord, readEventRecord } from '../store/event-record';
 import type { ResultStore } from '../store/result-store';
-import { dropEvent, type EventRecord } from '../store/store-event';
+import { dropEvent } from '../store/store-event';
 import { saveReprint } from './save-event';
 import { readEdits } from './stored-edits';
 

@@ -15,7 +15,8 @@ import {
 } from '../store/class-sheets';
 import type { ResultStore } from '../store/result-store';
 import { indexLookup } from '../store/season-index';
-import { type EventRecord, storeEvents } from '../store/store-event';
+import type { EventRecord } from '../store/event-record';
+import { storeEvents } from '../store/store-event';
 import { applyEdits } from './apply-edits';
 import { numberResults, withdrawnFrom } from './number-results';
 import { placeAgain } from './place-again';

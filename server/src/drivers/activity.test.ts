@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { archiveOf, archiveOfLoaded } from '../../test/archive';
 import { UNSETTLED_EVENTS } from '../archive/running-total';
-import { daysAfter } from '../demo/calendar';
+import { daysAfter } from '../sport/days-after';
 import { Chance } from '../demo/chance';
 import { careerOf } from './career';
 import { searchDrivers } from './search/search-drivers';

@@ -1,3 +1,4 @@
+import { sumOf } from '@autocross/rules/collections';
 import { z } from 'zod';
 import type { Archive, Entry } from '../archive/archive';
 import { entriesAt, ratingMoveOver } from '../drivers/rating-move';
@@ -28,7 +29,7 @@ export const ratingChangeSchema = z
   })
   .meta({ id: 'RatingChange' });
 
-const sum = (points: readonly number[]): number => points.reduce((a, b) => a + b, 0);
+const sum = (points: readonly number[]): number => sumOf(points, part => part);
 
 export function explainChange(
   archive: Archive,

@@ -3,9 +3,9 @@ import type { CheckedEvent } from '../sport/finding';
 import { LIMITS, refuseLargeFile } from '../sport/limits';
 import { type Answers, OpenQuestions } from '../sport/question';
 import { FileRefusal } from '../sport/refusal';
-import type { Job, Outcome } from './worker/read-file';
+import type { ReadingJob, ReadingOutcome } from './worker/read-file';
 
-type Read = (job: Job) => Promise<Outcome>;
+type Read = (job: ReadingJob) => Promise<ReadingOutcome>;
 
 let started: Promise<Read> | undefined;
 

@@ -1,3 +1,4 @@
+import { countOne, sumOf } from '@autocross/rules/collections';
 import { isNationalLevel } from '@autocross/rules/event';
 import { median } from '../sport/median';
 import type { LoadedEvent } from '../store/loaded-event';
@@ -150,7 +151,7 @@ export class EventPacer {
       if (events >= EVENTS_TO_SETTLE) marks[row] = paced.ESTABLISHED;
       if (host.number === NATIONAL && !drivers[at + NATIONAL_EVENTS])
         marks[row]! |= paced.FIRST_NATIONAL;
-      if (from !== host) host.arrivals.set(from.number, (host.arrivals.get(from.number) ?? 0) + 1);
+      if (from !== host) countOne(host.arrivals, from.number);
     } else {
       start.ofNewcomer(host.number === NATIONAL);
       marks[row] = paced.NEWCOMER;
@@ -217,7 +218,7 @@ function blankPaces(event: LoadedEvent, year: number, host: Club): paced.EventPa
 }
 
 function moveClubs(clubs: readonly LastingGroup[]): void {
-  const allSay = clubs.reduce((sum, club) => sum + sayOf(club), 0);
+  const allSay = sumOf(clubs, sayOf);
   for (const club of clubs) {
     const [{ offset }, say] = [club, sayOf(club)];
     offset.mean += club.effect;

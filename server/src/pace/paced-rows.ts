@@ -1,7 +1,7 @@
 import type { LoadedEvent } from '../store/loaded-event';
 
 /** With fewer PAX times, nothing tells a hard course from a slow driver. */
-export const LEAST_FIELD = 5;
+const LEAST_FIELD = 5;
 
 /** Beyond these shares of the middle PAX time lie missed gates, breakdowns and misprints. */
 const LEAST_SHARE = 0.75;

@@ -1,8 +1,13 @@
 import { and, eq, getTableColumns, not } from 'drizzle-orm';
 import createHttpError from 'http-errors';
-import type { EventRecord } from './store-event';
 import type { Database } from '../db/database';
 import { events } from '../db/schema/events';
+
+export type EventRow = typeof events.$inferSelect;
+export type EventRecord = Omit<
+  EventRow,
+  'lineup' | 'driverIds' | 'resultNumbers' | 'deleted' | 'revision'
+>;
 
 const { lineup, driverIds, resultNumbers, deleted, revision, ...recordColumns } =
   getTableColumns(events);

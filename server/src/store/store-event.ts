@@ -9,17 +9,12 @@ import { namesNobody, type Signature } from '../sport/driver';
 import type { ScoredClass } from '../sport/scored-event';
 import { packSheet, type SheetEntry } from './class-sheets';
 import { type ResultStore, NO_SIGNATURE } from './result-store';
+import type { EventRecord, EventRow } from './event-record';
 import { lineUpResults } from './line-up-results';
 import { type Lineup, packIds, packLineup } from './lineup';
 import type { LoadedEvent } from './loaded-event';
 import { giveWay } from '../pacer';
 import { type StoredChange, recordChange, recordChanges } from './revisions';
-
-export type EventRow = typeof events.$inferSelect;
-export type EventRecord = Omit<
-  EventRow,
-  'lineup' | 'driverIds' | 'resultNumbers' | 'deleted' | 'revision'
->;
 
 /** People who were in the last edition start as the drivers they were. */
 function carriedOver(lineup: Lineup, previous: LoadedEvent | undefined): Int32Array {

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { archiveOf } from '../../../test/archive';
 import { disagreementsIn } from '../../../test/careers-agree';
-import { daysAfter } from '../../demo/calendar';
+import { daysAfter } from '../../sport/days-after';
 import { Chance } from '../../demo/chance';
 
 it('keeps a career’s figures agreeing through second entries, two classes and odd places', async () => {

@@ -1,8 +1,8 @@
-import { addDays, lightFormat, parseISO } from 'date-fns';
 import { expect, it } from 'vitest';
 import { archiveOf, idOf } from '../../../test/archive';
 import { leaderboardsOn } from './leaderboards';
 import { rankingsOn } from './rankings';
+import { daysAfter } from '../../sport/days-after';
 
 const classes = {
   AS: [
@@ -39,10 +39,10 @@ it('shares a rank between equal ratings, in each list', async () => {
 it.each(['2024-02-28', '2024-02-29', '2026-02-28', '2026-03-01', '2025-12-31'])(
   'lapses on the very day it names, after a first event on %s',
   async first => {
-    const later = [10, 20].map(days => lightFormat(addDays(parseISO(first), days), 'yyyy-MM-dd'));
+    const later = [10, 20].map(days => daysAfter(first, days));
     const archive = await archiveOf(eventsOn(first, ...later));
     const lapsesOn = rankingsOn(archive, later[1]).standingOf(1).lapsesOn;
-    const eve = lightFormat(addDays(parseISO(lapsesOn), -1), 'yyyy-MM-dd');
+    const eve = daysAfter(lapsesOn, -1);
     expect(rankingsOn(archive, eve).rankOf(1)).toBe(1);
     expect(rankingsOn(archive, lapsesOn).standingOf(1)).toMatchObject({
       national: null,

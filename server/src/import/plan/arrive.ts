@@ -2,7 +2,7 @@ import { addDays, parseISO } from 'date-fns';
 import { checkGivenStatus, type GivenDetails } from '../../sport/given-details';
 import { printable } from '../../sport/printable';
 import type { Answers } from '../../sport/question';
-import type { EventRecord } from '../../store/store-event';
+import type { EventRecord } from '../../store/event-record';
 import { dateOfFile, eventDetails } from '../event-details';
 import { baseName, datesInFileName } from '../file-name';
 import type { Original } from '../originals';

@@ -1,15 +1,14 @@
 import { totalMs } from '@autocross/rules/run';
-import { addDays, formatISO, parseISO } from 'date-fns';
 import { and, between, eq, lte, or } from 'drizzle-orm';
 import createHttpError from 'http-errors';
 import { events } from '../../db/schema/events';
 import { giveWay } from '../../pacer';
 import { isWithin } from '../../sport/club';
+import { daysAfter } from '../../sport/days-after';
 import type { ParsedClass } from '../../sport/parsed-event';
 import { readPrinted } from '../../store/class-sheets';
-import { eventRecord, readEventRecord } from '../../store/event-record';
+import { type EventRecord, eventRecord, readEventRecord } from '../../store/event-record';
 import type { ResultStore } from '../../store/result-store';
-import type { EventRecord } from '../../store/store-event';
 import { originalsOf } from '../originals';
 import type { Arrival, Draft } from './draft';
 import { entriesOf } from './overlap';
@@ -110,9 +109,7 @@ export class Calendar {
 
   private async storedNear(title: Title): Promise<(EventRecord & { deleted: boolean })[]> {
     if (this.store.lastEventId === 0) return [];
-    const latestEnd = formatISO(addDays(parseISO(title.endDate), LONGEST_DAYS), {
-      representation: 'date',
-    });
+    const latestEnd = daysAfter(title.endDate, LONGEST_DAYS);
     return this.store.db
       .select({ ...eventRecord, deleted: events.deleted })
       .from(events)

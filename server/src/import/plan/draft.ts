@@ -2,7 +2,7 @@ import type { CheckedEvent } from '../../sport/finding';
 import type { GivenDetails } from '../../sport/given-details';
 import type { ParsedClass } from '../../sport/parsed-event';
 import type { Answers } from '../../sport/question';
-import type { EventRecord } from '../../store/store-event';
+import type { EventRecord } from '../../store/event-record';
 import { type Original, stands } from '../originals';
 import type { HeaderAnswer, Upload } from '../upload';
 import type { Title } from './titles';

@@ -1,6 +1,6 @@
 import { foldedWords } from '@autocross/rules/fold';
 import type { EventDetails } from '../../sport/event';
-import type { EventRecord } from '../../store/store-event';
+import type { EventRecord } from '../../store/event-record';
 import { nameInFileName } from '../file-name';
 
 /** An event's details, with what its file itself said. */

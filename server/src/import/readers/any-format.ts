@@ -2,10 +2,19 @@ import { fileTypeFromBuffer } from 'file-type';
 import type { ParsedEvent } from '../../sport/parsed-event';
 import type { Answers } from '../../sport/question';
 import { FileRefusal } from '../../sport/refusal';
+import { readAxr } from './axr/read-axr';
 import { decode } from './decode';
+import { isMjtimingData, readMjtimingData } from './mjtiming/read-data';
+import { isMjtimingText, readMjtimingText } from './mjtiming/read-report';
 import type { Reader } from './reader';
 import { readSheetPage, readSheetText, readSheetWorkbook } from './sheet/sources';
-import { TEXT_READERS } from './text-readers';
+
+/** The first to claim a text reads it. What none claims is tried as a plain table. */
+const TEXT_READERS: readonly Reader<string>[] = [
+  { claims: text => /^\s*(\{|\[\s*[[{\]])|"specVersion"\s*:/.test(text), read: readAxr },
+  { claims: isMjtimingText, read: readMjtimingText },
+  { claims: isMjtimingData, read: readMjtimingData },
+];
 
 const INSTEAD =
   'Import the results by class as the timing software wrote them, or copy them into the ' +

@@ -1,6 +1,5 @@
 import type { ParsedEvent } from '../../sport/parsed-event';
 import type { Answers } from '../../sport/question';
-import type { Page } from './page';
 
 /** One format. `Source` is a file's text, its loaded page or its opened PDF. */
 export interface Reader<Source> {
@@ -9,6 +8,3 @@ export interface Reader<Source> {
   /** Throws `FileRefusal`, or `OpenQuestions` where the operator can settle it. */
   read(source: Source, answers: Answers): ParsedEvent | Promise<ParsedEvent>;
 }
-
-export type TextReader = Reader<string>;
-export type PageReader = Reader<Page>;

@@ -11,10 +11,10 @@ const WARM_MS = 60_000;
  * takes too much time or memory. It runs as a process, since a thread that runs out of memory in
  * one large step takes the whole server with it.
  */
-export function limitedWorkers<Job extends object, Outcome>(
+export function limitedWorkers<ReadingJob extends object, ReadingOutcome>(
   script: string,
   { seconds, megabytes }: { seconds: number; megabytes: number },
-): (job: Job) => Promise<Outcome> {
+): (job: ReadingJob) => Promise<ReadingOutcome> {
   const idle = new Map<ChildProcess, NodeJS.Timeout>();
   const free = new Semaphore(WORKERS);
 
@@ -40,24 +40,29 @@ export function limitedWorkers<Job extends object, Outcome>(
     idle.set(worker, setTimeout(retire, WARM_MS).unref());
   }
 
-  async function run(job: Job): Promise<Outcome> {
+  async function run(job: ReadingJob): Promise<ReadingOutcome> {
     const worker = take();
     let timer: NodeJS.Timeout | undefined;
     try {
-      const reply = await new Promise<{ outcome: Outcome; error?: Error }>((resolve, reject) => {
-        const refuse = (limit: string): void =>
-          reject(new FileRefusal(`The file takes more than ${limit} to read.`));
-        timer = setTimeout(refuse, seconds * 1000, `${seconds} seconds`);
-        worker.removeAllListeners('message').removeAllListeners('exit').removeAllListeners('error');
-        worker.on('message', resolve).on('error', reject);
-        worker.on('exit', (code, signal) => {
-          // How Node ends when its heap is full, on Unix and on Windows.
-          if (signal === 'SIGABRT' || signal === 'SIGTRAP' || code === 134)
-            refuse(`${megabytes} MB of memory`);
-          else reject(new Error(`The reading worker ended with ${signal ?? code}.`));
-        });
-        worker.send(job);
-      });
+      const reply = await new Promise<{ outcome: ReadingOutcome; error?: Error }>(
+        (resolve, reject) => {
+          const refuse = (limit: string): void =>
+            reject(new FileRefusal(`The file takes more than ${limit} to read.`));
+          timer = setTimeout(refuse, seconds * 1000, `${seconds} seconds`);
+          worker
+            .removeAllListeners('message')
+            .removeAllListeners('exit')
+            .removeAllListeners('error');
+          worker.on('message', resolve).on('error', reject);
+          worker.on('exit', (code, signal) => {
+            // How Node ends when its heap is full, on Unix and on Windows.
+            if (signal === 'SIGABRT' || signal === 'SIGTRAP' || code === 134)
+              refuse(`${megabytes} MB of memory`);
+            else reject(new Error(`The reading worker ended with ${signal ?? code}.`));
+          });
+          worker.send(job);
+        },
+      );
       if (reply.error) throw reply.error;
       rest(worker);
       return reply.outcome;

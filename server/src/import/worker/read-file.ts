@@ -4,16 +4,16 @@ import { FileRefusal } from '../../sport/refusal';
 import { checkEvent } from '../check-event';
 import { readAnyFormat } from '../readers/any-format';
 
-export interface Job {
+export interface ReadingJob {
   bytes: Buffer;
   answers: Answers;
 }
 
 /** An error loses its class on the way out of the worker, so a refusal travels as data. */
-export type Outcome =
+export type ReadingOutcome =
   { event: CheckedEvent } | { questions: readonly Question[] } | { refusal: string };
 
-export async function readFile({ bytes, answers }: Job): Promise<Outcome> {
+export async function readFile({ bytes, answers }: ReadingJob): Promise<ReadingOutcome> {
   try {
     return { event: checkEvent(await readAnyFormat(bytes, answers), answers) };
   } catch (error) {

@@ -1,7 +1,7 @@
 // The entry point of the process that reads files.
-import { type Job, readFile } from './read-file';
+import { type ReadingJob, readFile } from './read-file';
 
-process.on('message', (job: Job) => {
+process.on('message', (job: ReadingJob) => {
   readFile(job).then(
     outcome => process.send!({ outcome }),
     (error: unknown) => process.send!({ error }),
