@@ -60,7 +60,24 @@ test('a ranking scrolled across a change is of one moment', async ({ page, site 
   }
   const { items } = await site.call('GET', '/rankings?limit=100');
   expect(items.slice(0, 50)).toContainEqual(expect.objectContaining({ name: field.at(-1) }));
+  // The new second page comes, and the new first page is held back.
+  let [isHeld, release] = [false, () => {}];
+  const released = new Promise<void>(resolve => (release = resolve));
+  await page.route(/\/api\/rankings$/, async route => {
+    isHeld = true;
+    await released;
+    await route.continue();
+  });
   await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(isHeld).toBe(true);
+  }).toPass({ intervals: [100] });
+  await page.mouse.wheel(0, 5000);
+  await expect(ranked(page, field[48]!)).toBeInViewport();
+  await expect(ranked(page, items.at(-1).name)).toHaveCount(0);
+
+  release();
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
     await expect(ranked(page, items.at(-1).name)).toBeInViewport({ timeout: 300 });

@@ -38,6 +38,13 @@ test.describe('a shared link', () => {
     await expect(page).toHaveTitle(/^Ann <\/script><b>Lee · Autocross$/i);
     await expect(page.locator('b')).toHaveCount(0);
     await expect(meta('description')).toHaveAttribute('content', /^Ranked 1st of \d · Rating 15/);
+    await expect(meta('description')).toHaveAttribute('content', /Rating \d+ \(provisional\)/);
+    for (const width of [320, 640]) {
+      await page.setViewportSize({ width, height: 844 });
+      const line = (await shown.locator('[role=slider] path').first().boundingBox())!;
+      expect(width - line.x - line.width).toBeGreaterThan(29);
+      expect(width - line.x - line.width).toBeLessThan(50);
+    }
     const card = await fetch((await meta('image').getAttribute('content'))!);
     const png = Buffer.from(await card.arrayBuffer());
     expect([`${png.subarray(1, 4)}`, png.readUInt32BE(16)]).toEqual(['PNG', 1200]);

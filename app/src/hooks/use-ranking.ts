@@ -4,6 +4,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { api, client } from '~/lib/api/client';
 import { MEASURES, type RankedDriver, type RankingFilter } from '~/lib/api/drivers';
 import type { paths } from '~/lib/api/schema';
@@ -11,10 +12,12 @@ import type { paths } from '~/lib/api/schema';
 /** A refresh asks again for every page that was scrolled through, so it should be rare. */
 const FRESH_MS = 5 * 60_000;
 
-type Page = paths['/rankings']['get']['responses'][200]['content']['application/json'];
+type Page = paths['/rankings']['get']['responses'][200]['content']['application/json'] & { receivedAt?: number };
 
 export interface Ranking extends Pick<Page, 'total' | 'by' | 'scale' | 'leftOut'> {
   drivers: RankedDriver[];
+  /** A page of a later revision has come, and all are being asked for again. */
+  isOutdated: boolean;
 }
 
 /** The filter among a route's params, with every part named so that it replaces the last whole. */
@@ -40,11 +43,13 @@ interface Start {
   offset?: number;
 }
 
-/** An import between two pages can move a driver from one to the other. */
+/** A change between two pages can move a driver from one to the other, so later pages wait. */
 function joinPages({ pages }: InfiniteData<Page, Start>): Ranking {
-  const byId = new Map(pages.flatMap(page => page.items).map(driver => [driver.id, driver]));
-  const { total, by, scale, leftOut } = pages[pages.length - 1]!;
-  return { drivers: [...byId.values()], total, by, scale, leftOut };
+  const earliest = pages.reduce((a, b) => ((b.receivedAt ?? 0) < (a.receivedAt ?? 0) ? b : a));
+  const { total, by, scale, leftOut, revision } = earliest;
+  const joined = pages.filter(page => page.revision === revision);
+  const drivers = joined.flatMap(page => page.items);
+  return { drivers, total, by, scale, leftOut, isOutdated: joined.length < pages.length };
 }
 
 /** Starts at the top, or at the page that holds `driverId`, and pages both ways. */
@@ -53,11 +58,12 @@ export function useRanking(
   driverId?: string,
 ): UseInfiniteQueryResult<Ranking> {
   const filter = queryOf(chosen);
-  return useInfiniteQuery({
+  const ranking = useInfiniteQuery({
     queryKey: ['get', '/rankings', { ...filter, driverId }],
-    queryFn: async ({ pageParam, signal }) => {
+    queryFn: async ({ pageParam, signal }): Promise<Page> => {
       const query = { ...filter, ...pageParam };
-      return (await client.GET('/rankings', { params: { query }, signal })).data!;
+      const { data } = await client.GET('/rankings', { params: { query }, signal });
+      return { ...data!, receivedAt: Date.now() };
     },
     initialPageParam: { driver: driverId } as Start,
     getNextPageParam: ({ nextOffset: offset }) => (offset === null ? null : { offset }),
@@ -65,6 +71,13 @@ export function useRanking(
     select: joinPages,
     staleTime: FRESH_MS,
   });
+
+  const outdatedAt = ranking.data?.isOutdated && ranking.dataUpdatedAt;
+  const { refetch } = ranking;
+  useEffect(() => {
+    if (outdatedAt) void refetch();
+  }, [outdatedAt, refetch]);
+  return ranking;
 }
 
 export type RankingChoices = Record<

@@ -1,4 +1,5 @@
 import { findDrivers } from '@autocross/rules/search/find-drivers';
+import { lookAlikes } from '@autocross/rules/search/look-alikes';
 import { NameGrid } from '@autocross/rules/search/name-grid';
 import { Roster } from '@autocross/rules/search/roster';
 import type { QueryClient } from '@tanstack/react-query';
@@ -8,9 +9,13 @@ const MOST_RESULTS = 50;
 /** Deep enough for the rows of a paged list: data, pages, a page, items, a row. */
 const DEPTH = 5;
 
+export interface SeenDriver extends FoundDriver {
+  showsId?: boolean;
+}
+
 export interface SeenDrivers {
   count: number;
-  search(query: string): { items: FoundDriver[]; more: boolean };
+  search(query: string): { items: SeenDriver[]; more: boolean };
 }
 
 function byStanding(a: DriverSummary, b: DriverSummary): number {
@@ -39,7 +44,10 @@ export function seenDrivers(cache: QueryClient, recent: readonly DriverSummary[]
     count: drivers.length,
     search(query) {
       const { found, more } = findDrivers(grid, query, MOST_RESULTS);
-      return { items: found.map(({ driver, match }) => ({ ...drivers[driver]!, match })), more };
+      const items: SeenDriver[] = found.map(({ driver, match }) => ({ ...drivers[driver]!, match }));
+      // The server would add their last events, which this phone may not have.
+      for (const twin of lookAlikes(items)) twin.showsId = true;
+      return { items, more };
     },
   };
 }

@@ -7,7 +7,7 @@ import { Router } from '~/lib/nav/router';
 import { queryClient } from '~/lib/query/query-client';
 import { Shell } from '~/shell';
 
-const PHONE = { width: 390, height: 844, scale: 1, fontScale: 1 };
+export const PHONE = { width: 390, height: 844, scale: 1, fontScale: 1 };
 const METRICS = {
   frame: { x: 0, y: 0, ...PHONE },
   insets: { top: 0, right: 0, bottom: 0, left: 0 },

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import type { DriverSummary } from '~/lib/api/drivers';
-import { formatCount, formatRating, formatSeasons, formatSigned, joinFacts } from '~/lib/format';
+import { formatCount, formatRating, formatSeasons, joinFacts } from '~/lib/format';
 import { i18n } from '~/lib/i18n';
+import { formatPace } from '~/lib/pace-text';
 import { LIGHT } from './page-css';
 
 const { t } = i18n;
@@ -21,8 +22,8 @@ export function DriverCard(props: { driver: DriverSummary; label: string | false
   const facts = joinFacts([region, usualClass, formatSeasons(firstSeason, lastSeason)]);
   const figures = [
     ['rank', rank === null ? '–' : formatCount(rank)],
-    ['rating', formatRating(props.driver.rating)],
-    ['pace', pace ? `${formatSigned(pace.percent, 1)}%` : '–'],
+    ['rating', formatRating(props.driver.rating), props.driver.ratingProvisional],
+    ['pace', pace ? formatPace(pace.percent) : '–', pace?.provisional],
     ['trophies', formatCount(props.driver.trophies)],
   ] as const;
 
@@ -48,7 +49,7 @@ export function DriverCard(props: { driver: DriverSummary; label: string | false
         stroke={LIGHT.hairline}
         strokeWidth={2}
       />
-      {figures.map(([figure, value], at) => (
+      {figures.map(([figure, value, isProvisional], at) => (
         <g
           key={figure}
           textAnchor="middle"
@@ -60,6 +61,11 @@ export function DriverCard(props: { driver: DriverSummary; label: string | false
           <text y={460} fontSize={68} fontWeight={600} fill={LIGHT.accent}>
             {value}
           </text>
+          {isProvisional && (
+            <text y={498} fontSize={24} fill={LIGHT.quiet}>
+              {t('pace.provisional')}
+            </text>
+          )}
         </g>
       ))}
       <text x={MARGIN} y={586} fontSize={30} fill={LIGHT.quiet}>

@@ -1,6 +1,7 @@
 // What the server runs, in a thread of its own, to draw a page before the app has loaded.
 import './no-browser';
 import { renderToStaticMarkup } from 'react-dom/server';
+import { http } from '~/lib/api/transport';
 import { DRAWN_PAGE_ID, REPLIES_ID } from '~/lib/drawn-page-ids';
 import { queryClient } from '~/lib/query/query-client';
 import { DriverCard } from './driver-card';
@@ -8,6 +9,9 @@ import { drawScreen } from './draw-screen';
 import { LinkTags, previewAt } from './link-preview';
 import { PAGE_CSS } from './page-css';
 import { demoLabel, driverWithId } from './replies';
+
+// The server may close an idle connection just as it is taken up again.
+http.defaults.headers.common.Connection = 'close';
 
 interface Address {
   /** With its query. */

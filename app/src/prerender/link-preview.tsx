@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import type { DriverSummary } from '~/lib/api/drivers';
 import { entrantsText, whenAndWhere } from '~/lib/event-text';
-import { formatCount, formatOrdinal, formatRating, formatSigned, joinFacts } from '~/lib/format';
+import { formatCount, formatOrdinal, formatRating, joinFacts } from '~/lib/format';
 import { i18n } from '~/lib/i18n';
+import { formatPace } from '~/lib/pace-text';
 import { CARD } from './driver-card';
 import { demoLabel, driverWithId, eventWithId } from './replies';
 
@@ -16,14 +17,17 @@ interface Preview {
   cardPath?: string;
 }
 
+const marked = (figure: string, isProvisional: boolean): string =>
+  isProvisional ? t('linkPreview.provisional', { figure }) : figure;
+
 function driverFacts(driver: DriverSummary): string {
   const { rank, rankedCount, rating, pace, classWins: wins, events, trophies } = driver;
   return joinFacts([
     rank === null
       ? t('common.unranked')
       : t('linkPreview.rank', { rank: formatOrdinal(rank), of: formatCount(rankedCount) }),
-    t('linkPreview.rating', { rating: formatRating(rating) }),
-    pace && t('linkPreview.pace', { pace: `${formatSigned(pace.percent, 1)}%` }),
+    marked(t('linkPreview.rating', { rating: formatRating(rating) }), !!driver.ratingProvisional),
+    pace && marked(t('linkPreview.pace', { pace: formatPace(pace.percent) }), pace.provisional),
     events > 0 && t('linkPreview.record', { wins, events }),
     t('linkPreview.trophies', { count: trophies }),
     driver.region,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { publicRevision } from '../archive/public-revision';
 import { archiveEndpoints } from '../http/endpoints';
 import { rulingsStamp } from '../rulings/rulings-stamp';
 
@@ -12,7 +13,7 @@ export const getRevision = archiveEndpoints.build({
       .describe('Changes when a driver is hidden, renamed, merged or split. Null during a write.'),
   }),
   handler: async ({ ctx: { archive, today, services } }) => ({
-    revision: `${archive.revision}.${today}`,
+    revision: publicRevision(archive, today),
     rulings: await rulingsStamp(services.db, archive),
   }),
 });

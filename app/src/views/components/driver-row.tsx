@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DriverSummary, FoundDriver } from '~/lib/api/drivers';
 import { formatRating, formatSeasons, joinFacts } from '~/lib/format';
+import type { SeenDriver } from '~/lib/seen-drivers';
 import { space } from '~/lib/theme';
 import { useUser } from '~/store/session';
 import { Marked } from './marked';
@@ -15,7 +16,7 @@ type Match = FoundDriver['match'];
 
 interface Props extends PressHandlers {
   /** With a `match`, the row shows why a search found it. */
-  driver: DriverSummary & Partial<Pick<FoundDriver, 'match' | 'lastEvent'>>;
+  driver: DriverSummary & Partial<Pick<SeenDriver, 'match' | 'lastEvent' | 'showsId'>>;
   /** In place of the rating. */
   right?: ReactNode;
 }
@@ -31,6 +32,7 @@ export function DriverRow({ driver, right, ...press }: Props): ReactElement {
   const career = joinFacts([
     t('drivers.events', { count: driver.events }),
     formatSeasons(driver.firstSeason, driver.lastSeason),
+    driver.showsId && `#${driver.id}`,
   ]);
   const narrowedBy = marks.filter(mark => holds(details.join(' '), mark));
   const unexplained = narrowedBy.filter(mark => !holds(`${drives} ${driver.region}`, mark));

@@ -1,6 +1,7 @@
 import { countOne } from '@autocross/rules/collections';
 import { z } from 'zod';
 import type { Archive } from '../../archive/archive';
+import { publicRevision } from '../../archive/public-revision';
 import { publicScale, scaleOrNull } from '../pace-scale';
 import { driverSummary, driverSummarySchema } from '../summary';
 import type { Club } from './clubs';
@@ -20,6 +21,7 @@ export const rankingPageSchema = z.object({
   offset: z.int(),
   previousOffset: z.int().nullable(),
   nextOffset: z.int().nullable(),
+  revision: z.string().describe('Pages make one list only if they have the same.'),
 });
 
 export interface RankingRequest extends BoardFilter {
@@ -51,6 +53,7 @@ export function rankingPage(
     offset,
     previousOffset: offset > 0 ? Math.max(0, offset - limit) : null,
     nextOffset: offset + limit < drivers.length ? offset + limit : null,
+    revision: publicRevision(archive, today),
   };
 }
 

@@ -1,5 +1,5 @@
-import { groupBy } from '@autocross/rules/group-by';
 import { findDrivers } from '@autocross/rules/search/find-drivers';
+import { lookAlikes } from '@autocross/rules/search/look-alikes';
 import { NameGrid } from '@autocross/rules/search/name-grid';
 import { z } from 'zod';
 import type { Archive } from '../../archive/archive';
@@ -49,24 +49,9 @@ function gridOn(archive: Archive, today: string): NameGrid {
 
 /** Adds the last event to rows that would look alike, and the driver's ID where that is alike too. */
 function tellApart(archive: Archive, items: FoundDriver[]): void {
-  const alike = (rows: FoundDriver[], keyOf: (row: FoundDriver) => string): FoundDriver[] =>
-    [...groupBy(rows, keyOf).values()].filter(group => group.length > 1).flat();
-  const factsOf = (row: FoundDriver): string =>
-    [
-      row.name,
-      row.region,
-      row.usualClass,
-      row.events,
-      row.firstSeason,
-      row.lastSeason,
-      row.lastEvent,
-    ].join();
-  const twins = alike(
-    alike(items, row => row.name),
-    factsOf,
-  );
+  const twins = lookAlikes(items);
   for (const row of twins) row.lastEvent = archive.entriesOf(Number(row.id)).at(-1)!.event.name;
-  for (const row of alike(twins, factsOf)) row.lastEvent += ` (#${row.id})`;
+  for (const row of lookAlikes(twins)) row.lastEvent += ` (#${row.id})`;
 }
 
 /** Better matches first, then by standing. */

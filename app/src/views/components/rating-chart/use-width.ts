@@ -3,7 +3,7 @@ import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { COLUMN_WIDTH, space } from '~/lib/theme';
 
 /** A padded card's margin, border and padding, on both sides. */
-const AROUND = 2 * (space.md + 1 + space.lg);
+export const AROUND = 2 * (space.md + 1 + space.lg);
 
 /** A view's width. Until it is laid out it is taken to fill a card, which saves drawing it twice. */
 export function useWidth(): [number, (event: LayoutChangeEvent) => void] {

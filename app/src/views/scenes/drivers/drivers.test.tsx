@@ -30,6 +30,7 @@ const page = {
   by: 'rating',
   scale: null,
   leftOut: 0,
+  revision: '1',
 } as const;
 
 const type = async (text: string) =>
@@ -89,6 +90,16 @@ it('searches the drivers it has seen when there is no signal', async () => {
   await type('hael wil');
   expect(await screen.findByText(/Searching the one driver/)).toBeTruthy();
   expect(await screen.findByText('DS · Honda Civic')).toBeTruthy();
+});
+
+it('tells namesakes apart when there is no signal', async () => {
+  const items = ['7', '8'].map(id => ({ ...hale, id, place: 12 }));
+  serve({ 'GET /drivers': NO_ANSWER, 'GET /rankings': { ...page, items } });
+  await renderApp('/drivers');
+  await screen.findAllByText('William Hale');
+  await type('hale');
+  expect(await screen.findByText('31 events · 2019–2026 · #7')).toBeTruthy();
+  expect(screen.getByText('31 events · 2019–2026 · #8')).toBeTruthy();
 });
 
 it('opens the ranking at the signed-in driver', async () => {
