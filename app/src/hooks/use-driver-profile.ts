@@ -3,6 +3,8 @@ import { api } from '~/lib/api/client';
 import type { Comparison, Profile } from '~/lib/api/profiles';
 import { queryClient } from '~/lib/query/query-client';
 
+const UNOPENED_MS = 10_000;
+
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the generated types give it
 const profileQuery = (id: string) =>
   api.queryOptions('get', '/drivers/{id}', { params: { path: { id } } });
@@ -17,8 +19,9 @@ export function useDriverProfile(id: string | null | undefined): UseQueryResult<
   );
 }
 
+/** A row that was only touched in passing must not take an opened profile's place offline. */
 export function prefetchProfile(id: string): void {
-  void queryClient.prefetchQuery(profileQuery(id));
+  void queryClient.prefetchQuery({ ...profileQuery(id), gcTime: UNOPENED_MS });
 }
 
 export function fetchProfile(id: string): Promise<Profile> {

@@ -1,10 +1,16 @@
 import { type ReactNode, startTransition, useEffect, useState } from 'react';
 import { afterPaint } from '~/lib/after-paint';
 
-/** False until the first render has reached the screen, so that slow parts can wait for it. */
-export function usePainted(): boolean {
+/**
+ * False until the first render has reached the screen, so that slow parts can wait for it. They
+ * are then rendered in slices, unless the reader is waiting for them.
+ */
+export function usePainted({ isAwaited = false } = {}): boolean {
   const [isPainted, setPainted] = useState(false);
-  useEffect(() => afterPaint(() => startTransition(() => setPainted(true))), []);
+  useEffect(() => {
+    const show = (): void => setPainted(true);
+    return afterPaint(isAwaited ? show : () => startTransition(show));
+  }, [isAwaited]);
   return isPainted;
 }
 

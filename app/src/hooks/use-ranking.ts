@@ -12,7 +12,9 @@ import type { paths } from '~/lib/api/schema';
 /** A refresh asks again for every page that was scrolled through, so it should be rare. */
 const FRESH_MS = 5 * 60_000;
 
-type Page = paths['/rankings']['get']['responses'][200]['content']['application/json'] & { receivedAt?: number };
+type Page = paths['/rankings']['get']['responses'][200]['content']['application/json'] & {
+  receivedAt?: number;
+};
 
 export interface Ranking extends Pick<Page, 'total' | 'by' | 'scale' | 'leftOut'> {
   drivers: RankedDriver[];

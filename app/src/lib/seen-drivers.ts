@@ -44,7 +44,10 @@ export function seenDrivers(cache: QueryClient, recent: readonly DriverSummary[]
     count: drivers.length,
     search(query) {
       const { found, more } = findDrivers(grid, query, MOST_RESULTS);
-      const items: SeenDriver[] = found.map(({ driver, match }) => ({ ...drivers[driver]!, match }));
+      const items: SeenDriver[] = found.map(({ driver, match }) => ({
+        ...drivers[driver]!,
+        match,
+      }));
       // The server would add their last events, which this phone may not have.
       for (const twin of lookAlikes(items)) twin.showsId = true;
       return { items, more };

@@ -17,7 +17,9 @@ function alike<Item>(rows: readonly Item[], keyOf: (row: Item) => string): Item[
 /** The namesakes in a list of drivers whose rows say nothing to tell them apart. */
 export function lookAlikes<Found extends Row>(rows: readonly Found[]): Found[] {
   const namesakes = alike(rows, row => row.name);
-  return alike(namesakes, ({ name, region, usualClass, events, firstSeason, lastSeason, lastEvent }) =>
-    [name, region, usualClass, events, firstSeason, lastSeason, lastEvent].join(),
+  return alike(
+    namesakes,
+    ({ name, region, usualClass, events, firstSeason, lastSeason, lastEvent }) =>
+      [name, region, usualClass, events, firstSeason, lastSeason, lastEvent].join(),
   );
 }

@@ -8,6 +8,7 @@ import { type Colors, fonts, space } from '~/lib/theme';
 import { CrashGuard } from '~/views/components/crash-guard';
 import { DemoLabel } from '~/views/components/demo-label';
 import { RefreshButton } from '~/views/components/refresh-button';
+import { Rehearsal } from '~/views/scenes/driver-profile/rehearsal';
 import { FrozenWhenCovered } from './frozen-when-covered';
 import type { StackName } from './routes';
 
@@ -56,6 +57,7 @@ export function screenLayout(screen: {
   return (
     <FrozenWhenCovered>
       <CheckOnFocus />
+      <Rehearsal />
       <View style={{ flex: 1 }}>
         <CrashGuard>{screen.children}</CrashGuard>
       </View>

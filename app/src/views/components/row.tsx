@@ -77,6 +77,8 @@ export function Row(props: RowProps): ReactElement {
       testID={testID}
       onPress={() => onPress()}
       onPressIn={props.onPressIn}
+      // A browser's press begins only once the finger has rested.
+      onPointerDown={props.onPressIn}
       style={({ pressed }) => [styles.row, look, pressed && { backgroundColor: colors.pressed }]}
     >
       {content}

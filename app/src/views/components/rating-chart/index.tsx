@@ -83,7 +83,12 @@ export function HistoryChart({ measure, lines, bestId, onOpen }: Props): ReactEl
         label={label}
         spokenValue={`${point.eventName}, ${formatDate(point.date)}, ${CHARTED[measure].format(point.dot ?? point.value)}`}
       >
-        <Svg width={width} height={height} viewBox={`0 0 ${width} ${height}`} preserveAspectRatio="none">
+        <Svg
+          width={width}
+          height={height}
+          viewBox={`0 0 ${width} ${height}`}
+          preserveAspectRatio="none"
+        >
           {width > 0 && (
             <>
               <Line x1={x} x2={x} y1={y} y2={frame.bottom} stroke={colors.outline} />

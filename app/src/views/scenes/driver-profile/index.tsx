@@ -37,7 +37,7 @@ export function DriverProfileScreen({
   const driver = isGone ? undefined : (profile ?? tapped);
 
   // The header goes on screen first, the section a frame later, and the rest after that.
-  const isPainted = usePainted();
+  const isPainted = usePainted({ isAwaited: true });
 
   useEffect(() => {
     if (!profile || !isPainted) return;

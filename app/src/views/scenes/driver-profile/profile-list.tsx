@@ -19,6 +19,7 @@ interface Props {
   onNameHidden: (isHidden: boolean) => void;
 }
 
+const NO_ITEMS: Item[] = [];
 const renderItem = ({ item }: { item: Item }): ReactElement => item.element;
 const keyOf = (item: Item): string => item.key;
 const kindOf = (item: Item): string => (item.kind === 'block' ? item.key : item.kind);
@@ -42,11 +43,14 @@ export function ProfileList(props: Props): ReactElement {
     [items],
   );
 
+  // A section of one block has nothing to recycle, and is drawn sooner if it is not measured.
+  const whole = items.length === 1 ? items[0]!.element : undefined;
+
   return (
     <List
       ref={list}
       testID="profile"
-      data={items}
+      data={whole ? NO_ITEMS : items}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={kindOf}
@@ -57,7 +61,7 @@ export function ProfileList(props: Props): ReactElement {
         scrolled.current.offset = contentOffset.y;
         onNameHidden(contentOffset.y > NAME_HEIGHT);
       }}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={whole ?? empty}
       ListHeaderComponent={
         <>
           <View onLayout={event => (scrolled.current.tabsAt = event.nativeEvent.layout.height)}>
