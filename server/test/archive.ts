@@ -1,4 +1,4 @@
-import { buildArchive } from '../src/archive/assemble-archive';
+import { assembleArchive } from '../src/archive/assemble-archive';
 import { lineUpResults } from '../src/store/line-up-results';
 import { byDate, loadEvent } from '../src/store/loaded-event';
 import { RowIndexer } from '../src/store/row-index';
@@ -76,7 +76,7 @@ export async function archiveOfLoaded(loaded, drivers, labels) {
   const driverRows = await new RowIndexer(event => event.driverIds).index(loaded, drivers.length);
   const rated = await replay(loaded, drivers.length);
   const paces = new Paces(await replayPace(loaded, drivers.length, labels));
-  return buildArchive({ revision: 1, events: loaded, drivers, labels, driverRows, rated, paces });
+  return assembleArchive({ revision: 1, events: loaded, drivers, labels, driverRows, rated, paces });
 }
 
 export function idOf(archive, name) {

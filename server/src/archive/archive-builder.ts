@@ -4,7 +4,7 @@ import { giveWay } from '../pacer';
 import { type Replay, replay } from '../ratings/replay';
 import type { ResultStore } from '../store/result-store';
 import type { Archive } from './archive';
-import { buildArchive } from './assemble-archive';
+import { assembleArchive } from './assemble-archive';
 
 /** Derives what readers will want from a new archive, before any of them can see it. */
 export type Preparation = (archive: Archive) => Promise<unknown> | unknown;
@@ -24,7 +24,7 @@ export class ArchiveBuilder {
     const labels = store.labels.values;
     const paced = await replayPace(events, drivers.length, labels, this.paces?.replay);
     const paces = (this.paces = this.paces?.replay === paced ? this.paces : new Paces(paced));
-    const archive = buildArchive({
+    const archive = assembleArchive({
       revision,
       events,
       drivers,

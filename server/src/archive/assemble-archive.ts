@@ -33,7 +33,7 @@ function runTallyOf(lineup: Lineup, row: number): RunTally | null {
   };
 }
 
-export function buildArchive(source: ArchiveSource): Archive {
+export function assembleArchive(source: ArchiveSource): Archive {
   const { revision, events, labels, driverRows, rated } = source;
   const drivers = source.drivers.slice();
   const indexById = new Int32Array(events.reduce((last, { id }) => Math.max(last, id), 0) + 1).fill(
