@@ -27,3 +27,8 @@ export function foldedWords(text: string): string[] {
       .match(/[\p{L}\p{N}]+/gu) ?? []
   );
 }
+
+/** Whether each of the `starts` begins one of the `words`. Both are folded. */
+export function beginsWords(starts: readonly string[], words: readonly string[]): boolean {
+  return starts.every(start => words.some(word => word.startsWith(start)));
+}

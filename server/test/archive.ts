@@ -76,7 +76,15 @@ export async function archiveOfLoaded(loaded, drivers, labels) {
   const driverRows = await new RowIndexer(event => event.driverIds).index(loaded, drivers.length);
   const rated = await replay(loaded, drivers.length);
   const paces = new Paces(await replayPace(loaded, drivers.length, labels));
-  return assembleArchive({ revision: 1, events: loaded, drivers, labels, driverRows, rated, paces });
+  return assembleArchive({
+    revision: 1,
+    events: loaded,
+    drivers,
+    labels,
+    driverRows,
+    rated,
+    paces,
+  });
 }
 
 export function idOf(archive, name) {

@@ -16,7 +16,7 @@ import { forgetTools, ownersOfTools, putToolsAway } from './tools';
 const useSignOuts = deviceStore<{ tokens: string[] }>('sign-outs', { tokens: [] });
 
 /**
- * Leaves nothing of a user's in the next one's sight. What exists only on this device is filed
+ * Leaves nothing of one user's for the next to see. What exists only on this device is filed
  * under its owner, until they return or their account is deleted.
  */
 async function leaveDevice({ user, token, cause }: Departure): Promise<void> {

@@ -25,7 +25,7 @@ export interface Departure {
   cause: 'signed out' | 'expired' | 'deleted';
 }
 
-/** Every way of leaving this device is told here, just before the session ends. */
+/** Announces every way of leaving this device, just before the session ends. */
 export const departures = createStore<Departure | null>(() => null);
 
 /** The signed-in user, or null for a guest. Right offline too. */

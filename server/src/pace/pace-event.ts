@@ -1,3 +1,4 @@
+import { DRIVES_TO_SETTLE } from '@autocross/rules/pace';
 import { countOne, sumOf } from '@autocross/rules/collections';
 import { isNationalLevel } from '@autocross/rules/event';
 import { median } from '../sport/median';
@@ -21,7 +22,7 @@ import {
   YEAR,
   yearOf,
 } from './knowledge';
-import { EVENTS_TO_SETTLE, TUNING } from './tuning';
+import { TUNING } from './tuning';
 
 /** In a smaller class, the winner may have had nobody to beat. */
 const LEAST_CONTESTED_CLASS = 5;
@@ -148,7 +149,7 @@ export class EventPacer {
       if (lastClass !== carClass || from !== host)
         start.ofDriver(this.knowledge, driverId).advance(events, years, false);
       if (lastClass !== carClass) start.form += TUNING.form.newClassCost;
-      if (events >= EVENTS_TO_SETTLE) marks[row] = paced.ESTABLISHED;
+      if (events >= DRIVES_TO_SETTLE) marks[row] = paced.ESTABLISHED;
       if (host.number === NATIONAL && !drivers[at + NATIONAL_EVENTS])
         marks[row]! |= paced.FIRST_NATIONAL;
       if (from !== host) countOne(host.arrivals, from.number);

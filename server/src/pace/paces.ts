@@ -1,3 +1,4 @@
+import { DRIVES_TO_SETTLE } from '@autocross/rules/pace';
 import type { ArchivedEvent } from '../sport/event';
 import type { Outlook } from './chance';
 import * as paced from './event-paces';
@@ -15,7 +16,7 @@ import {
 } from './knowledge';
 import type { PaceReplay } from './replay';
 import { hindsight, type Scale, type Scales, scalesOf } from './scales';
-import { EVENTS_TO_SETTLE, WIDEST_SETTLED } from './tuning';
+import { WIDEST_SETTLED } from './tuning';
 
 export interface Pace {
   percent: number;
@@ -77,7 +78,7 @@ export class Paces {
     const club = this.replay.knowledge.clubs[this.read(driverId, CLUB)]!;
     const clubVariance = scale.shared ? club.variance : 0;
     const plusMinus = percentOf(Math.sqrt(this.foretell(driverId, today).variance + clubVariance));
-    const provisional = events < EVENTS_TO_SETTLE || plusMinus > WIDEST_SETTLED;
+    const provisional = events < DRIVES_TO_SETTLE || plusMinus > WIDEST_SETTLED;
     return { percent: percentOf(this.latest(driverId, scale)), plusMinus, provisional };
   }
 

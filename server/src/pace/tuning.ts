@@ -22,6 +22,5 @@ export const TUNING = {
   class: { variance: 1, perYear: 0.025 },
 } as const;
 
-/** A pace is provisional on fewer drives than this, or with a wider uncertainty than this. */
-export const EVENTS_TO_SETTLE = 3;
+/** A pace with a wider uncertainty is provisional. */
 export const WIDEST_SETTLED = 3;

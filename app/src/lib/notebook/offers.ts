@@ -34,7 +34,7 @@ function isGone(entries: Entries, entry: Entry): boolean {
   return entry.record.deleted || (eventOf(entries, entry)?.record.deleted ?? true);
 }
 
-/** Until the server has judged an entry, and any deletion of its event, nothing has lost. */
+/** Nothing has lost until the server has judged the entry, and any deletion of its event. */
 export function isJudged(entries: Entries, entry: Entry): boolean {
   const event = eventOf(entries, entry);
   return !entry.pendingSync && !(event?.pendingSync && event.record.deleted);

@@ -150,7 +150,7 @@ export function receiveRestoredCopy(entries: Entries, records: readonly Notebook
     const isLost = !entry.pendingSync && !onServer.has(canonical(entry.record));
     if (isLost && !entry.record.deleted) again.set(id, { ...entry, pendingSync: true });
   }
-  // The backup's version of a record is an old one, which this phone has seen replaced.
+  // The restored server has an old version of the record, which this phone has seen replaced.
   const news = records.filter(record => {
     const held = entries.get(record.id);
     const known = held?.pendingSync ? held.base : held?.record;

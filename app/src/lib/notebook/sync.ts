@@ -17,7 +17,7 @@ export interface NotebookServer {
 }
 
 const BEHIND = 412;
-/** Invalid, no room, and too large. Any other status says nothing against the records. */
+/** The statuses for invalid, no room and too large. No other is the records' fault. */
 const REFUSALS = [400, 409, 413, 422];
 
 function statusOf(error: unknown): number {

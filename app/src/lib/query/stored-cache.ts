@@ -7,7 +7,7 @@ import { isFromBefore, LAUNCHED_AT, queryClient } from './query-client';
 import { chooseSavedCopies } from './saved-copies';
 
 export const CACHE_KEY = 'autocross.cache';
-/** Raising this drops every stored reply. A new field needs no more than a screen that can do without it. */
+/** Raising this drops every stored reply. Leave it for a new field that screens can do without. */
 const CACHE_VERSION = 1;
 const SAVE_DELAY_MS = 500;
 

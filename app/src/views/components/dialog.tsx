@@ -22,7 +22,7 @@ export function Dialog(props: Props): ReactElement {
   const { visible, title, message, confirm, cancelLabel, onCancel, children } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  // What has been sent cannot be called back, so nothing offers to.
+  // A request that has been sent cannot be cancelled, so the dialog does not offer to.
   const close = confirm.busy ? () => {} : onCancel;
   return (
     <Overlay visible={visible} label={title} onClose={close} place="center">

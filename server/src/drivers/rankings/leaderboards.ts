@@ -1,4 +1,4 @@
-import { foldedWords } from '@autocross/rules/fold';
+import { beginsWords, foldedWords } from '@autocross/rules/fold';
 import type { Archive } from '../../archive/archive';
 import type { Steps } from '../../archive/in-steps';
 import type { Scale } from '../../pace/scales';
@@ -146,10 +146,8 @@ export const leaderboardsOn = daily(function* (archive: Archive, today): Steps<L
         }),
     findClubs(query) {
       const typed = foldedWords(query);
-      const begins = (club: Club, start: string): boolean =>
-        wordsOf.get(club)!.some(word => word.startsWith(start));
       return clubs
-        .filter(club => typed.length > 0 && typed.every(start => begins(club, start)))
+        .filter(club => typed.length > 0 && beginsWords(typed, wordsOf.get(club)!))
         .sort((a, b) => b.regulars.size - a.regulars.size);
     },
   };

@@ -10,7 +10,7 @@ import { InlineError } from '../inline-error';
 import { Tag } from '../tag';
 import { OffersBanner } from './offers-banner';
 
-/** Nothing while syncing works and nothing has lost. */
+/** Shows nothing while syncing works and no edit has lost to another device's. */
 export function SyncBanner(): ReactElement {
   return (
     <>

@@ -37,7 +37,7 @@ export function Figures({ comparison }: { comparison: Comparison }): ReactElemen
       values: of(driver => driver.pace?.percent ?? null),
       format: formatPace,
       lowerIsBetter: true,
-      // Two paces with no chance between them are on different scales.
+      // The server gives no chance of winning when the two paces are on different scales.
       isUnlike: comparison.chance == null,
     },
     { label: t('profile.rating'), values: of(driver => driver.rating), format: formatRating },

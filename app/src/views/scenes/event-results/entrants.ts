@@ -1,4 +1,4 @@
-import { foldedWords } from '@autocross/rules/fold';
+import { beginsWords, foldedWords } from '@autocross/rules/fold';
 import type { OverallRow } from '~/lib/api/events';
 import { joinFacts } from '~/lib/format';
 
@@ -13,8 +13,7 @@ export function classAndCar({ classCode, carClass, car }: Entrant): string {
 export function findEntrants<Row extends Entrant>(rows: readonly Row[], typed: string): Row[] {
   const starts = foldedWords(typed);
   if (starts.length === 0) return [...rows];
-  return rows.filter(row => {
-    const words = foldedWords(`${row.driverName} ${classAndCar(row)}`);
-    return starts.every(start => words.some(word => word.startsWith(start)));
-  });
+  return rows.filter(row =>
+    beginsWords(starts, foldedWords(`${row.driverName} ${classAndCar(row)}`)),
+  );
 }

@@ -1,3 +1,4 @@
+import { DRIVES_TO_SETTLE } from '@autocross/rules/pace';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDriverProfile } from '~/hooks/use-driver-profile';
@@ -6,9 +7,6 @@ import type { Profile } from '~/lib/api/profiles';
 import { formatPace, formatPlusMinus, zeroText } from '~/lib/pace-text';
 import { Card } from '~/views/components/card';
 import { Text } from '~/views/components/text';
-
-/** The server's rule: a pace on fewer drives is provisional however narrow it is. */
-const DRIVES_TO_SETTLE = 3;
 
 /** What there is to say of the figure that was tapped, above how such figures work. */
 export function DriverCard(props: { driverId: string; about: Measure }): ReactElement | null {
