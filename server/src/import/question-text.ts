@@ -11,9 +11,9 @@ function optionsFor({ code }: Question, eventId: string | null): string {
 /** How to answer a question from a script. */
 export function howToAnswer(question: Question, eventId: string | null = null): string {
   const { id, choices, typed, guess } = question;
-  const answers = choices.map(
-    ({ answer, label }) => `${answer} (${label}${answer === guess ? '; likeliest' : ''})`,
-  );
+  const answers = choices
+    .toSorted((a, b) => Number(b.answer === guess) - Number(a.answer === guess))
+    .map(({ answer, label }) => `${answer} (${label}${answer === guess ? '; likeliest' : ''})`);
   if (typed) answers.push(typed === 'date' ? 'a date like 2026-05-17' : 'any text');
   return `Give --answer ${id}=ANSWER with ${answers.join(', or ')}.${optionsFor(question, eventId)}`;
 }

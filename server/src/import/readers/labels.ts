@@ -19,7 +19,7 @@ const LABELS = {
   memberNumber:
     'membernumber memberno memberid membershipnumber membershipno sccano sccamemberno ' +
     'sccamembernumber memno mbrno',
-  position: 'classrank classposition classpos classplace position pos place pl rank finish',
+  position: 'pic classrank classposition classpos classplace position pos place pl rank finish',
   trophy: 'trophy t',
   disqualified: 'dsq dq disqualified',
   status: 'status',
@@ -51,7 +51,7 @@ const COURSE = '(?:(?:day|d|course|c|session|heat|set)([1-9]))?';
 const RUN = new RegExp(`^${COURSE}(?:runs?|r|times?|t|heat|lap)(?:no)?(\\d+)(?:time|raw)?$`);
 const ORDINAL_RUN = new RegExp(`^${COURSE}(\\d+)(?:st|nd|rd|th)run$`);
 const RUNS = new RegExp(`^${COURSE}(?:runs|times|runtimes|rawtimes)$`);
-const PENALTY = '(?:pen|penalty|penalties|cones?|status)';
+const PENALTY = '(?:pen|penalty|penalties|cones?|status|dnf|off|offcourse)';
 const PENALTY_AFTER = new RegExp(`^${COURSE}(?:run|r)(?:no)?(\\d+)${PENALTY}$`);
 const PENALTY_BEFORE = new RegExp(`^${COURSE}${PENALTY}(?:run|r)?(\\d*)$`);
 

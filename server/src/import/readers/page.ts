@@ -31,6 +31,8 @@ export interface Page {
 
 const MAX_SPAN = 100;
 const UNPRINTED = new Set(['script', 'style', 'noscript', 'select', 'template']);
+const STRUCK = /^(s|strike|del)$/;
+const ENDS_IN_TIME = /\d[.,]\d{2,3}( ?\+ ?\d+)? ?$/;
 const BREAKS_LINE = /^(br|p|div|h[1-6]|li|hr|center|caption|table|td|th|body)$/;
 
 export function readPage(html: string): Page {
@@ -119,7 +121,10 @@ export function readPage(html: string): Page {
     }
     const breaks = BREAKS_LINE.test(name);
     if (breaks && (name === 'br' || !inCell || cellHasText)) text += '\n';
+    // A raised figure after a time counts its cones, and a time that is struck through is void.
+    if (name === 'sup' && ENDS_IN_TIME.test(text.slice(-20))) text += '+';
     element.children.forEach(visit);
+    if (STRUCK.test(name) && ENDS_IN_TIME.test(text.slice(-20))) text += '+DNF';
     if (breaks && !inCell) text += '\n';
   }
 

@@ -1,5 +1,5 @@
 import type { ResultStatus } from '@autocross/rules/event';
-import type { Run, RunStatus } from '@autocross/rules/run';
+import { CONE_MS, type Run, type RunStatus } from '@autocross/rules/run';
 import { parseTime } from '@autocross/rules/time';
 import type { ParsedRun } from '../../sport/parsed-event';
 
@@ -29,6 +29,7 @@ const BLANK = /^([-–—.+ ]*|#?n\/?a|null|none|nan)$/i;
 const PLACEHOLDER = /^(0+([.,]0*)?|9{3,}([.,](9+|0+))?)$/;
 const TIME_AND_MARKS = /^(\d[\d:]*(?:[.,]\d*)?)?(?: ?s(?:ec)?\b)?(.*)$/is;
 const CONES = /^(\d{1,3})(?:[.,]0+)?(?: ?(?:c|cones?))?(?:\/(\d+))?$/i;
+const SECONDS = /^(\d?[02468]) ?s(?:ec)?$/i;
 const CLEAN = /^(ok|clean|\*)$/i;
 
 /** Whether a cell holds nothing, or only a mark for nothing. */
@@ -66,7 +67,8 @@ export function readRun(text: string, course: number, ...penalties: string[]): P
   }
 
   for (const mark of [rest, ...penalties].flatMap(marksIn)) {
-    const [, cones, gates] = CONES.exec(mark) ?? [];
+    const [, seconds] = SECONDS.exec(mark) ?? [];
+    const [, cones, gates] = CONES.exec(seconds ? `${(+seconds * 1000) / CONE_MS}` : mark) ?? [];
     const status = Number(gates) > 0 ? 'dnf' : runStatusOf(mark);
     if (status) run.status = status;
     if (cones) run.cones = Math.max(run.cones, Number(cones));
@@ -79,7 +81,7 @@ function marksIn(text: string): string[] {
   if (isBlank(text)) return [];
   return text
     .slice(0, LONGEST_CELL)
-    .split(/[+()]|(?<=[a-z]{2}) ?(?=\d+$)|(?<=\d) (?=[a-z]{2})(?!cone)/i)
+    .split(/[+()[\]]|(?<=[a-z]{2}) ?(?=\d+$)|(?<=\d) (?=[a-z]{2})(?!cone)/i)
     .map(mark => mark.trim())
     .filter(Boolean);
 }

@@ -12,7 +12,7 @@ import { type Line, wordsOf } from './lines';
 import { type EntryLine, entryLineOf, entryOf, type Margins, startsEntry } from './pronto-entry';
 import { readTitle } from './title';
 
-const HEADER = /^pos\b.*\bdriver['’]s name\b.*\b(score|total)$/i;
+const HEADER = /^pos\b.*\b(driver|name)\b.*\b(score|total)( time)?$/i;
 const HEADING = /^(.*?) ?(?:\((\S+)\) ?)?Drivers: ?(\d+)/;
 const FOOTER = /pronto timing system|page \d+ of \d+|^\* ?indicates/i;
 const TIME = /^\d{2,3}\.\d{2,3}(\(\d+\))?$/;
@@ -70,9 +70,9 @@ function marginsOf(header: Line, body: readonly Line[]): Margins {
   const labels = header.spans.flatMap(span => wordsOf(span));
   const times = body.flatMap(({ spans }) => spans.filter(({ text }) => TIME.test(text)));
   return {
-    name: labels.find(({ text }) => /^driver/i.test(text))!.left,
+    name: labels.find(({ text }) => /\b(driver|name)\b/i.test(text))!.left,
     runs: times.reduce((least, { left }) => Math.min(least, left), Infinity),
-    score: labels.at(-1)!.left,
+    score: labels.findLast(({ text }) => /\b(score|total)\b/i.test(text))!.left,
   };
 }
 

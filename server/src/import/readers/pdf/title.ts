@@ -15,12 +15,13 @@ export function readTitle(lines: readonly string[]): Title {
     .map(line => line.replace(REPORT, '').replace(FROM_DATE, ''))
     .map(line => line.replace(/^[\s:–-]+|[\s,–-]+$/g, ''))
     .find(line => line && !/^www\./i.test(line));
+  const level = levelNamedIn(name ?? '');
   return {
     name: name ?? null,
     date,
     endDate: endDate === date ? null : endDate,
     locationName: null,
-    region: null,
-    level: levelNamedIn(name ?? ''),
+    region: level && level !== 'local' && level !== 'regional' ? 'SCCA' : null,
+    level,
   };
 }

@@ -8,7 +8,7 @@ export function cleaned(text: string): string {
   const bare = printable(text.replace(/^invalid:(undefined)?/i, ''))
     .replace(/[ ,:(–-]*\b((total )?entries:? ?\d|\d+ (drivers?|entries|entry|cars?)\b).*$/i, '')
     .replace(/^[-=*# ]+|[-=*: ]+$/g, '')
-    .replace(/^class:? (?=\S)/i, '');
+    .replace(/^((results|standings) (for|of) )?class:? (?=\S)/i, '');
   return printable(bare, LIMITS.codeLength);
 }
 

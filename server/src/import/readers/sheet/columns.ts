@@ -1,5 +1,5 @@
 import { type Field, penaltyLabelOf, runLabelOf } from '../labels';
-import { isBlank } from '../run-text';
+import { isBlank, readRun } from '../run-text';
 import type { Row } from '../table/table';
 import { type Column, COURSE_TIME, isPenaltyRole, type PenaltyRole, withRole } from './roles';
 
@@ -8,7 +8,8 @@ export interface RunColumns {
   /** Where the run comes in its course, whatever the order of the columns. */
   number: number;
   time: number;
-  penalties: { at: number; role: PenaltyRole }[];
+  /** `voids` is set for a column such as "DNF", in which a tick voids the run. */
+  penalties: { at: number; role: PenaltyRole; voids?: boolean }[];
 }
 
 /** Where a layout keeps each part of an entry. */
@@ -50,10 +51,25 @@ export function columnsOf(columns: readonly Column[]): Columns {
       run => run.number === named?.number && run.course === (named.course ?? run.course),
     );
     const run = sameNumber.findLast(({ time }) => time < at) ?? sameNumber[0] ?? before ?? runs[0];
-    run?.penalties.push({ at, role: role as PenaltyRole });
+    run?.penalties.push({ at, role: role as PenaltyRole, voids: /dnf|off/.test(label) });
   }
   runs.sort((a, b) => a.course - b.course || a.number - b.number);
+  if (addsHalves(runs, columns)) for (const run of runs.slice(runs.length / 2)) run.course = 2;
   return { fields, runs, indexedRuns };
+}
+
+/** Whether the total adds the best of each half of the runs, which are then of two courses. */
+function addsHalves(runs: readonly RunColumns[], columns: readonly Column[]): boolean {
+  const total = withRole(columns, 'total', 'time');
+  if (!total || runs.length % 2 || runs.some(({ course }) => course > 1)) return false;
+  const msAt = (at: number, line: number): number =>
+    readRun(columns[at]!.texts[line]!, 1)?.rawMs ?? NaN;
+  const fitting = total.texts.filter((_, line) => {
+    const times = runs.map(({ time }) => msAt(time, line));
+    const second = new Set(times.splice(runs.length / 2));
+    return times.some(ms => second.has(msAt(total.at, line) - ms || -1));
+  });
+  return fitting.length > total.filled.length / 3;
 }
 
 function runColumnsOf(columns: readonly Column[]): RunColumns[] {

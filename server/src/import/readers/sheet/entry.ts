@@ -7,9 +7,9 @@ import { readRun, resultStatusOf, runStatusOf } from '../run-text';
 import { type Row, refusalAt } from '../table/table';
 import { type Columns, cellAt } from './columns';
 import { readRuns } from './runs';
-import { PLACE } from './shapes';
+import { PLACE, YES } from './shapes';
 
-const YES = /^(t|x|y|yes|true|-?1|\*|✓|trophy|dsq|dq)$/i;
+const TROPHY_AFTER_NAME = / ?[([]T[)\]]$/;
 const NUMBER_AFTER_NAME = / #(\d\w*)$/;
 /** Under this, a number in a "PAX" column is an index. */
 const LEAST_PAX_SECONDS = 5;
@@ -24,7 +24,8 @@ export function readEntry(row: Row, columns: Columns): ParsedEntry {
   const scored = cell('total') || cell('time');
   const said = [cell('status'), scored, cell('position')].find(runStatusOf) ?? '';
   const hasTrophyColumn = columns.fields.trophy !== undefined;
-  const name = nameOf(row, columns);
+  const marked = nameOf(row, columns);
+  const name = marked.replace(TROPHY_AFTER_NAME, '');
   const totalMs = msIn(scored);
   const [timeMs, indexedMs] = columns.indexedRuns
     ? [null, totalMs]
@@ -44,7 +45,12 @@ export function readEntry(row: Row, columns: Columns): ParsedEntry {
     number: digits('number') || (NUMBER_AFTER_NAME.exec(name)?.[1] ?? ''),
     carClass: cell('carClass') || null,
     position: place ? Number(place) : null,
-    trophy: before || after ? true : hasTrophyColumn ? YES.test(digits('trophy')) : null,
+    trophy:
+      before || after || name !== marked
+        ? true
+        : hasTrophyColumn
+          ? YES.test(digits('trophy'))
+          : null,
     status: YES.test(digits('disqualified')) ? 'dsq' : resultStatusOf(said, runs),
     timeMs,
     paxMs: indexedMs ?? msIn(cell('paxTime') || (paxIsIndex ? '' : cell('pax'))),

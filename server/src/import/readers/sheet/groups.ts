@@ -7,7 +7,7 @@ import { GROUP_NAME } from '../indexed-groups';
 import { cleaned, codeOf } from './class-text';
 import { joinedCodes } from './joined-codes';
 import type { Listing } from './listings';
-import { OPEN, TIME_ONLY } from './shapes';
+import { isGroupWord, OPEN, TIME_ONLY } from './shapes';
 
 /** The class that a listing is scored in, and its car's class where that is another. */
 export interface Placement {
@@ -61,9 +61,17 @@ export function placementsOf(
 
 function memberFinder(listings: readonly Listing[]): (listing: Listing) => Member | null {
   const texts = [...new Set(listings.map(({ classText }) => cleaned(classText).toUpperCase()))];
-  const split = (text: string): string[] => /^(\w+)-(\S+)$/.exec(text)?.slice(1) ?? [];
+  const split = (text: string): string[] =>
+    /^(\w+)(?:[-/]| \(?)([^\s)]+)\)?$/.exec(text)?.slice(1) ?? [];
   const prefixes = new Set(
     texts.flatMap(text => (isNationalClass(split(text)[1] ?? '') ? split(text)[0] : [])),
+  );
+  // SS-P alone is SSP, but beside HS-P it is an SS car in group P.
+  const suffixes = new Set(
+    texts.flatMap(text => {
+      const [own = '', group = ''] = split(text);
+      return isNationalClass(own) && isGroupWord(group) && !isNationalClass(text) ? group : [];
+    }),
   );
   const joined = joinedCodes(new Set(texts.filter(text => /^[\w-]+$/.test(text)).map(bareCode)));
   // One heading over everything is a title.
@@ -85,6 +93,8 @@ function memberFinder(listings: readonly Listing[]): (listing: Listing) => Membe
       return member(heading, classText, classText, 'stated');
     if (groupText) return member(groupText, classText, classText, 'stated');
     if (prefixes.has(prefix)) return member(prefix, own, classText, 'stated');
+    if (isNationalClass(prefix) && suffixes.has(own))
+      return member(own, prefix, classText, 'likely-joined');
     if (entry.carClass) return member(classText || heading, '', entry.carClass, 'stated');
     if (join)
       return member(join.prefix, join.own, classText, join.likely ? 'likely-joined' : 'joined');

@@ -48,6 +48,8 @@ const isRunLabel = (label: string): boolean => label === 'paxtimes' || runLabelO
 export function headerMerit({ cells }: Row): number {
   if (cells.length < 2 || cells.some(isTime)) return 0;
   const labels = [...new Set([...new Set(cells)].map(labelOf))].filter(Boolean);
+  // "Event, R1" names the event.
+  if (labels.length === 2 && fieldOf(labels[0]!) === 'eventName') return 0;
   const known = labels.filter(label => fieldOf(label) ?? isRunLabel(label));
   const fields = known.map(fieldOf);
   const hasName = fields.some(field => NAMES.includes(field));

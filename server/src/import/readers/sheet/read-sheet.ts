@@ -5,7 +5,7 @@ import { settleGroups } from '../indexed-groups';
 import { fieldColumns } from '../labels';
 import { settleRunScoring } from '../run-scoring';
 import type { Row } from '../table/table';
-import { settleBracketedCones } from './bracketed-cones';
+import { settleConeNotation } from './cone-notation';
 import { classesOf } from './classes';
 import { cellAt, columnsOf } from './columns';
 import { readDetails, readTitles } from './details';
@@ -65,7 +65,7 @@ export function readTable(rows: Row[], { format, answers = {} }: TableOptions = 
   const titles = format ? above.map(({ cells }) => cells.join(' ')).join('\n') : '';
   refuseRanking(titles, listings);
 
-  settleBracketedCones(tables, listings, interview);
+  settleConeNotation(tables, listings, interview);
   const classes = classesOf(listings, interview);
   interview.close();
   const entries = classes.flatMap(parsed => parsed.entries);

@@ -1,5 +1,6 @@
 import { parseDecimal } from '@autocross/rules/decimal';
 import { isIndex } from '@autocross/rules/pax';
+import { penalisedMs } from '@autocross/rules/run';
 import { looksLikeCar, looksLikeName } from '../../../sport/looks-like';
 import { fieldOf, runLabelOf } from '../labels';
 import { isBlank, readRun, runStatusOf } from '../run-text';
@@ -24,10 +25,16 @@ export interface Guess {
 
 type Recogniser = (column: Column, columns: readonly Column[]) => Guess | null;
 
+/** "2", "#2", "2nd", "Attempt 2" or "Sunday run 2". */
+const NUMBERED_RUN =
+  /^(no|attempt|pass|am|pm|sat|saturday|sun|sunday|left|right)?(run)?\d\d?(st|nd|rd|th)?$/;
+
 const sure = (role: Role): Guess => ({ role, sure: true });
 const perhaps = (role: Role): Guess => ({ role, sure: false });
-const msAt = (column: Column | undefined, line: number): number | null =>
-  readRun(column?.texts[line] ?? '', 1)?.rawMs ?? null;
+const msAt = (column: Column | undefined, line: number): number | null => {
+  const run = readRun(column?.texts[line] ?? '', 1);
+  return run?.rawMs ? penalisedMs(run.rawMs, run.cones) : null;
+};
 const placeIn = (text = ''): number => Number(PLACE.exec(text)?.[2] ?? 0);
 const holdsTimes = ({ filled }: Column): boolean =>
   mostly(
@@ -98,6 +105,9 @@ const recogniseTimes: Recogniser = (column, columns) => {
   // Points are out of a hundred, or a thousand.
   if (best === 100 || best === 1000) return null;
   const total = withRole(columns, 'total', 'time');
+  // The checks will hold these against the total.
+  if (total && NUMBERED_RUN.test(column.label) && !columns.some(({ label }) => runLabelOf(label)))
+    return sure('run');
   const runs = columns.filter(({ role }) => role === 'run');
   const ratios = column.texts
     .flatMap((_, line) => {
@@ -110,7 +120,7 @@ const recogniseTimes: Recogniser = (column, columns) => {
   const ratio = ratios[ratios.length >> 1];
   if (ratio === undefined) return perhaps(/\d/.test(column.label) ? 'run' : 'total');
   if (ratio > 0.7 && ratio < 0.93) return perhaps('paxTime');
-  if (ratio === 1 && !total) return perhaps('total');
+  if (ratio === 1 && !total) return { role: 'total', sure: ratios.length > 5 && runs.length > 1 };
   return perhaps(ratio > 0.7 && ratio < 1.3 ? 'run' : 'nothing');
 };
 
@@ -121,7 +131,9 @@ const recognisePenalty: Recogniser = (column, columns) => {
   const isDaysCount = fieldOf(column.label) === 'cones';
   const run = runBefore(column, columns);
   if (run === columns[column.at - 1] && run && !isDaysCount) {
-    return counts.length === 0 ? sure('penalty') : perhaps(penaltyUnit([column], columns));
+    const isCones = /^[cp]\d+$/.test(column.label) && counts.includes(1);
+    if (counts.length === 0 || isCones) return sure('penalty');
+    return perhaps(penaltyUnit([column], columns));
   }
   if (counts.length === 0) return perhaps('status');
   const runs = columns.filter(({ role }) => role === 'run');

@@ -91,6 +91,8 @@ export function labelledColumns({ labels, lines }: Layout): Column[] {
     else if (field === 'pax' && mostly(filled, text => /^[a-z]/i.test(text) && !fitsTimes(text))) {
       column.role = 'carClass';
     } else if (field) column.role = fields[field] === at ? field : isRepeated ? null : 'nothing';
+    else if (label === 'score' && fields.total === undefined && filled.some(isTime))
+      column.role = null;
     else if (isIdleLabel(label) || COURSE_TIME.test(label)) column.role = 'nothing';
 
     const fits = column.role && FITS[column.role];

@@ -3,7 +3,7 @@ import type { ParsedRun } from '../../../sport/parsed-event';
 import { readRun } from '../run-text';
 import type { Row } from '../table/table';
 import { type Columns, type RunColumns, cellAt } from './columns';
-import { countIn } from './shapes';
+import { countIn, YES } from './shapes';
 
 const BETWEEN_RUNS = /\s*;\s*|,\s+|\s{2,}(?![\s+(])/;
 const BETWEEN_SPACED_RUNS = /(?<!\+) (?=[[(]?\d+[.,:]\d\d|(?:dn[fs]|off|rrn)\b)/i;
@@ -36,8 +36,10 @@ function withPenalties(
   { course, penalties }: RunColumns,
 ): ParsedRun | null {
   let addedMs = 0;
-  const marks = penalties.map(({ at, role }) => {
+  const marks = penalties.map(({ at, role, voids }) => {
     const mark = cellAt(row, at);
+    if (voids && /^(n|no|false|0)$/i.test(mark)) return '';
+    if (voids && YES.test(mark)) return 'DNF';
     const count = countIn(mark);
     if (count === null) return mark;
     const penaltyMs = count * (role === 'penalty' || role === 'conesIncluded' ? CONE_MS : 1000);

@@ -3,7 +3,14 @@ import { printable, quoted } from '../../../sport/printable';
 import type { Interview, Question } from '../../../sport/question';
 import type { Layout } from './layouts';
 import { type Guess, penaltyUnit, recogniseEntrant, recogniseScoring } from './recognise';
-import { type Column, isPenaltyRole, labelledColumns, type Role, withRole } from './roles';
+import {
+  type Column,
+  isPenaltyRole,
+  labelledColumns,
+  type Role,
+  runBefore,
+  withRole,
+} from './roles';
 import { isTime } from './shapes';
 
 const CHOICES: readonly (readonly [answer: string, role: Role, label: string])[] = [
@@ -59,7 +66,10 @@ export function settleRoles(layout: Layout, table: number, interview: Interview)
 }
 
 function lastResort(column: Column, columns: readonly Column[], { lines }: Layout): Guess | null {
-  if (column.misfits) return { role: 'nothing', sure: false };
+  const runs = columns.filter(({ role }) => role === 'run');
+  // What is printed run by run may change how a run is scored.
+  const isRunsOwn = runBefore(column, columns) && runs.some(({ at }) => at > column.at);
+  if (column.misfits || isRunsOwn) return { role: 'nothing', sure: false };
   const hasClasses =
     withRole(columns, 'classCode', 'className') ?? lines.some(line => line.heading);
   const couldBeClass = column.filled.every(

@@ -8,6 +8,7 @@ type Shape = (text: string) => boolean;
 
 export const PLACE = /^(t?) ?(\d+)(?:st|nd|rd|th|[.,]0*)? ?(t?)m?$/i;
 export const TIME_ONLY = /^(to|t\/o|(time[ds]?[ -]?only|fun runs?|exhibition)\b.*)$/i;
+export const YES = /^(t|x|y|yes|true|-?1|\*|✓|trophy|dsq|dq)$/i;
 export const OPEN = /^(open|none|regular|standard)( class(es)?)?$/i;
 
 /** Whether at least that share of the cells have the shape. False of no cells. */

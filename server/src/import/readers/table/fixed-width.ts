@@ -56,7 +56,7 @@ function withoutTabs(text: string): string {
 }
 
 function isEntry({ text, chunks }: Line, header: Line): boolean {
-  if (/\d[.,]\d{2}|\bDN[FS]\b/i.test(text)) return true;
+  if (/\d\d[.,]\d{2}|\bDN[FS]\b/i.test(text)) return true;
   return !/\b(entries|drivers|trophies)\b/i.test(text) && chunks.length * 2 > header.chunks.length;
 }
 

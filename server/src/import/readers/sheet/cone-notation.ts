@@ -1,0 +1,65 @@
+import { CONE_MS, isTimed } from '@autocross/rules/run';
+import type { ParsedEntry } from '../../../sport/parsed-event';
+import { printable, quoted } from '../../../sport/printable';
+import type { Interview } from '../../../sport/question';
+import { conesIncluded, totalsShowCones } from '../run-scoring';
+import { cellAt, type Columns } from './columns';
+import type { Layout } from './layouts';
+import type { Listing } from './listings';
+
+const BRACKETED = /\d ?[([]\+?[1-9]\d?s?[)\]]/;
+/** Fewer runs with cones say nothing of how the sheet writes them. */
+const ENOUGH_RUNS = 6;
+
+/** `52.1+2` may be cones or seconds, and `52.1 (1)` mostly has its cone in the time, but not always. */
+export function settleConeNotation(
+  tables: readonly { layout: Layout; columns: Columns }[],
+  listings: readonly Listing[],
+  interview: Interview,
+): void {
+  const cells = tables.flatMap(({ layout, columns }) =>
+    layout.lines.flatMap(({ row }) => columns.runs.map(({ time }) => cellAt(row, time))),
+  );
+  const samples = cells.filter(text => BRACKETED.test(text)).slice(0, 5);
+  const entries = listings.map(({ entry }) => entry);
+  const coned = entries.flatMap(({ runs }) => runs.filter(({ cones }) => cones > 0));
+  const hasColumns = tables.some(({ columns }) => columns.runs.some(run => run.penalties.length));
+  if (!hasColumns && coned.length >= ENOUGH_RUNS && coned.every(({ cones }) => cones % 2 === 0)) {
+    for (const run of coned) run.cones /= 2;
+  }
+  // A sheet of runs alone is filled in from the template, whose cones are still to add.
+  const hasTotals = entries.some(({ timeMs, paxMs }) => timeMs ?? paxMs);
+  if (!hasTotals || totalsShowCones(entries)) return;
+  if (samples.length === 0 && !conedRunsAreSlower(entries)) return;
+  const answer = interview.ask({
+    id: 'cones-in-brackets',
+    code: 'cones-in-brackets',
+    message: `Does a ${samples[0] ? `time such as ${quoted(samples[0])}` : "run's time"} already include its cones?`,
+    samples: samples.map(text => printable(text, 40)),
+    choices: [
+      { answer: 'included', label: 'Yes, the time includes them' },
+      { answer: 'added', label: 'No, add two seconds for each' },
+    ],
+    guess: 'included',
+    headerKey: tables[0]!.layout.key,
+  });
+  if (answer === 'included')
+    for (const entry of entries) entry.runs = entry.runs.map(conesIncluded);
+}
+
+/** A cone does not slow a car, so runs that are two seconds off for each probably include them. */
+function conedRunsAreSlower(entries: readonly ParsedEntry[]): boolean {
+  const losses = entries.flatMap(({ runs }) => {
+    const timed = runs.filter(isTimed);
+    return timed
+      .filter(({ cones }) => cones > 0)
+      .flatMap(run => {
+        const clean = timed.filter(({ cones, course }) => cones === 0 && course === run.course);
+        const middle = clean[clean.length >> 1];
+        return middle ? (run.rawMs - middle.rawMs) / run.cones : [];
+      });
+  });
+  const slower = losses.filter(ms => ms > CONE_MS / 2);
+  // Further past half of them than chance would take it.
+  return slower.length > losses.length / 2 + 1.25 * Math.sqrt(losses.length);
+}
