@@ -32,9 +32,7 @@ h1,
 h2,
 h3,
 p,
-ul,
-dl,
-dd {
+ul {
   margin: 0;
 }
 h1,
@@ -68,7 +66,7 @@ details[open] > summary {
 small,
 .quiet,
 .loading,
-dt {
+::placeholder {
   color: var(--quiet);
 }
 abbr {
@@ -190,19 +188,29 @@ dialog {
 }
 .bar {
   position: sticky;
-  bottom: 12px;
+  bottom: 0;
   border-color: var(--outline);
 }
 dialog {
   width: min(44rem, 100% - 32px);
   margin: auto;
   padding: 24px;
+  scroll-padding-bottom: 4rem;
   color: inherit;
+}
+dialog progress {
+  order: -1;
+  width: 6rem;
 }
 dialog::backdrop {
   background: var(--scrim);
 }
 dialog form > .row:last-child {
+  position: sticky;
+  bottom: -24px;
+  margin-block: -4px -12px;
+  padding-block: 12px;
+  background: var(--surface);
   justify-content: end;
 }
 .failure {
@@ -357,6 +365,7 @@ dialog .row > .field {
   align-items: center;
   gap: 8px;
   min-height: 32px;
+  break-inside: avoid;
 }
 
 /* Tables */
@@ -404,8 +413,8 @@ tbody th {
   margin-left: 8px;
 }
 .runs {
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-template-columns: repeat(6, max-content);
 }
 .runs > * {
   min-width: 5.4em;
@@ -422,7 +431,7 @@ tbody th {
   background: none;
 }
 .dossiers tr > :first-child {
-  width: 10rem;
+  width: min(10rem, 28vw);
   color: var(--quiet);
   font-weight: 400;
 }
@@ -432,6 +441,10 @@ tbody th {
 }
 .run-rows :is(th, td) {
   padding: 2px 8px 2px 0;
+}
+.run-rows {
+  flex: none;
+  overflow-x: auto;
 }
 .run-rows tr {
   border: 0;

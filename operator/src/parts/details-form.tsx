@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useMe } from '../api/me';
 import type { Details, Event } from '../api/types';
 import type { Work } from '../lib/use-action';
@@ -17,7 +17,7 @@ interface Props {
 
 const TEXTS = ['name', 'date', 'region', 'locationName'] as const;
 
-function changedDetails(form: FormData, { details, forMany }: Props): Details {
+function changedDetails(form: FormData, details: Props['details'], forMany?: boolean): Details {
   const changed: Record<string, unknown> = {};
   for (const name of [...TEXTS, 'level', 'status', 'rated'] as const) {
     const text = typed(form, name);
@@ -27,13 +27,14 @@ function changedDetails(form: FormData, { details, forMany }: Props): Details {
   return changed;
 }
 
-export function DetailsForm(props: Props): ReactNode {
-  const { details, forMany, onSave } = props;
+export function DetailsForm({ details: latest, forMany, onSave }: Props): ReactNode {
+  // Against later ones, a field that was left alone would undo someone else's change.
+  const [details] = useState(latest);
   const { club } = useMe();
   const unsaid = (value: unknown): string | undefined =>
     forMany || value === undefined ? 'As the file says' : undefined;
   return (
-    <Form label="Save" onSend={form => onSave(changedDetails(form, props))}>
+    <Form label="Save" onSend={form => onSave(changedDetails(form, details, forMany))}>
       {!forMany && (
         <div className="row">
           <Field label="Name" name="name" defaultValue={details.name} required size={36} />

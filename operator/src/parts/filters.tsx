@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { api } from '../api/client';
 import { useMe } from '../api/me';
 import { useFilters } from '../lib/use-filters';
 import { Field, Select } from './form';
+import { goToTop } from './page';
 
 export function SearchField({
   label,
@@ -15,9 +16,14 @@ export function SearchField({
   onSearch: (text: string) => void;
 }): ReactNode {
   const search = useDebouncedCallback(onSearch, 200);
+  const input = useRef<HTMLInputElement>(null);
+  useEffect(() => {
+    if (document.activeElement !== input.current) input.current!.value = text ?? '';
+  }, [text]);
   return (
     <Field
       label={label}
+      ref={input}
       type="search"
       size={32}
       maxLength={200}
@@ -67,7 +73,7 @@ export function Pager({ total, size }: { total: number | undefined; size: number
       disabled={to <= -size || to >= total}
       onClick={() => {
         set('offset', String(Math.max(0, to)));
-        document.querySelector('h1')!.focus();
+        goToTop();
       }}
     >
       {label}

@@ -40,6 +40,7 @@ export function Form({
         <button className={look} aria-disabled={busy}>
           {label}
         </button>
+        {busy && <progress aria-label="Working" />}
       </div>
     </form>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useId, useState } from 'react';
 
 interface Props {
   title: string;
@@ -6,20 +6,19 @@ interface Props {
   children: ReactNode;
 }
 
-/** Its heading takes the focus, so that the keyboard goes on from the top of a new page. */
+/** Shows the top of the page, and has the keyboard go on from there. */
+export function goToTop(): void {
+  scrollTo(0, 0);
+  document.querySelector('h1')?.focus({ preventScroll: true });
+}
+
 export function Page({ title, actions, children }: Props): ReactNode {
-  const heading = useRef<HTMLHeadingElement>(null);
-  useEffect(() => {
-    scrollTo(0, 0);
-    heading.current!.focus({ preventScroll: true });
-  }, []);
+  useEffect(goToTop, []);
   return (
     <>
       <title>{`${title} · Autocross operator`}</title>
       <div className="heading">
-        <h1 ref={heading} tabIndex={-1}>
-          {title}
-        </h1>
+        <h1 tabIndex={-1}>{title}</h1>
         {actions}
       </div>
       {children}

@@ -19,7 +19,7 @@ export function fieldsOf(result?: Result): ResultFields {
   return {
     name: result?.driverName ?? '',
     classCode: result?.classCode ?? '',
-    carClass: result?.carClass ?? '',
+    carClass: !result || result.carClass === result.classCode ? '' : result.carClass,
     number: result?.number ?? '',
     car: result?.car ?? '',
     status: result?.status ?? '',
@@ -73,6 +73,7 @@ export function changeBetween(
   const runs = runChanges(runsBefore, runsAfter);
   return {
     ...texts,
+    ...(texts.carClass?.trim() === '' && { carClass: after.classCode }),
     ...(status && { status: status as ResultChange['status'] }),
     ...(total !== undefined && { time: seconds(total, 'The total') }),
     ...(runs.length > 0 && { runs }),

@@ -35,38 +35,45 @@ function RunRows({
     onChange: ({ target }) => onChange(runs.with(at, { ...runs[at]!, [name]: target.value })),
   });
   return (
-    <table className="run-rows">
-      <thead>
-        <tr>
-          {['Run', 'Time, without cones', 'Cones', 'Status', 'Course'].map(title => (
-            <th key={title} scope="col">
-              {title}
-            </th>
-          ))}
-        </tr>
-      </thead>
-      <tbody>
-        {runs.map((_run, at) => (
-          <tr key={at}>
-            <td>{at + 1}</td>
-            <td>
-              <input inputMode="decimal" autoComplete="off" size={9} {...bind(at, 'raw', 'time')} />
-            </td>
-            <td>
-              <input type="number" min={0} max={MAX_CONES} {...bind(at, 'cones', 'cones')} />
-            </td>
-            <td>
-              <select {...bind(at, 'status', 'status')}>
-                <Options of={RUN_STATUSES} />
-              </select>
-            </td>
-            <td>
-              <input type="number" min={1} max={99} required {...bind(at, 'course', 'course')} />
-            </td>
+    <div className="run-rows">
+      <table>
+        <thead>
+          <tr>
+            {['Run', 'Time, without cones', 'Cones', 'Status', 'Course'].map(title => (
+              <th key={title} scope="col">
+                {title}
+              </th>
+            ))}
           </tr>
-        ))}
-      </tbody>
-    </table>
+        </thead>
+        <tbody>
+          {runs.map((_run, at) => (
+            <tr key={at}>
+              <td>{at + 1}</td>
+              <td>
+                <input
+                  inputMode="decimal"
+                  autoComplete="off"
+                  size={9}
+                  {...bind(at, 'raw', 'time')}
+                />
+              </td>
+              <td>
+                <input type="number" min={0} max={MAX_CONES} {...bind(at, 'cones', 'cones')} />
+              </td>
+              <td>
+                <select {...bind(at, 'status', 'status')}>
+                  <Options of={RUN_STATUSES} />
+                </select>
+              </td>
+              <td>
+                <input type="number" min={1} max={99} required {...bind(at, 'course', 'course')} />
+              </td>
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
   );
 }
 
@@ -97,9 +104,9 @@ export function ResultForm({ eventId, result }: { eventId: string; result?: Resu
   return (
     <Form label="Save" onSend={save}>
       <div className="row">
-        <Field label="Driver" required size={24} {...bind('name')} />
+        <Field label="Driver" required={!result} size={24} {...bind('name')} />
         <Field label="Class" required size={6} {...bind('classCode')} />
-        <Field label="Car's own class" size={6} {...bind('carClass')} />
+        <Field label="Car's own class" placeholder="The same" size={6} {...bind('carClass')} />
       </div>
       <div className="row">
         <Field label="Car" size={24} {...bind('car')} />
@@ -125,7 +132,7 @@ export function ResultForm({ eventId, result }: { eventId: string; result?: Resu
       <Field
         label="Total"
         inputMode="decimal"
-        hint="With cones, without the index. Leave it as it is, and it follows the runs."
+        hint={`With cones, without the index.${runs.length ? ' Leave it as it is, and it follows the runs.' : ''}`}
         {...bind('time')}
       />
     </Form>

@@ -4,11 +4,11 @@ import { ActionButton } from '../../parts/action-button';
 import { DetailsForm } from '../../parts/details-form';
 import { DialogButton } from '../../parts/dialog';
 import { Failure } from '../../parts/notice';
-import { Page, Section } from '../../parts/page';
+import { goToTop, Page, Section } from '../../parts/page';
 import { Table } from '../../parts/table';
 import { DropZone } from './drop-zone';
 import { EventPlan, eventsOf } from './event-plan';
-import { isFinished, publish, replan, sayOf, startOver, useImport } from './import-store';
+import { isFinished, publish, replan, sayOf, startOver, tryAgain, useImport } from './import-store';
 import { Progress } from './progress';
 import { doubtsOf, GivenAnswers, Questions } from './questions';
 
@@ -50,7 +50,10 @@ export function ImportPage(): ReactNode {
       {doubts.length > 0 && <Questions doubts={doubts} />}
       {answers.length > 0 && !isFinished(now) && <GivenAnswers answers={answers} />}
       {refused.length > 0 && (
-        <Section title={`${counted(refused.length, 'file')} left out`}>
+        <Section
+          title={`${counted(refused.length, 'file')} left out`}
+          actions={unsent.length > 0 && <ActionButton label="Send again" onPress={tryAgain} />}
+        >
           <Table
             label="Files left out"
             rows={refused}
@@ -104,13 +107,18 @@ export function ImportPage(): ReactNode {
             {isFinished(now) ? 'Import more' : 'Start over'}
           </button>
           {failure ? (
-            <button type="button" className="primary" onClick={() => replan()}>
-              Check again
+            <button type="button" className="primary" onClick={tryAgain}>
+              Try again
             </button>
           ) : (
             changing > 0 &&
             !isPublished && (
-              <button type="button" className="primary" aria-disabled={!!step} onClick={publish}>
+              <button
+                type="button"
+                className="primary"
+                aria-disabled={!!step}
+                onClick={() => publish().then(goToTop)}
+              >
                 Publish {counted(changing, 'event')}
               </button>
             )

@@ -66,7 +66,11 @@ function instructions({ forAll, own, answers }: Import): Instructions {
 }
 
 async function upload(files: ReadonlyMap<string, File>): Promise<void> {
-  setState({ step: 'sending', sending: { done: 0, total: files.size } });
+  setState(({ unsent }) => ({
+    step: 'sending',
+    sending: { done: 0, total: files.size },
+    unsent: unsent.filter(({ file }) => !files.has(file)),
+  }));
   const id = getState().batchId ?? (await client.POST('/operator/imports')).data!.id;
   setState({ batchId: id });
   for (const [file, bytes] of files) {
@@ -101,7 +105,7 @@ async function advance(work: () => Promise<void>): Promise<void> {
   try {
     await work().catch(async error => {
       if (!(error instanceof Refusal && error.status === 404)) throw error;
-      setState({ batchId: null, unsent: [] });
+      setState({ batchId: null });
       await upload(getState().sent);
       await fetchPlans('planning');
     });
@@ -115,9 +119,14 @@ async function advance(work: () => Promise<void>): Promise<void> {
 export function addFiles(files: ReadonlyMap<string, File>): Promise<void> {
   if (isFinished(getState())) startOver();
   return advance(async () => {
-    setState(({ sent, unsent }) => ({
+    // What was said of a file need not hold for another of its name.
+    const isKept = (path: string): boolean => !files.has(path);
+    setState(({ sent, own, answers }) => ({
       sent: new Map([...sent, ...files]),
-      unsent: unsent.filter(({ file }) => !files.has(file)),
+      own: Object.fromEntries(Object.entries(own).filter(([path]) => isKept(path))),
+      answers: answers
+        .map(answer => ({ ...answer, files: answer.files.filter(isKept) }))
+        .filter(answer => answer.files.length),
     }));
     await upload(files);
     await fetchPlans('planning');
@@ -125,10 +134,18 @@ export function addFiles(files: ReadonlyMap<string, File>): Promise<void> {
 }
 
 /** Notes what the operator says, and plans again. */
-export function replan(said: (now: Import) => Partial<Import> = () => ({})): Promise<void> {
+export function replan(said: (now: Import) => Partial<Import>): Promise<void> {
   return advance(async () => {
     setState(said);
-    if (!getState().batchId) await upload(getState().sent);
+    await fetchPlans('planning');
+  });
+}
+
+/** Sends what did not arrive, and plans again. */
+export function tryAgain(): Promise<void> {
+  return advance(async () => {
+    const { batchId, sent, unsent } = getState();
+    await upload(batchId ? new Map(unsent.map(({ file }) => [file, sent.get(file)!])) : sent);
     await fetchPlans('planning');
   });
 }

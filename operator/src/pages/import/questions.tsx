@@ -3,9 +3,9 @@ import type { FilePlan, Question } from '../../api/types';
 import { counted, day } from '../../lib/words';
 import { ActionButton } from '../../parts/action-button';
 import { Form, typed } from '../../parts/form';
-import { Folded, Section } from '../../parts/page';
+import { Folded, goToTop, Section } from '../../parts/page';
 import { Table } from '../../parts/table';
-import { type Answer, type Doubt, replan, sayOf } from './import-store';
+import { type Answer, type Doubt, replan, sayOf, useImport } from './import-store';
 
 /** A question about a header is one question, however many files have that header. */
 export function doubtsOf(plans: readonly FilePlan[]): Doubt[] {
@@ -90,8 +90,9 @@ export function Questions({ doubts }: { doubts: Doubt[] }): ReactNode {
     const given = doubts
       .map(doubt => ({ ...doubt, answer: typed(form, doubt.key) }))
       .filter(({ answer }) => answer);
+    if (useImport.getState().step) throw new Error('Wait for this step to end.');
     if (!given.length) throw new Error('Answer a question first.');
-    return replan(({ answers }) => ({ answers: [...answers, ...given] }));
+    return replan(({ answers }) => ({ answers: [...answers, ...given] })).then(goToTop);
   }
   return (
     <Section title={counted(doubts.length, 'question')}>

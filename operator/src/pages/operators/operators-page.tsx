@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { api, byId, client } from '../../api/client';
+import { useMe } from '../../api/me';
 import type { Invitation, Reply } from '../../api/types';
 import { useFilters } from '../../lib/use-filters';
 import { day } from '../../lib/words';
@@ -88,6 +89,7 @@ function Actions({ operator }: { operator: Listed }): ReactNode {
 }
 
 export function OperatorsPage(): ReactNode {
+  const me = useMe();
   const { get, set } = useFilters();
   const query = api.useQuery('get', '/operator/operators');
   return (
@@ -113,7 +115,7 @@ export function OperatorsPage(): ReactNode {
             label="Operators"
             rows={operators}
             columns={[
-              { title: 'Name', cell: ({ name }) => name },
+              { title: 'Name', cell: ({ id, name }) => (id === me.id ? `${name} (you)` : name) },
               { title: 'May change', cell: ({ club }) => club ?? 'Everything' },
               {
                 title: 'Status',

@@ -90,8 +90,12 @@ function Rulings({ report: { id, remedy, detail } }: { report: Report }): ReactN
   );
   return (
     <div className="row">
-      {remedy === 'corrected' && detail && <CorrectButton result={detail} />}
-      <ActionButton label={RULINGS[remedy].button} look="primary" onPress={() => settle(remedy)} />
+      {remedy === 'corrected' && detail && <CorrectButton result={detail} look="primary" />}
+      <ActionButton
+        label={RULINGS[remedy].button}
+        look={remedy === 'corrected' ? undefined : 'primary'}
+        onPress={() => settle(remedy)}
+      />
       {withReply(
         'corrected',
         remedy === 'corrected' ? 'Mark as corrected, with a reply' : 'Dealt with another way',
