@@ -83,7 +83,9 @@ export function takeFile(draft: Draft, arrival: Arrival, share: Share): void {
   const asTold = Object.entries(told).every(
     ([key, value]) => before[key as keyof GivenDetails] === value,
   );
-  if (unchanged && asTold && sameDetails(before, details)) return;
+  // An event from before files were kept was scored by older rules, so it is stored once more.
+  const outdated = draft.stored && !draft.kept.length;
+  if (unchanged && asTold && sameDetails(before, details) && !outdated) return;
 
   const fingerprint = share.partial ? fingerprintOf(classes) : title.fingerprint;
   draft.record = { ...before, ...title, ...details, fingerprint, given: lastingDetails(given) };
