@@ -8,7 +8,7 @@ import {
 import { eventSummary, eventSummarySchema, requireEvent } from '../events/event-summary';
 import { BY_HANDLER, operatorEndpoints } from '../http/operator-endpoints';
 import { itsEvent } from '../operators/events-behind';
-import { onlyOwn, requireOwnRegion } from '../operators/scope';
+import { onlyOwn, requireClubsDetails } from '../operators/scope';
 import { idInput, listOf } from '../http/schemas';
 import { givenDetails } from '../sport/given-details';
 
@@ -24,7 +24,7 @@ export const patchEvent = operatorEndpoints.build({
         .join(', ') || 'nothing'
     }`,
   handler: async ({ input: { id, ...given }, ctx: { services, operator } }) => {
-    requireOwnRegion(operator, given);
+    requireClubsDetails(operator, given, (await services.publisher.archive()).event(id));
     return eventSummary(requireEvent(await correctEvent(services, id, given), id));
   },
 });

@@ -203,6 +203,16 @@ describe("a club's import", () => {
     ]);
   });
 
+  test('is national only if an owner says so', async () => {
+    const level = 'national-championship';
+    const file = fileOf(['Una Quill']);
+    expect((await send(lakeside, file, `&level=${level}`)).body.message).toMatch(/national level/);
+    const path = `/operator/events/${(await ok(send(lakeside, file, '&level=regional'))).eventId}`;
+    expect((await lakeside.patch(path, { level })).status).toBe(403);
+    await ok(server.operator.patch(path, { level }));
+    await ok(lakeside.patch(path, { level, name: 'The big one' }));
+  });
+
   test("asks once about another name for the club, and each club's own", async () => {
     const file = fileOf(NAMES, 'LR-SCCA');
     expect((await send(lakeside, file)).body.message).toMatch(/names the club LR-SCCA/);

@@ -5,7 +5,9 @@ import type { Database } from '../db/database';
 import { events } from '../db/schema/events';
 import { resultsNamedIn, type Ruling } from '../identity/ruling';
 import type { Services } from '../services';
-import { isWithin } from '../sport/club';
+import { becomesNational, isWithin, NATIONAL_IS_OWNERS } from '../sport/club';
+import type { EventDetails } from '../sport/event';
+import type { GivenDetails } from '../sport/given-details';
 import type { Operator } from './operator';
 
 /** Deleted events too, since they can be restored. */
@@ -49,9 +51,15 @@ export async function onlyOwn<Item>(
   return items.filter(item => !own || covers(own, eventsBehind(item)));
 }
 
-export function requireOwnRegion({ club }: Operator, { region }: { region?: string }): void {
-  if (region === undefined || isWithin(club, { region })) return;
-  throw createHttpError(403, `Only the owner can give an event to another club than ${club}.`);
+export function requireClubsDetails(
+  { club }: Operator,
+  { region, level }: GivenDetails,
+  event: EventDetails | undefined,
+): void {
+  if (region !== undefined && !isWithin(club, { region }))
+    throw createHttpError(403, `Only the owner can give an event to another club than ${club}.`);
+  if (club !== null && becomesNational(level, event?.level))
+    throw createHttpError(403, NATIONAL_IS_OWNERS);
 }
 
 /** A ruling on a driver touches every event that they entered. */

@@ -1,7 +1,9 @@
 import { addDays, parseISO } from 'date-fns';
+import { becomesNational, NATIONAL_IS_OWNERS } from '../../sport/club';
 import { checkGivenStatus, type GivenDetails } from '../../sport/given-details';
 import { printable } from '../../sport/printable';
 import type { Answers } from '../../sport/question';
+import { FileRefusal } from '../../sport/refusal';
 import type { EventRecord } from '../../store/event-record';
 import { dateOfFile, eventDetails } from '../event-details';
 import { baseName, datesInFileName } from '../file-name';
@@ -61,6 +63,8 @@ export function arrive(upload: Upload, reading: Reading, facts: Circumstances): 
     sourceDate: parsed.date,
     fingerprint: fingerprintOf(parsed.classes),
   };
+  if (facts.club && becomesNational(title.level, facts.known?.level))
+    throw new FileRefusal(`${NATIONAL_IS_OWNERS} Import it as local or regional.`);
 
   const warnings = [...parsed.warnings];
   const underWay = facts.now < addDays(parseISO(title.endDate), DAYS_UNDER_WAY);
