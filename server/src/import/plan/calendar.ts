@@ -12,7 +12,7 @@ import type { ResultStore } from '../../store/result-store';
 import { originalsOf } from '../originals';
 import type { Arrival, Draft } from './draft';
 import { entriesOf } from './overlap';
-import { isNamesake, otherClub, sameDay, sameName, type Title } from './titles';
+import { isNamesake, otherClub, otherTitle, sameDay, sameName, type Title } from './titles';
 
 /** No event lasts longer. */
 const LONGEST_DAYS = 14;
@@ -40,7 +40,8 @@ function couldBe({ title, parsed }: Arrival, event: Title, totals: Iterable<numb
   if (title.fingerprint === event.fingerprint || (thatDay && sameName(title, event))) return true;
   if (title.status !== 'final' || event.status !== 'final') return thatDay;
   const otherwisePrinted = parsed.partial || title.sourceFormat !== event.sourceFormat;
-  if (thatDay && otherwisePrinted && !otherClub(title, event)) return true;
+  const mayBeItsTitle = otherwisePrinted || !otherTitle(title, event);
+  if (thatDay && mayBeItsTitle && !otherClub(title, event)) return true;
   const [ours, theirs] = [totalsOf(parsed.classes), new Set(totals)];
   return ours.filter(ms => theirs.has(ms)).length >= Math.min(ours.length, theirs.size) / 4;
 }

@@ -158,6 +158,12 @@ describe('another event never overwrites one', () => {
     expect((await send('pm.csv', second, TOLD)).message).toContain(`--replace ${eventId}`);
   });
 
+  it('and asks about other times on one day where neither file has a title', async () => {
+    const { eventId } = await send('2026-05-03-a.csv', sheet(bare));
+    const retimed = await send('2026-05-03-a-fixed.csv', sheet({ ...bare, pace: 0.211 }));
+    expect(retimed.message).toContain(`--replace ${eventId}`);
+  });
+
   it('and asks about a small part of the event', async () => {
     const { eventId } = await send('a.csv', sheet());
     expect((await send('a.csv', sheet({ drivers: 4 }))).message).toContain(`--replace ${eventId}`);
