@@ -231,6 +231,16 @@ test('every change to an event can be taken back', async ({ page, site }) => {
   await link(page, 'Original files').click();
   expect(String(await download(page, 'Download: night.json'))).toBe(file);
 
+  await press(page, 'Replace with a file');
+  await choose(page, {
+    'retimed.csv': 'Class,Driver,Run 1\nAS,Di Moss,43.1\nAS,Ed Shaw,41.7\nAS,Flo Nash,42.8',
+  });
+  await expect(page.getByRole('article')).toContainText('Updates the event');
+  await expect(page.getByRole('listitem').filter({ hasText: 'Di Moss' })).toContainText('43.100');
+  await press(page, 'Publish 1 event');
+  await expect(page.getByText('1 event published')).toBeVisible();
+  await link(page, 'Night Race').click();
+
   await press(page, 'Delete');
   await confirm(page, 'Delete');
   await press(page, 'Restore: Night Race');

@@ -57,6 +57,7 @@ async function checkServer(): Promise<void> {
       'The app lists no font.',
     );
     for (const file of files) await get(file);
+    await get(url + /src="(\/operator\/[^"]+)"/.exec(await get(`${url}/operator/`))![1]);
     run(autocross, ['backup', 'results.backup.gz']);
   } finally {
     server.kill();

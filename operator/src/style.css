@@ -446,6 +446,13 @@ tbody th {
   flex: none;
   overflow-x: auto;
 }
+.run-rows input {
+  width: 100%;
+  min-width: 4rem;
+}
+.run-rows thead th {
+  white-space: normal;
+}
 .run-rows tr {
   border: 0;
 }
@@ -513,6 +520,25 @@ legend small {
 progress {
   width: 14rem;
   accent-color: var(--brand);
+}
+
+@media (max-width: 60rem) {
+  header {
+    justify-content: space-between;
+  }
+  header a {
+    padding: 11px 8px;
+  }
+  header nav {
+    order: 1;
+    width: 100%;
+  }
+  .me {
+    max-width: 40vw;
+  }
+  .bar > :first-child {
+    flex-basis: 100%;
+  }
 }
 
 .marked {

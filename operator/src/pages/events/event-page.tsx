@@ -10,6 +10,7 @@ import { DialogButton } from '../../parts/dialog';
 import { Loaded } from '../../parts/loaded';
 import { Page } from '../../parts/page';
 import { Tabs } from '../../parts/tabs';
+import { startReplacing } from '../import/import-store';
 import { Edits } from './edits';
 import { EventStatus } from './event-columns';
 import { Originals } from './originals';
@@ -36,6 +37,13 @@ function Actions({ event }: { event: Event }): ReactNode {
       <DialogButton label="Edit details" title="Event details">
         <DetailsForm details={event} onSave={save} />
       </DialogButton>
+      <ActionButton
+        label="Replace with a file"
+        onPress={() => {
+          startReplacing(event);
+          navigate('/');
+        }}
+      />
       <ConfirmButton label="Delete" question={`Delete ${name}?`} onPress={remove}>
         Its results will leave the profiles and ratings of {counted(entrantCount, 'entrant')}. You
         can restore it later.

@@ -114,9 +114,11 @@ export function EventPlan({ files, isAlone }: { files: EventFiles; isAlone: bool
                 onPress={() => sayOf(outranked, { use: 'anyway' })}
               />
             )}
-            <DialogButton label="Change details" about={name} look="link" title="Event details">
-              <DetailsForm details={event!} onSave={details => sayOf(paths, details)} />
-            </DialogButton>
+            {outranked.length < files.length && (
+              <DialogButton label="Change details" about={name} look="link" title="Event details">
+                <DetailsForm details={event!} onSave={details => sayOf(paths, details)} />
+              </DialogButton>
+            )}
             <ActionButton
               label="Leave out"
               about={name}

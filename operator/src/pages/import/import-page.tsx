@@ -23,7 +23,7 @@ function useAskBeforeLeaving(isAsked: boolean): void {
 
 export function ImportPage(): ReactNode {
   const now = useImport();
-  const { sent, unsent, plans, answers, forAll, own, step, failure, isPublished } = now;
+  const { sent, unsent, plans, answers, replacing, forAll, own, step, failure, isPublished } = now;
   useAskBeforeLeaving(!!step || (answers.length > 0 && !isPublished));
 
   const doubts = doubtsOf(plans);
@@ -46,6 +46,16 @@ export function ImportPage(): ReactNode {
 
   return (
     <Page title="Import">
+      {replacing && !isPublished && (
+        <p className="card marked">
+          <span>
+            These files will replace the results of <b>{replacing.name}</b>. Your edits stay.{' '}
+            <button type="button" className="link" onClick={startOver}>
+              Cancel
+            </button>
+          </span>
+        </p>
+      )}
       <DropZone isEmpty={!sent.size} />
       {doubts.length > 0 && <Questions doubts={doubts} />}
       {answers.length > 0 && !isFinished(now) && <GivenAnswers answers={answers} />}

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { asUpload, byId, client, refresh, Refusal } from '../../api/client';
 import { useSession } from '../../api/session';
-import type { Details, FilePlan, Instructions, Question } from '../../api/types';
+import type { Details, Event, FilePlan, Instructions, Question } from '../../api/types';
 
 /** One question, and every file that raised it. */
 export interface Doubt {
@@ -22,6 +22,8 @@ export interface Import {
   /** What was dropped, by path, to be sent again if the server's import lapses. */
   sent: ReadonlyMap<string, File>;
   unsent: { file: string; cause: string }[];
+  /** The event whose results these files replace, whatever they look like. */
+  replacing: Pick<Event, 'id' | 'name'> | null;
   forAll: Details;
   own: Record<string, OwnWord>;
   answers: Answer[];
@@ -39,6 +41,7 @@ export const useImport = create<Import>(() => ({
   batchId: null,
   sent: new Map(),
   unsent: [],
+  replacing: null,
   forAll: {},
   own: {},
   answers: [],
@@ -54,7 +57,7 @@ const { getState, setState, getInitialState } = useImport;
 
 useSession.subscribe((now, before) => now.token !== before.token && setState(getInitialState()));
 
-function instructions({ forAll, own, answers }: Import): Instructions {
+function instructions({ replacing, forAll, own, answers }: Import): Instructions {
   const files = new Map(Object.entries(own));
   for (const { question, answer, files: paths } of answers) {
     for (const path of paths) {
@@ -62,7 +65,7 @@ function instructions({ forAll, own, answers }: Import): Instructions {
       files.set(path, { ...word, answers: { ...word?.answers, [question.id]: answer } });
     }
   }
-  return { ...forAll, files: Object.fromEntries(files) };
+  return { ...forAll, replace: replacing?.id, files: Object.fromEntries(files) };
 }
 
 async function upload(files: ReadonlyMap<string, File>): Promise<void> {
@@ -170,4 +173,13 @@ export function startOver(): void {
   // It lapses by itself if the server cannot be told.
   if (batchId) client.DELETE('/operator/imports/{id}', byId(batchId)).catch(() => {});
   setState(getInitialState());
+}
+
+export function startReplacing(event: Event): void {
+  const now = getState();
+  if (now.step || (now.sent.size > 0 && !isFinished(now))) {
+    throw new Error('Another import is under way. Publish it, or start over, on the Import page.');
+  }
+  startOver();
+  setState({ replacing: event });
 }
