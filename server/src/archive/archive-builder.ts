@@ -1,6 +1,6 @@
 import { Paces } from '../pace/paces';
 import { replayPace } from '../pace/replay';
-import { giveWay } from '../pacer';
+import { giveWay } from '../give-way';
 import { type Replay, replay } from '../ratings/replay';
 import type { ResultStore } from '../store/result-store';
 import type { Archive } from './archive';

@@ -1,5 +1,5 @@
 import type { Archive } from './archive';
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import { perArchive } from './per-archive';
 
 /** Long work that yields wherever it can be put aside. */
@@ -33,7 +33,7 @@ export function inSteps<T extends object>(derive: (archive: Archive) => Steps<T>
 
   async function prepare(archive: Archive): Promise<void> {
     const work = workOn(archive);
-    const giveWayIfDue = pacer();
+    const giveWayIfDue = timeSlicer();
     while (!work.value) {
       advance(work);
       const pause = giveWayIfDue();

@@ -5,7 +5,7 @@ import { holdersOf } from '../identity/holders';
 import { nameIndexOf } from '../identity/name-index';
 import { readEvidence } from '../identity/read-evidence';
 import type { Log } from '../log';
-import { giveWay } from '../pacer';
+import { giveWay } from '../give-way';
 import type { ResultStore } from '../store/result-store';
 import { readRevision, recordChange } from '../store/revisions';
 import { type StoreAccess, storeAccess } from '../store/store-access';

@@ -2,7 +2,7 @@ import { sumOf } from '@autocross/rules/collections';
 import { seasonOf } from '@autocross/rules/event';
 import { z } from 'zod';
 import type { Archive } from '../archive/archive';
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import type { ArchivedEvent } from '../sport/event';
 import { PAIRINGS, type PaxPairs, paxPairsAt, TENTHS } from './pax-pairs';
 
@@ -42,7 +42,7 @@ export async function backtest(archive: Archive, { from, to }: Seasons = {}): Pr
   const tested = held.filter(event => seasonAt(event) >= first);
 
   const counts: PaxPairs[] = [];
-  const giveWayIfDue = pacer();
+  const giveWayIfDue = timeSlicer();
   for (const event of tested) {
     const paces = archive.paces.at(event);
     if (paces) counts.push(paxPairsAt(archive, paces));

@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { sql } from 'drizzle-orm';
 import type { MigrationMeta } from 'drizzle-orm/migrator';
-import { giveWay } from '../pacer';
+import { giveWay } from '../give-way';
 import type { Database } from '../db/database';
 import { readMigrations, schemaObjects } from '../db/migrations';
 import type { TableRows, Trailer } from './format';

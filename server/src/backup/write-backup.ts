@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
-import { giveWay } from '../pacer';
+import { giveWay } from '../give-way';
 import type { Database } from '../db/database';
 import { appliedMigrations, readMigrations } from '../db/migrations';
 import type { Services } from '../services';

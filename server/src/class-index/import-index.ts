@@ -1,6 +1,6 @@
 import { seasonOf } from '@autocross/rules/event';
 import { inArray, sql } from 'drizzle-orm';
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import { bulkRows } from '../db/bulk';
 import { classIndexes } from '../db/schema/class-indexes';
 import { readClassIndex } from '../import/readers/class-index';
@@ -47,12 +47,12 @@ export async function importIndex(
       .filter(({ date }) => seasons.includes(seasonOf(date)))
       .map(({ id }) => id);
   });
-  const pace = pacer();
+  const giveWayIfDue = timeSlicer();
   for (const id of eventIds) {
     await publisher.write(async store => {
       if (store.events.has(id)) await rescoreEvent(store, await readEventRecord(store.db, id));
     });
-    await pace();
+    await giveWayIfDue();
   }
   await publisher.publish();
   return { seasons, classes: rows.length, eventsRescored: eventIds.length };

@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import type { Database } from '../db/database';
 import { picks } from '../db/schema/picks';
 import { users } from '../db/schema/users';
@@ -22,7 +22,7 @@ export interface Pool {
 
 /** A class at a time, so that the embedded database answers others in between. */
 async function readPicks(db: Database, contest: Contest): Promise<PicksByClass> {
-  const giveWayIfDue = pacer();
+  const giveWayIfDue = timeSlicer();
   const byClass: PicksByClass = new Map();
   const inContest = eq(picks.contestId, contest.id);
   for (let after = ''; ; await giveWayIfDue()) {
@@ -45,7 +45,7 @@ async function readPicks(db: Database, contest: Contest): Promise<PicksByClass> 
 }
 
 async function readPool(db: Database, contest: Contest): Promise<Pool> {
-  const giveWayIfDue = pacer();
+  const giveWayIfDue = timeSlicer();
   const pool: Pool = { picks: await keptPicks(db, contest), claims: new Map() };
   const players = new Set<number>();
   for (const made of pool.picks.values()) {

@@ -1,7 +1,7 @@
 import { seasonOf } from '@autocross/rules/event';
 import { formatResultId } from '../archive/result-id';
 import type { Database } from '../db/database';
-import { giveWay } from '../pacer';
+import { giveWay } from '../give-way';
 import { missingIndexes } from '../scoring/missing-indexes';
 import { scoreEvent } from '../scoring/score-event';
 import type { ParsedClass } from '../sport/parsed-event';

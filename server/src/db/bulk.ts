@@ -1,6 +1,6 @@
 import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { giveWay } from '../pacer';
+import { giveWay } from '../give-way';
 import type { Database } from './database';
 
 // Thousands of rows cross far faster as one JSON value than as a parameter or field apiece.

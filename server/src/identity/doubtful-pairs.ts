@@ -1,4 +1,4 @@
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import { Person, type Context } from './person';
 import { CLUE_KINDS, SUPPORT, type ClueKind } from './clues';
 import { isCloseEnoughToJoin } from './likeness';
@@ -34,7 +34,7 @@ export async function doubtfulPairs(
   rulings: readonly Ruling[],
 ): Promise<DoubtfulPair[]> {
   const index = await nameIndexOf(evidence.signatures);
-  const giveWayIfDue = pacer();
+  const giveWayIfDue = timeSlicer();
   const pairs: DoubtfulPair[] = [];
   const seen = new Set<string>();
   const rulingsOf = rulingsBySpelling(rulings, index);

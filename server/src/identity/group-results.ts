@@ -1,5 +1,5 @@
 import { compareText } from '@autocross/rules/collections';
-import type { GiveWayIfDue } from '../pacer';
+import type { GiveWayIfDue } from '../give-way';
 import { groupBy } from '@autocross/rules/group-by';
 import { Person, type Context } from './person';
 import type { NameGroup } from './name-groups';

@@ -1,4 +1,4 @@
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import type { Spelling } from './name-index';
 import type { Evidence } from './evidence';
 import type { DriverRecord } from '../sport/driver';
@@ -12,7 +12,7 @@ export class Holders {
   constructor(private readonly drivers: Evidence['drivers']) {}
 
   async catchUp(): Promise<void> {
-    const giveWayIfDue = pacer();
+    const giveWayIfDue = timeSlicer();
     for (let id = 0; id < this.drivers.length; id++) {
       const driver = this.drivers[id];
       if (driver === this.read[id]) continue;

@@ -1,4 +1,4 @@
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import { NameGroups } from './name-groups';
 import { describeDriver, describeFormerDriver } from './describe-driver';
 import { groupResults } from './group-results';
@@ -53,7 +53,7 @@ export async function identify(
   touched: ReadonlySet<number>,
 ): Promise<Identification> {
   const index = await nameIndexOf(evidence.signatures);
-  const giveWayIfDue = pacer();
+  const giveWayIfDue = timeSlicer();
   const nameGroups = new NameGroups(
     evidence,
     index,

@@ -1,5 +1,5 @@
 import { addTo } from '@autocross/rules/collections';
-import type { GiveWayIfDue } from '../pacer';
+import type { GiveWayIfDue } from '../give-way';
 import type { Person } from './person';
 import { CLUE_KINDS, CLUE_WEIGHTS } from './clues';
 

@@ -1,5 +1,5 @@
 import { addTo } from '@autocross/rules/collections';
-import type { GiveWayIfDue } from '../pacer';
+import type { GiveWayIfDue } from '../give-way';
 import type { DriverRecord } from '../sport/driver';
 import type { Evidence } from './evidence';
 import type { Likeness } from './likeness';

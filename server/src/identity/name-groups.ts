@@ -1,5 +1,5 @@
 import { addTo } from '@autocross/rules/collections';
-import type { GiveWayIfDue } from '../pacer';
+import type { GiveWayIfDue } from '../give-way';
 import { supportFor } from './clues';
 import type { Holders } from './holders';
 import { isCloseEnoughToJoin, likenessOf } from './likeness';

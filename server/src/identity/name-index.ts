@@ -1,4 +1,4 @@
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import { otherFormsOf } from '@autocross/rules/nicknames';
 import { isCloseEnoughToJoin, likenessOf, type Likeness } from './likeness';
 import { parseName, type Name } from './name';
@@ -24,7 +24,7 @@ export class NameIndex {
 
   /** Safe to call while another call is under way: both advance the same place. */
   async catchUp(signatures: readonly Signature[]): Promise<void> {
-    const giveWayIfDue = pacer();
+    const giveWayIfDue = timeSlicer();
     for (let next; (next = signatures[this.read]); await giveWayIfDue()) {
       this.read++;
       this.add(next);

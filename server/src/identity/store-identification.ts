@@ -6,7 +6,7 @@ import { events } from '../db/schema/events';
 import type { Identification } from './evidence';
 import type { ResultStore } from '../store/result-store';
 import { packIds } from '../store/lineup';
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import { nextRevision } from '../store/revisions';
 
 /** The embedded database answers nobody during a transaction, so each one stays this small. */
@@ -19,7 +19,7 @@ async function inSmallWrites<Row>(
   size: number,
   write: (tx: Database, stamped: (Row & { revision: number })[]) => Promise<unknown>,
 ): Promise<void> {
-  const giveWayIfDue = pacer();
+  const giveWayIfDue = timeSlicer();
   for (let start = 0; start < rows.length; start += size) {
     await db.transaction(async tx => {
       const revision = await nextRevision(tx);
@@ -55,7 +55,7 @@ export async function storeIdentification(
       }),
   );
 
-  const giveWayIfDue = pacer();
+  const giveWayIfDue = timeSlicer();
   const changed = new Map<number, Int32Array>();
   for (const [index, { eventId, row, driverId }] of found.assignments.entries()) {
     if (!changed.has(eventId)) changed.set(eventId, store.events.get(eventId)!.driverIds.slice());

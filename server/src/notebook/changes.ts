@@ -5,7 +5,7 @@ import type { Database } from '../db/database';
 import { lastRestore } from '../db/schema/last-restore';
 import { notebookRecords } from '../db/schema/notebook-records';
 import { notebooks } from '../db/schema/notebooks';
-import { giveWay } from '../pacer';
+import { giveWay } from '../give-way';
 import { recordIds, SLICE, slicesOf, textBytesOf } from './held-notebook';
 
 const PAGE_SIZE = 500;

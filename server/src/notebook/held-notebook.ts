@@ -5,7 +5,7 @@ import { bulkRows } from '../db/bulk';
 import type { Database } from '../db/database';
 import { notebookRecords } from '../db/schema/notebook-records';
 import { notebooks } from '../db/schema/notebooks';
-import { giveWay } from '../pacer';
+import { giveWay } from '../give-way';
 import { parentIdOf, type Version } from './merge';
 
 /** The embedded database answers nobody during a transaction, so none takes more records than this. */

@@ -1,4 +1,4 @@
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import type { LoadedEvent } from '../store/loaded-event';
 import type { EventPaces } from './event-paces';
 import { Knowledge } from './knowledge';
@@ -42,7 +42,7 @@ export async function replayPace(
   const knowledge = new Knowledge(lastDriverId, from?.knowledge);
   const events = earlier?.events.slice(0, knowledge.events) ?? [];
   const eventPacer = new EventPacer(knowledge, labels);
-  const giveWayIfDue = pacer();
+  const giveWayIfDue = timeSlicer();
   for (let done = from?.seen ?? 0; done < seen.length;) {
     const event = seen[done++]!;
     const rows = pacedRows(event);

@@ -2,7 +2,7 @@ import { RESULT_STATUSES } from '@autocross/rules/event';
 import { placesOf } from '@autocross/rules/places';
 import type { EventClass } from '../sport/event';
 import { classMsOf, type LoadedEvent } from '../store/loaded-event';
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import { rateField, START_RATING } from './elo';
 import {
   addPredictions,
@@ -106,7 +106,7 @@ export async function replay(
   lastDriverId: number,
   earlier?: Replay,
 ): Promise<Replay> {
-  const giveWayIfDue = pacer();
+  const giveWayIfDue = timeSlicer();
   const standings = {
     ratings: new Float64Array(lastDriverId + 1).fill(START_RATING),
     eventsEntered: new Uint8Array(lastDriverId + 1),

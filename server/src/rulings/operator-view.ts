@@ -1,7 +1,7 @@
 import { seasonOf } from '@autocross/rules/event';
 import { foldedWords } from '@autocross/rules/fold';
 import { z } from 'zod';
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import { resultId } from '../archive/result-id';
 import type { DoubtfulPair } from '../identity/doubtful-pairs';
 import { holdersOf } from '../identity/holders';
@@ -56,7 +56,7 @@ export async function findDrivers(
   const words = foldedWords(text);
   const { spellings } = await nameIndexOf(evidence.signatures);
   const holders = await holdersOf(evidence.drivers);
-  const giveWayIfDue = pacer();
+  const giveWayIfDue = timeSlicer();
   const found = new Set<DriverRecord>();
   for (const spelling of words.length > 0 ? spellings.values() : []) {
     const key = spelling.key.toLowerCase();

@@ -7,7 +7,7 @@ import { regionKey } from '../identity/clues';
 import { type DoubtfulPair, doubtfulPairs } from '../identity/doubtful-pairs';
 import type { Evidence } from '../identity/evidence';
 import { readRulings } from '../identity/stored-rulings';
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 import type { Services } from '../services';
 import { type PairView, pairView } from './operator-view';
 
@@ -52,7 +52,7 @@ export async function reviewList(
   const archive = await services.publisher.archive();
   const { evidence, pairs } = await reviewOf(services, archive);
   const rankings = rankingsOn(archive, todayOn(services.clock));
-  const giveWayIfDue = pacer();
+  const giveWayIfDue = timeSlicer();
   const listed = [];
   for (const pair of pairs) {
     await giveWayIfDue();

@@ -1,5 +1,5 @@
 import type { LoadedEvent } from './loaded-event';
-import { pacer } from '../pacer';
+import { timeSlicer } from '../give-way';
 
 export interface RowIndex {
   has(id: number): boolean;
@@ -28,7 +28,7 @@ function fillInto(places: Uint32Array, next: Int32Array, column: Int32Array, fir
 }
 
 async function invert(columns: readonly Int32Array[], lastId: number): Promise<Inverse> {
-  const giveWayIfDue = pacer();
+  const giveWayIfDue = timeSlicer();
   const starts = new Int32Array(lastId + 2);
   for (const column of columns) countInto(starts, column);
   for (let id = 1; id < starts.length; id++) starts[id]! += starts[id - 1]!;

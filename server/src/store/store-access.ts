@@ -1,5 +1,5 @@
 import type { Connection } from '../db/database';
-import { giveWay } from '../pacer';
+import { giveWay } from '../give-way';
 import { ResultStore } from './result-store';
 
 export type StoreAccess = <T>(work: (store: ResultStore) => Promise<T>) => Promise<T>;

@@ -13,7 +13,7 @@ import type { EventRecord, EventRow } from './event-record';
 import { lineUpResults } from './line-up-results';
 import { type Lineup, packIds, packLineup } from './lineup';
 import type { LoadedEvent } from './loaded-event';
-import { giveWay } from '../pacer';
+import { giveWay } from '../give-way';
 import { type StoredChange, recordChange, recordChanges } from './revisions';
 
 /** People who were in the last edition start as the drivers they were. */

@@ -3,7 +3,7 @@ import { lookAlikes } from '@autocross/rules/search/look-alikes';
 import { NameGrid } from '@autocross/rules/search/name-grid';
 import { z } from 'zod';
 import type { Archive } from '../../archive/archive';
-import { giveWay } from '../../pacer';
+import { giveWay } from '../../give-way';
 import { oppositionIn } from '../opposition';
 import { leaderboardsOn } from '../rankings/leaderboards';
 import { type choicesSchema, clubChoice } from '../rankings/ranking-page';

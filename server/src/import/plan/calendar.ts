@@ -2,7 +2,7 @@ import { totalMs } from '@autocross/rules/run';
 import { and, between, eq, lte, or } from 'drizzle-orm';
 import createHttpError from 'http-errors';
 import { events } from '../../db/schema/events';
-import { giveWay } from '../../pacer';
+import { giveWay } from '../../give-way';
 import { isWithin } from '../../sport/club';
 import { daysAfter } from '../../sport/days-after';
 import type { ParsedClass } from '../../sport/parsed-event';

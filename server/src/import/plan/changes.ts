@@ -1,7 +1,7 @@
 import { formatTime } from '@autocross/rules/time';
 import { previewEvent, type Printing } from '../../corrections/save-event';
 import type { Database } from '../../db/database';
-import { giveWay } from '../../pacer';
+import { giveWay } from '../../give-way';
 import type { EventDetails } from '../../sport/event';
 import { hasTimes } from '../../sport/parsed-event';
 import type { ScoredClass, ScoredEvent, ScoredResult } from '../../sport/scored-event';

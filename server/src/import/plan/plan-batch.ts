@@ -1,6 +1,6 @@
 import { and, inArray } from 'drizzle-orm';
 import { originals } from '../../db/schema/originals';
-import { pacer } from '../../pacer';
+import { timeSlicer } from '../../give-way';
 import { asRefusal, FileRefusal } from '../../sport/refusal';
 import { readEventRecord } from '../../store/event-record';
 import type { ResultStore } from '../../store/result-store';
@@ -105,7 +105,7 @@ async function placeAll(
   };
   const awaited = [...store.events.values()].filter(({ status }) => status !== 'final');
   const awaitedDays = new Set(awaited.map(({ date }) => date));
-  const pause = pacer();
+  const giveWayIfDue = timeSlicer();
   const steps: Step[] = [];
   for (const [path, file] of files) {
     if (file instanceof FileRefusal) {
@@ -140,7 +140,7 @@ async function placeAll(
     } catch (error) {
       steps.push({ path, arrival, stopped: asRefusal(error) });
     }
-    await pause();
+    await giveWayIfDue();
   }
   return steps;
 }

@@ -1,5 +1,5 @@
 import { groupBy } from '@autocross/rules/group-by';
-import { type Field, fieldOf, labelOf, runLabelOf } from '../labels';
+import { type Field, fieldOf, labelOf, type RunLabel, runLabelOf } from '../labels';
 import { runStatusOf } from '../run-text';
 import { joined, type Line, overlap, partAt, type Span, textOf, wordsOf } from './lines';
 
@@ -26,7 +26,8 @@ const SESSION = /^D([1-9])$/;
 const SLACK = 3;
 
 const fieldIn = ({ text }: Span): Field | undefined => fieldOf(labelOf(text));
-const runIn = ({ text }: Span) => runLabelOf(labelOf(text.replace(/^runs:.*/i, 'runs')));
+const runIn = ({ text }: Span): RunLabel | null =>
+  runLabelOf(labelOf(text.replace(/^runs:.*/i, 'runs')));
 const isFigure = ({ text }: Span): boolean => FIGURE.test(text) || runStatusOf(text) !== null;
 
 export const isTimes = (label: Span): boolean =>

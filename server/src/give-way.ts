@@ -12,7 +12,7 @@ export async function giveWay(): Promise<void> {
 /** Await it inside a long loop: it lets waiting requests through at the end of each slice. */
 export type GiveWayIfDue = () => Promise<void> | undefined;
 
-export function pacer(): GiveWayIfDue {
+export function timeSlicer(): GiveWayIfDue {
   let due = performance.now() + SLICE_MS;
   return () => {
     if (performance.now() < due) return undefined;
