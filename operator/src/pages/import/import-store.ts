@@ -8,6 +8,8 @@ export interface Doubt {
   key: string;
   question: Question;
   files: string[];
+  /** The published event that it asks about. */
+  eventId: string | null;
 }
 
 export interface Answer extends Doubt {

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { Link } from 'wouter';
 import type { FilePlan, Question } from '../../api/types';
 import { counted, day } from '../../lib/words';
 import { ActionButton } from '../../parts/action-button';
@@ -10,10 +11,10 @@ import { type Answer, type Doubt, replan, sayOf, useImport } from './import-stor
 /** A question about a header is one question, however many files have that header. */
 export function doubtsOf(plans: readonly FilePlan[]): Doubt[] {
   const doubts = new Map<string, Doubt>();
-  for (const { file, questions } of plans) {
+  for (const { file, eventId, questions } of plans) {
     for (const question of questions) {
       const key = `${question.headerKey ?? file} ${question.id}`;
-      if (!doubts.has(key)) doubts.set(key, { key, question, files: [] });
+      if (!doubts.has(key)) doubts.set(key, { key, question, eventId, files: [] });
       doubts.get(key)!.files.push(file);
     }
   }
@@ -31,7 +32,7 @@ function answerText({ choices, typed }: Question, answer: string): string {
 }
 
 function QuestionCard({ doubt }: { doubt: Doubt }): ReactNode {
-  const { key, question, files } = doubt;
+  const { key, question, eventId, files } = doubt;
   const { message, samples, choices, typed, guess } = question;
   const [answer, setAnswer] = useState('');
   return (
@@ -74,12 +75,15 @@ function QuestionCard({ doubt }: { doubt: Doubt }): ReactNode {
       </div>
       <input type="hidden" name={key} value={answer} />
       <div className="row">
-        <ActionButton
-          label={files.length > 1 ? 'Leave these files out' : 'Leave this file out'}
-          about={filesText(doubt)}
-          look="link"
-          onPress={() => sayOf(files, { use: 'never' })}
-        />
+        {eventId && <Link href={`/events/${eventId}`}>See event {eventId}</Link>}
+        {!choices.some(({ label }) => /leave this file out/i.test(label)) && (
+          <ActionButton
+            label={files.length > 1 ? 'Leave these files out' : 'Leave this file out'}
+            about={filesText(doubt)}
+            look="link"
+            onPress={() => sayOf(files, { use: 'never' })}
+          />
+        )}
       </div>
     </fieldset>
   );
