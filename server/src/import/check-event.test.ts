@@ -65,6 +65,11 @@ describe('a row printed twice', () => {
     ]);
   });
 
+  it('is one entry where the copy is rounded the other way', async () => {
+    const file = 'Pos,Class,Driver,Total\n1,V,Ann Lee,50.24\n1,V,Ann Lee,50.241';
+    expect(await standings(file)).toEqual([['V', 1, 'Ann Lee', 50.24, null]]);
+  });
+
   it('is not a namesake with other times', async () => {
     expect(await standings('Class,Driver,Total\nV,Ann Lee,50\nV,Ann Lee,51')).toHaveLength(2);
   });

@@ -4,9 +4,10 @@ import { hasTimes, type ParsedClass, type ParsedEntry } from '../../sport/parsed
 export function dropDoubledRows(classes: readonly ParsedClass[]): string[] {
   return classes.flatMap(parsed => {
     const kept = new Map<unknown, ParsedEntry>();
-    const doubled = parsed.entries.filter(entry => {
+    const doubled = parsed.entries.filter((entry, at) => {
       const key = entry.name ? rowKey(entry) : entry;
-      return kept.has(key) || !kept.set(key, entry);
+      const isCopy = kept.has(key) || isRounded(entry, parsed.entries[at - 1]);
+      return isCopy || !kept.set(key, entry);
     });
     if (doubled.length === 0) return [];
     parsed.entries = [...kept.values()];
@@ -14,6 +15,12 @@ export function dropDoubledRows(classes: readonly ParsedClass[]): string[] {
     const names = doubled.map(({ name }) => name).join(', ');
     return `Class ${parsed.code}: a row that is printed twice is entered once, for ${names}.`;
   });
+}
+
+/** A copy of the row above may have its total rounded the other way. */
+function isRounded({ name, position, timeMs }: ParsedEntry, above?: ParsedEntry): boolean {
+  if (!name || !position || !timeMs || name !== above?.name) return false;
+  return position === above.position && Math.abs(timeMs - (above.timeMs ?? 0)) <= 1;
 }
 
 function rowKey(entry: ParsedEntry): string {

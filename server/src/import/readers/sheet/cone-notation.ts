@@ -27,10 +27,9 @@ export function settleConeNotation(
   if (!hasColumns && coned.length >= ENOUGH_RUNS && coned.every(({ cones }) => cones % 2 === 0)) {
     for (const run of coned) run.cones /= 2;
   }
-  // A sheet of runs alone is filled in from the template, whose cones are still to add.
   const hasTotals = entries.some(({ timeMs, paxMs }) => timeMs ?? paxMs);
-  if (!hasTotals || totalsShowCones(entries)) return;
-  if (samples.length === 0 && !conedRunsAreSlower(entries)) return;
+  const inDoubt = samples.length > 0 || (hasTotals && conedRunsAreSlower(entries));
+  if (!inDoubt || totalsShowCones(entries)) return;
   const answer = interview.ask({
     id: 'cones-in-brackets',
     code: 'cones-in-brackets',

@@ -5,6 +5,7 @@ import type { Row } from '../table/table';
 import { type Columns, cellAt } from './columns';
 import { isScoredOnIndex, readEntry } from './entry';
 import type { Layout } from './layouts';
+import { classAndNumberIn } from './shapes';
 
 /** An entry, with all that its sheet says of where it is scored. */
 export interface Listing {
@@ -37,7 +38,9 @@ export function readListings({ lines }: Layout, columns: Columns, warnings: stri
     const entry = readEntry(row, columns);
     const className = cellAt(row, fields.className);
     if (heading !== lastHeading) [classText, lastHeading] = ['', heading];
-    classText = cellAt(row, fields.classCode) || className || classText;
+    const onDoors = classAndNumberIn(cellAt(row, fields.classCode));
+    entry.number ||= onDoors?.number ?? '';
+    classText = onDoors?.code ?? (cellAt(row, fields.classCode) || className || classText);
     const above = listings.at(-1)?.entry;
     const entered = entry.name !== '' && !NOT_COMING.test(cellAt(row, fields.status));
     if (above && !entry.name && !entry.number && !entry.position && entry.runs.length > 0) {

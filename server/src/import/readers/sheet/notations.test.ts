@@ -87,3 +87,17 @@ it('takes an event that is named like a column for the name of the event', async
   const { event } = await inspect(`Event,R1\nDate,2026-06-01\n${sheet('Run 1', best => [best])}`);
   expect(event).toMatchObject({ name: 'R1', date: '2026-06-01' });
 });
+
+it.each([
+  ['Car', '12 AS'],
+  ['Entry', '12AS'],
+  ['Class', 'AS 12'],
+])('parts a class from its number under %s', async (label, cell) => {
+  const { results } = await inspect(`${label},Driver,Total\n${cell},Ann Lee,50.123`);
+  expect(results).toMatchObject([{ classCode: 'AS', number: '12' }]);
+});
+
+it('asks whether a bracketed cone is in the time where there are no totals to show it', async () => {
+  const file = 'Class,Driver,Run 1\nAS,Ann Lee,52.1 (1)\nAS,Bo Diaz,52.5';
+  expect(await questionsOf(file)).toMatchObject([{ id: 'cones-in-brackets' }]);
+});

@@ -6,6 +6,7 @@ import { fieldOf, runLabelOf } from '../labels';
 import { isBlank, readRun, runStatusOf } from '../run-text';
 import { type Column, isPenaltyRole, type Role, runBefore, withRole } from './roles';
 import {
+  classAndNumberIn,
   countIn,
   fitsTimes,
   isClass,
@@ -57,7 +58,7 @@ export const recogniseEntrant: Recogniser = (column, columns) => {
   if (lacks('position') && mayBePlaces && countsUp(filled)) {
     return sure('position');
   }
-  if (mostly(filled, isClass)) {
+  if (mostly(filled, text => isClass(text) || classAndNumberIn(text) !== null)) {
     const named = withRole(columns, 'classCode', 'className');
     if (!named) return sure('classCode');
     const isGroups = named.role === 'classCode' && !mostly(named.filled, isClass);

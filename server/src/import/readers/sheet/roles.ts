@@ -10,7 +10,7 @@ import {
 } from '../labels';
 import { isBlank } from '../run-text';
 import type { Layout } from './layouts';
-import { countIn, fitsTimes, isClass, isTime, mostly } from './shapes';
+import { classAndNumberIn, countIn, fitsTimes, isClass, isTime, mostly } from './shapes';
 
 /** A run's penalty is a count of cones or of seconds, which its time may already include. */
 export const PENALTIES = ['penalty', 'conesIncluded', 'seconds', 'secondsIncluded'] as const;
@@ -78,6 +78,7 @@ export function labelledColumns({ labels, lines }: Layout): Column[] {
     return { at, label: labels[at] ?? '', texts, filled, role: null };
   });
   const hasRuns = labels.some(label => runLabelOf(label));
+  const hasClass = (fields.classCode ?? fields.className) !== undefined;
   for (const column of columns) {
     const { at, label, filled } = column;
     const field = fieldOf(label);
@@ -87,6 +88,8 @@ export function labelledColumns({ labels, lines }: Layout): Column[] {
     else if (runLabelOf(label) || (isOnlyRuns && !hasRuns)) column.role = 'run';
     else if (label === 'paxtimes') column.role = labels[at + 1] === '' ? 'indexedRun' : 'paxTime';
     else if (isPenaltyColumn(column, columns, fields)) column.role = 'penalty';
+    else if (!hasClass && mostly(filled, text => classAndNumberIn(text) !== null))
+      column.role = null;
     else if (field === 'cones' || field === 'group') column.role = null;
     else if (field === 'pax' && mostly(filled, text => /^[a-z]/i.test(text) && !fitsTimes(text))) {
       column.role = 'carClass';

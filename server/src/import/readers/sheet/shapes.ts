@@ -41,3 +41,11 @@ export const isClass: Shape = text =>
 export const isGroupWord: Shape = text =>
   /^([lnpxz]|nov|novice|pro|pax|index|ladies|open|masters?|rookie)( class)?$/i.test(text) ||
   TIME_ONLY.test(text);
+
+/** A car as it is marked on its doors: `12 AS`, `12AS` or `AS 12`. */
+export function classAndNumberIn(text: string): { code: string; number: string } | null {
+  const [, before, code = '', after] =
+    /^(?:#?(\d{1,4}) ?)?([a-z-]+)(?: #?(\d{1,4}))?$/i.exec(text) ?? [];
+  const number = before ?? after;
+  return number && isNationalClass(code) ? { code, number } : null;
+}
