@@ -1,7 +1,7 @@
 import { assembleArchive } from '../src/archive/assemble-archive';
 import { lineUpResults } from '../src/store/line-up-results';
 import { byDate, loadEvent } from '../src/store/loaded-event';
-import { RowIndexer } from '../src/store/row-index';
+import { indexRows } from '../src/store/row-index';
 import { Paces } from '../src/pace/paces';
 import { replayPace } from '../src/pace/replay';
 import { replay } from '../src/ratings/replay';
@@ -73,7 +73,10 @@ export async function archiveOf(events, driverDetails = {}, indexOf = () => 0.8)
 
 /** An archive of events that are already loaded and in order. */
 export async function archiveOfLoaded(loaded, drivers, labels) {
-  const driverRows = await new RowIndexer(event => event.driverIds).index(loaded, drivers.length);
+  const driverRows = await indexRows(
+    loaded.map(event => event.driverIds),
+    drivers.length,
+  );
   const rated = await replay(loaded, drivers.length);
   const paces = new Paces(await replayPace(loaded, drivers.length, labels));
   return assembleArchive({

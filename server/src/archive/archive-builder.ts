@@ -3,6 +3,7 @@ import { replayPace } from '../pace/replay';
 import { giveWay } from '../give-way';
 import { type Replay, replay } from '../ratings/replay';
 import type { ResultStore } from '../store/result-store';
+import { indexRows } from '../store/row-index';
 import type { Archive } from './archive';
 import { assembleArchive } from './assemble-archive';
 
@@ -19,7 +20,10 @@ export class ArchiveBuilder {
   async build(store: ResultStore): Promise<Archive> {
     const { revision, drivers } = store;
     const events = store.inDateOrder();
-    const driverRows = await store.driverRows.index(events, drivers.length);
+    const driverRows = await indexRows(
+      events.map(event => event.driverIds),
+      drivers.length,
+    );
     const rated = (this.rated = await replay(events, drivers.length, this.rated));
     const labels = store.labels.values;
     const paced = await replayPace(events, drivers.length, labels, this.paces?.replay);

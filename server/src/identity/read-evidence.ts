@@ -1,6 +1,7 @@
 import type { NamedResult, Evidence } from './evidence';
 import type { Signature } from '../sport/driver';
 import type { ResultStore } from '../store/result-store';
+import { indexRows } from '../store/row-index';
 import { classOfRow, type LoadedEvent } from '../store/loaded-event';
 
 /** Most results are never asked for their class or car, so those are looked up late. */
@@ -29,7 +30,10 @@ class StoredResult implements NamedResult {
 export async function readEvidence(store: ResultStore): Promise<Evidence> {
   const events = store.inDateOrder();
   const signatures = (await store.catchUpSignatures()).values;
-  const rows = await store.signatureRows.index(events, signatures.length);
+  const rows = await indexRows(
+    events.map(event => event.lineup.signature),
+    signatures.length,
+  );
   return {
     signatures,
     drivers: store.drivers,

@@ -10,7 +10,6 @@ import { Dictionary } from './dictionary';
 import { unpackIds, unpackLineup } from './lineup';
 import { byDate, type LoadedEvent, loadEvent } from './loaded-event';
 import { readRevision } from './revisions';
-import { RowIndexer } from './row-index';
 
 const EVENT_PAGES = { size: 400, packed: ['lineup', 'driverIds'] } as const;
 const ROWS_PER_PAGE = 4000;
@@ -32,8 +31,6 @@ export class ResultStore {
     ({ name, town, region, memberNumber }) => [name, town, region, memberNumber].join('\0'),
   );
 
-  readonly signatureRows = new RowIndexer(event => event.lineup.signature);
-  readonly driverRows = new RowIndexer(event => event.driverIds);
   private ordered: readonly LoadedEvent[] = [];
   private readonly arrived = new Set<LoadedEvent>();
 
