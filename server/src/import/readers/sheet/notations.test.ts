@@ -101,3 +101,8 @@ it('asks whether a bracketed cone is in the time where there are no totals to sh
   const file = 'Class,Driver,Run 1\nAS,Ann Lee,52.1 (1)\nAS,Bo Diaz,52.5';
   expect(await questionsOf(file)).toMatchObject([{ id: 'cones-in-brackets' }]);
 });
+
+it('asks about cones beside a best time that nothing else checks', async () => {
+  const file = 'Class,Driver,Best time,Cones\nAS,Ann Lee,50.123,1\nAS,Bo Diaz,51.5,0';
+  expect(await questionsOf(file)).toMatchObject([{ id: 'column-4', guess: 'cones' }]);
+});

@@ -142,7 +142,10 @@ const recognisePenalty: Recogniser = (column, columns) => {
     withRole(columns, 'runTriples') !== undefined ||
     (runs.length > 0 && columns.filter(({ role }) => isPenaltyRole(role)).length >= runs.length) ||
     runs.some(({ filled }) => filled.some(text => readRun(text, 1)?.cones));
-  const totalHasCones = withRole(columns, 'total') && (isDaysCount || runs.length === 0);
+  // With no runs, only places can show that a best time lacks its cones.
+  const total = withRole(columns, 'total');
+  const isBareBest = total?.label.startsWith('best') && !withRole(columns, 'position');
+  const totalHasCones = total && (runs.length > 0 ? isDaysCount : !isBareBest);
   const isCounted = mostly(column.texts, text => isBlank(text) || countIn(text)! < 10);
   return conesAreRead || totalHasCones || !isCounted ? null : perhaps('penalty');
 };
