@@ -14,6 +14,7 @@ import { readTitle } from './title';
 
 const HEADER = /^pos\b.*\b(driver|name)\b.*\b(score|total)( time)?$/i;
 const HEADING = /^(.*?) ?(?:\((\S+)\) ?)?Drivers: ?(\d+)/;
+const TWO_COURSES = /\bbottom\b|\b(day|course) ?2\b/i;
 const FOOTER = /pronto timing system|page \d+ of \d+|^\* ?indicates/i;
 const TIME = /^\d{2,3}\.\d{2,3}(\(\d+\))?$/;
 
@@ -44,11 +45,15 @@ export const prontoResults: PdfReader = {
       else if (startsEntry(entryLine)) entries?.push([entryLine]);
       else if (!/ category$/i.test(line.text)) entries?.at(-1)?.push(entryLine);
     }
+    const classes = listings.map(listing => classOf(listing, margins));
+    const runs = classes.flatMap(({ entries }) => entries.flatMap(entry => entry.runs));
+    const awaitsCourse =
+      TWO_COURSES.test(pdf.lines[headerAt]!.text) && !runs.some(({ course }) => course > 1);
     return {
       format: 'Pronto PDF',
       ...readTitle(title),
-      status: 'final',
-      classes: listings.map(listing => classOf(listing, margins)),
+      status: awaitsCourse ? 'live' : 'final',
+      classes,
       warnings: [],
     };
   },

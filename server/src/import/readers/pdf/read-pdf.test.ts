@@ -92,6 +92,12 @@ describe("Pronto's class results", () => {
     expect([read.event.level, read.results[0].time]).toEqual(['national-tour', 81]);
   });
 
+  it('takes a Tour that was printed after its first day as live', async () => {
+    const lines = ['A Street Drivers: 1', ...prontoEntry({ ...pat, right: [], score: '40.000' })];
+    const read = await inspect([prontoPage('Lakeside Tour', lines, 'Top Day 1, Bottom Day 2')]);
+    expect(read.event.status).toBe('live');
+  });
+
   it('refuses a class that has lost a page', async () => {
     await expect(inspect(proSolo().slice(0, 1))).rejects.toThrow(
       'Street 1 is headed "Drivers: 2", but 0',
