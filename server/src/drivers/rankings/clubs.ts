@@ -22,13 +22,18 @@ export function* clubsOn(archive: Archive, today: string): Steps<Map<string, Clu
     .slice(firstRecentEvent(archive, today))
     .filter(({ region, level }) => region && !isNationalLevel(level));
 
+  // By driver ID, so that two entries at one event are one start.
+  const countedAt = new Int32Array((archive.drivers.at(-1)?.id ?? 0) + 1);
   const clubs = new Map<string, Club>();
   for (const [key, events] of groupBy(recent, ({ region }) => nameOf(region).toLowerCase())) {
     const starts = new Map<number, number>();
     for (const event of events) {
       const counting = archive.countingRows(event);
-      for (const id of new Set(event.driverIds.filter((id, row) => id && counting[row])))
+      event.driverIds.forEach((id, row) => {
+        if (!id || !counting[row] || countedAt[id] === event.id) return;
+        countedAt[id] = event.id;
         countOne(starts, id);
+      });
       yield;
     }
     const regulars = new Set([...starts.keys()].filter(id => starts.get(id)! >= EVENTS_TO_RANK));
