@@ -1,3 +1,4 @@
+import { joinFacts } from '@autocross/rules/words';
 import type { ComponentType, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Link, Route, Switch, useLocation } from 'wouter';
@@ -5,7 +6,6 @@ import { useLocationProperty } from 'wouter/use-browser-location';
 import { api } from './api/client';
 import { Me, useMe } from './api/me';
 import { useSession } from './api/session';
-import { dotted } from './lib/words';
 import { BackupPage } from './pages/backup-page';
 import { ContestsPage } from './pages/contests-page';
 import { DriverPage } from './pages/drivers/driver-page';
@@ -70,7 +70,7 @@ function Navigation(): ReactNode {
         )}
       </nav>
       <Link href="/me" className="me" aria-current={here === '/me' ? 'page' : undefined}>
-        {dotted(name, club)}
+        {joinFacts([name, club])}
       </Link>
     </>
   );

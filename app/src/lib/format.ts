@@ -4,6 +4,8 @@ import { isToday } from 'date-fns/isToday';
 import { enUS } from 'date-fns/locale/en-US';
 import { parseISO } from 'date-fns/parseISO';
 
+export { joinFacts } from '@autocross/rules/words';
+
 const counts = new Intl.NumberFormat('en-US');
 
 /** 1018 → "1,018" */
@@ -57,11 +59,6 @@ export function formatMoment(moment: number | string): string {
 /** "2019–2026", or the one season. */
 export function formatSeasons(first: number | null, last: number | null): string {
   return first === last ? String(first ?? '') : `${first}–${last}`;
-}
-
-/** "Texas · DS", leaving out what is unknown. */
-export function joinFacts(facts: readonly (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
 }
 
 type Scoreline = Record<'ahead' | 'behind' | 'tied', number>;

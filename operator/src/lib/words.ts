@@ -1,10 +1,11 @@
 import type { EventLevel, EventStatus, ResultStatus } from '@autocross/rules/event';
 import type { RunStatus } from '@autocross/rules/run';
 import { formatTime, toMs } from '@autocross/rules/time';
+import { joinFacts } from '@autocross/rules/words';
 import { format, parseISO } from 'date-fns';
 import type { FilePlan } from '../api/types';
 
-export const LEVELS: Record<EventLevel, string> = {
+export const LEVEL_LABELS: Record<EventLevel, string> = {
   local: 'Local',
   regional: 'Regional',
   prosolo: 'ProSolo',
@@ -12,30 +13,26 @@ export const LEVELS: Record<EventLevel, string> = {
   'national-championship': 'National Championship',
 };
 
-export const EVENT_STATUSES: Record<EventStatus, string> = {
+export const EVENT_STATUS_LABELS: Record<EventStatus, string> = {
   scheduled: 'Entry list',
   live: 'Live',
   final: 'Final',
 };
 
-export const RESULT_STATUSES: Record<ResultStatus, string> = {
+export const RESULT_STATUS_LABELS: Record<ResultStatus, string> = {
   finished: 'Finished',
   dnf: 'DNF',
   dns: 'DNS',
   dsq: 'DSQ',
 };
 
-export const RUN_STATUSES: Record<RunStatus, string> = {
+export const RUN_STATUS_LABELS: Record<RunStatus, string> = {
   timed: 'Timed',
   dnf: 'DNF',
   rerun: 'Rerun',
   dns: 'DNS',
   dsq: 'DSQ',
 };
-
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
-}
 
 export function day(date: string): string {
   return format(parseISO(date), 'MMM d, yyyy');
@@ -50,11 +47,6 @@ export function time(seconds: number | null): string {
   return seconds === null ? '' : formatTime(toMs(seconds));
 }
 
-/** The parts that are there, on one line. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function detailsLine({
   date,
   region,
@@ -62,5 +54,11 @@ export function detailsLine({
   level,
   rated,
 }: NonNullable<FilePlan['event']>): string {
-  return dotted(day(date), region || 'No club', locationName, LEVELS[level], !rated && 'Not rated');
+  return joinFacts([
+    day(date),
+    region || 'No club',
+    locationName,
+    LEVEL_LABELS[level],
+    !rated && 'Not rated',
+  ]);
 }

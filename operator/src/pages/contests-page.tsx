@@ -1,9 +1,10 @@
+import { joinFacts } from '@autocross/rules/words';
 import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { api, byId, client } from '../api/client';
 import type { Contest } from '../api/types';
-import { day, dotted, moment } from '../lib/words';
+import { day, moment } from '../lib/words';
 import { ActionButton, ConfirmButton } from '../parts/action-button';
 import { DialogButton } from '../parts/dialog';
 import { Field, Form, typed } from '../parts/form';
@@ -169,7 +170,7 @@ export function ContestsPage(): ReactNode {
                       label="Open a contest"
                       about={name}
                       look="link"
-                      title={dotted(name, day(date))}
+                      title={joinFacts([name, day(date)])}
                     >
                       <LockForm
                         label="Open the contest"

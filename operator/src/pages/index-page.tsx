@@ -1,7 +1,7 @@
+import { counted } from '@autocross/rules/words';
 import type { ReactNode } from 'react';
 import { api, asUpload, client } from '../api/client';
 import { useFilters } from '../lib/use-filters';
-import { counted } from '../lib/words';
 import { DialogButton } from '../parts/dialog';
 import { Field, Form, Select, typed } from '../parts/form';
 import { Loaded } from '../parts/loaded';

@@ -1,8 +1,9 @@
+import { joinFacts } from '@autocross/rules/words';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { client } from '../api/client';
-import { dotted, moment } from '../lib/words';
+import { moment } from '../lib/words';
 import { LoadedList } from './loaded';
 import { Table } from './table';
 
@@ -35,10 +36,10 @@ export function Changes({
             rows={changes}
             columns={[
               { title: 'When', kind: 'unbroken', cell: ({ madeAt }) => moment(madeAt) },
-              { title: 'Who', cell: ({ by }) => dotted(by.name, by.club) },
+              { title: 'Who', cell: ({ by }) => joinFacts([by.name, by.club]) },
               {
                 title: 'What',
-                cell: ({ summary, times }) => dotted(summary, times > 1 && `${times} times`),
+                cell: ({ summary, times }) => joinFacts([summary, times > 1 && `${times} times`]),
               },
               !eventId && {
                 title: 'Event',

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useMe } from '../api/me';
 import type { Details, Event } from '../api/types';
 import type { Work } from '../lib/use-action';
-import { LEVELS } from '../lib/words';
+import { LEVEL_LABELS } from '../lib/words';
 import { ClubField } from './club-field';
 import { Field, Form, Select, typed } from './form';
 
@@ -49,7 +49,7 @@ export function DetailsForm({ details: latest, forMany, onSave }: Props): ReactN
         <Select
           label="Level"
           name="level"
-          choices={LEVELS}
+          choices={LEVEL_LABELS}
           none={unsaid(details.level)}
           defaultValue={details.level}
         />

@@ -10,7 +10,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Dialog({ title, onClose, children }: Props): ReactNode {
+function Dialog({ title, onClose, children }: Props): ReactNode {
   const dialog = useRef<HTMLDialogElement>(null);
   const typedIn = useRef(false);
   const titleId = useId();

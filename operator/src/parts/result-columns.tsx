@@ -1,13 +1,13 @@
 import type { RunStatus } from '@autocross/rules/run';
 import type { ReactNode } from 'react';
 import type { Result, ResultLine } from '../api/types';
-import { RESULT_STATUSES, RUN_STATUSES, time } from '../lib/words';
+import { RESULT_STATUS_LABELS, RUN_STATUS_LABELS, time } from '../lib/words';
 import type { Column } from './table';
 
 type Run = ResultLine['runs'][number] & { status?: RunStatus; counts?: boolean };
 
 function runText({ raw, cones, dnf, status = 'dnf' }: Run): string {
-  if (dnf) return RUN_STATUSES[status];
+  if (dnf) return RUN_STATUS_LABELS[status];
   return cones ? `${time(raw)}+${cones}` : time(raw);
 }
 
@@ -52,7 +52,7 @@ export function resultColumns<Row extends Result | ResultLine>(
       title: 'Time',
       kind: 'figure',
       cell: row => (
-        <b>{row.status === 'finished' ? time(row.time) : RESULT_STATUSES[row.status]}</b>
+        <b>{row.status === 'finished' ? time(row.time) : RESULT_STATUS_LABELS[row.status]}</b>
       ),
     },
     { title: 'PAX', kind: 'figure', cell: ({ paxTime }) => time(paxTime) },

@@ -1,3 +1,4 @@
+import { counted } from '@autocross/rules/words';
 import type { FilePlan } from '../import/plan/file-plan';
 import { howToAnswer } from '../import/question-text';
 import type { Question } from '../sport/question';
@@ -8,10 +9,6 @@ const LINES_SHOWN = 5;
 export interface LogOptions {
   verbose?: boolean;
   dryRun?: boolean;
-}
-
-export function counted(count: number, thing: string): string {
-  return `${count.toLocaleString('en-US')} ${thing}${count === 1 ? '' : 's'}`;
 }
 
 export function printNotes(

@@ -1,7 +1,7 @@
+import { counted } from '@autocross/rules/words';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import type { Dossier } from '../../api/types';
-import { counted } from '../../lib/words';
 
 const FACTS: Record<string, (driver: Dossier) => string> = {
   Results: ({ resultCount, seasons }) => `${counted(resultCount, 'result')}, ${seasons}`,

@@ -1,8 +1,9 @@
+import { joinFacts } from '@autocross/rules/words';
 import { type ReactNode, use, useState } from 'react';
 import { Link, useParams } from 'wouter';
 import { api, byId } from '../../api/client';
 import type { Dossier, Reply } from '../../api/types';
-import { day, dotted } from '../../lib/words';
+import { day } from '../../lib/words';
 import { ConfirmButton } from '../../parts/action-button';
 import { CloseDialog, DialogButton } from '../../parts/dialog';
 import { Field, Form, typed } from '../../parts/form';
@@ -103,7 +104,7 @@ function SplitForm({ driver: { id: driverId, results } }: { driver: Driver }): R
               type="checkbox"
               name="result"
               value={id}
-              aria-label={dotted(eventName, day(date), classCode)}
+              aria-label={joinFacts([eventName, day(date), classCode])}
             />
           ),
         },
@@ -113,7 +114,8 @@ function SplitForm({ driver: { id: driverId, results } }: { driver: Driver }): R
         { title: 'Car', cell: ({ car }) => car },
         {
           title: 'Printed as',
-          cell: ({ name, town, region, memberNumber }) => dotted(name, town, region, memberNumber),
+          cell: ({ name, town, region, memberNumber }) =>
+            joinFacts([name, town, region, memberNumber]),
         },
       ]}
     />

@@ -1,9 +1,9 @@
+import { counted } from '@autocross/rules/words';
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { api } from '../../api/client';
 import type { Dossier, Reply } from '../../api/types';
 import { useFilters } from '../../lib/use-filters';
-import { counted } from '../../lib/words';
 import { ActionButton } from '../../parts/action-button';
 import { ClubAndSeason, Pager } from '../../parts/filters';
 import { LoadedList } from '../../parts/loaded';

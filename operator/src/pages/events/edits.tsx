@@ -1,6 +1,7 @@
+import { joinFacts } from '@autocross/rules/words';
 import type { ReactNode } from 'react';
 import { api, byId, client } from '../../api/client';
-import { dotted, moment } from '../../lib/words';
+import { moment } from '../../lib/words';
 import { ActionButton } from '../../parts/action-button';
 import { LoadedList } from '../../parts/loaded';
 import { Table } from '../../parts/table';
@@ -23,7 +24,10 @@ export function Edits({ eventId }: { eventId: string }): ReactNode {
           columns={[
             { title: 'When', kind: 'unbroken', cell: ({ createdAt }) => moment(createdAt) },
             { title: 'Result', cell: ({ subject }) => subject },
-            { title: 'Edit', cell: ({ kind, description }) => dotted(KINDS[kind], description) },
+            {
+              title: 'Edit',
+              cell: ({ kind, description }) => joinFacts([KINDS[kind], description]),
+            },
             {
               title: 'Actions',
               kind: 'actions',

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Event } from '../../api/types';
-import { day, EVENT_STATUSES } from '../../lib/words';
+import { day, EVENT_STATUS_LABELS } from '../../lib/words';
 import type { Column } from '../../parts/table';
 
 export function EventStatus({ status }: Pick<Event, 'status'>): ReactNode {
-  return <span className={`tag ${status}`}>{EVENT_STATUSES[status]}</span>;
+  return <span className={`tag ${status}`}>{EVENT_STATUS_LABELS[status]}</span>;
 }
 
 /** The first columns of any table of events. */

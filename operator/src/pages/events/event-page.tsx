@@ -1,8 +1,9 @@
+import { counted } from '@autocross/rules/words';
 import type { ReactNode } from 'react';
 import { Link, useLocation, useParams } from 'wouter';
 import { api, byId, client } from '../../api/client';
 import type { Details, Event } from '../../api/types';
-import { counted, detailsLine } from '../../lib/words';
+import { detailsLine } from '../../lib/words';
 import { ActionButton, ConfirmButton } from '../../parts/action-button';
 import { Changes } from '../../parts/changes';
 import { DetailsForm } from '../../parts/details-form';

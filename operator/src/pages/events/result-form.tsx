@@ -2,7 +2,7 @@ import { MAX_CONES } from '@autocross/rules/time';
 import { type ChangeEvent, type ReactNode, useState } from 'react';
 import { byId, client } from '../../api/client';
 import type { Result } from '../../api/types';
-import { RESULT_STATUSES, RUN_STATUSES } from '../../lib/words';
+import { RESULT_STATUS_LABELS, RUN_STATUS_LABELS } from '../../lib/words';
 import { type ButtonProps, DialogButton } from '../../parts/dialog';
 import { Field, Form, Options, Select } from '../../parts/form';
 import {
@@ -63,7 +63,7 @@ function RunRows({
               </td>
               <td>
                 <select {...bind(at, 'status', 'status')}>
-                  <Options of={RUN_STATUSES} />
+                  <Options of={RUN_STATUS_LABELS} />
                 </select>
               </td>
               <td>
@@ -113,7 +113,7 @@ export function ResultForm({ eventId, result }: { eventId: string; result?: Resu
         <Field label="Number" size={6} {...bind('number')} />
         <Select
           label="Result"
-          choices={RESULT_STATUSES}
+          choices={RESULT_STATUS_LABELS}
           none={result ? undefined : 'From the runs'}
           {...bind('status')}
         />

@@ -1,9 +1,10 @@
+import { counted, joinFacts } from '@autocross/rules/words';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { client } from '../../api/client';
 import type { FilePlan, ResultLine } from '../../api/types';
-import { counted, detailsLine, dotted } from '../../lib/words';
+import { detailsLine } from '../../lib/words';
 import { ActionButton } from '../../parts/action-button';
 import { DetailsForm } from '../../parts/details-form';
 import { DialogButton } from '../../parts/dialog';
@@ -131,7 +132,7 @@ export function EventPlan({ files, isAlone }: { files: EventFiles; isAlone: bool
       <p className="row">
         <EventStatus status={status} />
         <span className="quiet">
-          {dotted(detailsLine(event!), counted(results, 'result'), files.length === 1 && file)}
+          {joinFacts([detailsLine(event!), counted(results, 'result'), files.length === 1 && file])}
         </span>
       </p>
       {files.length > 1 && <Lines what="file" lines={paths} />}

@@ -1,5 +1,5 @@
+import { counted, joinFacts } from '@autocross/rules/words';
 import { type ReactNode, useEffect } from 'react';
-import { counted, dotted } from '../../lib/words';
 import { ActionButton } from '../../parts/action-button';
 import { DetailsForm } from '../../parts/details-form';
 import { DialogButton } from '../../parts/dialog';
@@ -36,13 +36,13 @@ export function ImportPage(): ReactNode {
       outcome === 'refused' ? { file, cause: message } : [],
     ),
   ];
-  const summary = dotted(
+  const summary = joinFacts([
     changing
       ? `${counted(changing, 'event')} ${isPublished ? 'published' : 'ready'}`
       : !waiting && 'Nothing new to publish',
     waiting > 0 && `${counted(waiting, 'file')} waiting for an answer`,
     refused.length > 0 && `${counted(refused.length, 'file')} left out`,
-  );
+  ]);
 
   return (
     <Page title="Import">

@@ -1,6 +1,6 @@
+import { counted } from '@autocross/rules/words';
 import type { ReactNode } from 'react';
 import { api, byId } from '../../api/client';
-import { counted } from '../../lib/words';
 import { useImport } from './import-store';
 
 export function Progress(): ReactNode {

@@ -1,7 +1,8 @@
+import { counted } from '@autocross/rules/words';
 import { type ReactNode, useState } from 'react';
 import { Link } from 'wouter';
 import type { FilePlan, Question } from '../../api/types';
-import { counted, day } from '../../lib/words';
+import { day } from '../../lib/words';
 import { ActionButton } from '../../parts/action-button';
 import { Form, typed } from '../../parts/form';
 import { Folded, goToTop, Section } from '../../parts/page';

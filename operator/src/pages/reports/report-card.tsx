@@ -1,3 +1,4 @@
+import { counted, joinFacts } from '@autocross/rules/words';
 import {
   MOST_REPORT_CHARACTERS,
   type ReportKind,
@@ -7,7 +8,7 @@ import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { byId, client } from '../../api/client';
 import type { Report, Result } from '../../api/types';
-import { counted, day, dotted, moment } from '../../lib/words';
+import { day, moment } from '../../lib/words';
 import { ActionButton } from '../../parts/action-button';
 import { DialogButton } from '../../parts/dialog';
 import { Field, Form, typed } from '../../parts/form';
@@ -45,12 +46,12 @@ function Evidence({ report }: { report: Report }): ReactNode {
             {result.eventName}
           </Link>{' '}
           <span className="quiet">
-            {dotted(
+            {joinFacts([
               day(result.date),
               result.classCode,
               printed &&
-                `printed as ${dotted(printed.name, printed.town, printed.region, printed.memberNumber)}`,
-            )}
+                `printed as ${joinFacts([printed.name, printed.town, printed.region, printed.memberNumber])}`,
+            ])}
           </span>
         </p>
       )}
@@ -107,7 +108,7 @@ function Rulings({ report: { id, remedy, detail } }: { report: Report }): ReactN
 
 export function ReportCard({ report }: { report: Report }): ReactNode {
   const { kind, driver, createdAt, ruling, rulingId, reply } = report;
-  const title = dotted(KINDS[kind], driver?.name);
+  const title = joinFacts([KINDS[kind], driver?.name]);
   return (
     <article className="card" aria-label={title}>
       <div className="heading">
@@ -117,7 +118,7 @@ export function ReportCard({ report }: { report: Report }): ReactNode {
       <Evidence report={report} />
       {ruling ? (
         <div className="row">
-          <b>{dotted(RULINGS[ruling].done, reply)}</b>
+          <b>{joinFacts([RULINGS[ruling].done, reply])}</b>
           {rulingId && (
             <ActionButton
               label="Undo"

@@ -1,8 +1,9 @@
+import { counted } from '@autocross/rules/words';
 import { Command } from 'commander';
 import type { DescribedOriginal } from '../../import/originals';
 import type { Rereading } from '../../import/reread';
 import { answerOption, type AnswerOptions, answersOf, withAnswers } from '../answers';
-import { counted, printNotes, printQuestions } from '../import-log';
+import { printNotes, printQuestions } from '../import-log';
 import type { OperatorClient } from '../operator-client';
 import { type DataOptions, dataOption } from '../options';
 import { print, printError } from '../terminal';

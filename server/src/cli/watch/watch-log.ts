@@ -1,7 +1,8 @@
+import { counted } from '@autocross/rules/words';
 import { sumOf } from '@autocross/rules/collections';
 import { format } from 'date-fns/format';
 import type { FilePlan } from '../../import/plan/file-plan';
-import { counted, printQuestions } from '../import-log';
+import { printQuestions } from '../import-log';
 import { print, printError } from '../terminal';
 import { isLeftOut } from './live-event';
 
