@@ -14,7 +14,10 @@ export interface Totalling<Total> {
   add(total: Total, archive: Archive, event: ArchivedEvent, index: number): void;
 }
 
-/** Adds up every event, oldest first, starting from what an earlier snapshot had settled. */
+/**
+ * Adds up every event, oldest first, starting from what an earlier archive had settled. Adding up
+ * 2,000,000 results afresh would hold each live save back by a third of a second or more.
+ */
 export function runningTotal<Total>({
   start,
   add,

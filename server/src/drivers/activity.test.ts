@@ -9,7 +9,7 @@ import { tallyOf } from './tally';
 
 const NAMES = ['Ann Reed', 'Bo Reed', 'Cy Reed', 'Di Reed', 'Ed Reed'];
 
-it('equals a count of the entries, whichever events came or went since the last snapshot', async () => {
+it('equals a count of the entries, whichever events came or went since the last archive', async () => {
   const chance = new Chance(1);
   const field = car =>
     Array.from({ length: 1 + chance.count(1) }, () => [
