@@ -26,7 +26,7 @@ const CHART = `#${DRAWN_PAGE_ID} [role=slider]`;
 const SQUEEZE = `tan(atan2(${PHONE.width - AROUND}px,100cqw))`;
 const chartRules = [
   `${CHART}{container-type:inline-size}`,
-  `${CHART} svg{width:100%}`,
+  `${CHART} svg{width:100%;overflow:visible}`,
   `${CHART} :is(path,line){vector-effect:non-scaling-stroke}`,
   `${CHART} :is(text,circle){transform-box:fill-box;transform-origin:center;scale:${SQUEEZE} 1}`,
   `${CHART} [text-anchor=end]{transform-origin:75%}`,

@@ -11,7 +11,10 @@ import { Row } from '../row';
 import { Tag } from '../tag';
 import { Text } from '../text';
 
-export function Runs({ result }: { result: Result }): ReactElement {
+/** A ProSolo's two courses mirror each other, and its results give the left first. */
+const SIDES = ['left', 'right'] as const;
+
+export function Runs({ result, isProSolo }: { result: Result; isProSolo: boolean }): ReactElement {
   const { t } = useTranslation();
   if (result.runs.length === 0) {
     return (
@@ -23,12 +26,17 @@ export function Runs({ result }: { result: Result }): ReactElement {
     );
   }
   const courses = [...groupBy(result.runs, run => run.course)];
+  function titleOf(course: number): string {
+    const side = isProSolo && courses.length === SIDES.length && SIDES[course - 1];
+    if (side) return t(`result.sides.${side}`);
+    return courses.length > 1 ? t('result.course', { course }) : t('result.runs');
+  }
   return (
     <>
       {courses.map(([course, runs]) => (
         <Card
           key={course}
-          title={courses.length > 1 ? t('result.course', { course }) : t('result.runs')}
+          title={titleOf(course)}
         >
           {runs.map((run, index) => (
             <RunRow key={index} run={run} number={index + 1} />

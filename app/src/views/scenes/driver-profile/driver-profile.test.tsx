@@ -38,6 +38,29 @@ it('opens on pace, and leads from a drive to its place in the overall table', as
   expect(await screen.findByTestId('overall-row')).toHaveTextContent(/Ann Lee.*40\.000/);
 });
 
+it('names a ProSolo’s courses by side, and explains a first pace', async () => {
+  const run = { raw: 20, cones: 0, status: 'timed', counts: true };
+  serve({
+    'GET /results/2-0': {
+      ...theWin,
+      event: { ...theWin.event, level: 'prosolo' },
+      runs: [1, 2].map(course => ({ ...run, course })),
+      drive: { ...theWin.drive, expected: null },
+    },
+  });
+  await renderApp('/drivers/7');
+  fireEvent.press(await screen.findByText('Best drive'));
+  expect(await screen.findByTestId('drive')).toHaveTextContent(/a first pace leans towards/);
+  expect(screen.getAllByText(/^(Left|Right) course$/)).toHaveLength(2);
+});
+
+it('gives one win rate to a driver who was never alone in class', async () => {
+  const { events, winRecord } = aProfile();
+  serve({ 'GET /drivers/7': aProfile({ winRecord: { ...winRecord, contestedEvents: events } }) });
+  await renderApp('/drivers/7');
+  expect(await screen.findByTestId('wins')).not.toHaveTextContent(/contested/);
+});
+
 it('says why a rating is provisional', async () => {
   serve({ 'GET /drivers/7': aProfile({ ratingProvisional: 'isolated' }) });
   await renderApp('/drivers/7');

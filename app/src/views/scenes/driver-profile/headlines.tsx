@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useLargeText, useTheme } from '~/hooks/use-theme';
 import type { DriverSummary, Measure } from '~/lib/api/drivers';
 import type { Profile } from '~/lib/api/profiles';
@@ -127,14 +127,13 @@ function Headline(props: {
 }
 
 function Figure({ value, after }: { value: string; after?: string }): ReactElement {
-  const isNarrow = useWindowDimensions().width < 360;
   return (
     <>
-      <Text size={28} bold color="accent">
+      <Text size={28} bold color="accent" style={!!after && styles.spaced}>
         {after ? `${value} ` : value}
       </Text>
       {after && (
-        <Text size={isNarrow ? 12 : 14} color="quiet" style={styles.after}>
+        <Text size={12} color="quiet">
           {after}
         </Text>
       )}
@@ -152,7 +151,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   unranked: { flexShrink: 1, paddingRight: space.sm },
-  // The figure before it ends in a space, for screen readers.
-  after: { marginLeft: -space.sm },
+  // The figure ends in a space, for screen readers.
+  spaced: { marginRight: -space.sm },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 });

@@ -23,7 +23,7 @@ export function WinCard({ profile, showResults }: SectionProps): ReactElement | 
         value={formatPercent(winRate)}
         onPress={() => showResults({ wins: true })}
       />
-      {contestedEvents > 0 && (
+      {contestedEvents > 0 && contestedEvents < events && (
         <FactRow
           label={t('profile.wins.contested')}
           note={t('profile.wins.ofEvents', { wins: contestedWins, count: contestedEvents })}
