@@ -2,7 +2,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { afterPaint } from '~/lib/after-paint';
 import { checkSoon } from '~/lib/query/connection';
 import { type Colors, fonts, space } from '~/lib/theme';
 import { CrashGuard } from '~/views/components/crash-guard';
@@ -42,7 +41,13 @@ export const ownOptions: Partial<Record<StackName, NativeStackNavigationOptions>
   Contest: { headerRight: refreshButton },
 };
 
-const checkOncePainted = (): (() => void) => afterPaint(checkSoon);
+/** The screen is drawn first. */
+const CHECK_DELAY_MS = 300;
+
+function checkOncePainted(): () => void {
+  const timer = setTimeout(checkSoon, CHECK_DELAY_MS);
+  return () => clearTimeout(timer);
+}
 
 /** A screen that comes into view may be showing replies from before a change. */
 function CheckOnFocus(): null {

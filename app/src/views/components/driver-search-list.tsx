@@ -3,6 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLikelyProfile } from '~/hooks/use-driver-profile';
 import { type Matches, useDriverSearch } from '~/hooks/use-driver-search';
 import type { FoundDriver } from '~/lib/api/drivers';
 import { formatCount } from '~/lib/format';
@@ -85,6 +86,7 @@ function Found(props: RowHandlers & { matches: Matches; advice: string }): React
   const { matches, advice, pressOf, renderRight, onClub } = props;
   const { words, items, more } = matches;
   const { t } = useTranslation();
+  useLikelyProfile(pressOf && items[0]?.id);
   const list = useRef<FlashListRef<FoundDriver>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

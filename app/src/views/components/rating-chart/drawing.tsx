@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
+import { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from '~/hooks/use-theme';
 import type { Measure } from '~/lib/api/drivers';
 import { fonts } from '~/lib/theme';
@@ -60,40 +60,31 @@ function Axes({ plot, frame, measure, fontSize }: Props): ReactElement {
   const { colors } = useTheme();
   const label = { fontSize, fontFamily: fonts.regular, fill: colors.quiet };
   const room = Math.max(2, Math.floor((frame.right - frame.left) / (fontSize * 3.6)));
+  const ticks = timeTicks(plot.window, room).map(tick => ({ ...tick, x: plot.xOf(tick.time) }));
+  const across = (lines: Plot<ChartPoint>['gridlines']): string =>
+    lines.map(({ y }) => `M${frame.left} ${y}H${frame.right}`).join('');
+  const zero = across(plot.gridlines.filter(({ value }) => value === 0));
   return (
-    <G>
+    <>
+      <Path d={across(plot.gridlines)} stroke={colors.hairline} />
+      <Path d={zero + ticks.map(({ x }) => `M${x} ${frame.bottom}v4`).join('')} stroke={colors.outline} />
       {plot.gridlines.map(({ value, y }) => (
-        <G key={value}>
-          <Line
-            x1={frame.left}
-            x2={frame.right}
-            y1={y}
-            y2={y}
-            stroke={value === 0 ? colors.outline : colors.hairline}
-          />
-          <SvgText {...label} x={frame.left - 8} y={y + fontSize / 3} textAnchor="end">
-            {CHARTED[measure].formatGridline(value)}
-          </SvgText>
-        </G>
+        <SvgText key={value} {...label} x={frame.left - 8} y={y + fontSize / 3} textAnchor="end">
+          {CHARTED[measure].formatGridline(value)}
+        </SvgText>
       ))}
-      {timeTicks(plot.window, room).map(tick => {
-        const x = plot.xOf(tick.time);
-        const halfWidth = tick.label.length * fontSize * 0.32;
-        return (
-          <G key={tick.time}>
-            <Line x1={x} x2={x} y1={frame.bottom} y2={frame.bottom + 4} stroke={colors.outline} />
-            <SvgText
-              {...label}
-              x={Math.min(x, frame.right + 6 - halfWidth)}
-              y={frame.bottom + 6 + fontSize}
-              textAnchor="middle"
-            >
-              {tick.label}
-            </SvgText>
-          </G>
-        );
-      })}
-    </G>
+      {ticks.map(tick => (
+        <SvgText
+          key={tick.time}
+          {...label}
+          x={Math.min(tick.x, frame.right + 6 - tick.label.length * fontSize * 0.32)}
+          y={frame.bottom + 6 + fontSize}
+          textAnchor="middle"
+        >
+          {tick.label}
+        </SvgText>
+      ))}
+    </>
   );
 }
 

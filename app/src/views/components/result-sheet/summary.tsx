@@ -4,6 +4,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDriverLink } from '~/hooks/use-driver-link';
+import { useLikelyProfile } from '~/hooks/use-driver-profile';
 import type { Result } from '~/lib/api/events';
 import type { ResultDetail } from '~/lib/api/profiles';
 import { finishText } from '~/lib/finish-text';
@@ -29,6 +30,7 @@ export function Summary({ result, detail, eventStatus, onLeave }: Props): ReactE
   const screen = useRoute().name;
   const linkTo = useDriverLink();
   const { driverId, eventId, classCode, carClass } = result;
+  useLikelyProfile(driverId);
 
   const place = finishText(t, detail ?? result, eventStatus);
   const unopposed = winsClass(result) && detail?.fieldSize === 1 && eventStatus === 'final';

@@ -39,13 +39,13 @@ it('opens on pace, and leads from a drive to its place in the overall table', as
 });
 
 it('names a ProSolo’s courses by side, and explains a first pace', async () => {
-  const run = { raw: 20, cones: 0, status: 'timed', counts: true };
+  const run = { raw: 20, cones: 0, dnf: false, status: 'timed', counts: true } as const;
   serve({
     'GET /results/2-0': {
       ...theWin,
       event: { ...theWin.event, level: 'prosolo' },
       runs: [1, 2].map(course => ({ ...run, course })),
-      drive: { ...theWin.drive, expected: null },
+      drive: { ...theWin.drive!, expected: null },
     },
   });
   await renderApp('/drivers/7');

@@ -1,25 +1,40 @@
+import { HeaderBackButton } from '@react-navigation/elements';
 import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
-import type { DriverSummary } from '~/lib/api/drivers';
-import { HistoryChart } from '~/views/components/rating-chart';
+import { ErrorBoundary } from 'react-error-boundary';
+import type { Profile } from '~/lib/api/profiles';
 import { Actions } from './actions';
 import { Header } from './header';
+import { HistoryCard } from './overview/history-card';
+import { SectionTabs } from './section-tabs';
 
 /** Long enough for the first screen to have been drawn. */
 const WAIT_MS = 700;
 
-const NOBODY = {
-  ...{ id: '', name: '', region: '', usualClass: null, latestCar: null },
-  ...{ rank: 1, rankedCount: 1, rating: 1, ratingChange: 1, shownChange: 1 },
-  ...{ events: 1, classWins: 1, trophies: 1, winRate: 1, firstSeason: null, lastSeason: null },
-  ...{ ratingProvisional: null, pace: null },
-} satisfies DriverSummary;
-
-const points = ['2020-01-01', '2024-01-01'].map(date => ({
-  ...{ date, eventName: '', resultId: date },
-  ...{ value: 1, dot: 1 },
+const results = Array.from({ length: 60 }, (_, at) => ({
+  id: String(at),
+  date: `${2030 - at}-01-01`,
+  eventName: '',
+  driven: at % 5,
+  paceAfter: at % 3,
 }));
-const LINES = [{ name: '', points }];
+
+/** No more than the top of a profile reads. */
+const BLANK = {
+  id: '',
+  name: '',
+  rank: 1,
+  rankedCount: 1,
+  rating: 1,
+  shownChange: 1,
+  events: 1,
+  trophies: 1,
+  winRate: 1,
+  pace: { percent: 1, plusMinus: 1 },
+  paceRecord: {
+ best: { ...results[0]!, resultId: '0' }, consistency: 1, scale: { zero: 'championship' } },
+  results,
+} as unknown as Profile;
 
 const nothing = (): void => {};
 let hasRehearsed = false;
@@ -40,15 +55,17 @@ export function Rehearsal(): ReactNode {
     const timer = setTimeout(begin, WAIT_MS);
     return () => clearTimeout(timer);
   }, [stage]);
-  return stage && createPortal(<BlankProfile />, stage);
+  return stage && createPortal(<ErrorBoundary fallback={null}><BlankProfile /></ErrorBoundary>, stage);
 }
 
 function BlankProfile(): ReactElement {
-  const actions = <Actions driver={NOBODY} />;
+  const props = { profile: BLANK, openResult: nothing, showResults: nothing };
   return (
     <>
-      <Header driver={NOBODY} actions={actions} show={nothing} showResults={nothing} />
-      <HistoryChart measure="pace" lines={LINES} bestId={points[0]!.resultId} onOpen={nothing} />
+      <HeaderBackButton />
+      <Header driver={BLANK} actions={<Actions driver={BLANK} />} show={nothing} {...props} />
+      <SectionTabs value="overview" onChange={nothing} />
+      <HistoryCard {...props} />
     </>
   );
 }

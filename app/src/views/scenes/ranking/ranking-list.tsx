@@ -2,6 +2,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDriverLink } from '~/hooks/use-driver-link';
+import { useLikelyProfile } from '~/hooks/use-driver-profile';
 import type { Ranking } from '~/hooks/use-ranking';
 import { useRivalIds } from '~/hooks/use-rivals';
 import { useLargeText } from '~/hooks/use-theme';
@@ -29,6 +30,7 @@ interface Props {
 
 export function RankingList({ ranking, driverId, onShowAll, ...header }: Props): ReactElement {
   const linkTo = useDriverLink();
+  useLikelyProfile(driverId);
   const myId = useUser()?.driverId;
   const rivalIds = useRivalIds();
   const drivers = ranking.data?.drivers ?? [];
