@@ -67,7 +67,10 @@ function Axes({ plot, frame, measure, fontSize }: Props): ReactElement {
   return (
     <>
       <Path d={across(plot.gridlines)} stroke={colors.hairline} />
-      <Path d={zero + ticks.map(({ x }) => `M${x} ${frame.bottom}v4`).join('')} stroke={colors.outline} />
+      <Path
+        d={zero + ticks.map(({ x }) => `M${x} ${frame.bottom}v4`).join('')}
+        stroke={colors.outline}
+      />
       {plot.gridlines.map(({ value, y }) => (
         <SvgText key={value} {...label} x={frame.left - 8} y={y + fontSize / 3} textAnchor="end">
           {CHARTED[measure].formatGridline(value)}

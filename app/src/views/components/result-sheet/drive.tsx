@@ -44,7 +44,11 @@ export function Drive({ detail }: { detail: ResultDetail }): ReactElement | null
           value={formatPace(expected)}
         />
       )}
-      <Row title={t('pace.drive.after')} subtitle={expected === null ? t('pace.firstPace') : undefined} value={formatPace(drive.paceAfter)} />
+      <Row
+        title={t('pace.drive.after')}
+        subtitle={expected === null ? t('pace.firstPace') : undefined}
+        value={formatPace(drive.paceAfter)}
+      />
       <Row
         title={t('pace.drive.field')}
         subtitle={t('pace.drive.fieldNote', { quickest: formatPace(drive.quickestPace) })}

@@ -54,7 +54,9 @@ function OpenSheet({ resultId, row, onClose }: Props & { resultId: string }): Re
       {result && (
         <>
           <Summary result={result} detail={detail} eventStatus={eventStatus} onLeave={onClose} />
-          {eventStatus !== 'scheduled' && <Runs result={result} isProSolo={detail?.event.level === 'prosolo'} />}
+          {eventStatus !== 'scheduled' && (
+            <Runs result={result} isProSolo={detail?.event.level === 'prosolo'} />
+          )}
           <Times result={result} detail={detail} onLeave={onClose} />
         </>
       )}

@@ -34,10 +34,7 @@ export function Runs({ result, isProSolo }: { result: Result; isProSolo: boolean
   return (
     <>
       {courses.map(([course, runs]) => (
-        <Card
-          key={course}
-          title={titleOf(course)}
-        >
+        <Card key={course} title={titleOf(course)}>
           {runs.map((run, index) => (
             <RunRow key={index} run={run} number={index + 1} />
           ))}

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { aProfile, theWin } from '../../../../test/profiles';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { aProfile, summary, theWin } from '../../../../test/profiles';
 import { renderApp } from '../../../../test/render';
-import { serve } from '../../../../test/stand-in';
+import { calls, serve } from '../../../../test/stand-in';
 
 beforeEach(() => serve({ 'GET /drivers/7': aProfile(), 'GET /results/2-0': theWin }));
 
@@ -31,8 +31,9 @@ it('opens on pace, and leads from a drive to its place in the overall table', as
   expect(await screen.findByTestId('profile-header')).toHaveTextContent(
     /\+3\.2%\s1\.9 s on a 60 s course/,
   );
-  expect(await screen.findByTestId('history')).toHaveTextContent(/1\.5% quicker.*\+2\.6%.*±0\.8%/);
-  fireEvent.press(screen.getByText('Best drive'));
+  const bestDrive = await screen.findByText('Best drive');
+  expect(screen.getByTestId('history')).toHaveTextContent(/1\.5% quicker.*\+2\.6%.*±0\.8%/);
+  fireEvent.press(bestDrive);
   expect(await screen.findByText('1.0% quicker than expected')).toBeTruthy();
   fireEvent.press(screen.getByText('1st of 20'));
   expect(await screen.findByTestId('overall-row')).toHaveTextContent(/Ann Lee.*40\.000/);
@@ -66,6 +67,15 @@ it('says why a rating is provisional', async () => {
   await renderApp('/drivers/7');
   fireEvent.press(await screen.findByText('Rating · Provisional'));
   expect(await screen.findByText(/seldom raced anyone else/)).toBeTruthy();
+});
+
+it('has the first match of a search in hand before it is tapped', async () => {
+  const match = { spelling: null, details: [], marks: [] };
+  serve({ 'GET /drivers': { items: [{ ...summary, match }], clubs: [], more: false } });
+  await renderApp('/drivers?q=ann');
+  await waitFor(() => expect(calls.map(call => call.route)).toContain('GET /drivers/7'), {
+    timeout: 10_000,
+  });
 });
 
 it('filters the history', async () => {

@@ -32,7 +32,10 @@ const BLANK = {
   winRate: 1,
   pace: { percent: 1, plusMinus: 1 },
   paceRecord: {
- best: { ...results[0]!, resultId: '0' }, consistency: 1, scale: { zero: 'championship' } },
+    best: { ...results[0]!, resultId: '0' },
+    consistency: 1,
+    scale: { zero: 'championship' },
+  },
   results,
 } as unknown as Profile;
 
@@ -55,7 +58,15 @@ export function Rehearsal(): ReactNode {
     const timer = setTimeout(begin, WAIT_MS);
     return () => clearTimeout(timer);
   }, [stage]);
-  return stage && createPortal(<ErrorBoundary fallback={null}><BlankProfile /></ErrorBoundary>, stage);
+  return (
+    stage &&
+    createPortal(
+      <ErrorBoundary fallback={null}>
+        <BlankProfile />
+      </ErrorBoundary>,
+      stage,
+    )
+  );
 }
 
 function BlankProfile(): ReactElement {

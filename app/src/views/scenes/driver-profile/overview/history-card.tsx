@@ -45,7 +45,8 @@ export function HistoryCard({ profile, openResult }: SectionProps): ReactElement
         />
         {isPace && paceRecord && (
           <Text size={12} color="quiet">
-            {t(lines[0]!.points.length > 1 ? 'ratingChart.paceKey' : 'pace.firstPace')} {zeroText(t, paceRecord.scale)}
+            {t(lines[0]!.points.length > 1 ? 'ratingChart.paceKey' : 'pace.firstPace')}{' '}
+            {zeroText(t, paceRecord.scale)}
           </Text>
         )}
       </View>
