@@ -35,9 +35,9 @@ export function formatSigned(value: number, decimals = 0): string {
   return `${value > 0 ? '+' : '−'}${size}`;
 }
 
-/** 22 → "22nd" */
+/** 1022 → "1,022nd" */
 export function formatOrdinal(place: number): string {
-  return enUS.localize.ordinalNumber(place);
+  return enUS.localize.ordinalNumber(place).replace(/\d+/, formatCount(place));
 }
 
 /** "2026-09-08" → "Sep 8, 2026", in every time zone. */
