@@ -92,7 +92,6 @@ export default defineConfig(
       'import/ignore': ['node_modules'],
     },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
       // The type checker does these, and faster.
       'import/namespace': 'off',

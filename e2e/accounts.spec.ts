@@ -86,6 +86,8 @@ test('a guest is told why to sign in, and lands where they were going', async ({
 });
 
 test('two users on one phone see nothing of each other', async ({ page, site, openAs }) => {
+  // A guest's Home shows the top of the ranking, where anyone may see the name.
+  await page.route('**/api/rankings*', route => route.fulfill({ status: 404, json: {} }));
   const casey = await site.signUp({ claim: 'Casey Marsh' });
   await openAs(casey, '/');
   await press(page, /^Casey Marsh/);

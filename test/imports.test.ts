@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { posix } from 'node:path';
 import { expect, it } from 'vitest';
 
-// ESLint's rule against cycles passes over imports of types.
+// ESLint's rule against cycles is slow, and passes over imports of types.
 
 const ROOT = `${import.meta.dirname}/..`;
 const FOLDERS = ['rules/src', 'server/src', 'app/src', 'operator/src', 'bench', 'scripts', 'e2e'];

@@ -40,10 +40,9 @@ test('so do a profile’s overview and a result’s sheet', async () => {
 });
 
 test('a stored reply that a screen cannot show is fetched afresh', async () => {
-  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
-  serve({
-    'GET /drivers/1': () => new Promise(done => setTimeout(done, 300, aProfile({ id: '1' }))),
-  });
+  const log = jest.spyOn(console, 'error');
+  const crashed = new Promise(done => log.mockImplementation(done));
+  serve({ 'GET /drivers/1': () => crashed.then(() => aProfile({ id: '1' })) });
   await launch(
     '/drivers/1?show=results',
     stored['autocross.cache'].replaceAll('"results":', '"rows":'),

@@ -19,7 +19,7 @@ export function takeDrawnReplies(): void {
 }
 
 function scrollerIn(root: Element): Element | undefined {
-  return [...root.querySelectorAll('div')].find(
+  return Array.from(root.querySelectorAll('div')).find(
     box => box.scrollHeight > box.clientHeight && getComputedStyle(box).overflowY === 'auto',
   );
 }
