@@ -151,6 +151,12 @@ describe('an edit', () => {
   });
 });
 
+it('warns where a result moves to a class that has no index', async () => {
+  const { cy } = await newEvent();
+  expect((await ok(edit(cy, { time: 49 }))).warnings.join()).not.toContain('no index');
+  expect((await ok(edit(cy, { classCode: 'ZZ' }))).warnings.join()).toMatch(/no index.*ZZ/);
+});
+
 it('restores a deleted event with its IDs and edits', async () => {
   const { eventId, cy } = await newEvent();
   await ok(edit(cy, { time: 49 }));

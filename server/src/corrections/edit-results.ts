@@ -25,6 +25,7 @@ export interface EditOutcome {
   edit: StoredEdit;
   /** The classes that the result was in and is in. */
   classCodes: string[];
+  warnings: string[];
 }
 
 const noSuchResult = (): Error => createHttpError(404, 'There is no such result.');
@@ -92,7 +93,7 @@ async function revise(
 
   let written: StoredEdit[] = [];
   const next = { ...record, edition: record.edition + 1 };
-  await saveReprint(
+  const warnings = await saveReprint(
     store,
     next,
     { before, printed, edits },
@@ -101,7 +102,7 @@ async function revise(
   const codes = [before.shown, sheets].flatMap(
     all => findResult(all, resultNumber)?.sheet.code ?? [],
   );
-  return { edit: written.sort((a, b) => a.id - b.id)[0]!, classCodes: [...new Set(codes)] };
+  return { edit: written.sort((a, b) => a.id - b.id)[0]!, classCodes: [...new Set(codes)], warnings };
 }
 
 async function makeEdit(

@@ -21,6 +21,7 @@ export type EditView = z.infer<typeof editSchema>;
 export const editReplySchema = z.object({
   edit: editSchema,
   results: z.array(resultSchema).describe('The classes that the edit touched, as they now are.'),
+  warnings: z.array(z.string()).describe('About those classes, such as one with no index.'),
 });
 export type EditReply = z.infer<typeof editReplySchema>;
 
@@ -76,10 +77,13 @@ export async function listEdits(services: Services, eventId?: number): Promise<E
 
 export async function editReply(
   services: Services,
-  { edit, classCodes }: EditOutcome,
+  { edit, classCodes, warnings }: EditOutcome,
 ): Promise<EditReply> {
   const classes = await Promise.all(
     classCodes.map(code => classResults(services, edit.eventId, code)),
   );
-  return { edit: editView(edit), results: classes.flat() };
+  const aboutThem = warnings.filter(text =>
+    text.split(/[\s,.:]+/).some(word => classCodes.includes(word)),
+  );
+  return { edit: editView(edit), results: classes.flat(), warnings: aboutThem };
 }

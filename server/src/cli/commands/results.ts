@@ -5,6 +5,7 @@ import type { Result } from '../../events/class-results';
 import { OperatorError } from '../../operator-error';
 import type { OperatorClient } from '../operator-client';
 import { type DataOptions, dataOption } from '../options';
+import { printNotes } from '../import-log';
 import { print, printTable } from '../terminal';
 import { withOperator } from '../with-operator';
 
@@ -60,8 +61,9 @@ function edit(
   send: (operator: OperatorClient) => Promise<EditReply>,
 ): Promise<void> {
   return withOperator(options, async operator => {
-    const { edit: made, results } = await send(operator);
+    const { edit: made, results, warnings } = await send(operator);
     printResults(results);
+    printNotes({ changes: [], warnings }, true);
     print(
       `Edit ${made.id} is made to result ${made.resultId}. To take it back: autocross results undo ${made.id}`,
     );
