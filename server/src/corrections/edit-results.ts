@@ -102,7 +102,11 @@ async function revise(
   const codes = [before.shown, sheets].flatMap(
     all => findResult(all, resultNumber)?.sheet.code ?? [],
   );
-  return { edit: written.sort((a, b) => a.id - b.id)[0]!, classCodes: [...new Set(codes)], warnings };
+  return {
+    edit: written.sort((a, b) => a.id - b.id)[0]!,
+    classCodes: [...new Set(codes)],
+    warnings,
+  };
 }
 
 async function makeEdit(

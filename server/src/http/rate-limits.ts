@@ -6,6 +6,7 @@ import { userWithEmail } from '../accounts/user-with-email';
 import { isLoopback } from '../loopback';
 import { hashToken } from '../tokens';
 import { bearerToken, isOperator, requireUser, servicesOf } from './access';
+import { spreadBursts } from './bursts';
 import { takeTurns } from './turns';
 
 const address = (request: Request): string => ipKeyGenerator(request.ip ?? '');
@@ -47,8 +48,13 @@ const failures: Partial<Options> = {
 };
 
 /** Goes before all else. */
-export function requestLimit(): RequestHandler {
-  return limit(12_000, 1, { skip: request => isLoopback(request.ip ?? '') || isOperator(request) });
+export function requestLimit(): Router {
+  const skip = (request: Request): boolean => isLoopback(request.ip ?? '') || isOperator(request);
+  return Router().use(
+    (request, _response, next) => next(skip(request) ? 'router' : undefined),
+    limit(12_000, 1),
+    spreadBursts(address),
+  );
 }
 
 /** Each account has its own limit. This stops one caller multiplying it with new accounts. */

@@ -66,7 +66,7 @@ export function createApp(
   );
   let document: OpenApiDocument | undefined;
   api.get('/openapi.json', (_request, response) => response.json((document ??= openApiDocument())));
-  api.get(['/drivers{/*rest}', '/rankings{/*rest}'], keptReplies);
+  api.get(['/drivers{/*rest}', '/rankings{/*rest}', '/ratings/record'], keptReplies);
   attachRouting(
     { app: api, cors: false, startupLogo: false, accessLogger: null, logger: { level: 'warn' } },
     routing,

@@ -98,7 +98,10 @@ export function ResultForm({ eventId, result }: { eventId: string; result?: Resu
           ...byId(eventId),
           body: { ...change, name, classCode },
         }));
-    return [`${data!.edit.subject} is saved, and the class is placed again.`, ...data!.warnings].join(" ");
+    return [
+      `${data!.edit.subject} is saved, and the class is placed again.`,
+      ...data!.warnings,
+    ].join(' ');
   }
 
   return (

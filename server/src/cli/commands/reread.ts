@@ -21,7 +21,8 @@ async function reread(operator: OperatorClient, ids: string[], options: Options)
   const totals = { replaced: 0, unchanged: 0, waiting: 0, refused: 0 };
   const changed = apply ? 'changed' : 'would change';
   const eventIds = ids.length ? ids : await eventsWithFiles(operator);
-  if (!eventIds.length) return print('No event has a kept file. Import its file again to keep one.');
+  if (!eventIds.length)
+    return print('No event has a kept file. Import its file again to keep one.');
   for (const id of eventIds) {
     const path = `/operator/events/${encodeURIComponent(id)}/reread`;
     const { outcome, name, date, message, questions, ...notes } = await withAnswers(
