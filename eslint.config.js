@@ -81,6 +81,11 @@ const iteratorHelper =
   '[callee.object.callee.object.name!="Object"]' +
   '[callee.property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]';
 
+/** Oxlint has the React Compiler's rules too, and runs them a hundred times quicker. */
+const leftToOxlint = Object.keys(Object.assign({}, ...expo.map(config => config.rules))).filter(
+  rule => /^react-hooks\/(?!rules-of-hooks|exhaustive-deps)/.test(rule),
+);
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.cache', '**/.expo', '**/api/schema.d.ts']),
   expo,
@@ -92,6 +97,7 @@ export default defineConfig(
       'import/ignore': ['node_modules'],
     },
     rules: {
+      ...Object.fromEntries(leftToOxlint.map(rule => [rule, 'off'])),
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
       // The type checker does these, and faster.
       'import/namespace': 'off',

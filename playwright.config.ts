@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './e2e/support/chromium';
+import { findChromium, HEADLESS_SHELL, launchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -9,7 +9,10 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   use: {
-    launchOptions,
+    launchOptions: {
+      ...launchOptions,
+      executablePath: findChromium([HEADLESS_SHELL]) ?? launchOptions.executablePath,
+    },
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

@@ -2,10 +2,12 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
-const names = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+/** It builds no window around each page, which makes the tests much quicker. */
+export const HEADLESS_SHELL = 'chromium-headless-shell';
 
 /** `CHROMIUM_PATH`, or the first on `PATH`. With neither, Playwright uses its own download. */
-export function findChromium(): string | undefined {
+export function findChromium(names = [...BROWSERS, HEADLESS_SHELL]): string | undefined {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const candidates = names.flatMap(name => folders.map(folder => join(folder, name)));
   return process.env.CHROMIUM_PATH || candidates.find(file => existsSync(file));

@@ -1,4 +1,5 @@
 import { counted } from '@autocross/rules/words';
+import { startOfToday } from 'date-fns/startOfToday';
 import type { ReactNode } from 'react';
 import { api, asUpload, client } from '../api/client';
 import { useFilters } from '../lib/use-filters';
@@ -10,7 +11,7 @@ import { Table } from '../parts/table';
 
 export function IndexPage(): ReactNode {
   const { get, set } = useFilters();
-  const thisYear = new Date().getFullYear();
+  const thisYear = startOfToday().getFullYear();
   const season = Number(get('season')) || thisYear;
   const query = api.useQuery('get', '/class-index', { params: { query: { season } } });
   const years = api.useQuery('get', '/events/filters').data?.years ?? [];

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfToday } from 'date-fns/startOfToday';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RankingFilter } from '~/lib/api/drivers';
@@ -55,7 +56,7 @@ export function RankCard({ profile, openResult }: SectionProps): ReactElement {
         rankRow(regional.region, regional, { region: regional.region }, t('profile.ranks.home'))}
       {inClass &&
         rankRow(t('profile.ranks.class', inClass), inClass, { classCode: inClass.classCode })}
-      {lapsesOn && differenceInCalendarDays(parseISO(lapsesOn), new Date()) <= WARNING_DAYS && (
+      {lapsesOn && differenceInCalendarDays(parseISO(lapsesOn), startOfToday()) <= WARNING_DAYS && (
         <Row
           tinted
           left={<Icon name="hourglass-outline" color="accent" />}
