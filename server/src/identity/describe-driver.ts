@@ -47,7 +47,8 @@ export function describeDriver(results: readonly NamedResult[], index: NameIndex
       compareText(b.event.date, a.event.date) ||
       compareText(b.event.name, a.event.name) ||
       compareText(b.event.region, a.event.region) ||
-      a.row - b.row,
+      compareText(a.signature.region, b.signature.region) ||
+      compareText(a.signature.name, b.signature.name),
   );
   const lastSeason = seasonOf(newestFirst[0]?.event.date ?? '');
   const signatures = new Set(newestFirst.map(result => result.signature));

@@ -7,24 +7,15 @@ import { labels } from '../db/schema/labels';
 import { signatures } from '../db/schema/signatures';
 import { namesNobody, type Signature } from '../sport/driver';
 import type { ScoredClass } from '../sport/scored-event';
+import { carriedOver, changedEntrants } from './changed-entrants';
 import { packSheet, type SheetEntry } from './class-sheets';
 import { type ResultStore, NO_SIGNATURE } from './result-store';
 import type { EventRecord, EventRow } from './event-record';
 import { lineUpResults } from './line-up-results';
-import { type Lineup, packIds, packLineup } from './lineup';
+import { packIds, packLineup } from './lineup';
 import type { LoadedEvent } from './loaded-event';
 import { giveWay } from '../give-way';
 import { type StoredChange, recordChange, recordChanges } from './revisions';
-
-/** People who were in the last edition start as the drivers they were. */
-function carriedOver(lineup: Lineup, previous: LoadedEvent | undefined): Int32Array {
-  const driverOf = new Map<number, number>();
-  previous?.lineup.signature.forEach((signatureId, row) => {
-    const driverId = previous.driverIds[row]!;
-    driverOf.set(signatureId, (driverOf.get(signatureId) ?? driverId) === driverId ? driverId : 0);
-  });
-  return lineup.signature.map(signatureId => driverOf.get(signatureId) ?? 0);
-}
 
 export interface Edition {
   record: EventRecord;
@@ -43,12 +34,13 @@ function packEdition(
 ): PackedEdition {
   const classes = scored.filter(({ results }) => results.length);
   const lineup = lineUpResults(classes, ids);
+  const driverIds = carriedOver(lineup, previous);
   const resultNumbers = Int32Array.from(
     classes.flatMap(({ results }) => results.map(({ printed }): SheetEntry => printed)),
     (entry, row) => entry.resultNumber ?? row,
   );
   return {
-    signatureIds: [...lineup.signature, ...(previous?.lineup.signature ?? [])],
+    signatureIds: changedEntrants(record, { lineup, driverIds }, previous),
     outdatedEventId: record.edition > 1 ? record.id : null,
     row: {
       ...record,
@@ -56,7 +48,7 @@ function packEdition(
         ? ''
         : packIds(resultNumbers),
       lineup: packLineup(lineup),
-      driverIds: packIds(carriedOver(lineup, previous)),
+      driverIds: packIds(driverIds),
       deleted: false,
     },
     sheets: classes.map(({ results, ...heading }, index) => ({
