@@ -1,5 +1,5 @@
 import { sumOf } from '@autocross/rules/collections';
-import { seasonOf } from '@autocross/rules/event';
+import { isNationalLevel, seasonOf } from '@autocross/rules/event';
 import { z } from 'zod';
 import type { Archive } from '../archive/archive';
 import { timeSlicer } from '../give-way';
@@ -7,6 +7,8 @@ import type { ArchivedEvent } from '../sport/event';
 import { PAIRINGS, type PaxPairs, paxPairsAt, TENTHS } from './pax-pairs';
 
 const SEASONS_TESTED = 5;
+/** More would keep a reader waiting for seconds, and move no figure. */
+const MOST_CLUB_EVENTS = 1000;
 
 const share = z.number().describe('From 0 to 1.');
 
@@ -43,7 +45,7 @@ export async function backtest(archive: Archive, { from, to }: Seasons = {}): Pr
 
   const counts: PaxPairs[] = [];
   const giveWayIfDue = timeSlicer();
-  for (const event of tested) {
+  for (const event of from ? tested : sampleOf(tested)) {
     const paces = archive.paces.at(event);
     if (paces) counts.push(paxPairsAt(archive, paces));
     await giveWayIfDue();
@@ -60,6 +62,16 @@ export async function backtest(archive: Archive, { from, to }: Seasons = {}): Pr
     onPax: onPax(counts),
     calibration: calibration(counts),
   };
+}
+
+/** Every national event, and club events at even steps. */
+function sampleOf(events: readonly ArchivedEvent[]): ArchivedEvent[] {
+  const atClubs = events.filter(({ level }) => !isNationalLevel(level));
+  const step = Math.ceil(atClubs.length / MOST_CLUB_EVENTS);
+  return [
+    ...events.filter(({ level }) => isNationalLevel(level)),
+    ...atClubs.filter((_, at) => at % step === 0),
+  ];
 }
 
 function onPax(counts: readonly PaxPairs[]): Backtest['onPax'] {

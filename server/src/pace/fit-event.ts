@@ -38,8 +38,9 @@ export class LastingGroup extends Group {
 export interface Entrant {
   /** What they drove less what was expected, with the course still in it. */
   gap: number;
-  variance: number;
-  dayVariance: number;
+  /** How unsure their pace is, and how far one day strays from it. */
+  paceVariance: number;
+  strayVariance: number;
   club: LastingGroup;
   heat: Group;
   class: LastingGroup;
@@ -87,10 +88,10 @@ export function fitEvent(field: Field): number {
 function findSurprises(entrants: readonly Entrant[], course: number, wildness: number): number {
   let squares = 0;
   for (const entrant of entrants) {
-    const { gap, club, heat, variance, dayVariance } = entrant;
+    const { gap, club, heat, paceVariance, strayVariance } = entrant;
     const surprise = gap - course - club.effect - heat.effect - entrant.class.effect;
     entrant.surprise = surprise;
-    squares += Math.min(MOST_SQUARED, surprise ** 2 / (variance + dayVariance * wildness));
+    squares += Math.min(MOST_SQUARED, surprise ** 2 / (paceVariance + strayVariance * wildness));
   }
   return (squares / USUAL_SQUARED + USUAL_ENTRANTS) / (entrants.length + USUAL_ENTRANTS);
 }
@@ -98,7 +99,7 @@ function findSurprises(entrants: readonly Entrant[], course: number, wildness: n
 function weigh(entrants: readonly Entrant[], wildness: number): void {
   for (const entrant of entrants) {
     const { surprise } = entrant;
-    const variance = entrant.variance + entrant.dayVariance * wildness;
+    const variance = entrant.paceVariance + entrant.strayVariance * wildness;
     const limit = (surprise > 0 ? 1 : 2) * TUNING.outlier * Math.sqrt(variance);
     entrant.weight = Math.min(1, limit / Math.abs(surprise)) / variance;
     entrant.doubted = surprise < -limit;

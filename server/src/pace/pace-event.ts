@@ -32,13 +32,16 @@ const NOBODY = new LastingGroup({ number: -1, name: '', mean: 0, variance: 0, ye
 
 class Start extends Forecast implements Entrant {
   row = 0;
+  /** How many the driver has had before. */
+  events = 0;
   /** 100 × ln(PAX time). */
   time = NaN;
   gap = NaN;
+  paceVariance = NaN;
+  strayVariance = NaN;
   surprise = NaN;
   weight = NaN;
   doubted = false;
-  isNew = false;
   /** As `FOUNDER`, for a driver at their own club. */
   founder = NaN;
   club = NOBODY;
@@ -77,23 +80,28 @@ export class EventPacer {
     const result = blankPaces(event, year, host);
     const [clubs, classes] = [new Groups(), new Groups()];
     const heats: Group[] = [];
-    const starts: Start[] = [];
+    // In a loop of their own, since the memory then fetches many drivers at once.
+    const starts = rows.map((row, at) => {
+      const start = (spareStarts[at] ??= new Start());
+      start.row = row;
+      start.events = knowledge.drivers[event.driverIds[row]! * WIDTH + EVENTS]! | 0;
+      return start;
+    });
 
     let [nextClass, classEnd] = [0, 0];
     let above: Start | undefined;
-    for (const row of rows) {
+    for (const start of starts) {
+      const { row } = start;
       if (row >= classEnd) heats.push(new Group());
       while (row >= classEnd) classEnd = event.lineup.classEnd[nextClass++]!;
       const label = event.lineup.carClass[row]!;
-      const start = (spareStarts[starts.length] ??= new Start());
-      start.row = row;
       start.heat = heats[heats.length - 1]!;
       start.class =
         above && event.lineup.carClass[above.row] === label
           ? above.class
           : classes.of(knowledge.classIn(year, this.openClass(label)));
       start.club = clubs.of(this.foretell(start, result, host));
-      starts.push((above = start));
+      above = start;
     }
 
     holdFoundersLevel(starts);
@@ -111,7 +119,7 @@ export class EventPacer {
       offset.mean += effect;
       offset.variance = 1 / (1 / offset.variance + weight);
     }
-    const newcomers = starts.filter(start => start.isNew);
+    const newcomers = starts.filter(start => !start.events);
     for (const { row } of newcomers)
       knowledge.drivers[event.driverIds[row]! * WIDTH + FOUNDER] = newcomers.length / starts.length;
     for (const start of starts) this.learn(start, course, result);
@@ -132,10 +140,9 @@ export class EventPacer {
   /** Sets what is expected of a start. Returns the club they came from. */
   private foretell(start: Start, { event, year, rows, marks }: paced.EventPaces, host: Club): Club {
     const { drivers, clubs, classes } = this.knowledge;
-    const { row } = start;
+    const { row, events } = start;
     const driverId = event.driverIds[row]!;
     const [at, out] = [driverId * WIDTH, row * paced.ROW_WIDTH];
-    const events = drivers[at + EVENTS]!;
     const from = events ? clubs[drivers[at + CLUB]!]! : host;
     const carClass = start.class.offset;
 
@@ -157,7 +164,6 @@ export class EventPacer {
       start.ofNewcomer(host.number === NATIONAL);
       marks[row] = paced.NEWCOMER;
     }
-    start.isNew = !events;
     start.founder =
       events && from === host && host.number !== NATIONAL ? drivers[at + FOUNDER]! : 0;
     return from;
@@ -206,6 +212,8 @@ function measure(start: Start, { event, rows }: paced.EventPaces): void {
   rows[row * paced.ROW_WIDTH + paced.EXPECTED] = expected;
   start.time = 100 * Math.log(paxMs[row]!);
   start.gap = start.time - 100 * TUNING.coneLuck * coneShare - expected;
+  start.paceVariance = start.variance;
+  start.strayVariance = start.dayVariance;
 }
 
 function blankPaces(event: LoadedEvent, year: number, host: Club): paced.EventPaces {

@@ -54,11 +54,19 @@ interface Field {
   rating: readonly RankedDriver[];
   pace: readonly RankedDriver[];
   /** By driver ID, for those in `pace`. */
-  percents: ReadonlyMap<number, number>;
+  percents: Map<number, number>;
 }
 
 const NOBODY: Field = { scale: undefined, rating: [], pace: [], percents: new Map() };
 const DRIVERS_A_STEP = 1000;
+
+/** `rating` is best first. */
+function fieldOf(rating: Field['rating'], scale: Field['scale'], percents: Field['percents']): Field {
+  const settled = rating.filter(({ driver }) => percents.has(driver.id));
+  const paces = settled.map(({ driver }) => percents.get(driver.id)!);
+  const order = settled.map((_, at) => at).sort((a, b) => paces[a]! - paces[b]!);
+  return { scale, rating, pace: order.map(at => settled[at]!), percents };
+}
 
 function boardOf(field: Field, by: Measure, keep?: (ranked: RankedDriver) => boolean): Board {
   const listed = (measure: Measure): readonly RankedDriver[] =>
@@ -81,39 +89,35 @@ export const leaderboardsOn = daily(function* (archive: Archive, today): Steps<L
   const clubsByKey = yield* clubsOn(archive, today);
   const clubs = [...clubsByKey.values()];
 
-  /** `rating` is best first. A pace counts if it is settled and `isOnScale`. */
-  function* fieldOf(
-    rating: readonly RankedDriver[],
-    scale: Scale | undefined,
-    isOnScale: (driverId: number) => boolean,
-  ): Steps<Field> {
-    const percents = new Map<number, number>();
-    const settled: [number, RankedDriver][] = [];
-    for (const [at, ranked] of rating.entries()) {
-      const { id } = ranked.driver;
-      const pace = isOnScale(id) ? paces.of(id, today, scale) : null;
-      if (pace && !pace.provisional) {
-        percents.set(id, pace.percent);
-        settled.push([pace.percent, ranked]);
-      }
-      if (at % DRIVERS_A_STEP === 0) yield;
+  const { mainScale } = paces;
+  const percents: Field['percents'] = new Map();
+  for (let from = 0; from < archive.drivers.length; from += DRIVERS_A_STEP) {
+    // In order of ID, which is how paces lie in memory.
+    for (const { id } of archive.drivers.slice(from, from + DRIVERS_A_STEP)) {
+      if (rankings.rankOf(id) && paces.scaleOf(id) === mainScale) notePace(percents, id, mainScale);
     }
-    const pace = settled.sort((a, b) => a[0] - b[0]).map(([, ranked]) => ranked);
-    return { scale, rating, pace, percents };
+    yield;
+  }
+  const national = fieldOf(rankings.national, mainScale, percents);
+
+  /** A pace counts once it is settled. */
+  function notePace(settled: Field['percents'], id: number, scale: Scale | undefined): void {
+    const pace = scale && paces.of(id, today, scale);
+    if (pace && !pace.provisional) settled.set(id, pace.percent);
   }
 
-  const { mainScale } = paces;
-  const national = yield* fieldOf(
-    rankings.national,
-    mainScale,
-    id => paces.scaleOf(id) === mainScale,
-  );
-  const clubFields = new Map<Club | undefined, Field>();
-  for (const club of clubs) {
-    const regulars = [...club.regulars]
-      .sort((a, b) => rankings.rankOf(a)! - rankings.rankOf(b)! || a - b)
-      .map(id => rankings.rankedDriver(id)!);
-    clubFields.set(club, yield* fieldOf(regulars, club.scale, () => !!club.scale));
+  const clubFields = new Map<Club, Field>();
+  function fieldAt(club: Club): Field {
+    if (!clubFields.has(club)) {
+      const ids = [...club.regulars].sort(
+        (a, b) => rankings.rankOf(a)! - rankings.rankOf(b)! || a - b,
+      );
+      const settled: Field['percents'] = new Map();
+      for (const id of ids) notePace(settled, id, club.scale);
+      const regulars = ids.map(id => rankings.rankedDriver(id)!);
+      clubFields.set(club, fieldOf(regulars, club.scale, settled));
+    }
+    return clubFields.get(club)!;
   }
 
   function placeIn(field: Field, by: Measure, driverId: number): Place {
@@ -125,9 +129,8 @@ export const leaderboardsOn = daily(function* (archive: Archive, today): Steps<L
   return {
     clubs,
     board({ by, club, region, classCode, national: isNational }) {
-      const field = club
-        ? (clubFields.get(clubsByKey.get(club.toLowerCase())) ?? NOBODY)
-        : national;
+      const named = club && clubsByKey.get(club.toLowerCase());
+      const field = named ? fieldAt(named) : club ? NOBODY : national;
       const keep = ({ driver, usualClass }: RankedDriver): boolean =>
         (!region || driver.region === region) &&
         (!classCode || usualClass === classCode) &&
@@ -140,7 +143,7 @@ export const leaderboardsOn = daily(function* (archive: Archive, today): Steps<L
       clubs
         .filter(club => club.regulars.has(id))
         .map(club => {
-          const field = clubFields.get(club)!;
+          const field = fieldAt(club);
           const by = field.percents.has(id) ? 'pace' : 'rating';
           return { club: club.name, by, ...placeIn(field, by, id) };
         }),
