@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const SLICE_MS = 15;
+const SLICE_MS = 8;
 /** A request takes a turn of the event loop to arrive, and one for each shared query. */
 const TURNS_FOR_A_REQUEST = 5;
 

@@ -1,3 +1,4 @@
+import { orderOf } from '../order';
 import type { Roster } from './roster';
 import { Terms } from './term';
 
@@ -6,8 +7,6 @@ const SEAT = 0;
 const BEARER = 1;
 const NAME = 2;
 const WIDTH = 3;
-/** More than any roster has, so that a standing and a place on the roster sort as one number. */
-const MOST_NAMES = 2 ** 24;
 
 /**
  * For each word, the drivers whose names hold it, best standing first. A search for a common word
@@ -20,14 +19,14 @@ export class NameGrid {
   private readonly starts: Int32Array;
   private readonly slots: Int32Array;
 
-  /** A standing is a whole number, and the lower comes first among drivers who match equally well. */
+  /** A standing is a small whole number, and the lower comes first among drivers who match equally well. */
   constructor(roster: Roster, standingOf: (driver: number) => number) {
     const { bearers, names } = roster;
     const { words, wordsInOrder, starts: firstWords } = roster.vocabulary.names;
-    const order = new Float64Array(names.length);
+    const standings = new Int32Array(names.length);
     const starts = new Int32Array(words.length + 1);
     for (let at = 0; at < names.length; at++) {
-      order[at] = standingOf(bearers[at]! >> 1) * MOST_NAMES + at;
+      standings[at] = standingOf(bearers[at]! >> 1);
       const name = names[at]!;
       for (let word = firstWords[name]!; word < firstWords[name + 1]!; word++) {
         starts[wordsInOrder[word]! + 1]!++;
@@ -37,8 +36,7 @@ export class NameGrid {
 
     const slots = new Int32Array(starts[words.length]! * WIDTH);
     const next = starts.slice();
-    order.sort().forEach((key, seat) => {
-      const at = key - Math.floor(key / MOST_NAMES) * MOST_NAMES;
+    orderOf(standings).forEach((at, seat) => {
       const name = names[at]!;
       for (let word = firstWords[name]!; word < firstWords[name + 1]!; word++) {
         const slot = next[wordsInOrder[word]!]!++ * WIDTH;

@@ -31,10 +31,17 @@ export interface Reprint {
   edits: readonly ResultEdit[];
 }
 
-/** An edition of an event, with its classes as the file printed them. */
-export interface Printing {
+/** An event's classes as a file printed them. */
+interface Printing {
   record: EventRecord;
   classes: readonly ParsedClass[];
+}
+
+/** An event as readers would see it, ready to be stored. */
+export interface Edition extends ScoredEvent {
+  record: EventRecord;
+  /** Null for the first. */
+  reprint: Reprint | null;
 }
 
 function scored({ record, classes }: Printing, indexOf: IndexLookup): ScoredEvent {
@@ -73,59 +80,57 @@ async function reprintOf(
   return { before, printed: numberResults(classes, before), edits: await readEdits(db, stored.id) };
 }
 
-/** What saving these classes over the edition in `record` would show. It writes nothing. */
-export async function previewEvent(
+export async function scoreReprint(
   db: Database,
   record: EventRecord,
-  classes: readonly ParsedClass[],
-): Promise<ScoredEvent> {
-  const reprint = await reprintOf(db, record, classes);
-  const indexOf = await indexLookup(db, seasonOf(record.date));
-  return reprint ? scoredWithEdits(record, reprint, indexOf) : scored({ record, classes }, indexOf);
-}
-
-/** Stores a later edition of an event: what was printed, with the edits laid over it. */
-export async function saveReprint(
-  store: ResultStore,
-  record: EventRecord,
   reprint: Reprint,
-  alsoWrite?: AlsoWrite,
-): Promise<string[]> {
-  const indexOf = await indexLookup(store.db, seasonOf(record.date));
-  const { classes, warnings } = scoredWithEdits(record, reprint, indexOf);
-  await storeEvents(store, [{ record, classes }], async tx => {
-    await keepUnshown(tx, record.id, reprint);
-    await alsoWrite?.(tx);
-  });
-  return warnings;
+): Promise<Edition> {
+  const indexOf = await indexLookup(db, seasonOf(record.date));
+  return { ...scoredWithEdits(record, reprint, indexOf), record, reprint };
 }
 
-/**
- * Stores an edition of each of some events, and returns the warnings of each. Results keep their
- * IDs and their edits. `alsoWrite` runs last in the same transaction.
- */
-export async function saveEvents(
-  store: ResultStore,
+/** The edition that would follow each record's, in which results keep their IDs and their edits. */
+export async function nextEditions(
+  db: Database,
   printings: readonly Printing[],
-  alsoWrite?: AlsoWrite,
-): Promise<string[][]> {
+): Promise<Edition[]> {
   const indexes = new Map<number, IndexLookup>();
-  const editions: (ScoredEvent & { record: EventRecord; reprint: Reprint | null })[] = [];
+  const editions: Edition[] = [];
   for (const printing of printings) {
-    const { record, classes } = printing;
+    const record = { ...printing.record, edition: printing.record.edition + 1 };
     const season = seasonOf(record.date);
-    const indexOf = indexes.get(season) ?? (await indexLookup(store.db, season));
+    const indexOf = indexes.get(season) ?? (await indexLookup(db, season));
     indexes.set(season, indexOf);
-    const reprint = await reprintOf(store.db, { ...record, edition: record.edition - 1 }, classes);
+    const reprint = await reprintOf(db, printing.record, printing.classes);
+    await giveWay();
     const event = reprint ? scoredWithEdits(record, reprint, indexOf) : scored(printing, indexOf);
     editions.push({ ...event, record, reprint });
-    await giveWay();
   }
+  return editions;
+}
+
+/** Stores all or none. `alsoWrite` runs last in the same transaction. */
+export async function saveEditions(
+  store: ResultStore,
+  editions: readonly Edition[],
+  alsoWrite?: AlsoWrite,
+): Promise<void> {
   await storeEvents(store, editions, async tx => {
     for (const { record, reprint } of editions) {
       if (reprint) await keepUnshown(tx, record.id, reprint);
     }
     await alsoWrite?.(tx);
   });
-  return editions.map(({ warnings }) => warnings);
+}
+
+/** Stores a later edition of an event, and returns its warnings. */
+export async function saveReprint(
+  store: ResultStore,
+  record: EventRecord,
+  reprint: Reprint,
+  alsoWrite?: AlsoWrite,
+): Promise<string[]> {
+  const edition = await scoreReprint(store.db, record, reprint);
+  await saveEditions(store, [edition], alsoWrite);
+  return edition.warnings;
 }

@@ -1,5 +1,5 @@
 import createHttpError from 'http-errors';
-import { previewEvent } from '../corrections/save-event';
+import { nextEditions } from '../corrections/save-event';
 import type { Database } from '../db/database';
 import type { Batch } from './batch';
 import { type ResultLine, resultLines } from './result-lines';
@@ -12,5 +12,6 @@ export async function previewResults(
 ): Promise<ResultLine[]> {
   const draft = batch.planned.get(path);
   if (!draft) throw createHttpError(404, 'The last plan has no event for that file.');
-  return resultLines((await previewEvent(db, draft.record, draft.classes)).classes);
+  const [edition] = await nextEditions(db, [draft]);
+  return resultLines(edition!.classes);
 }

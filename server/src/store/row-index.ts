@@ -22,7 +22,10 @@ function fillInto(places: Uint32Array, next: Int32Array, column: Int32Array, fir
 export async function indexRows(columns: readonly Int32Array[], lastId: number): Promise<RowIndex> {
   const giveWayIfDue = timeSlicer();
   const starts = new Int32Array(lastId + 2);
-  for (const column of columns) countInto(starts, column);
+  for (const [index, column] of columns.entries()) {
+    countInto(starts, column);
+    if (index % 100 === 0) await giveWayIfDue();
+  }
   for (let id = 1; id < starts.length; id++) starts[id]! += starts[id - 1]!;
   const places = new Uint32Array(starts[lastId + 1]!);
   const next = starts.slice();

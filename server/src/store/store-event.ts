@@ -17,10 +17,7 @@ import type { LoadedEvent } from './loaded-event';
 import { giveWay } from '../give-way';
 import { type StoredChange, recordChange, recordChanges } from './revisions';
 
-export interface Edition {
-  record: EventRecord;
-  classes: readonly ScoredClass[];
-}
+type EditionToPack = { record: EventRecord; classes: readonly ScoredClass[] };
 
 interface PackedEdition extends StoredChange {
   row: Omit<EventRow, 'revision'>;
@@ -28,7 +25,7 @@ interface PackedEdition extends StoredChange {
 }
 
 function packEdition(
-  { record, classes: scored }: Edition,
+  { record, classes: scored }: EditionToPack,
   previous: LoadedEvent | undefined,
   ids: Parameters<typeof lineUpResults>[1],
 ): PackedEdition {
@@ -68,20 +65,20 @@ function signatureOf({ name, town, region, memberNumber }: SheetEntry): Signatur
 /** Writes a new edition of each of some events, all or none, in as few queries as one takes. */
 export async function storeEvents(
   store: ResultStore,
-  editions: readonly Edition[],
+  editions: readonly EditionToPack[],
   alsoWrite?: (tx: Database) => Promise<unknown>,
 ): Promise<void> {
   const newLabels = store.labels.draft();
   const newSignatures = (await store.catchUpSignatures()).draft();
   const packed: PackedEdition[] = [];
   for (const edition of editions) {
+    await giveWay();
     packed.push(
       packEdition(edition, store.events.get(edition.record.id), {
         label: newLabels.idOf,
         signature: entry => newSignatures.idOf(signatureOf(entry)),
       }),
     );
-    await giveWay();
   }
 
   await store.db.transaction(async tx => {

@@ -62,3 +62,13 @@ test('a temporary file that has gone is not waited for', async () => {
   expect(await file.saves.look()).toEqual([]);
   expect(file.saves.unfinished).toEqual([]);
 });
+
+test.each([
+  ['a page', '<html>Ann 50.123+1</html>', '<html>Ann 50.123</html>', 1],
+  ['JSON', '{"Ann":"50.123+1"}', '{"Ann":"50.123"}', 1],
+  ['a sheet', 'Ann,50.123\nBo,51.234\n', 'Ann,50.123\n', 0],
+])('%s that has shrunk is taken at once only if it is plainly whole', async (_, was, is, taken) => {
+  const file = watched();
+  await file.after(300, was);
+  expect(await file.after(300, is)).toHaveLength(taken);
+});

@@ -35,12 +35,22 @@ function endingOf(bytes: Buffer): string {
   return /<\/html>|<\/\w+>(?=\s*$)|\n$/.exec(tail)?.[0] ?? '';
 }
 
+/** Half of one never parses. */
+function isWholeJson(bytes: Buffer): boolean {
+  try {
+    return typeof JSON.parse(bytes.toString()) === 'object';
+  } catch {
+    return false;
+  }
+}
+
 /** A program ends each save as it ended the last, so one that ends otherwise is still being written. */
 function quietNeeded(bytes: Buffer, taken: Buffer | undefined): number {
   const [ending, usual] = [endingOf(bytes), taken && endingOf(taken)];
   if (!bytes.length || (usual === '</html>' && ending !== usual)) return Infinity;
+  if (ending === '</html>' || isWholeJson(bytes)) return QUIET_MS.usual;
   const unended = taken
-    ? usual && ending !== usual && ending !== '</html>'
+    ? usual && ending !== usual
     : opensPage(bytes) && !PAGE_ENDINGS.includes(ending);
   if (unended) return QUIET_MS.unended;
   return taken && bytes.length < taken.length ? QUIET_MS.shorter : QUIET_MS.usual;

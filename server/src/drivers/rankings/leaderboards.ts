@@ -1,4 +1,5 @@
 import { beginsWords, foldedWords } from '@autocross/rules/fold';
+import { orderOf } from '@autocross/rules/order';
 import type { Archive } from '../../archive/archive';
 import type { Steps } from '../../archive/in-steps';
 import type { Scale } from '../../pace/scales';
@@ -61,11 +62,21 @@ const NOBODY: Field = { scale: undefined, rating: [], pace: [], percents: new Ma
 const DRIVERS_A_STEP = 1000;
 
 /** `rating` is best first. */
-function fieldOf(rating: Field['rating'], scale: Field['scale'], percents: Field['percents']): Field {
-  const settled = rating.filter(({ driver }) => percents.has(driver.id));
-  const paces = settled.map(({ driver }) => percents.get(driver.id)!);
-  const order = settled.map((_, at) => at).sort((a, b) => paces[a]! - paces[b]!);
-  return { scale, rating, pace: order.map(at => settled[at]!), percents };
+function fieldOf(
+  rating: Field['rating'],
+  scale: Field['scale'],
+  percents: Field['percents'],
+): Field {
+  const settled: RankedDriver[] = [];
+  const hundredths: number[] = [];
+  for (const ranked of rating) {
+    const percent = percents.get(ranked.driver.id);
+    if (percent === undefined) continue;
+    settled.push(ranked);
+    hundredths.push(Math.round(100 * percent));
+  }
+  const pace = Array.from(orderOf(Int32Array.from(hundredths))).map(at => settled[at]!);
+  return { scale, rating, pace, percents };
 }
 
 function boardOf(field: Field, by: Measure, keep?: (ranked: RankedDriver) => boolean): Board {
@@ -88,6 +99,7 @@ export const leaderboardsOn = daily(function* (archive: Archive, today): Steps<L
   const rankings = rankingsOn(archive, today);
   const clubsByKey = yield* clubsOn(archive, today);
   const clubs = [...clubsByKey.values()];
+  yield;
 
   const { mainScale } = paces;
   const percents: Field['percents'] = new Map();
@@ -131,10 +143,10 @@ export const leaderboardsOn = daily(function* (archive: Archive, today): Steps<L
     board({ by, club, region, classCode, national: isNational }) {
       const named = club && clubsByKey.get(club.toLowerCase());
       const field = named ? fieldAt(named) : club ? NOBODY : national;
-      const keep = ({ driver, usualClass }: RankedDriver): boolean =>
-        (!region || driver.region === region) &&
-        (!classCode || usualClass === classCode) &&
-        (!isNational || paces.hasNationalDrive(driver.id));
+      const keep = (ranked: RankedDriver): boolean =>
+        (!region || ranked.region === region) &&
+        (!classCode || ranked.usualClass === classCode) &&
+        (!isNational || paces.hasNationalDrive(ranked.driver.id));
       const measure = by ?? (club && field.pace.length > 0 ? 'pace' : 'rating');
       return boardOf(field, measure, region || classCode || isNational ? keep : undefined);
     },

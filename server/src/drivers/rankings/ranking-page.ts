@@ -6,7 +6,7 @@ import { publicScale, scaleOrNull } from '../pace-scale';
 import { driverSummary, driverSummarySchema } from '../summary';
 import type { Club } from './clubs';
 import { type BoardFilter, leaderboardsOn, MEASURES } from './leaderboards';
-import type { RankedDriver } from './rankings';
+import { type RankedDriver, rankingsOn } from './rankings';
 
 export const rankingPageSchema = z.object({
   items: z.array(
@@ -38,8 +38,9 @@ export function rankingPage(
 ): z.infer<typeof rankingPageSchema> {
   const { limit } = request;
   const { drivers, by, scale, leftOut, placeOf } = leaderboardsOn(archive, today).board(request);
-  const wanted = archive.driver(request.driverId ?? 0);
-  const at = wanted ? drivers.findIndex(({ driver }) => driver.id === wanted.id) : -1;
+  const wantedId = archive.driver(request.driverId ?? 0)?.id ?? 0;
+  const wanted = rankingsOn(archive, today).rankedDriver(wantedId);
+  const at = wanted ? drivers.indexOf(wanted) : -1;
   const offset = at < 0 ? request.offset : at - (at % limit);
   return {
     items: drivers.slice(offset, offset + limit).map(ranked => ({
@@ -79,7 +80,7 @@ export function rankingChoices(
   const anywhere = board({ ...filter, club: undefined, region: undefined });
   const anyClass = board({ ...filter, classCode: undefined });
   return {
-    regions: choicesAmong(anywhere.drivers, ranked => ranked.driver.region),
+    regions: choicesAmong(anywhere.drivers, ranked => ranked.region),
     classes: choicesAmong(anyClass.drivers, ranked => ranked.usualClass),
     clubs: clubs.map(clubChoice).sort(byValue),
   };

@@ -1,4 +1,5 @@
 import { groupBy } from '@autocross/rules/group-by';
+import { orderOf } from '@autocross/rules/order';
 import type { Archive } from '../../archive/archive';
 import type { Driver } from '../../sport/driver';
 import type { Steps } from '../../archive/in-steps';
@@ -8,6 +9,8 @@ import { daily, EVENTS_TO_RANK, expiryOf, firstRecentEvent } from './recent';
 
 export interface RankedDriver {
   driver: Driver;
+  /** The driver's, kept here so that filtering a list reads nothing else. */
+  region: string;
   rating: number;
   usualClass: string;
 }
@@ -65,20 +68,19 @@ function* rank(archive: Archive, today: string): Steps<Rankings> {
 
   const eligible = archive.drivers.filter(driver => isRecent(driver.id, EVENTS_TO_RANK));
   yield;
-  // Sorting indexes by plain numbers is faster than sorting the objects.
-  const ratings = new Float64Array(eligible.map(({ id }) => toHundredths(archive.rating(id))));
-  const order = eligible.map((_, index) => index).sort((a, b) => ratings[b]! - ratings[a]!);
-  yield;
+  const ratings = eligible.map(({ id }) => toHundredths(archive.rating(id)));
   const classes = eligible.map(({ id }) => activity.usualClass(id)!);
   yield;
-  const national = order.map(index => ({
-    driver: eligible[index]!,
-    rating: ratings[index]!,
-    usualClass: classes[index]!,
-  }));
+  const order = orderOf(Int32Array.from(ratings.map(rating => Math.round(-100 * rating))));
+  const national = Array.from(order).map((index): RankedDriver => {
+    const driver = eligible[index]!;
+    return { driver, region: driver.region, rating: ratings[index]!, usualClass: classes[index]! };
+  });
   yield;
-  const byRegion = groupBy(national, ranked => ranked.driver.region);
+  const byRegion = groupBy(national, ranked => ranked.region);
+  yield;
   const byClass = groupBy(national, ranked => ranked.usualClass);
+  yield;
 
   const ranks = new Int32Array((archive.drivers.at(-1)?.id ?? 0) + 1);
   const indexes = new Int32Array(ranks.length);

@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { eq, inArray, sql } from 'drizzle-orm';
-import { saveEvents } from '../../corrections/save-event';
+import { saveEditions } from '../../corrections/save-event';
 import type { Database } from '../../db/database';
 import { headerAnswers } from '../../db/schema/header-answers';
 import { originals } from '../../db/schema/originals';
 import type { ResultStore } from '../../store/result-store';
 import { stands } from '../originals';
-import { describeDrafts, type EventNotes } from './changes';
-import { type Draft, isChanged } from './draft';
+import { editionsOf, type EventNotes } from './changes';
+import type { Draft } from './draft';
 import { entriesOf } from './overlap';
 
 /** The embedded database answers nobody during a transaction, so one takes about a championship. */
@@ -84,25 +84,15 @@ export async function applyDrafts(
   now: Date,
   onStored?: (count: number) => void,
 ): Promise<Map<Draft, EventNotes>> {
-  const notes = await describeDrafts(
-    store.db,
-    drafts.filter(({ stored }) => stored),
-  );
+  const notes = new Map<Draft, EventNotes>();
   for (const group of inGroups(drafts)) {
     const writes = await writesOfFiles(group, now);
     const keepFiles: Write = async tx => {
       for (const write of writes) await write(tx);
     };
-    const changed = group.filter(isChanged);
-    if (changed.length) {
-      const printings = changed.map(({ record, classes }) => ({
-        record: { ...record, edition: record.edition + 1 },
-        classes,
-      }));
-      const warnings = await saveEvents(store, printings, keepFiles);
-      changed.forEach((draft, at) =>
-        notes.set(draft, { changes: [], ...notes.get(draft), warnings: warnings[at]! }),
-      );
+    const editions = await editionsOf(store.db, group, notes);
+    if (editions.length) {
+      await saveEditions(store, editions, keepFiles);
       await store.catchUp();
     } else if (writes.length) await store.db.transaction(keepFiles);
     onStored?.(group.length);

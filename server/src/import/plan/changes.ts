@@ -1,10 +1,10 @@
 import { formatTime } from '@autocross/rules/time';
-import { previewEvent, type Printing } from '../../corrections/save-event';
+import { type Edition, nextEditions, scoreReprint } from '../../corrections/save-event';
 import type { Database } from '../../db/database';
 import { giveWay } from '../../give-way';
 import type { EventDetails } from '../../sport/event';
 import { hasTimes } from '../../sport/parsed-event';
-import type { ScoredClass, ScoredEvent, ScoredResult } from '../../sport/scored-event';
+import type { ScoredClass, ScoredResult } from '../../sport/scored-event';
 import { type Draft, isChanged } from './draft';
 import { entrantKey } from './overlap';
 
@@ -20,8 +20,6 @@ const DETAILS: Record<keyof EventDetails, string> = {
   rated: 'Rated',
   status: 'Status',
 };
-
-type ShownEvent = ScoredEvent & { record: EventDetails };
 
 interface Row {
   who: string;
@@ -63,7 +61,7 @@ function changeOf(before: ScoredResult | undefined, after: ScoredResult): string
 }
 
 /** What differs between two editions of an event, a line each. */
-function changesBetween(before: ShownEvent, after: ShownEvent): string[] {
+function changesBetween(before: Edition, after: Edition): string[] {
   const changes = Object.entries(DETAILS).flatMap(([key, label]) => {
     const [was, is] = [before, after].map(({ record }) => record[key as keyof EventDetails]);
     return was === is ? [] : `${label}: ${was === '' ? 'none' : was} becomes ${is}`;
@@ -84,20 +82,38 @@ export interface EventNotes {
   warnings: string[];
 }
 
-/** For each draft that changes its event, as readers would see it: with the operator's edits. */
+/**
+ * The next edition of each draft that changes its event, which is not yet stored. What is new in
+ * each goes into `notes`, as readers would see it: with the operator's edits.
+ */
+export async function editionsOf(
+  db: Database,
+  drafts: readonly Draft[],
+  notes: Map<Draft, EventNotes>,
+): Promise<Edition[]> {
+  const changed = drafts.filter(isChanged);
+  const editions = await nextEditions(db, changed);
+  for (const [at, draft] of changed.entries()) {
+    const edition = editions[at]!;
+    notes.set(draft, { changes: await changesTo(db, draft, edition), warnings: edition.warnings });
+  }
+  return editions;
+}
+
+async function changesTo(db: Database, { stored }: Draft, next: Edition): Promise<string[]> {
+  if (!stored || !next.reprint) return [];
+  const printed = next.reprint.before.printed;
+  const standing = await scoreReprint(db, stored.record, { ...next.reprint, printed });
+  await giveWay();
+  return changesBetween(standing, next);
+}
+
+/** What storing the drafts would change. */
 export async function describeDrafts(
   db: Database,
   drafts: readonly Draft[],
 ): Promise<Map<Draft, EventNotes>> {
   const notes = new Map<Draft, EventNotes>();
-  const shown = async ({ record, classes }: Printing): Promise<ShownEvent> => {
-    await giveWay();
-    return { ...(await previewEvent(db, record, classes)), record };
-  };
-  for (const draft of drafts.filter(isChanged)) {
-    const after = await shown(draft);
-    const changes = draft.stored ? changesBetween(await shown(draft.stored), after) : [];
-    notes.set(draft, { changes, warnings: after.warnings });
-  }
+  for (const draft of drafts) await editionsOf(db, [draft], notes);
   return notes;
 }

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { sumOf } from '@autocross/rules/collections';
 import { foldedWords } from '@autocross/rules/fold';
 import { isTimed } from '@autocross/rules/run';
 import type { ParsedClass, ParsedEntry } from '../../sport/parsed-event';
@@ -108,6 +109,8 @@ export function overlapOf(a: readonly ParsedClass[], b: readonly ParsedClass[]):
 
 /** Whether two printings hold the same entries, in any order. */
 export function sameResults(a: readonly ParsedClass[], b: readonly ParsedClass[]): boolean {
+  const sumOfTimes = (classes: readonly ParsedClass[]): number =>
+    sumOf(entriesOf(classes), entry => sumOf(timesOf(entry), ms => ms));
   const lines = (classes: readonly ParsedClass[]): string =>
     classes
       .flatMap(({ entries, code, name, counted, indexed }) =>
@@ -115,5 +118,6 @@ export function sameResults(a: readonly ParsedClass[], b: readonly ParsedClass[]
       )
       .sort()
       .join();
-  return lines(a) === lines(b);
+  // Most printings differ in a time, which is far quicker to see.
+  return sumOfTimes(a) === sumOfTimes(b) && lines(a) === lines(b);
 }

@@ -1,3 +1,4 @@
+import { giveWay } from '../../give-way';
 import { OpenQuestions } from '../../sport/question';
 import { FileRefusal } from '../../sport/refusal';
 import type { Calendar } from './calendar';
@@ -45,8 +46,13 @@ function operatorSays(arrival: Arrival, { draft, because }: Placing): string | u
 }
 
 /** Nothing, if the operator says that the file is another event. */
-function placeIn(placing: Placing, arrival: Arrival, terms: PlacingTerms): Placing | undefined {
+async function placeIn(
+  placing: Placing,
+  arrival: Arrival,
+  terms: PlacingTerms,
+): Promise<Placing | undefined> {
   const { draft } = placing;
+  await giveWay();
   try {
     const answer = terms.order ?? (terms.anyway ? 'replace' : operatorSays(arrival, placing));
     if (answer === 'separate') return undefined;
@@ -58,6 +64,7 @@ function placeIn(placing: Placing, arrival: Arrival, terms: PlacingTerms): Placi
             order: answer as Terms['order'],
             answered: !terms.order,
           });
+    await giveWay();
     if (typeof share === 'object') takeFile(draft, arrival, share);
     else if (share !== 'skipped') keepFile(draft, arrival);
     return typeof share === 'object' ? placing : { ...placing, leftOut: share };
@@ -84,7 +91,7 @@ export async function placeFile(arrival: Arrival, terms: PlacingTerms): Promise<
   const match =
     (terms.order ? undefined : matchEvent(arrival, drafts, terms.batch)) ??
     (pinned && { draft: pinned, because: 'named' as const });
-  const placed = match && placeIn(match, arrival, terms);
+  const placed = match && (await placeIn(match, arrival, terms));
   if (placed) return placed;
 
   await refuseForeign(arrival, terms);
