@@ -9,13 +9,14 @@ import { join } from 'node:path';
 import { buffer, text } from 'node:stream/consumers';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { MOST_UPLOAD_BYTES } from '../src/http/bodies';
-import { tempFolder } from './cli';
+import { builtCli, folderOf, tempFolder } from './cli';
 import { freePort } from './free-port';
 import { hasProgram } from './programs';
+import { ok } from './sample-data';
 import { startTestServer } from './server';
 
 const DEPLOY = join(import.meta.dirname, '../../deploy');
-const HOST = 'results.example.org';
+const HOST = 'localhost';
 
 /** Runs deploy/Caddyfile on loopback, with a certificate from a throwaway authority that nothing else trusts. */
 async function proxyTo(upstream: string) {
@@ -31,6 +32,7 @@ async function proxyTo(upstream: string) {
   ];
   const config = readFileSync(join(DEPLOY, 'Caddyfile'), 'utf8')
     .replace('admin off', ['admin off', ...local].join('\n'))
+    .replace('results.example.org', HOST)
     .replace('127.0.0.1:3000', upstream);
   expect(config, 'It must not ask a real authority').toContain('local_certs');
   writeFileSync(join(home, 'Caddyfile'), config);
@@ -39,8 +41,9 @@ async function proxyTo(upstream: string) {
   const stop = () => (caddy.kill('SIGKILL'), log);
   onTestFinished(async () => void (await stop()));
 
+  const authority = join(home, '.local/share/caddy/pki/authorities/local/root.crt');
   async function send(options: RequestOptions, body?: string | Buffer) {
-    const ca = readFileSync(join(home, '.local/share/caddy/pki/authorities/local/root.crt'));
+    const ca = readFileSync(authority);
     const headers = { host: HOST, ...options.headers };
     const to = { host: '127.0.0.1', port, servername: HOST, ca, agent: false };
     const [reply] = await once(request({ ...to, ...options, headers }).end(body), 'response');
@@ -49,7 +52,7 @@ async function proxyTo(upstream: string) {
   await vi.waitFor(async () => (await send({ method: 'HEAD', path: '/api/health' })).resume(), {
     timeout: 60_000,
   });
-  return { send, stop };
+  return { send, stop, authority, url: `https://${HOST}:${port}` };
 }
 
 async function proxyToListener(listener: RequestListener) {
@@ -62,6 +65,8 @@ async function proxyToListener(listener: RequestListener) {
 }
 
 describe.runIf(hasProgram('caddy'))('the proxy', () => {
+  const cli = builtCli();
+
   // Only Linux answers on every loopback address.
   test.runIf(process.platform === 'linux')(
     'serves over TLS, and each caller is limited by their own address',
@@ -87,6 +92,30 @@ describe.runIf(hasProgram('caddy'))('the proxy', () => {
       expect(await guess('127.0.0.3', 11)).toBe(404);
     },
   );
+
+  test('carries `import` and `watch`, which refuse a certificate that they do not trust', async () => {
+    const server = await startTestServer();
+    onTestFinished(server.close);
+    const { url, authority } = await proxyTo(new URL(server.url).host);
+    const sheet = (time: number) =>
+      `Date,2026-05-17\nStatus,live\nClass,Driver,Run 1\nAS,Ann Lee,${time}`;
+    const file = join(folderOf({ 'live.csv': sheet(50.1) }), 'live.csv');
+    const token = { AUTOCROSS_TOKEN: server.operator.token! };
+    const trusting = { env: { ...token, NODE_EXTRA_CA_CERTS: authority } };
+    const results = async () => (await ok(server.guest.get('/events/1/results?class=AS'))).items;
+
+    const [wary, sent] = await Promise.all(
+      [{ env: token }, trusting].map(home => cli.run(home, 'import', file, '--server', url)),
+    );
+    expect([wary, sent]).toMatchObject([
+      { code: 1, stderr: expect.stringMatching(/certificate/) },
+      { code: 0 },
+    ]);
+    expect(await results()).toMatchObject([{ time: 50.1 }]);
+    writeFileSync(file, sheet(49.2));
+    cli.start(trusting, 'watch', file, '--event', '1', '--server', url);
+    await expect.poll(results, { timeout: 60_000 }).toMatchObject([{ time: 49.2 }]);
+  });
 
   test('passes on the largest upload whole', async () => {
     const digest = (bytes: Buffer) => createHash('sha1').update(bytes).digest('hex');

@@ -21,6 +21,8 @@ export class DatabaseFilled extends OperatorError {
 
 async function refuseIfFilled(db: Database): Promise<void> {
   for (const table of schemaObjects().tables) {
+    // The restore itself is on record there.
+    if (table === 'operator_changes') continue;
     const { rows } = await db.execute(sql`select from ${sql.identifier(table)} limit 1`);
     if (rows.length) throw new DatabaseFilled();
   }

@@ -109,8 +109,8 @@ export const postRuling = operatorEndpoints.build({
       ...('otherId' in input ? [input.otherId] : []),
     ]),
   records: (_input, { ruling }) => `Made ${describe(ruling)}`,
-  handler: async ({ input, ctx: { services } }) =>
-    reply(services, await makeRuling(services, input)),
+  handler: async ({ input, ctx: { services, operator } }) =>
+    reply(services, await makeRuling(services, operator, input)),
 });
 
 export const deleteRuling = operatorEndpoints.build({
@@ -119,6 +119,6 @@ export const deleteRuling = operatorEndpoints.build({
   output: outcome,
   touches: rulingsEvents,
   records: (_input, { ruling }) => `Undid ${describe(ruling)}`,
-  handler: async ({ input, ctx: { services } }) =>
-    reply(services, await undoRuling(services, input.id)),
+  handler: async ({ input, ctx: { services, operator } }) =>
+    reply(services, await undoRuling(services, operator, input.id)),
 });

@@ -55,8 +55,8 @@ export const postReportRuling = operatorEndpoints.build({
   output: queuedReportSchema,
   touches: reportsEvents,
   records: ({ id, ruling }) => `Settled report ${id}: ${ruling}`,
-  handler: async ({ input, ctx: { services } }) => {
-    const settled = await withItsEvidence(services, await settleReport(services, input));
+  handler: async ({ input, ctx: { services, operator } }) => {
+    const settled = await withItsEvidence(services, await settleReport(services, operator, input));
     if (!settled) throw createHttpError(404, 'Its sender has just deleted their account.');
     return settled;
   },

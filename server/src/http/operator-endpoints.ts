@@ -2,12 +2,13 @@ import type { Request } from 'express';
 import { ez, type IOSchema } from 'express-zod-api';
 import createHttpError from 'http-errors';
 import { z } from 'zod';
-import { type Change, recordChanges } from '../operators/changes';
+import { type Change, recordAttempt, recordChanges } from '../operators/changes';
 import type { Operator } from '../operators/operator';
 import { requireOwnEvents } from '../operators/scope';
 import type { Services } from '../services';
 import { requireOperator, servicesOf } from './access';
 import { downloadResults, Endpoints, PERSONAL, type Results } from './endpoints';
+import { asHttpError } from './refusals';
 
 interface Caller {
   operator: Operator;
@@ -48,11 +49,12 @@ async function admit(request: Request, openToClubs: boolean): Promise<Caller> {
 }
 
 /** The change has been made, so a failure here must not be answered as a refusal. */
-async function record({ operator, request }: Caller, changes: Change[]): Promise<void> {
-  // A restore has replaced those that the request began with.
+async function record(ctx: Context, changes: Change[], attemptId: number): Promise<void> {
+  const { operator, request } = ctx;
+  // A restore has replaced those that the request began with, and the attempt's row too.
   const services = servicesOf(request);
-  if (!changes.length) return;
-  await recordChanges(services, operator, changes).catch((err: unknown) =>
+  const attempt = services.db === ctx.services.db ? attemptId : undefined;
+  await recordChanges(services, operator, changes, attempt).catch((err: unknown) =>
     services.log.error({ err, operator, changes }, 'A change could not be recorded.'),
   );
 }
@@ -74,11 +76,22 @@ class OperatorEndpoints {
         const eventIds = typeof touches === 'function' ? await touches(input, services) : null;
         if (eventIds) await requireOwnEvents(services.db, operator, eventIds);
 
-        const output = await handler({ input, ctx });
-        if (records === null || /^(GET|HEAD)$/.test(request.method)) return output;
-        const told = records?.(input, output) ?? route.shortDescription;
+        if (records === null || /^(GET|HEAD)$/.test(request.method)) return handler({ input, ctx });
+
+        const summary = route.shortDescription;
         const eventId = new Set(eventIds).size === 1 ? eventIds![0] || undefined : undefined;
-        await record(ctx, typeof told === 'string' ? [{ summary: told, eventId }] : told);
+        const attemptId = await recordAttempt(services, operator, { summary, eventId });
+        const output = await handler({ input, ctx }).catch(async (error: unknown) => {
+          // A refusal has changed nothing. After any other failure, that is not known.
+          if (asHttpError(error).status < 500) await record(ctx, [], attemptId);
+          throw error;
+        });
+        const told = records?.(input, output) ?? summary;
+        await record(
+          ctx,
+          typeof told === 'string' ? [{ summary: told, eventId }] : told,
+          attemptId,
+        );
         return output;
       },
     });

@@ -25,7 +25,7 @@ function describeIssues({ issues }: z.ZodError): string {
     .join(' ');
 }
 
-function asHttpError(error: unknown): HttpError {
+export function asHttpError(error: unknown): HttpError {
   if (isHttpError(error)) {
     if (error.type === 'entity.parse.failed') return createHttpError(400, 'The body is not JSON.');
     if (error.type !== 'entity.too.large') return error;

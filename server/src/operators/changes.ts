@@ -27,14 +27,37 @@ export const changeSchema = z
   .meta({ id: 'OperatorChange' });
 export type ChangeView = z.infer<typeof changeSchema>;
 
-/** A change that repeats its event's last one is counted on that row, so a live day stays short. */
+/** Written before a change, so that a crash cannot leave it with no record. Returns the row's ID. */
+export async function recordAttempt(
+  { db, clock }: Needs,
+  by: Operator,
+  { summary, eventId }: Change,
+): Promise<number> {
+  const [row] = await db
+    .insert(operatorChanges)
+    .values({
+      summary: `Not confirmed: ${summary}`,
+      eventId,
+      operatorId: by.id,
+      madeAt: clock.now(),
+    })
+    .returning({ id: operatorChanges.id });
+  return row!.id;
+}
+
+/**
+ * Puts what was changed in the place of its attempt. A change that repeats its event's last one is
+ * counted on that row, so a live day stays short.
+ */
 export function recordChanges(
   { db, clock }: Needs,
   by: Operator,
   changes: Change[],
+  attemptId?: number,
 ): Promise<void> {
   const made = { operatorId: by.id, madeAt: clock.now() };
   return db.transaction(async tx => {
+    if (attemptId) await tx.delete(operatorChanges).where(eq(operatorChanges.id, attemptId));
     const eventIds = changes.flatMap(({ eventId }) => eventId ?? []);
     const latest = await tx
       .selectDistinctOn([operatorChanges.eventId])

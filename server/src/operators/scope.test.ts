@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { axrFile, type Entry } from '../../../e2e/support/events';
 import type { Caller } from '../../test/caller';
 import { routes } from '../../test/routes';
@@ -271,4 +271,44 @@ test('a driver who also ran elsewhere is for an owner to see and rule on', async
   }
   const { ruling } = await ok(lakeside.post('/operator/rulings', { kind: 'hide', driverId: nia }));
   await ok(lakeside.delete(`/operator/rulings/${ruling.id}`));
+});
+
+test("a club's operator can neither undo nor overrule the owner's ruling", async () => {
+  const names = ['Oda Rusk', 'Pia Sorn', 'Quin Tull', 'Rex Ulm'];
+  await ok(send(lakeside, fileOf(names)));
+  await ok(send(lakeside, fileOf(['Sy Voss'])));
+  const [oda, pia, quin, rex, sy] = await Promise.all([...names, 'Sy Voss'].map(driverId));
+  for (const [owners, against] of [
+    [
+      { kind: 'hide', driverId: oda },
+      { kind: 'merge', driverId: sy, otherId: oda },
+    ],
+    [
+      { kind: 'rename', driverId: pia, name: 'P. S.' },
+      { kind: 'rename', driverId: pia, name: 'Pia' },
+    ],
+    [
+      { kind: 'keep-apart', driverId: quin, otherId: sy },
+      { kind: 'merge', driverId: sy, otherId: quin },
+    ],
+  ]) {
+    const { ruling } = await ok(server.operator.post('/operator/rulings', owners));
+    expect((await lakeside.delete(`/operator/rulings/${ruling.id}`)).status).toBe(403);
+    const { status, body } = await lakeside.post('/operator/rulings', against);
+    expect([status, body.message]).toEqual([403, expect.stringContaining(`ruling ${ruling.id}`)]);
+  }
+  expect((await ok(server.guest.get('/drivers?q=Oda Rusk'))).items).toEqual([]);
+  await ok(lakeside.post('/operator/rulings', { kind: 'hide', driverId: pia }));
+  await ok(lakeside.post('/operator/rulings', { kind: 'rename', driverId: rex, name: 'Rex Elm' }));
+});
+
+test('a change that is cut short after it was stored is still on record', async () => {
+  const { eventId } = await ok(send(lakeside, fileOf(['Tam Wick'])));
+  vi.spyOn(server.services.publisher, 'publish').mockRejectedValueOnce(new Error('Cut short'));
+  expect((await lakeside.delete(`/operator/events/${eventId}`)).status).toBe(500);
+  const { items } = await ok(lakeside.get(`/operator/changes?eventId=${eventId}`));
+  expect(items[0]).toMatchObject({
+    by: { name: 'Kim' },
+    summary: expect.stringMatching(/^Not confirmed: /),
+  });
 });

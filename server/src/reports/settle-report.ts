@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import createHttpError from 'http-errors';
 import { reports } from '../db/schema/reports';
+import type { Operator } from '../operators/operator';
 import { makeRuling, type Request } from '../rulings/make-ruling';
 import type { Services } from '../services';
 import { REMEDIES, type ReportRuling } from '@autocross/rules/report';
@@ -27,6 +28,7 @@ function driverRulingFor(report: StoredReport, ruling: ReportRuling): Request | 
 /** The ruling is made first, so that a driver is never told of one that failed. */
 export async function settleReport(
   services: Services,
+  by: Operator,
   { id, ruling, reply }: { id: number; ruling: ReportRuling; reply: string },
 ): Promise<StoredReport> {
   const { db, clock, publisher } = services;
@@ -34,7 +36,7 @@ export async function settleReport(
   if (report.ruling) throw createHttpError(409, `Report ${id} is settled already.`);
   const request = driverRulingFor(report, ruling);
   const isNeeded = request && !isSoAlready(await publisher.archive(), report);
-  const rulingId = isNeeded ? (await makeRuling(services, request)).ruling.id : null;
+  const rulingId = isNeeded ? (await makeRuling(services, by, request)).ruling.id : null;
   const settled = { ruling, rulingId, reply, settledAt: clock.now() };
   await db.update(reports).set(settled).where(eq(reports.id, id));
   return { ...report, ...settled };

@@ -15,6 +15,7 @@ import {
 } from '../identity/ruling';
 import type { Decision, RuledResult } from '../sport/decision';
 import { nameIndexOf } from '../identity/name-index';
+import type { Operator } from '../operators/operator';
 import { readRulings, type StoredRuling } from '../identity/stored-rulings';
 import { bystandersOf } from './bystanders';
 
@@ -105,6 +106,29 @@ function signaturesUnder(evidence: Evidence, { driverIds, decision }: Draft): Se
   ]);
 }
 
+/** The later rulings that would take each kind's effect away. Hiding takes away none. */
+const OVERRULED_BY: Record<Decision['kind'], Decision['kind'][]> = {
+  hide: ['merge', 'split', 'rename'],
+  rename: ['merge', 'split', 'rename'],
+  merge: ['split'],
+  split: ['merge'],
+};
+
+function refuseOverruling(evidence: Evidence, rulings: StoredRuling[], later: Draft): void {
+  const affected = signaturesUnder(evidence, later);
+  const standing = rulings.find(
+    ruling =>
+      ruling.byOwner &&
+      OVERRULED_BY[ruling.decision.kind].includes(later.decision.kind) &&
+      [...signaturesUnder(evidence, ruling)].some(id => affected.has(id)),
+  );
+  if (standing) throw ownersRuling(standing);
+}
+
+function ownersRuling({ id }: StoredRuling): Error {
+  return createHttpError(403, `That would undo ruling ${id}, which is the owner's. Ask the owner.`);
+}
+
 async function outcomeOf(evidence: Evidence, ruling: StoredRuling): Promise<Outcome> {
   const results = [...signaturesUnder(evidence, ruling)].flatMap(id => evidence.resultsWith(id));
   const marked = findRuled(
@@ -116,11 +140,16 @@ async function outcomeOf(evidence: Evidence, ruling: StoredRuling): Promise<Outc
   return { ruling, drivers: [...new Set(ids.flatMap(id => currentRecord(evidence, id) ?? []))] };
 }
 
-export async function makeRuling({ publisher, clock }: Needs, request: Request): Promise<Outcome> {
+export async function makeRuling(
+  { publisher, clock }: Needs,
+  by: Operator,
+  request: Request,
+): Promise<Outcome> {
   let ruling!: StoredRuling;
   await publisher.amend(async (tx, evidence) => {
-    const row = { ...draft(evidence, request), createdAt: clock.now() };
-    const { decision, driverIds } = row;
+    const row = { ...draft(evidence, request), byOwner: by.club === null, createdAt: clock.now() };
+    const { decision, driverIds, byOwner } = row;
+    if (!byOwner) refuseOverruling(evidence, await readRulings(tx), row);
     if (decision.kind === 'merge') {
       decision.bystanders = await bystandersOf(
         evidence,
@@ -135,11 +164,12 @@ export async function makeRuling({ publisher, clock }: Needs, request: Request):
   return publisher.withEvidence(evidence => outcomeOf(evidence, ruling));
 }
 
-export async function undoRuling({ publisher }: Needs, id: number): Promise<Outcome> {
+export async function undoRuling({ publisher }: Needs, by: Operator, id: number): Promise<Outcome> {
   let ruling!: StoredRuling;
   await publisher.amend(async (tx, evidence) => {
     const [deleted] = await tx.delete(driverRulings).where(eq(driverRulings.id, id)).returning();
     if (!deleted) throw createHttpError(404, 'There is no ruling with that ID.');
+    if (deleted.byOwner && by.club !== null) throw ownersRuling(deleted);
     ruling = deleted;
     return signaturesUnder(evidence, deleted);
   });

@@ -1,4 +1,4 @@
-import { integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
+import { boolean, integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
 import type { Decision } from '../../sport/decision';
 import { instant } from '../columns';
 
@@ -9,5 +9,7 @@ export const driverRulings = pgTable('driver_rulings', {
   format: integer().notNull().default(1),
   driverIds: jsonb().$type<number[]>().notNull(),
   decision: jsonb().$type<Decision>().notNull(),
+  /** A club's operator cannot undo or overrule such a ruling. */
+  byOwner: boolean().notNull().default(true),
   createdAt: instant().notNull(),
 });

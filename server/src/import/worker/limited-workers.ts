@@ -24,8 +24,9 @@ export function limitedWorkers<ReadingJob extends object, ReadingOutcome>(
       idle.delete(worker);
       if (worker.connected) return worker;
     }
+    const loader = script.endsWith('.ts') ? ['--import', import.meta.resolve('tsx')] : [];
     const worker = fork(script, {
-      execArgv: [`--max-old-space-size=${megabytes}`],
+      execArgv: [...loader, `--max-old-space-size=${megabytes}`],
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });

@@ -1,0 +1,1 @@
+ALTER TABLE "driver_rulings" ADD COLUMN "by_owner" boolean DEFAULT true NOT NULL;
