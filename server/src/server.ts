@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { type Clock, systemClock } from './clock';
 import { databaseName, type FolderLock, operatorToken } from './data-folder';
 import type { Connection } from './db/database';
+import { admitInTurn } from './http/admit-connections';
 import { scheduleJobs } from './jobs/schedule';
 import { createLog, type Log } from './log';
 import { openDatabase } from './open-database';
@@ -77,6 +78,7 @@ export async function startServer(
     const drawer = new PageDrawer(settings.webDir);
     cleanUps.push(() => drawer.close());
     const http = createServer(HEADER_TIMEOUTS, createApp(keeper, token, drawer));
+    admitInTurn(http);
     http.listen(settings.port, settings.host, BACKLOG);
     await once(http, 'listening');
     cleanUps.push(async () => {

@@ -1,4 +1,4 @@
-import { type Request, type RequestHandler, Router } from 'express';
+import type { Request, RequestHandler, Router } from 'express';
 import type { Routing } from 'express-zod-api';
 
 /** What stands before an endpoint that takes a body. */
@@ -24,16 +24,18 @@ export function withBody<Endpoint extends object>(
 }
 
 /** No byte of a body is kept until its route is known and its sender admitted. */
-export function readBodies(routing: Routing): Router {
-  const router = Router();
+export function readBodies(api: Router, routing: Routing): void {
+  // An address can fit two routes, and the first is its own.
+  const admitted = new WeakSet<Request>();
   for (const [route, endpoint] of Object.entries(routing)) {
     const [method, path] = route.split(' ') as [string, string];
     if (method !== 'post' && method !== 'put' && method !== 'patch') continue;
     const { admit, readBody } = gates.get(endpoint)!;
-    router[method](path, async (request, response, next) => {
+    api[method](path, async (request, response, next) => {
+      if (admitted.has(request)) return next();
       await admit(request);
-      readBody(request, response, error => next(error ?? 'router'));
+      admitted.add(request);
+      readBody(request, response, next);
     });
   }
-  return router;
 }

@@ -1,5 +1,5 @@
 import { isEmail, normalEmail } from '@autocross/rules/account';
-import { type Request, type RequestHandler, Router } from 'express';
+import type { Request, RequestHandler, Router } from 'express';
 import { ipKeyGenerator, type Options, rateLimit } from 'express-rate-limit';
 import createHttpError from 'http-errors';
 import { userWithEmail } from '../accounts/user-with-email';
@@ -48,23 +48,22 @@ const failures: Partial<Options> = {
 };
 
 /** Goes before all else. */
-export function requestLimit(): Router {
+export function limitRequests(api: Router): void {
   const skip = (request: Request): boolean => isLoopback(request.ip ?? '') || isOperator(request);
-  return Router().use(
-    (request, _response, next) => next(skip(request) ? 'router' : undefined),
-    limit(12_000, 1),
-    spreadBursts(address),
+  const spread = spreadBursts(address);
+  api.use(limit(12_000, 1, { skip }), (request, response, next) =>
+    skip(request) ? next() : spread(request, response, next),
   );
 }
 
 /** Each account has its own limit. This stops one caller multiplying it with new accounts. */
-export function reportLimit(): Router {
-  return Router().post('/me/reports', limit(100, 60, { skipFailedRequests: true }));
+export function limitReports(api: Router): void {
+  api.post('/me/reports', limit(100, 60, { skipFailedRequests: true }));
 }
 
 /** Goes before bodies are read, so that a request that waits holds no memory to speak of. */
-export function notebookLimits(): Router {
-  return Router()
+export function limitNotebooks(api: Router): void {
+  api
     .use(
       ['/me/notebook', '/me/data', '/account'],
       async (request, response, next) => {
@@ -83,9 +82,9 @@ export function notebookLimits(): Router {
  * neighbours nothing. Taking turns leaves the threads that hash passwords free for others, and keeps
  * a crowd of requests in flight from counting as failures.
  */
-export function signInLimits(): Router {
+export function limitSignIns(api: Router): void {
   const hashing = takeTurns({ lineOf: address, atOnce: 2, longestLine: 2_000 });
-  return Router()
+  api
     .post(['/auth/login', '/auth/signup'], hashing)
     .post(
       '/auth/login',

@@ -9,7 +9,7 @@ import { type AppLocals, currentServices } from '../http/access';
 import { readBodies } from '../http/gates';
 import { keptReplies } from '../http/kept-replies';
 import { type OpenApiDocument, openApiDocument } from './openapi';
-import { notebookLimits, reportLimit, requestLimit, signInLimits } from '../http/rate-limits';
+import { limitNotebooks, limitReports, limitRequests, limitSignIns } from '../http/rate-limits';
 import { refuse } from '../http/refusals';
 import { dropSlowCallers, PATIENCE_MS } from '../http/slow-callers';
 import type { PageDrawer } from '../pages/page-drawer';
@@ -57,13 +57,16 @@ export function createApp(
     compression(),
   );
 
+  // One router, since leaving each costs a turn of the event loop, and under load turns are long.
   const api = express.Router();
-  const bodies = readBodies(routing);
-  api.use(
-    settings.rateLimits
-      ? [requestLimit(), awaitServices, notebookLimits(), bodies, signInLimits(), reportLimit()]
-      : [awaitServices, bodies],
-  );
+  if (settings.rateLimits) limitRequests(api);
+  api.use(awaitServices);
+  if (settings.rateLimits) limitNotebooks(api);
+  readBodies(api, routing);
+  if (settings.rateLimits) {
+    limitSignIns(api);
+    limitReports(api);
+  }
   let document: OpenApiDocument | undefined;
   api.get('/openapi.json', (_request, response) => response.json((document ??= openApiDocument())));
   api.get(['/drivers{/*rest}', '/rankings{/*rest}', '/ratings/record'], keptReplies);
