@@ -16,7 +16,8 @@ test('a crowd of new connections is answered, and never more than two in one tur
   const gate = createGate({ pauseOnConnect: true });
   const waiting = [];
   gate.on('connection', socket => {
-    if (waiting.push(socket) === 50) for (const one of waiting) server.emit('connection', one.resume());
+    if (waiting.push(socket) === 50)
+      for (const one of waiting) server.emit('connection', one.resume());
   });
   admitInTurn(server);
   await once(gate.listen(0, '127.0.0.1'), 'listening');
