@@ -28,10 +28,15 @@ function isWorthALook(resemblance: Resemblance, shared: ClueKind[]): boolean {
   return shared.some(kind => SUPPORT.includes(kind));
 }
 
-/** The pairs that were left apart for want of evidence, the likeliest first. */
+export function likeliestFirst(pairs: DoubtfulPair[]): DoubtfulPair[] {
+  return pairs.sort((a, b) => b.weight - a.weight || a.drivers[0].id - b.drivers[0].id);
+}
+
+/** The pairs that were left apart for want of evidence, and that hold a wanted driver. */
 export async function doubtfulPairs(
   evidence: Evidence,
   rulings: readonly Ruling[],
+  isWanted: (driver: DriverRecord) => boolean = () => true,
 ): Promise<DoubtfulPair[]> {
   const index = await nameIndexOf(evidence.signatures);
   const giveWayIfDue = timeSlicer();
@@ -40,6 +45,7 @@ export async function doubtfulPairs(
   const rulingsOf = rulingsBySpelling(rulings, index);
 
   for await (const group of lookalikes(evidence, index, giveWayIfDue)) {
+    if (!group.drivers.some(isWanted) && !group.others.some(isWanted)) continue;
     const drivers = [...new Set([...group.drivers, ...group.others])];
     const results = drivers.map(driver => resultsOfDriver(evidence, driver));
     const bearing = drivers.flatMap(({ signatureIds }) =>
@@ -61,6 +67,7 @@ export async function doubtfulPairs(
     ];
 
     for (const [one, other] of pairsAmong(group, cluesOf)) {
+      if (!isWanted(one) && !isWanted(other)) continue;
       await giveWayIfDue();
       const key = one.id < other.id ? `${one.id} ${other.id}` : `${other.id} ${one.id}`;
       const [a, b] = [people.get(one)!, people.get(other)!];
@@ -81,5 +88,5 @@ export async function doubtfulPairs(
     }
     await giveWayIfDue();
   }
-  return pairs.sort((a, b) => b.weight - a.weight || a.drivers[0].id - b.drivers[0].id);
+  return likeliestFirst(pairs);
 }

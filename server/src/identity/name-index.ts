@@ -20,6 +20,8 @@ export class NameIndex {
   private readonly bySignature: ({ signature: Signature; name: Name } | undefined)[] = [];
   private readonly byGiven = new SlipIndex<Name>();
   private readonly bySurname = new SlipIndex<Name>();
+  /** Holds until a name is added. */
+  private readonly looseNeighbours = new Map<Spelling, [Spelling, Likeness][]>();
   private read = 0;
 
   /** Safe to call while another call is under way: both advance the same place. */
@@ -52,7 +54,13 @@ export class NameIndex {
   }
 
   /** Those, and looser ones too. A loose pair may be found from only one of its sides. */
-  looselyNear(spelling: Spelling): Map<Spelling, Likeness> {
+  looselyNear(spelling: Spelling): readonly [Spelling, Likeness][] {
+    const near = this.looseNeighbours.get(spelling) ?? [...this.findLooselyNear(spelling)];
+    this.looseNeighbours.set(spelling, near);
+    return near;
+  }
+
+  private findLooselyNear(spelling: Spelling): Map<Spelling, Likeness> {
     return this.alike(spelling, name => {
       const found = this.closeTo(name);
       const [given = '', surname = ''] = [name.givens[0], name.surnames[0]];
@@ -103,6 +111,7 @@ export class NameIndex {
     const parts = (of: Name): string => `${of.givens} ${of.surnames} ${of.middles}`;
     if (spelling.names.some(other => parts(other) === parts(name))) return;
     spelling.names.push(name);
+    if (this.looseNeighbours.size > 0) this.looseNeighbours.clear();
     for (const given of name.givens) {
       for (const surname of name.surnames) {
         this.byGiven.add(given, surname, name);

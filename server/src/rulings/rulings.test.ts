@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { importEvent, resultsOf, upload } from '../../test/results';
 import { sharedTestServer } from '../../test/server';
+import { doubtfulPairs } from '../identity/doubtful-pairs';
+import { readRulings } from '../identity/stored-rulings';
 
 const server = sharedTestServer();
 let days = 0;
@@ -227,4 +229,38 @@ it('refuses a ruling that makes no sense, and anyone but the operator', async ()
   expect((await server.operator.delete('/operator/rulings/99999')).status).toBe(404);
   expect((await server.operator.get('/operator/rulings')).body).toEqual(before);
   expect((await server.guest.get(`/operator/drivers/${driverId}`)).status).toBe(401);
+});
+
+it('keeps the review list as it would be if worked out afresh, through each kind of change', async () => {
+  const { publisher, db } = server.services;
+  const sorted = pairs => pairs.map(({ drivers }) => drivers.map(({ id }) => +id).sort()).sort();
+  const counts = [];
+  async function compare() {
+    const rulings = await readRulings(db);
+    const afresh = await publisher.withEvidence(evidence => doubtfulPairs(evidence, rulings));
+    const { items } = (await server.operator.get('/operator/drivers/doubtful?limit=200')).body;
+    expect(sorted(items)).toEqual(sorted(afresh));
+    counts.push(afresh.length);
+  }
+
+  const first = await hold('K. Quince');
+  await compare();
+  const second = await hold('Karen Quince');
+  await compare();
+  const third = await hold('Kevin Quince');
+  await compare();
+  const [[initial], [karen], [kevin]] = await Promise.all([first, second, third].map(e => e.ids()));
+  const apart = await rule({ kind: 'keep-apart', driverId: initial, otherId: karen });
+  await compare();
+  await undo(apart);
+  await compare();
+  const merge = await rule({ kind: 'merge', driverId: initial, otherId: kevin });
+  await compare();
+  await undo(merge);
+  await compare();
+  await second.correct('Karen Quince', 'K. Quince');
+  await compare();
+  expect(counts.slice(1).map((count, at) => Math.sign(count - counts[at]))).toEqual([
+    1, 1, -1, 1, -1, 1, -1,
+  ]);
 });
