@@ -1,5 +1,4 @@
 // Bundles the app for the server, which draws the pages that links open with it.
-import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { build, type Plugin } from 'esbuild';
 import { APP_DIR } from './expo';
@@ -17,22 +16,6 @@ const withoutDevice: Plugin = {
     }));
   },
 };
-
-const FONT_FILES = {
-  'Inter-Regular': 'Inter_400Regular',
-  'Inter-SemiBold': 'Inter_600SemiBold',
-  Ionicons: 'Ionicons',
-};
-
-function fontUrls(dist: string): Record<string, string> {
-  const files = readdirSync(dist, { recursive: true, encoding: 'utf8' });
-  return Object.fromEntries(
-    Object.entries(FONT_FILES).map(([family, name]) => {
-      const file = files.find(path => path.includes(`${name}.`) && path.endsWith('.ttf'))!;
-      return [family, `/${file.replaceAll('\\', '/')}`];
-    }),
-  );
-}
 
 export async function buildPrerender(dist: string): Promise<void> {
   await build({
@@ -53,9 +36,8 @@ export async function buildPrerender(dist: string): Promise<void> {
       'react-native': 'react-native-web',
       '@shopify/flash-list': './src/prerender/static-list.tsx',
     },
-    loader: { '.js': 'jsx', '.png': 'dataurl', '.ttf': 'empty' },
+    loader: { '.js': 'jsx', '.png': 'dataurl' },
     define: {
-      FONT_URLS: JSON.stringify(fontUrls(dist)),
       __DEV__: 'false',
       'process.env.NODE_ENV': '"production"',
       'process.env.EXPO_OS': '"web"',

@@ -1,22 +1,26 @@
 // Exports the web app to app/dist, with a service worker that lets it open offline.
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { buildFonts } from './build-fonts';
 import { buildPrerender } from './build-prerender';
 import { APP_DIR, expo } from './expo';
 
 const SCRIPT_BUDGET = 500_000;
+/** The last level takes three times as long, to save 2%. */
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
 const dist = join(APP_DIR, 'dist');
 
 expo(['export', '--platform', 'web', '--output-dir', dist]);
 
+await buildFonts(dist);
 await buildPrerender(dist);
 
 const { warnings } = await generateSW({
   globDirectory: dist,
-  globPatterns: ['**/*.{html,js,css,ttf,png,svg}', 'manifest.json'],
-  // By default Workbox skips large files and all under a node_modules path, as the fonts are.
+  globPatterns: ['**/*.{html,js,css,woff2,png,svg}', 'manifest.json'],
+  // By default Workbox skips large files and all under a node_modules path, as some icons are.
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
@@ -56,6 +60,11 @@ const { warnings } = await generateSW({
   skipWaiting: true,
 });
 if (warnings.length) throw new Error(warnings.join('\n'));
+
+// The server sends these copies, which are far smaller than it has time to make for each request.
+const scripts = join(dist, '_expo/static/js/web');
+for (const file of readdirSync(scripts).map(name => join(scripts, name)))
+  writeFileSync(`${file}.br`, brotliCompressSync(readFileSync(file), BROTLI));
 
 const page = readFileSync(join(dist, 'index.html'), 'utf8');
 const scriptBytes = [...page.matchAll(/<script src="([^"]+)"/g)].reduce(

@@ -16,6 +16,7 @@ const WEB_SOURCES = [
   'app/metro.config.js',
   'rules/src',
   'scripts/build-web.ts',
+  'scripts/build-fonts.ts',
   'scripts/build-prerender.ts',
   'package-lock.json',
 ];

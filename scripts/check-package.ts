@@ -49,11 +49,11 @@ async function checkServer(): Promise<void> {
     const script = /<script src="([^"]+)"/.exec(await get(`${url}/drivers/1`))?.[1];
     assert.ok(script, 'The page loads no script.');
     await get(url + script);
-    // Metro leaves fonts under a node_modules path, which npm is apt to drop from a package.
+    // Metro leaves images under a node_modules path, which npm is apt to drop from a package.
     const precached = (await get(`${url}/service-worker.js`)).matchAll(/url:"([^"]+)"/g);
     const files = [...precached].map(([, file]) => `${url}/${file}`);
     assert.ok(
-      files.some(file => file.endsWith('.ttf')),
+      files.some(file => file.endsWith('.woff2')),
       'The app lists no font.',
     );
     for (const file of files) await get(file);

@@ -3,9 +3,6 @@ import { type ColorName, type Colors, palettes } from '~/lib/theme';
 import { AROUND } from '~/views/components/rating-chart/use-width';
 import { PHONE } from './draw-screen';
 
-/** Each font's address in the web export, by family. The build fills it in. */
-declare const FONT_URLS: Record<string, string>;
-
 export const LIGHT: Colors = { ...palettes.light };
 const names = Object.keys(LIGHT) as ColorName[];
 
@@ -14,11 +11,6 @@ for (const name of names) palettes.light[name] = `var(--${name})`;
 
 const variables = (colors: Colors): string =>
   `#${DRAWN_PAGE_ID}{${names.map(name => `--${name}:${colors[name]}`).join(';')}}`;
-
-const fontFaces = Object.entries(FONT_URLS).map(([family, url]) => {
-  const display = family === 'Ionicons' ? 'block' : 'swap';
-  return `@font-face{font-family:"${family}";src:url("${url}");font-display:${display}}`;
-});
 
 // Nor can it know the width. The chart is stretched to fit, and its words and rings squeezed back.
 const CHART = `#${DRAWN_PAGE_ID} [role=slider]`;
@@ -33,7 +25,6 @@ const chartRules = [
 ];
 
 export const PAGE_CSS = [
-  ...fontFaces,
   ...chartRules,
   `#${DRAWN_PAGE_ID}{position:fixed;inset:0;z-index:1;display:flex}`,
   variables(LIGHT),

@@ -1,7 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { importEvent } from '../../test/results';
@@ -13,6 +13,7 @@ const webDir = mkdtempSync(join(tmpdir(), 'autocross-web-'));
 mkdirSync(join(webDir, '_expo'));
 writeFileSync(join(webDir, 'index.html'), '<title>Autocross</title>');
 writeFileSync(join(webDir, SCRIPT), 'run();'.repeat(1000));
+writeFileSync(join(webDir, `${SCRIPT}.br`), brotliCompressSync('packed();'));
 afterAll(() => rmSync(webDir, { recursive: true }));
 
 const server = sharedTestServer({ settings: { webDir } });
@@ -73,6 +74,10 @@ test("the app's addresses get its page, and its files are compressed and kept", 
   const { headers } = await fetch(`${server.url}/${SCRIPT}`);
   expect(headers.get('cache-control')).toContain('immutable');
   expect(headers.get('content-encoding')).toBe('gzip');
+  const packed = await fetch(`${server.url}/${SCRIPT}`, { headers: { 'accept-encoding': 'gzip, br' } });
+  expect(await packed.text()).toBe('packed();');
+  expect(packed.headers.get('content-type')).toContain('javascript');
+  expect(packed.headers.get('cache-control')).toContain('immutable');
   expect((await fetch(`${server.url}/_expo/missing.js`)).status).toBe(404);
 });
 

@@ -1,5 +1,6 @@
 import { sep } from 'node:path';
-import express, { Router } from 'express';
+import { Router } from 'express';
+import staticFiles from 'express-static-gzip';
 import { linkPages } from '../pages/link-pages';
 import type { PageDrawer } from '../pages/page-drawer';
 import { sendPage } from '../pages/send-page';
@@ -12,13 +13,16 @@ const HASHED = /[.-][0-9a-f]{32}[.@]/;
 export function webApp(webDir: string, drawer: PageDrawer): Router {
   const router = Router();
   router.use(
-    express.static(webDir, {
+    staticFiles(webDir, {
+      enableBrotli: true,
       index: false,
+      serveStatic: {
       redirect: false,
       setHeaders(response, file) {
         const hashed = HASHED.test(file.slice(file.lastIndexOf(sep)));
-        response.set('Cache-Control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+        response.setHeader('Cache-Control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
       },
+},
     }),
   );
   router.use(linkPages(drawer), sitemap());

@@ -1,9 +1,10 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
 import { useTheme } from '~/hooks/use-theme';
+import type { ICON_NAMES } from '~/lib/icon-names';
 import type { ColorName } from '~/lib/theme';
 
-export type IconName = IoniconsIconName;
+export type IconName = (typeof ICON_NAMES)[number];
 
 interface Props {
   name: IconName;
