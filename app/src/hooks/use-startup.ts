@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { afterPaint } from '~/lib/after-paint';
 import { replaceDrawnPage, takeDrawnReplies } from '~/lib/drawn-page';
 import { loadLater } from '~/lib/load-later';
+import { dropOthersAddress } from '~/lib/nav/own-history';
 import { keepAppForOffline } from '~/lib/open-offline';
 import { watchConnection } from '~/lib/query/connection';
 import { keepCacheStored, restoreCache } from '~/lib/query/stored-cache';
@@ -19,6 +20,7 @@ export function useStartup(): boolean {
 
   useEffect(() => {
     void Promise.resolve(useSessionStore.persist.rehydrate())
+      .then(dropOthersAddress)
       .then(restoreCache)
       .then(takeDrawnReplies)
       .then(() => setRestored(true));

@@ -34,6 +34,10 @@ export function deviceStore<State>(
     window.addEventListener('storage', event => {
       if (event.key === key) void store.persist.rehydrate();
     });
+    // A page that Back brings out of memory has missed those events.
+    window.addEventListener('pageshow', event => {
+      if (event.persisted) void store.persist.rehydrate();
+    });
   }
   return store;
 }

@@ -7,6 +7,7 @@ import type {
 import { useEffect } from 'react';
 import { forgetExpiredSession, useExpiredSession } from '~/store/expired-session';
 import { useSessionStore } from '~/store/session';
+import { guardHistory } from './own-history';
 import type { StackRoutes } from './routes';
 
 type Container = NavigationContainerRefWithCurrent<StackRoutes>;
@@ -37,6 +38,7 @@ function reopenScreensOf(owner: string, container: Container): void {
  * opens Sign in, from which the same user returns to where they were.
  */
 export function useScreensOfUser(container: Container): void {
+  useEffect(() => guardHistory(container), [container]);
   useEffect(() => {
     let stopWaiting = (): void => {};
     const stop = useSessionStore.subscribe((now, before) => {
