@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { afterPaint } from '~/lib/after-paint';
 import type { DriverSummary } from '~/lib/api/drivers';
 import { prefetchProfile } from './use-driver-profile';
 
@@ -7,7 +8,7 @@ let tapped: DriverSummary | undefined;
 
 /**
  * The handlers of a row that opens a profile. Given the row's whole summary, its header paints
- * before the server answers. `leave` tidies the screen that is left.
+ * before the server answers. `leave` then tidies the screen that is covered.
  */
 export function useDriverLink(): (
   driver: DriverSummary | { id: string },
@@ -19,9 +20,9 @@ export function useDriverLink(): (
     onPress() {
       // The second tap of a double tap arrives while the screen is being covered.
       if (!navigation.isFocused()) return;
-      leave?.();
       tapped = 'winRate' in driver ? driver : undefined;
       navigation.dispatch(StackActions.push('DriverProfile', { driverId: driver.id }));
+      if (leave) afterPaint(leave);
     },
   });
 }

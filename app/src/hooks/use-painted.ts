@@ -5,7 +5,7 @@ import { afterPaint } from '~/lib/after-paint';
  * False until the first render has reached the screen, so that slow parts can wait for it. They
  * are then rendered in slices, unless the reader is waiting for them.
  */
-export function usePainted({ isAwaited = false } = {}): boolean {
+export function usePainted(isAwaited = false): boolean {
   const [isPainted, setPainted] = useState(false);
   useEffect(() => {
     const show = (): void => setPainted(true);
@@ -15,6 +15,6 @@ export function usePainted({ isAwaited = false } = {}): boolean {
 }
 
 /** Its children wait until what is rendered beside them is on screen. */
-export function Later({ children }: { children: ReactNode }): ReactNode {
-  return usePainted() && children;
+export function Later(props: { isAwaited?: boolean; children: ReactNode }): ReactNode {
+  return usePainted(props.isAwaited) && props.children;
 }

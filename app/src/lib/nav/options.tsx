@@ -3,11 +3,12 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { checkSoon } from '~/lib/query/connection';
-import { type Colors, fonts, space } from '~/lib/theme';
+import type { Colors } from '~/lib/theme';
 import { CrashGuard } from '~/views/components/crash-guard';
 import { DemoLabel } from '~/views/components/demo-label';
 import { RefreshButton } from '~/views/components/refresh-button';
 import { Rehearsal } from '~/views/scenes/driver-profile/rehearsal';
+import { browserHeader, TITLE_STYLE } from './browser-header';
 import { FrozenWhenCovered } from './frozen-when-covered';
 import type { StackName } from './routes';
 
@@ -18,14 +19,15 @@ export const sharedOptions = (colors: Colors) =>
     headerStyle: { backgroundColor: colors.brand },
     headerTintColor: colors.onBrand,
     headerTitleAlign: 'center',
-    headerTitleStyle: {
-      fontFamily: fonts.bold,
-      fontSize: 18,
-      fontWeight: 'normal',
-      marginHorizontal: space.lg,
-    },
+    headerTitleStyle: TITLE_STYLE,
     headerShadowVisible: false,
   }) as const;
+
+export const stackOptions = (colors: Colors): NativeStackNavigationOptions => ({
+  ...sharedOptions(colors),
+  headerBackButtonDisplayMode: 'minimal',
+  header: Platform.OS === 'web' ? browserHeader : undefined,
+});
 
 /** None on a phone, where even an empty one can be drawn as a button. */
 export const refreshButton =
@@ -42,7 +44,7 @@ export const ownOptions: Partial<Record<StackName, NativeStackNavigationOptions>
 };
 
 /** The screen is drawn first. */
-const CHECK_DELAY_MS = 300;
+const CHECK_DELAY_MS = 600;
 
 function checkOncePainted(): () => void {
   const timer = setTimeout(checkSoon, CHECK_DELAY_MS);

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountRefresh } from '~/hooks/use-account';
 import { useTheme } from '~/hooks/use-theme';
 import { linking, stackPaths } from './linking';
-import { ownOptions, screenLayout, sharedOptions } from './options';
+import { ownOptions, screenLayout, stackOptions } from './options';
 import type { StackName, StackRoutes } from './routes';
 import * as scenes from './scenes';
 import { Tabs } from './tabs';
@@ -53,7 +53,7 @@ export function Router(): ReactElement {
     >
       <Stack.Navigator
         screenLayout={screenLayout}
-        screenOptions={{ ...sharedOptions(colors), headerBackButtonDisplayMode: 'minimal' }}
+        screenOptions={stackOptions(colors)}
       >
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
         {names.map(name => (

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
-  type TextStyle,
 } from 'react-native';
 import { useAnnouncement } from '~/hooks/use-announcement';
 import { useTheme } from '~/hooks/use-theme';
-import { browserTextScale, type ColorName, type TextSize, typeStyle } from '~/lib/theme';
+import { browserTextScale, type ColorName, fonts, type TextSize } from '~/lib/theme';
 
 export interface TextProps extends NativeTextProps {
   size?: TextSize;
@@ -33,13 +33,13 @@ export function Text({
   const hyphenated = [rest.children]
     .flat()
     .some(part => typeof part === 'string' && part.includes('-'));
-  const look: TextStyle = {
-    ...typeStyle(size, bold),
-    fontVariant: [hyphenated ? 'proportional-nums' : 'tabular-nums'],
-    lineHeight: lineHeights[size] * browserTextScale,
-    color: colors[color],
-    textAlign: align,
-  };
+  const look = [
+    sizes[size],
+    styles[bold ? 'bold' : 'regular'],
+    styles[hyphenated ? 'proportional' : 'tabular'],
+    align && styles[align],
+    { color: colors[color] },
+  ];
   const Shown = rest['aria-live'] || rest.role === 'alert' ? AnnouncedText : NativeText;
   return (
     <Shown
@@ -56,3 +56,22 @@ function AnnouncedText(props: NativeTextProps): ReactElement {
   useAnnouncement(words.join(''), { atFirst: props.role === 'alert' });
   return <NativeText {...props} />;
 }
+
+const sizes = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(lineHeights).map(([size, height]) => [
+      size,
+      { fontSize: Number(size) * browserTextScale, lineHeight: height * browserTextScale },
+    ]),
+  ),
+);
+
+const styles = StyleSheet.create({
+  regular: { fontFamily: fonts.regular },
+  bold: { fontFamily: fonts.bold },
+  proportional: { fontVariant: ['proportional-nums'] },
+  tabular: { fontVariant: ['tabular-nums'] },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLargeText, useTheme } from '~/hooks/use-theme';
 import type { DriverSummary } from '~/lib/api/drivers';
-import type { Profile } from '~/lib/api/profiles';
 import { formatSeasons, joinFacts } from '~/lib/format';
 import { space } from '~/lib/theme';
 import { Card } from '~/views/components/card';
@@ -19,7 +18,6 @@ const LONG_NAME = 22;
 interface Props extends Pick<SectionProps, 'showResults'> {
   /** Unknown while a profile that was opened from a link loads. */
   driver: DriverSummary | undefined;
-  ranks?: Profile['ranks'];
   actions?: ReactNode;
   show: (section: Section) => void;
   testID?: string;

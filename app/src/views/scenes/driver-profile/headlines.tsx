@@ -17,16 +17,15 @@ import type { Section, SectionProps } from './sections';
 
 interface Props extends Pick<SectionProps, 'showResults'> {
   /** The whole profile, once it has come. */
-  driver: DriverSummary & Partial<Pick<Profile, 'paceRecord'>>;
-  ranks?: Profile['ranks'];
+  driver: DriverSummary & Partial<Pick<Profile, 'paceRecord' | 'ranks'>>;
   show: (section: Section) => void;
 }
 
 /** The five figures that a profile is about. Each opens what is behind it. */
-export function Headlines({ driver, ranks, show, showResults }: Props): ReactElement {
+export function Headlines({ driver, show, showResults }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { rank, shownChange, classWins, events, trophies, pace } = driver;
+  const { rank, ranks, shownChange, classWins, events, trophies, pace } = driver;
   const explain = (about?: Measure): void =>
     navigation.navigate('HowRatingsWork', about && { about, driverId: driver.id });
 

@@ -1,9 +1,11 @@
 import type { HistoryFilter } from '@autocross/rules/history';
-import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTappedDriver } from '~/hooks/use-driver-link';
 import { keepProfile, useDriverProfile } from '~/hooks/use-driver-profile';
-import { Later, usePainted } from '~/hooks/use-painted';
+import { Later } from '~/hooks/use-painted';
 import { statusOf } from '~/lib/api/error';
+import type { Profile } from '~/lib/api/profiles';
 import type { ScreenProps } from '~/lib/nav/routes';
 import { rememberDriver } from '~/store/recent-drivers';
 import { DriverNotFound } from '~/views/components/driver-not-found';
@@ -34,18 +36,9 @@ export function DriverProfileScreen({
   const tapped = useTappedDriver(driverId);
   const isGone = statusOf(query.error) === 404;
   const profile = isGone ? undefined : query.data;
-  const driver = isGone ? undefined : (profile ?? tapped);
-
-  // The header goes on screen first, the section a frame later, and the rest after that.
-  const isPainted = usePainted({ isAwaited: true });
-
-  useEffect(() => {
-    if (!profile || !isPainted) return;
-    rememberDriver(profile, driverId);
-    if (profile.id === driverId) return;
-    keepProfile(profile);
-    navigation.setParams({ driverId: profile.id });
-  }, [profile, isPainted, driverId, navigation]);
+  const known = isGone ? undefined : (profile ?? tapped);
+  // The tapped row's figures stay in the header until the chart under it is drawn.
+  const driver = useDeferredValue(known) ?? known;
 
   const show = useCallback(
     (next: Section) => navigation.setParams({ show: next === 'overview' ? undefined : next }),
@@ -58,34 +51,34 @@ export function DriverProfileScreen({
 
   const items = useMemo(
     () =>
-      profile && isPainted ? itemsOf(section, filter, { profile, openResult, showResults }) : [],
-    [profile, isPainted, section, filter, showResults],
+      profile ? itemsOf(section, filter, { profile, openResult, showResults }) : [],
+    [profile, section, filter, showResults],
   );
 
-  const ranks = profile?.ranks;
   const header = useMemo(
     () => (
       <Header
         testID={driver && 'profile-header'}
         driver={driver}
-        ranks={ranks}
         actions={driver && <Actions driver={driver} />}
         show={show}
         showResults={showResults}
       />
     ),
-    [driver, ranks, show, showResults],
+    [driver, show, showResults],
   );
   const tabs = useMemo(() => <SectionTabs value={section} onChange={show} />, [section, show]);
 
   if (isGone) return <DriverNotFound />;
   return (
     <>
-      {driver && isPainted && (
+      {/* The header goes on screen first, the section a frame later, and the rest after that. */}
+      <Later isAwaited>
         <Later>
-          <TopBar driver={driver} showsName={isNameHidden} />
+          {driver && <TopBar driver={driver} showsName={isNameHidden} />}
+          {profile && <Visit profile={profile} openedAs={driverId} />}
         </Later>
-      )}
+      </Later>
       <SavedCopyBanner query={query} />
       <ProfileList
         onNameHidden={setNameHidden}
@@ -97,14 +90,26 @@ export function DriverProfileScreen({
         empty={
           query.error && !profile ? (
             <ErrorState error={query.error} onRetry={query.refetch} />
-          ) : isPainted ? (
+          ) : (
             <Later>
               <ListSkeleton rows={6} badge />
             </Later>
-          ) : null
+          )
         }
       />
       <ResultSheet resultId={resultId} onClose={() => openResult(null)} />
     </>
   );
+}
+
+/** Lists the driver as recently viewed, and moves a merged driver's old address to the new one. */
+function Visit({ profile, openedAs }: { profile: Profile; openedAs: string }): null {
+  const navigation = useNavigation<ScreenProps<'DriverProfile'>['navigation']>();
+  useEffect(() => {
+    rememberDriver(profile, openedAs);
+    if (profile.id === openedAs) return;
+    keepProfile(profile);
+    navigation.setParams({ driverId: profile.id });
+  }, [profile, openedAs, navigation]);
+  return null;
 }

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
+import { Later } from '~/hooks/use-painted';
 import { space } from '~/lib/theme';
 import { List } from '~/views/components/list';
 import type { Item } from './sections';
@@ -14,7 +15,7 @@ interface Props {
   items: Item[];
   /** When this changes, the items are read from their top. */
   page: string;
-  empty: ReactElement | null;
+  empty: ReactElement;
   onRefresh: () => unknown;
   onNameHidden: (isHidden: boolean) => void;
 }
@@ -61,13 +62,13 @@ export function ProfileList(props: Props): ReactElement {
         scrolled.current.offset = contentOffset.y;
         onNameHidden(contentOffset.y > NAME_HEIGHT);
       }}
-      ListEmptyComponent={whole ?? empty}
       ListHeaderComponent={
         <>
           <View onLayout={event => (scrolled.current.tabsAt = event.nativeEvent.layout.height)}>
             {header}
           </View>
           {tabs}
+          <Later isAwaited>{items.length === 0 ? empty : whole}</Later>
         </>
       }
     />

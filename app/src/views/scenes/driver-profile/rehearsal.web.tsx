@@ -1,4 +1,3 @@
-import { HeaderBackButton } from '@react-navigation/elements';
 import { type ReactElement, type ReactNode, startTransition, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -73,7 +72,6 @@ function BlankProfile(): ReactElement {
   const props = { profile: BLANK, openResult: nothing, showResults: nothing };
   return (
     <>
-      <HeaderBackButton />
       <Header driver={BLANK} actions={<Actions driver={BLANK} />} show={nothing} {...props} />
       <SectionTabs value="overview" onChange={nothing} />
       <HistoryCard {...props} />
