@@ -12,9 +12,9 @@ export function Shell({ children }: { children: ReactNode }): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeContext value={theme}>
-      <View style={{ flex: 1, backgroundColor: theme.colors.hairline }}>
-        <View style={styles.column}>{children}</View>
-      </View>
+        <View style={{ flex: 1, backgroundColor: theme.colors.hairline }}>
+          <View style={styles.column}>{children}</View>
+        </View>
       </ThemeContext>
     </QueryClientProvider>
   );

@@ -40,9 +40,9 @@ export function formatOrdinal(place: number): string {
   return enUS.localize.ordinalNumber(place).replace(/\d+/, formatCount(place));
 }
 
-/** "2026-09-08" → "Sep 8, 2026", in every time zone. */
+/** "2026-09-08" → "Sep 8, 2026", in every time zone. It is never split over two lines. */
 export function formatDate(isoDate: string, pattern = 'MMM d, yyyy'): string {
-  return format(parseISO(isoDate), pattern);
+  return format(parseISO(isoDate), pattern).replace(/ /g, '\u00a0');
 }
 
 /** The day in the phone's time zone, as "2026-09-08". */

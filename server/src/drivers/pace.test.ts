@@ -116,6 +116,21 @@ it('lists entrants quickest first, and newcomers last', () => {
   expect(expected.overall).toEqual({ place: 3, of: 3 });
 });
 
+it('expects the quickest of a close field to win', async () => {
+  const field = Array.from({ length: 8 }, (_, n) => [`Close ${n}`, n / 20]);
+  const entered = field.map(([name]) => [name, null, { status: 'dns' }]);
+  const past = [0, 7, 14].map(day => driven({ date: dayOf(day) }, field));
+  const close = await archiveOf([
+    ...past,
+    { date: dayOf(210), status: 'scheduled', classes: { AS: entered } },
+  ]);
+  const event = close.events.at(-1);
+  const places = entryList(close, event, undefined, today).items.map(
+    ({ driverId }) => entryList(close, event, Number(driverId), today).expected.overall.place,
+  );
+  expect(places).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
+});
+
 it('places a car with no index on raw time, and says why it has no pace', async () => {
   const event = driven({ date: dayOf(0) }, nationals);
   const fastCar = ['Kart', 45, { index: 1 }];

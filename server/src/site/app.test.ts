@@ -74,7 +74,9 @@ test("the app's addresses get its page, and its files are compressed and kept", 
   const { headers } = await fetch(`${server.url}/${SCRIPT}`);
   expect(headers.get('cache-control')).toContain('immutable');
   expect(headers.get('content-encoding')).toBe('gzip');
-  const packed = await fetch(`${server.url}/${SCRIPT}`, { headers: { 'accept-encoding': 'gzip, br' } });
+  const packed = await fetch(`${server.url}/${SCRIPT}`, {
+    headers: { 'accept-encoding': 'gzip, br' },
+  });
   expect(await packed.text()).toBe('packed();');
   expect(packed.headers.get('content-type')).toContain('javascript');
   expect(packed.headers.get('cache-control')).toContain('immutable');

@@ -17,12 +17,15 @@ export function webApp(webDir: string, drawer: PageDrawer): Router {
       enableBrotli: true,
       index: false,
       serveStatic: {
-      redirect: false,
-      setHeaders(response, file) {
-        const hashed = HASHED.test(file.slice(file.lastIndexOf(sep)));
-        response.setHeader('Cache-Control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+        redirect: false,
+        setHeaders(response, file) {
+          const hashed = HASHED.test(file.slice(file.lastIndexOf(sep)));
+          response.setHeader(
+            'Cache-Control',
+            hashed ? 'public, max-age=31536000, immutable' : 'no-cache',
+          );
+        },
       },
-},
     }),
   );
   router.use(linkPages(drawer), sitemap());

@@ -18,7 +18,11 @@ export const TITLE_STYLE = { fontFamily: fonts.bold, fontSize: 18, fontWeight: '
  * In place of a phone's own header. The library's stand-in measures and animates itself, and renders
  * three times for each screen that opens.
  */
-export function browserHeader({ route, options, navigation }: NativeStackHeaderProps): ReactElement {
+export function browserHeader({
+  route,
+  options,
+  navigation,
+}: NativeStackHeaderProps): ReactElement {
   const title = getHeaderTitle(options, route.name);
   return <Bar title={title} right={options.headerRight} navigation={navigation} />;
 }

@@ -51,10 +51,7 @@ export function Router(): ReactElement {
       linking={linking}
       documentTitle={{ formatter: options => t('common.pageTitle', { title: options?.title }) }}
     >
-      <Stack.Navigator
-        screenLayout={screenLayout}
-        screenOptions={stackOptions(colors)}
-      >
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={stackOptions(colors)}>
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
         {names.map(name => (
           <Stack.Screen

@@ -51,7 +51,14 @@ export function DriverRow({ driver, right, ...press }: Props): ReactElement {
               {t('common.unranked')}
             </Text>
           ) : (
-            !right && <Text bold>{formatRating(driver.rating)}</Text>
+            !right && (
+              <Text bold>
+                {driver.ratingProvisional && (
+                  <Text size={12} color="quiet">{`${t('pace.provisional')} `}</Text>
+                )}
+                {formatRating(driver.rating)}
+              </Text>
+            )
           )}
         </View>
       }

@@ -3,13 +3,12 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLargeText } from '~/hooks/use-theme';
 import type { HistoryRow } from '~/lib/api/profiles';
 import { finishText } from '~/lib/finish-text';
 import { formatCount, formatDate, formatOrdinal, formatSigned, joinFacts } from '~/lib/format';
 import { formatPace } from '~/lib/pace-text';
-import { space } from '~/lib/theme';
 import { Change } from './change';
+import { Phrases } from './phrases';
 import { PositionBadge } from './position-badge';
 import { Row } from './row';
 import { Tag } from './tag';
@@ -25,16 +24,17 @@ interface Props {
 
 export function ResultRow({ result, withYear, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
-  const isLarge = useLargeText();
   const { classCode, carClass, shownChange, trophy } = result;
   const place = placeTaken(result);
   const of = outOf(result);
   const remark = remarkOn(t, result);
-  const details = joinFacts([
-    formatDate(result.date, withYear ? undefined : 'MMM d'),
-    carClass === classCode ? classCode : `${classCode} (${carClass})`,
+  const details = [
+    joinFacts([
+      formatDate(result.date, withYear ? undefined : 'MMM d'),
+      carClass === classCode ? classCode : `${classCode} (${carClass})`,
+    ]),
     result.car,
-  ]);
+  ];
   const { overallPosition, overallFieldSize } = result;
   const overall =
     !!overallPosition &&
@@ -43,15 +43,15 @@ export function ResultRow({ result, withYear, onOpen }: Props): ReactElement {
       place: formatOrdinal(overallPosition),
       of: formatCount(overallFieldSize),
     });
-  const onPax = joinFacts([
+  const onPax = [
     overall,
     result.driven != null && t('profile.drove', { pace: formatPace(result.driven) }),
-  ]);
+  ];
   const spoken = [
     result.eventName,
-    details,
+    ...details,
     place !== null && finishText(t, result, 'final'),
-    onPax,
+    ...onPax,
     remark,
     trophy && t('common.trophy'),
     shownChange != null && t('profile.seasonChange', { change: formatSigned(shownChange) }),
@@ -74,17 +74,15 @@ export function ResultRow({ result, withYear, onOpen }: Props): ReactElement {
       }
       title={result.eventName}
       subtitle={
-        <View style={styles.details}>
-          <Text size={14} color="quiet" numberOfLines={isLarge ? undefined : 2} style={styles.text}>
-            {details}
-          </Text>
-          {remark && <Tag label={remark} />}
-          {onPax !== '' && (
-            <Text size={12} color="quiet" style={styles.onPax}>
-              {onPax}
-            </Text>
+        <>
+          <Phrases parts={details} />
+          <Phrases size={12} parts={onPax} />
+          {remark && (
+            <View style={styles.remark}>
+              <Tag label={remark} />
+            </View>
           )}
-        </View>
+        </>
       }
       value={<Change value={shownChange} />}
       subvalue={trophy ? <TrophyMark /> : undefined}
@@ -100,7 +98,5 @@ function remarkOn(t: TFunction, result: HistoryRow): string | null {
 
 const styles = StyleSheet.create({
   place: { alignItems: 'center', minWidth: 36 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  onPax: { width: '100%' },
-  text: { flexShrink: 1 },
+  remark: { alignItems: 'flex-start' },
 });

@@ -1,9 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  StyleSheet,
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-} from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useAnnouncement } from '~/hooks/use-announcement';
 import { useTheme } from '~/hooks/use-theme';
 import { browserTextScale, type ColorName, fonts, type TextSize } from '~/lib/theme';

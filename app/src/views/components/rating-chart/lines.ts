@@ -22,7 +22,7 @@ export function ratingPoints(history: Comparison['first']['ratingHistory']): Cha
   return history.map(point => ({ ...point, value: point.rating }));
 }
 
-/** The line is the pace after each event, and the dots are the drives. `results` are newest first. */
+/** Each event's drive, and the pace after it. `results` are newest first. */
 export function pacePoints(results: readonly HistoryRow[]): ChartPoint[] {
   return results
     .flatMap(({ id, date, eventName, driven, paceAfter }) =>

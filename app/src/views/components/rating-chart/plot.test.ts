@@ -46,15 +46,35 @@ it('labels years, months or days, as the window needs', () => {
   expect(labels('2026-06-06', '2026-06-20')).toEqual(['Jun 6', 'Jun 20']);
 });
 
-it('draws a quicker pace higher, each drive apart from the line, and a wrecked one at the edge', () => {
+it('draws a quicker pace higher, and a wrecked drive at the edge', () => {
   const points = [
     { ...on('2026-05-01', 8), dot: 9 },
     { ...on('2026-06-01', 6), dot: 55 },
   ];
   const { lines, gridlines } = plot([points], 'all', frame, CHARTED.pace)!;
   const { marks, trace } = lines[0]!;
-  expect(trace[1]!.y).toBeLessThan(trace[0]!.y);
-  expect(marks[0]!.y).toBeGreaterThan(trace[0]!.y);
+  expect(trace.at(-1)!.y).toBeLessThan(marks[0]!.y);
   expect(marks[1]!.y).toBe(frame.bottom);
   expect(gridlines.at(-1)!.value).toBeLessThan(15);
 });
+
+it.each(['season', 'threeYears', 'all'] as const)(
+  'draws pace as a trend that ends at it: %s',
+  range => {
+    // A steady gain from 12 to 4, with a point of scatter and one broken car.
+    const points = Array.from({ length: 81 }, (_, i) => {
+      const dot = 12 - i / 10 + (i % 2 ? 1 : -1) + (i === 70 ? 15 : 0);
+      return { ...on(new Date(Date.UTC(2020, 6, 20 * i)).toISOString().slice(0, 10), dot), dot };
+    });
+    points[80]!.value = 4;
+    const { lines, gridlines } = plot([points], range, frame, CHARTED.pace)!;
+    const heights = lines[0]!.trace.map(({ y }) => y);
+    const [top, next] = gridlines;
+    const perPercent = (next!.y - top!.y) / (next!.value - top!.value);
+    expect(heights.at(-1)).toBeCloseTo(top!.y + (4 - top!.value) * perPercent);
+    expect(Math.max(...heights.slice(1).map((y, i) => y - heights[i]!))).toBeLessThan(
+      perPercent / 10,
+    );
+    expect(heights[0]).toBeGreaterThan(heights.at(-1)! + perPercent);
+  },
+);

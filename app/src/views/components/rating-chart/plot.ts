@@ -1,9 +1,10 @@
 import { timeOf, timeWindow, type Range, type TimeWindow } from './time-window';
+import { clamp, type TimedValue, trendThrough } from './trend';
 
 export interface DatedValue {
   date: string;
   value: number;
-  /** Where the event's own point goes, if not on the line. */
+  /** The event's drive. A line of these is drawn as their trend, up to the last `value`. */
   dot?: number;
 }
 
@@ -60,13 +61,10 @@ export function plot<Point extends DatedValue>(
   const window = timeWindow(range, Math.min(...times), Math.max(...times));
 
   const parts = timed.map(line => ({
-    carried: line.filter(({ time }) => time < window.from).pop()?.point.value,
+    course: courseOf(line, window),
     shown: line.filter(({ time }) => time >= window.from),
   }));
-  const onLines = parts.flatMap(({ carried, shown }) => [
-    ...(carried === undefined ? [] : [carried]),
-    ...shown.map(({ point }) => point.value),
-  ]);
+  const onLines = parts.flatMap(({ course }) => course.map(({ value }) => value));
   // One broken car must not flatten a career, so a far dot is drawn at the edge.
   const reach = (dot: number): number =>
     clamp(dot, Math.min(...onLines) - 2 * axis.leastSpan, Math.max(...onLines) + axis.leastSpan);
@@ -82,23 +80,29 @@ export function plot<Point extends DatedValue>(
     window,
     xOf,
     gridlines: values.map(value => ({ value, y: yOf(value) })),
-    lines: parts.map(({ carried, shown }) => {
-      const line = shown.map(({ point, time }) => ({ x: xOf(time), y: yOf(point.value) }));
-      const marks = shown.map(({ point, time }) => ({
+    lines: parts.map(({ course, shown }) => ({
+      trace: course.map(({ time, value }) => ({ x: xOf(time), y: yOf(value) })),
+      marks: shown.map(({ point, time }) => ({
         point,
         x: xOf(time),
         y: yOf(clamp(point.dot ?? point.value, least, most)),
-      }));
-      if (carried === undefined) return { marks, trace: line };
-      const y = yOf(carried);
-      const rest = line.length > 0 ? line : [{ x: frame.right, y }];
-      return { marks, trace: [{ x: frame.left, y }, ...rest] };
-    }),
+      })),
+    })),
   };
 }
 
-function clamp(value: number, least: number, most: number): number {
-  return Math.max(least, Math.min(most, value));
+/** Where a line runs in the window: from value to value, or as a trend where it has dots. */
+function courseOf(line: { point: DatedValue; time: number }[], window: TimeWindow): TimedValue[] {
+  const values = line.map(({ point, time }) => ({ time, value: point.value }));
+  if (line[0]?.point.dot !== undefined) {
+    const dots = line.map(({ point, time }) => ({ time, value: point.dot! }));
+    return trendThrough(dots, Math.max(window.from, line[0].time), values[values.length - 1]!);
+  }
+  const carried = values.filter(({ time }) => time < window.from).pop();
+  const shown = values.filter(({ time }) => time >= window.from);
+  if (!carried) return shown;
+  const rest = shown.length > 0 ? shown : [{ ...carried, time: window.to }];
+  return [{ ...carried, time: window.from }, ...rest];
 }
 
 /** Round values that enclose the given ones: ratings of 1488 and 1512 give 1470 to 1530, by tens. */

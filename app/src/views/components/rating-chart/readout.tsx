@@ -34,7 +34,7 @@ export function Readout({ lines, point, onOpen }: Props): ReactElement {
           <Text size={14} bold numberOfLines={1}>
             {t('ratingChart.drove', { value: formatPace(point.dot) })}
           </Text>
-          <Text size={12} bold color="accent" numberOfLines={1}>
+          <Text size={12} color="quiet" numberOfLines={1}>
             {t('ratingChart.pace', { value: formatPace(point.value) })}
           </Text>
         </>

@@ -11,6 +11,7 @@ import { finishText } from '~/lib/finish-text';
 import { formatDate, joinFacts } from '~/lib/format';
 import { Card } from '../card';
 import { LinkRow } from '../link-row';
+import { Phrases } from '../phrases';
 import { PositionBadge } from '../position-badge';
 import { Row } from '../row';
 import { Text } from '../text';
@@ -33,6 +34,10 @@ export function Summary({ result, detail, eventStatus, onLeave }: Props): ReactE
   useLikelyProfile(driverId);
 
   const place = finishText(t, detail ?? result, eventStatus);
+  const entry = joinFacts([
+    result.number && `#${result.number}`,
+    carClass !== classCode && carClass,
+  ]);
   const unopposed = winsClass(result) && detail?.fieldSize === 1 && eventStatus === 'final';
 
   return (
@@ -44,11 +49,7 @@ export function Summary({ result, detail, eventStatus, onLeave }: Props): ReactE
             {joinFacts([place, detail?.className || classCode, unopposed && t('result.unopposed')])}
           </Text>
         }
-        subtitle={joinFacts([
-          result.number && `#${result.number}`,
-          carClass !== classCode && carClass,
-          result.car,
-        ])}
+        subtitle={<Phrases parts={[entry, result.car]} />}
         right={result.trophy && <TrophyMark size={24} />}
       />
       {detail && screen !== 'EventResults' && (

@@ -16,6 +16,7 @@ interface Figure {
   format?: (value: number) => string;
   lowerIsBetter?: boolean;
   isUnlike?: boolean;
+  provisional?: boolean[];
   none?: string;
 }
 
@@ -36,11 +37,17 @@ export function Figures({ comparison }: { comparison: Comparison }): ReactElemen
       label: t('pace.title'),
       values: of(driver => driver.pace?.percent ?? null),
       format: formatPace,
+      provisional: [first, second].map(driver => !!driver.pace?.provisional),
       lowerIsBetter: true,
       // The server gives no chance of winning when the two paces are on different scales.
       isUnlike: comparison.chance == null,
     },
-    { label: t('profile.rating'), values: of(driver => driver.rating), format: formatRating },
+    {
+      label: t('profile.rating'),
+      values: of(driver => driver.rating),
+      format: formatRating,
+      provisional: [first, second].map(driver => driver.events > 0 && !!driver.ratingProvisional),
+    },
     {
       label: t('profile.peak'),
       values: of(driver => driver.peak?.rating ?? null),
@@ -71,6 +78,7 @@ export function Figures({ comparison }: { comparison: Comparison }): ReactElemen
 /** The better of the two is bold, in its driver's colour on the chart. */
 function FigureRow({ figure }: { figure: Figure }): ReactElement {
   const { label, values, format = formatCount, lowerIsBetter, none = '–' } = figure;
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const isLarge = useLargeText();
   const merits = values.map(value => (value === null ? -Infinity : lowerIsBetter ? -value : value));
@@ -89,6 +97,9 @@ function FigureRow({ figure }: { figure: Figure }): ReactElement {
         style={styles.value}
       >
         {text}
+        {figure.provisional?.[side] && (
+          <Text size={12} color="quiet">{`\n${t('pace.provisional')}`}</Text>
+        )}
       </Text>
     );
   });

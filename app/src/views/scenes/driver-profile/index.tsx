@@ -1,6 +1,13 @@
 import type { HistoryFilter } from '@autocross/rules/history';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useTappedDriver } from '~/hooks/use-driver-link';
 import { keepProfile, useDriverProfile } from '~/hooks/use-driver-profile';
 import { Later } from '~/hooks/use-painted';
@@ -50,8 +57,7 @@ export function DriverProfileScreen({
   );
 
   const items = useMemo(
-    () =>
-      profile ? itemsOf(section, filter, { profile, openResult, showResults }) : [],
+    () => (profile ? itemsOf(section, filter, { profile, openResult, showResults }) : []),
     [profile, section, filter, showResults],
   );
 

@@ -11,6 +11,7 @@ import { space } from '~/lib/theme';
 import { Chip, ChipBar } from '~/views/components/chip';
 import { IconButton } from '~/views/components/icon-button';
 import { MeasureSwitch } from '~/views/components/measure-switch';
+import { Phrases } from '~/views/components/phrases';
 import { PickerChip } from '~/views/components/picker-chip';
 import type { PickerOption } from '~/views/components/picker-sheet';
 import { Text } from '~/views/components/text';
@@ -39,11 +40,11 @@ export function RankingFilters({ filter, onChange, ranking, children }: Props): 
   const club = filter.club && clubNamed(filter.club);
   const chosen = joinFacts([club, filter.region, filter.classCode]);
   const { total = 0, leftOut = 0 } = ranking ?? {};
-  const facts = joinFacts([
-    total > 0 && t('drivers.ranking.total', { count: total, shown: formatCount(total) }),
+  const facts = [
+    total > 0 ? t('drivers.ranking.total', { count: total, shown: formatCount(total) }) : ' ',
     leftOut > 0 && t('drivers.ranking.leftOut', { shown: formatCount(leftOut) }),
     by === 'pace' && againstText(t, ranking?.scale),
-  ]);
+  ];
 
   // Clubs and home regions share a picker, since a third would not fit the smallest phone.
   const clubOptions = optionsOf(clubs.map(each => ({ ...each, value: clubNamed(each.value) })));
@@ -62,14 +63,9 @@ export function RankingFilters({ filter, onChange, ranking, children }: Props): 
           { backgroundColor: colors.ground, borderColor: colors.hairline },
         ]}
       >
-        <View style={styles.title}>
-          <Text heading size={14} numberOfLines={2}>
-            {chosen ? t('drivers.ranking.of', { filter: chosen }) : t('drivers.ranking.national')}
-          </Text>
-          <Text size={12} color="quiet">
-            {facts || ' '}
-          </Text>
-        </View>
+        <Text heading size={14} numberOfLines={2} style={styles.title}>
+          {chosen ? t('drivers.ranking.of', { filter: chosen }) : t('drivers.ranking.national')}
+        </Text>
         <MeasureSwitch value={by} onChange={measure => onChange({ ...filter, by: measure })} />
         <IconButton
           icon="information-circle-outline"
@@ -79,6 +75,9 @@ export function RankingFilters({ filter, onChange, ranking, children }: Props): 
             navigation.navigate('HowRatingsWork', by === 'pace' ? { about: by } : undefined)
           }
         />
+        <View style={styles.facts}>
+          <Phrases size={12} parts={facts} />
+        </View>
       </View>
       <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.hairline }]}>
         <ChipBar>
@@ -117,5 +116,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingRight: space.sm },
+  facts: { width: '100%', paddingRight: space.lg },
   bar: { borderBottomWidth: StyleSheet.hairlineWidth },
 });

@@ -5,6 +5,7 @@ import { formatDate, joinFacts } from '~/lib/format';
 import { expectedText } from '~/lib/pace-text';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
+import { Phrases } from '~/views/components/phrases';
 import { Row } from '~/views/components/row';
 import type { SectionProps } from '../sections';
 
@@ -20,10 +21,15 @@ export function UpcomingCard({ profile: { upcoming } }: SectionProps): ReactElem
           chevron
           left={<Icon name="calendar-outline" />}
           title={eventName}
-          subtitle={[
-            joinFacts([formatDate(date), classCode, car]),
-            ...(expected ? [t('pace.expected.theirs', { places: expectedText(t, expected) })] : []),
-          ].join('\n')}
+          subtitle={
+            <Phrases
+              parts={[
+                joinFacts([formatDate(date), classCode]),
+                car,
+                expected && t('pace.expected.theirs', { places: expectedText(t, expected) }),
+              ]}
+            />
+          }
           onPress={() => navigation.navigate('EventResults', { eventId })}
         />
       ))}
