@@ -2,6 +2,7 @@ import { seasonOf } from '@autocross/rules/event';
 import { formatResultId } from '../archive/result-id';
 import type { Database } from '../db/database';
 import { giveWay } from '../give-way';
+import { indexesAtLevel } from '../scoring/event-indexes';
 import { missingIndexes } from '../scoring/missing-indexes';
 import { scoreEvent } from '../scoring/score-event';
 import type { ParsedClass } from '../sport/parsed-event';
@@ -45,7 +46,7 @@ export interface Edition extends ScoredEvent {
 }
 
 function scored({ record, classes }: Printing, indexOf: IndexLookup): ScoredEvent {
-  const event = scoreEvent(classes, indexOf);
+  const event = scoreEvent(classes, indexesAtLevel(record.level, classes, indexOf));
   const lacking = missingIndexes(event.classes, seasonOf(record.date));
   return { ...event, warnings: [...event.warnings, ...lacking] };
 }
@@ -56,7 +57,7 @@ function scoredWithEdits(
   indexOf: IndexLookup,
 ): ScoredEvent {
   const edited = applyEdits(printed, edits);
-  const shown = placeAgain(edited, printed, indexOf);
+  const shown = placeAgain(edited, printed, indexesAtLevel(record.level, printed, indexOf));
   const { classes, warnings } = scored({ record, classes: shown }, indexOf);
   const lost = new Set(edited.unused.map(edit => formatResultId(record.id, edit.resultNumber)));
   const notices = [...lost].map(id => `Result ${id} was corrected, but is no longer in the event.`);

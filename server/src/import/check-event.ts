@@ -8,12 +8,14 @@ import { dropDoubledRows } from './checks/doubled-rows';
 import { holdToLimits } from './checks/hold-to-limits';
 import { settleOddMarks } from './checks/odd-marks';
 import { runCheck } from './checks/run-check';
+import { voidStandInTimes } from './checks/stand-in-times';
 
 const LONGEST_WARNING = 400;
 
 /** Holds any reader's event against the limits and against itself. Throws `OpenQuestions`. */
 export function checkEvent(read: ParsedEvent, answers: Answers = {}): CheckedEvent {
   const event = holdToLimits(read);
+  voidStandInTimes(event.classes);
   const interview = new Interview(answers);
   const settled = [...settleOddMarks(event.classes, interview), ...dropDoubledRows(event.classes)];
   // The answers change the totals that are checked.

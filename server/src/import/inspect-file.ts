@@ -5,6 +5,7 @@ import type { ParsedEvent } from '../sport/parsed-event';
 import type { Answers } from '../sport/question';
 import { readEvent } from './read-event';
 import { type ResultLine, resultLines } from './result-lines';
+import { indexesAtLevel } from '../scoring/event-indexes';
 import { scoreEvent } from '../scoring/score-event';
 
 export interface Inspection {
@@ -24,7 +25,10 @@ export async function inspectFile(
   const date = dateOfFile(parsed, fileName);
   const table = date === null ? [] : builtInIndex(seasonOf(date));
   const indexes = new Map(table.map(({ classCode, index }) => [classCode, index]));
-  const scored = scoreEvent(classes, code => indexes.get(code) ?? null);
+  const scored = scoreEvent(
+    classes,
+    indexesAtLevel(event.level, classes, code => indexes.get(code) ?? null),
+  );
   return {
     event: { ...event, date, dateIfSlipped: undefined },
     results: resultLines(scored.classes),

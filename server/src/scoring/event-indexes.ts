@@ -1,4 +1,6 @@
+import type { EventLevel } from '@autocross/rules/event';
 import { isIndex } from '@autocross/rules/pax';
+import { totalMs } from '@autocross/rules/run';
 import type { ParsedClass, ParsedEntry } from '../sport/parsed-event';
 import { bareCode } from '../sport/class-codes';
 import type { IndexLookup } from '../sport/scored-event';
@@ -23,6 +25,24 @@ export function eventIndexes(classes: readonly ParsedClass[], table: IndexLookup
   }
   const lookUp: IndexLookup = code => printed.get(code) ?? table(code) ?? table(bareCode(code));
   return code => lookUp(code) ?? (/..L$/.test(code) ? lookUp(code.slice(0, -1)) : null);
+}
+
+/**
+ * A ProSolo has indexes of its own, and prints them only in its indexed classes. They hold for the
+ * same cars in the other classes too, which the season's table would put on another scale.
+ */
+export function indexesAtLevel(
+  level: EventLevel | null,
+  classes: readonly ParsedClass[],
+  table: IndexLookup,
+): IndexLookup {
+  if (level !== 'prosolo') return table;
+  const printed = new Map<string | null, number>();
+  for (const entry of classes.flatMap(({ counted, entries }) => (counted ? entries : []))) {
+    const index = printedIndex({ ...entry, timeMs: entry.timeMs ?? totalMs(entry.runs) });
+    if (index !== null && !printed.has(entry.carClass)) printed.set(entry.carClass, index);
+  }
+  return code => printed.get(code) ?? table(code);
 }
 
 function printedIndex({ index, paxMs, timeMs }: ParsedEntry): number | null {

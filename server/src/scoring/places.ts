@@ -11,7 +11,8 @@ export function placeClass(
   { counted, indexed }: ParsedClass,
   marksTrophies: boolean,
 ): ScoredResult[] {
-  const onPax = indexed && results.some(result => result.paxMs !== null);
+  const hasTimes = results.some(result => result.timeMs !== null);
+  const onPax = (indexed || !hasTimes) && results.some(result => result.paxMs !== null);
   const decidingMs = (result: ScoredResult): number | null =>
     result.printed.unplaced ? null : onPax ? result.paxMs : result.timeMs;
   const placeOf = placesByTime(results.map(decidingMs));

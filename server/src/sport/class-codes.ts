@@ -44,11 +44,12 @@ export function isNationalClass(code: string): boolean {
   return NATIONAL_CODES.has(plain) || NATIONAL_CODES.has(plain.replace(/L$/, ''));
 }
 
-/** A printed code as it is stored: "cam-c" is CAMC. A club's own codes keep their hyphens. */
+/** A printed code as it is stored: "cam-c" is CAMC, "C/SP" CSP. A club's own codes keep their hyphens. */
 export function plainClassCode(printed: string): string {
   const code = printable(printed.normalize('NFKC').toUpperCase(), LIMITS.codeLength);
   const own = code.replace(/\.$/, '');
-  return isNationalClass(own) ? bareCode(own) : own;
+  const bare = bareCode(own.replace(/[/.]/g, ''));
+  return isNationalClass(bare) ? bare : own;
 }
 
 /** A report's column may cut a name short: "Street Touring Roadste". Only a sure one is completed. */

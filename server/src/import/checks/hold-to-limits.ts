@@ -1,4 +1,5 @@
 import { sumOf } from '@autocross/rules/collections';
+import { isTimed } from '@autocross/rules/run';
 import { MIN_RAW_MS, formatTime, isConeCount, isRawTime } from '@autocross/rules/time';
 import { LIMITS, refuseOver } from '../../sport/limits';
 import type { ParsedClass, ParsedEntry, ParsedEvent, ParsedRun } from '../../sport/parsed-event';
@@ -23,6 +24,8 @@ export function holdToLimits(event: ParsedEvent): ParsedEvent {
     throw new FileRefusal("No entry in the file has a driver's name.");
   }
 
+  refuseImpossibleRuns(filled);
+
   const warnings = [...event.warnings];
   const codes = new Set<string>();
   const classes = filled.map(parsed => checkClass(parsed, codes, warnings));
@@ -34,6 +37,19 @@ export function holdToLimits(event: ParsedEvent): ParsedEvent {
     classes,
     warnings,
   };
+}
+
+/** A few are a timer's faults. Many are some other way of writing a time, or no times at all. */
+function refuseImpossibleRuns(classes: readonly ParsedClass[]): void {
+  const times = classes
+    .flatMap(({ entries }) => entries.flatMap(({ runs }) => runs.filter(isTimed)))
+    .flatMap(({ rawMs }) => (PLACEHOLDERS_MS.has(rawMs) ? [] : rawMs));
+  const impossible = times.filter(ms => !isRawTime(ms));
+  if (impossible.length < 5 || impossible.length < times.length * 0.15) return;
+  throw new FileRefusal(
+    `${impossible.length} of ${times.length} runs are not possible, such as ${formatTime(impossible[0]!)} seconds. ` +
+      'Write each run as 50.123 or 1:02.345, with its cones after it as in 50.123+1.',
+  );
 }
 
 function checkClass(parsed: ParsedClass, codes: Set<string>, warnings: string[]): ParsedClass {

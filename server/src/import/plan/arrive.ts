@@ -1,5 +1,6 @@
 import { addDays, parseISO } from 'date-fns';
 import { becomesNational, NATIONAL_IS_OWNERS } from '../../sport/club';
+import { daysAfter } from '../../sport/days-after';
 import { checkGivenStatus, type GivenDetails } from '../../sport/given-details';
 import { printable } from '../../sport/printable';
 import type { Answers } from '../../sport/question';
@@ -13,10 +14,11 @@ import { answerTo, noDate, sharedDate, unfinished } from './doubts';
 import type { Arrival } from './draft';
 import { fingerprintOf } from './overlap';
 import { type OwnClub, underClub } from './own-club';
-import { signOfUnfinished } from './unfinished';
+import { mayBeUnfinished, signOfUnfinished } from './unfinished';
 
 /** The server's day and the event's can differ by one. */
 const DAYS_UNDER_WAY = 2;
+const SAYS_FINAL = /final|_fin\./i;
 
 export interface Circumstances {
   told: GivenDetails;
@@ -69,12 +71,21 @@ export function arrive(upload: Upload, reading: Reading, facts: Circumstances): 
   const warnings = [...parsed.warnings];
   const underWay = facts.now < addDays(parseISO(title.endDate), DAYS_UNDER_WAY);
   const awaited = underWay || facts.awaitedDays.has(title.date);
-  const sign = told.status ? null : signOfUnfinished(parsed, awaited);
+  const shown = signOfUnfinished(parsed, awaited);
+  // Saved between two rounds, a file looks just like a finished one.
+  const today = daysAfter(facts.now, 0);
+  const mayGoOn =
+    title.date <= today &&
+    today <= title.endDate &&
+    mayBeUnfinished(parsed) &&
+    facts.known?.status !== 'final' &&
+    !SAYS_FINAL.test(sourceFile);
+  const sign = told.status ? null : (shown ?? (mayGoOn ? 'The event is today' : null));
   if (facts.underWay && !told.status && title.status !== 'scheduled') {
     title.status = 'live';
   } else if (sign && facts.earlier && !answers.status) {
     title.status = facts.earlier.status === 'live' ? 'live' : 'final';
-  } else if (sign && underWay && !answers.status) {
+  } else if (sign && shown && underWay && !answers.status) {
     title.status = 'live';
     warnings.push(
       `${sign}, so it is taken as live. Mark it final (--status final) if the event is over.`,

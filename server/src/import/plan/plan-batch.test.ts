@@ -215,14 +215,17 @@ describe('a sheet saved during the day', () => {
   const firstHeat = [...AS, ...BS.map(row => row.replace(/,[\d.,]+$/, ',,'))];
   const firstRound = AS.map(row => row.replace(/[\d.]+$/, ''));
 
-  it('is live on the day, until its last runs are in', async () => {
+  it('is live on the day, and is asked about once its rounds are full', async () => {
     const today = `Event,Opener\nDate,${server.services.clock.now().toISOString().slice(0, 10)}\n`;
     for (const rows of [firstRound, firstHeat]) {
       expect(await publish({ 'a.csv': sheet(rows, today) })).toMatchObject([
         { event: { status: 'live' } },
       ]);
     }
-    await publish({ 'a.csv': sheet([...AS, ...BS], today) });
+    const full = sheet([...AS, ...BS], today);
+    expect(codes(await publish({ 'a.csv': full }))).toEqual(['status']);
+    expect(await events()).toMatchObject([{ status: 'live' }]);
+    await publish({ 'a-final.csv': full });
     expect(await events()).toMatchObject([{ status: 'final', entrantCount: 6 }]);
   });
 

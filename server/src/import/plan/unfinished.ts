@@ -10,6 +10,11 @@ function runsTaken({ runs }: ParsedEntry): number {
   return runs.filter(({ status }) => status !== 'rerun').length;
 }
 
+/** Taken for final by default, and not because it says so. */
+export function mayBeUnfinished({ status, saysFinal, classes }: ParsedEvent): boolean {
+  return status === 'final' && !saysFinal && hasRuns(classes);
+}
+
 /**
  * What suggests that a file which is taken for final was saved during the event, or null.
  *
@@ -17,8 +22,8 @@ function runsTaken({ runs }: ParsedEntry): number {
  * run columns. So those count one by one only while its results are `awaited`.
  */
 export function signOfUnfinished(parsed: ParsedEvent, awaited: boolean): string | null {
-  const { status, saysFinal, blankRunColumns, classes } = parsed;
-  if (status !== 'final' || saysFinal || !hasRuns(classes)) return null;
+  const { blankRunColumns, classes } = parsed;
+  if (!mayBeUnfinished(parsed)) return null;
   const byClass = classes
     .filter(({ counted }) => counted)
     .map(({ entries }) => entries.filter(isOpen).map(runsTaken));

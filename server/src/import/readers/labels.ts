@@ -67,7 +67,7 @@ export function fieldOf(label: string): Field | undefined {
 }
 
 const IDLE = new RegExp(
-  '(pos|position|rank|place|points|pts|score|heat|id|year|colou?r)$|' +
+  '(pos|position|rank|place|points|pts|score|heat|(?<!val|vo)id|year|colou?r)$|' +
     '^(diff|gap|behind|margin|fromprev|age|grid|amnt|amount|paid|fee|price|barcode|sponsor|' +
     'tire|tyre|work|member|rookie|gender|classcategory|class2|codriver|email|phone|zip)',
 );

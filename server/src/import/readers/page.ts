@@ -31,8 +31,9 @@ export interface Page {
 
 const MAX_SPAN = 100;
 const UNPRINTED = new Set(['script', 'style', 'noscript', 'select', 'template']);
-const STRUCK = /^(s|strike|del)$/;
-const ENDS_IN_TIME = /\d[.,]\d{2,3}( ?\+ ?\d+)? ?$/;
+const ENDS_IN_TIME = /\d[.,]\d{2,3}( ?\+ ?\d+)? ?\**$/;
+const ENDS_IN_WHOLE_TIME = /\d[.,]\d{3}$/;
+const HIDDEN = /display: ?none/i;
 const BREAKS_LINE = /^(br|p|div|h[1-6]|li|hr|center|caption|table|td|th|body)$/;
 
 export function readPage(html: string): Page {
@@ -45,6 +46,7 @@ export function readPage(html: string): Page {
     }
   }
 
+  const struck = struckIn($);
   let text = '';
   let anchor: string | null = null;
   let inCell = false;
@@ -68,7 +70,7 @@ export function readPage(html: string): Page {
   function readCell(element: Element): Cell {
     inCell = true;
     cellHasText = false;
-    element.children.forEach(visit);
+    visitInside(element);
     const lines = linesOf(text);
     inCell = false;
     text = '';
@@ -108,8 +110,15 @@ export function readPage(html: string): Page {
     else if (isTag(node) && !UNPRINTED.has(node.name)) visitElement(node);
   }
 
+  /** A time that is struck through is void. */
+  function visitInside(element: Element): void {
+    element.children.forEach(visit);
+    if (struck.has(element) && ENDS_IN_TIME.test(text.slice(-20))) text += '+DNF';
+  }
+
   function visitElement(element: Element): void {
     const { name, attribs } = element;
+    if (inCell && HIDDEN.test(attribs.style ?? '')) return;
     if (name === 'title') return void (page.title ||= linesOf($(element).text()).join(' '));
     if (name === 'tr' && !holdsTable.has(element)) return readRow(element);
     if (name === 'table') covered = [];
@@ -121,16 +130,35 @@ export function readPage(html: string): Page {
     }
     const breaks = BREAKS_LINE.test(name);
     if (breaks && (name === 'br' || !inCell || cellHasText)) text += '\n';
-    // A raised figure after a time counts its cones, and a time that is struck through is void.
-    if (name === 'sup' && ENDS_IN_TIME.test(text.slice(-20))) text += '+';
-    element.children.forEach(visit);
-    if (STRUCK.test(name) && ENDS_IN_TIME.test(text.slice(-20))) text += '+DNF';
+    // A figure that is set apart after a time counts its cones. A picture of one is a mark.
+    const follows = (/^su[bp]$/.test(name) ? ENDS_IN_TIME : ENDS_IN_WHOLE_TIME).test(
+      text.slice(-20),
+    );
+    if (follows && (name === 'sup' || /^\d\d?$/.test($(element).text()))) text += '+';
+    const isCone = name === 'img' && /cone|pylon/i.test(`${attribs.src} ${attribs.alt}`);
+    if (isCone && ENDS_IN_TIME.test(text.slice(-20))) text += '*';
+    visitInside(element);
     if (breaks && !inCell) text += '\n';
   }
 
   $.root()[0]?.children.forEach(visit);
   endLooseText();
   return page;
+}
+
+/** By their tag, their own style, or a class that a style sheet strikes, as Excel's pages do. */
+function struckIn($: CheerioAPI): Set<Element> {
+  const rules = $('style').text().split('}');
+  const classes = new Set(
+    rules
+      .filter(rule => rule.includes('line-through'))
+      .flatMap(rule => rule.split('{')[0]!.split(','))
+      .map(selector => selector.trim().split('.').slice(1).at(-1)),
+  );
+  const byClass = (classes.size > 0 ? $('[class]').toArray() : []).filter(({ attribs }) =>
+    attribs.class!.split(/\s+/).some(name => classes.has(name)),
+  );
+  return new Set([...$('s, strike, del, .dnf, [style*="line-through"]').toArray(), ...byClass]);
 }
 
 function linesOf(text: string): string[] {

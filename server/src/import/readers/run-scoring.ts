@@ -1,5 +1,6 @@
 import { CONE_MS, type Run, totalMs } from '@autocross/rules/run';
 import type { ParsedEntry } from '../../sport/parsed-event';
+import { factorOf } from './factor';
 
 type Reading = (run: Run) => Run;
 
@@ -21,7 +22,9 @@ const READINGS: readonly Reading[] = [
  * best of them counts. This rewrites the runs in the way that gives most of the printed totals.
  */
 export function settleRunScoring(entries: readonly ParsedEntry[]): void {
-  const checkable = entries.filter(({ timeMs, runs }) => timeMs !== null && runs.length > 0);
+  const checkable = entries.filter(
+    ({ timeMs, paxMs, runs }) => (timeMs ?? paxMs) && runs.length > 0,
+  );
   let best = { reading: asPrinted, agreeing: 0 };
   for (const reading of READINGS) {
     const agreeing = countAgreeing(checkable, reading);
@@ -29,6 +32,11 @@ export function settleRunScoring(entries: readonly ParsedEntry[]): void {
     if (agreeing === checkable.length) break;
   }
   for (const entry of entries) entry.runs = entry.runs.map(best.reading);
+}
+
+/** How many of the totals the runs give, when they are read in the way that gives most. */
+export function totalsGiven(entries: readonly ParsedEntry[]): number {
+  return Math.max(...READINGS.map(reading => countAgreeing(entries, reading)));
 }
 
 /** Whether the totals tell a time that has its cones in it from one that does not. */
@@ -40,6 +48,14 @@ export function totalsShowCones(entries: readonly ParsedEntry[]): boolean {
 }
 
 function countAgreeing(entries: readonly ParsedEntry[], reading: Reading): number {
-  return entries.filter(({ timeMs, runs }) => timeMs && totalMs(runs.map(reading)) === timeMs)
-    .length;
+  const exact = entries.filter(
+    ({ timeMs, runs }) => timeMs && totalMs(runs.map(reading)) === timeMs,
+  );
+  if (entries.some(({ timeMs }) => timeMs !== null)) return exact.length;
+  // PAX times can stand in for totals, but a few fit some index by chance.
+  const indexed = entries.filter(({ paxMs, index, runs }) => {
+    const ms = totalMs(runs.map(reading));
+    return ms && paxMs && paxMs < ms && factorOf(ms, paxMs, 1, index) !== null;
+  });
+  return indexed.length > Math.max(2, entries.length / 2) ? indexed.length : 0;
 }

@@ -30,7 +30,8 @@ const PLACEHOLDER = /^(0+([.,]0*)?|9{3,}([.,](9+|0+))?)$/;
 const TIME_AND_MARKS = /^(\d[\d:]*(?:[.,]\d*)?)?(?: ?s(?:ec)?\b)?(.*)$/is;
 const CONES = /^(\d{1,3})(?:[.,]0+)?(?: ?(?:c|cones?))?(?:\/(\d+))?$/i;
 const SECONDS = /^(\d?[02468]) ?s(?:ec)?$/i;
-const CLEAN = /^(ok|clean|\*)$/i;
+const CLEAN = /^(ok|clean)$/i;
+const SECOND_TIME = /^\d[\d:]+[.,]\d{2,3}$/;
 
 /** Whether a cell holds nothing, or only a mark for nothing. */
 export function isBlank(text: string): boolean {
@@ -43,13 +44,7 @@ export function isBlank(text: string): boolean {
  * where no run was made. Text that means nothing here is kept as `oddMark`, for the checks.
  */
 export function readRun(text: string, course: number, ...penalties: string[]): ParsedRun | null {
-  // A spreadsheet writes 1:02.345 as 0:01:02.345, and some programs bracket the best run.
-  const cell = text
-    .slice(0, LONGEST_CELL)
-    .normalize('NFKC')
-    .trim()
-    .replace(/^[[(](\d+[.,:].*)[\])]$/, '$1')
-    .replace(/^0?0:(?=\d\d:)/, '');
+  const cell = timeFirst(text);
   const [, time = '', rest = ''] = TIME_AND_MARKS.exec(cell) ?? [];
   const hasTime = time !== '' && !PLACEHOLDER.test(time);
   const run: ParsedRun = {
@@ -67,6 +62,13 @@ export function readRun(text: string, course: number, ...penalties: string[]): P
   }
 
   for (const mark of [rest, ...penalties].flatMap(marksIn)) {
+    const apartMs = SECOND_TIME.test(mark) && run.rawMs ? parseTime(mark)! - run.rawMs : 0;
+    // `50.1+1=52.1` and `52.1 (50.1)` give the time both with its cones and without.
+    if (apartMs && apartMs % CONE_MS === 0) {
+      run.rawMs! += Math.min(apartMs, 0);
+      run.cones = Math.abs(apartMs) / CONE_MS;
+      continue;
+    }
     const [, seconds] = SECONDS.exec(mark) ?? [];
     const [, cones, gates] = CONES.exec(seconds ? `${(+seconds * 1000) / CONE_MS}` : mark) ?? [];
     const status = Number(gates) > 0 ? 'dnf' : runStatusOf(mark);
@@ -77,11 +79,24 @@ export function readRun(text: string, course: number, ...penalties: string[]): P
   return run.rawMs !== null || run.status !== 'timed' || run.oddMark ? run : null;
 }
 
+/** A spreadsheet writes 1:02.345 as 0:01:02.345, and some programs put the best run in [ ]. */
+function timeFirst(text: string): string {
+  return text
+    .slice(0, LONGEST_CELL)
+    .replace(/[⁰¹²³⁴-⁹]+/, '+$&')
+    .normalize('NFKC')
+    .trim()
+    .replace(/^\[(\d+[.,:].*)\]$/, '$1')
+    .replace(/^\((\d+[.,:].*)\)$/, '$1+brackets')
+    .replace(/^(\*+|dnf|off) ?(\d+[.,:].*)/i, '$2+$1')
+    .replace(/^0?0:(?=\d\d:)/, '');
+}
+
 function marksIn(text: string): string[] {
   if (isBlank(text)) return [];
   return text
     .slice(0, LONGEST_CELL)
-    .split(/[+()[\]]|(?<=[a-z]{2}) ?(?=\d+$)|(?<=\d) (?=[a-z]{2})(?!cone)/i)
+    .split(/[+()[\];=]|(?<!\*)(?=\*)|(?<=[a-z]{2}) ?(?=\d+$)|(?<=\d) (?=[a-z]{2})(?!cone)/i)
     .map(mark => mark.trim())
     .filter(Boolean);
 }

@@ -104,9 +104,11 @@ function entryRows(lines: Line[], { labels, timesAt }: Columns, starts: number[]
   const first = lines[0]!;
   const isTime = (word: Span): boolean =>
     isFigure(word) && (word.right > timesAt || /\.\d{3}/.test(word.text));
+  // Text that runs on over a cell which was drawn by itself is all of one cell.
+  const open = starts.filter(at => !first.spans.some(({ left }) => Math.abs(left - at) < 1));
   const texts = afterLead(first)
     .map(words => words.filter(word => !isTime(word) && !SESSION.test(word.text)))
-    .flatMap(words => (words.length > 0 ? cutAt(words, starts) : []))
+    .flatMap(words => (words.length > 0 ? cutAt(words, open) : []))
     // A letter alone marks a rookie.
     .filter(({ text }) => !/^\p{Lu}$/u.test(text));
   const name = texts[0] && texts[0].left < (starts[0] ?? Infinity) - SLACK ? texts.shift() : null;

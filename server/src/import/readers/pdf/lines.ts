@@ -1,3 +1,5 @@
+import { looksLikeCar } from '../../../sport/looks-like';
+
 /** Text that was drawn in one go. Distances are points from the page's top left, as it is read. */
 export interface Span {
   text: string;
@@ -70,15 +72,39 @@ export function wordsOf(span: Span, word = /\S+/g): Span[] {
 }
 
 /** Roughly, in widths of a digit. */
-const widthOf = (letter: string): number =>
-  /[ .,:'()/fijlrtI-]/.test(letter) ? 0.6 : /[A-Zmw]/.test(letter) ? 1.3 : 1;
+const WIDTHS: readonly (readonly [RegExp, number])[] = [
+  [/['ijl]/, 0.45],
+  [/[ .,:/ftI]/, 0.55],
+  [/[()r-]/, 0.65],
+  [/[cksvxyzJ]/, 0.9],
+  [/[mMW]/, 1.55],
+  [/[A-Zw]/, 1.27],
+];
+const widthOf = (letter: string): number => WIDTHS.find(([like]) => like.test(letter))?.[1] ?? 1;
+
+/** Cells that touch are drawn with no space between them: `Montgomery2017`, `MontgomeryFord`. */
+const UNGLUED = /\p{L}{3,}?(?<!Mac)(?=\d\d|\p{Lu}\p{Ll}|(?<=\p{Ll}|III)\p{Lu})|.+/gu;
+
+function partsAround(word: Span, start: number): Span[] {
+  const parts = wordsOf(word, UNGLUED);
+  const at = parts.findIndex(
+    ({ left }, before) => before > 0 && Math.abs(left - start) < word.height,
+  );
+  const glued = (some: Span[]): Span => ({
+    ...joined(some),
+    text: some.map(({ text }) => text).join(''),
+  });
+  return at < 0 ? [word] : [glued(parts.slice(0, at)), glued(parts.slice(at))];
+}
 
 /** Parts a span's words at the one that begins nearest to `start`. */
-export function partAt(words: readonly Span[], start: number): [Span[], Span[]] {
-  // A car begins with its year, if it has one.
+export function partAt(drawn: readonly Span[], start: number): [Span[], Span[]] {
+  const words = drawn.flatMap(word => partsAround(word, start));
+  // A car begins with its year or its make, if it has one.
+  const carAt = words.findIndex((_, at) => at > 0 && looksLikeCar(textOf(words.slice(at, at + 2))));
   const distances = words
     .slice(1)
-    .map(({ left, text }) => Math.abs(left - start) / (/^(19|20)\d\d$/.test(text) ? 4 : 1));
+    .map(({ left }, at) => Math.abs(left - start) / (at + 1 === carAt ? 4 : 1));
   const cut = distances.indexOf(Math.min(...distances)) + 1;
   return [words.slice(0, cut), words.slice(cut)];
 }

@@ -353,3 +353,69 @@ it('reads or refuses any jumble of a report, and never fails otherwise', async (
     { seed: 1, numRuns: Number(process.env.FUZZ_RUNS ?? 60) },
   );
 });
+
+it("gives a ProSolo's raw-time class the index that its cars have in a group", async () => {
+  const pages = title => [
+    prontoPage(title, [
+      'H Street (HS) Drivers: 1',
+      ...prontoEntry(pat),
+      'Ladies 1 (L1) Drivers: 1',
+      ...prontoEntry(kit),
+    ]),
+  ];
+  const paxTimeAt = async title => (await inspect(pages(title))).results[0].paxTime;
+  expect(await paxTimeAt('2023 Lakeside ProSolo')).toBe(64.8);
+  expect(await paxTimeAt('2023 Lakeside National Tour')).not.toBe(64.8);
+});
+
+it.each([
+  [
+    'a plain table',
+    [
+      [20, 'Pos'],
+      [38, 'Class'],
+      [62, '#'],
+      [80, 'Driver'],
+      [160, 'Car'],
+      [330, 'Run 1'],
+      [380, 'Run 2'],
+      [530, 'Total'],
+    ],
+  ],
+  [
+    'AXWare',
+    [
+      [20, "as - 'A Street' - Total Entries: 3"],
+      [330, 'Times'],
+      [530, 'Total'],
+    ],
+  ],
+])('parts a long name from the car that it touches or covers (%s)', async (_, header) => {
+  const drivers = [
+    ['Pat Lee', 'Mazda Miata'],
+    ['William Montgomery III', 'Ford Focus'],
+    ['Christopher Vanderheyden', 'Honda S2000'],
+  ];
+  const lines = drivers.map(([name, car], at) => [
+    [20, `${at + 1}`],
+    [38, 'as'],
+    [62, `${at + 7}`],
+    [80, name],
+    [160, car],
+    [330, `5${at}.500`],
+    [380, '55.000'],
+    [530, `5${at}.500`],
+  ]);
+  const { results } = await inspect([
+    ['Final Results, #3 - Event 3 - Sun 05-17-2026', header, ...lines],
+  ]);
+  expect(results.map(({ name, car }) => [name, car])).toEqual(drivers);
+});
+
+it('voids a struck run in a plain table', async () => {
+  const line = (...cells) => cells.map((text, at) => [20 + at * 90, text]);
+  const { results } = await inspect([
+    [line('Class', 'Driver', 'Run 1', 'Run 2'), line('AS', 'Pat Lee', '~45.100', '50.100')],
+  ]);
+  expect(runs(results[0])).toEqual(['1:45.1+0 void', '1:50.1+0']);
+});

@@ -8,6 +8,8 @@ export interface RunColumns {
   /** Where the run comes in its course, whatever the order of the columns. */
   number: number;
   time: number;
+  /** Set where the label numbers the run, so that a cell holds no other. */
+  isNumbered?: boolean;
   /** `voids` is set for a column such as "DNF", in which a tick voids the run. */
   penalties: { at: number; role: PenaltyRole; voids?: boolean }[];
 }
@@ -18,6 +20,8 @@ export interface Columns {
   runs: RunColumns[];
   /** The runs are printed with the index in them, and so is the total. */
   indexedRuns: boolean;
+  /** Cones are written as counts from 1 up, so a -1 is no cone, and a bare + is none. */
+  countsUp: boolean;
 }
 
 export function columnsOf(columns: readonly Column[]): Columns {
@@ -55,7 +59,12 @@ export function columnsOf(columns: readonly Column[]): Columns {
   }
   runs.sort((a, b) => a.course - b.course || a.number - b.number);
   if (addsHalves(runs, columns)) for (const run of runs.slice(runs.length / 2)) run.course = 2;
-  return { fields, runs, indexedRuns };
+  const countsUp = columns.some(({ role, filled }) =>
+    filled.some(text =>
+      isPenaltyRole(role) ? /^\+?[1-9]/.test(text) : role === 'run' && /\+ ?\d/.test(text),
+    ),
+  );
+  return { fields, runs, indexedRuns, countsUp };
 }
 
 /** Whether the total adds the best of each half of the runs, which are then of two courses. */
@@ -93,14 +102,17 @@ function runColumnsOf(columns: readonly Column[]): RunColumns[] {
       course,
       number: named?.number ?? (last?.number ?? 0) + 1,
       time: at,
+      isNumbered: !!named?.number,
       penalties: [],
     });
   }
   return runs;
 }
 
-/** A cell's text, and empty where it holds only a mark for nothing. */
+const DITTO = /^(["″〃”]|''|ditto)$/i;
+
+/** A cell's text, and empty where it holds only a mark for nothing, or for the same as above. */
 export function cellAt({ cells }: Row, at: number | undefined): string {
   const text = (at !== undefined && cells[at]) || '';
-  return isBlank(text) ? '' : text;
+  return isBlank(text) || DITTO.test(text) ? '' : text;
 }

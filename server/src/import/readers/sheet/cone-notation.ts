@@ -2,14 +2,14 @@ import { CONE_MS, isTimed } from '@autocross/rules/run';
 import type { ParsedEntry } from '../../../sport/parsed-event';
 import { printable, quoted } from '../../../sport/printable';
 import type { Interview } from '../../../sport/question';
-import { conesIncluded, totalsShowCones } from '../run-scoring';
+import { conesIncluded, totalsGiven, totalsShowCones } from '../run-scoring';
 import { cellAt, type Columns } from './columns';
 import type { Layout } from './layouts';
 import type { Listing } from './listings';
 
 const BRACKETED = /\d ?[([]\+?[1-9]\d?s?[)\]]/;
 /** Fewer runs with cones say nothing of how the sheet writes them. */
-const ENOUGH_RUNS = 6;
+const ENOUGH_RUNS = 3;
 
 /** `52.1+2` may be cones or seconds, and `52.1 (1)` mostly has its cone in the time, but not always. */
 export function settleConeNotation(
@@ -22,13 +22,12 @@ export function settleConeNotation(
   );
   const samples = cells.filter(text => BRACKETED.test(text)).slice(0, 5);
   const entries = listings.map(({ entry }) => entry);
-  const coned = entries.flatMap(({ runs }) => runs.filter(({ cones }) => cones > 0));
   const hasColumns = tables.some(({ columns }) => columns.runs.some(run => run.penalties.length));
-  if (!hasColumns && coned.length >= ENOUGH_RUNS && coned.every(({ cones }) => cones % 2 === 0)) {
-    for (const run of coned) run.cones /= 2;
+  const headerKey = tables[0]!.layout.key;
+  if (!hasColumns && areSeconds(entries, headerKey, interview)) {
+    for (const entry of entries) entry.runs = asSeconds(entry).runs;
   }
-  const hasTotals = entries.some(({ timeMs, paxMs }) => timeMs ?? paxMs);
-  const inDoubt = samples.length > 0 || (hasTotals && conedRunsAreSlower(entries));
+  const inDoubt = samples.length > 0 || conedRunsAreSlower(entries);
   if (!inDoubt || totalsShowCones(entries)) return;
   const answer = interview.ask({
     id: 'cones-in-brackets',
@@ -40,10 +39,35 @@ export function settleConeNotation(
       { answer: 'added', label: 'No, add two seconds for each' },
     ],
     guess: 'included',
-    headerKey: tables[0]!.layout.key,
+    headerKey,
   });
   if (answer === 'included')
     for (const entry of entries) entry.runs = entry.runs.map(conesIncluded);
+}
+
+const asSeconds = (entry: ParsedEntry): ParsedEntry => ({
+  ...entry,
+  runs: entry.runs.map(run => ({ ...run, cones: run.cones / 2 })),
+});
+
+/** Seconds for cones are always even. The totals settle it where they can. */
+function areSeconds(entries: ParsedEntry[], headerKey: string, interview: Interview): boolean {
+  const counts = entries.flatMap(({ runs }) => runs.flatMap(({ cones }) => cones || []));
+  if (counts.length === 0 || counts.some(count => count % 2)) return false;
+  const lead = totalsGiven(entries.map(asSeconds)) - totalsGiven(entries);
+  if (lead !== 0 || counts.length < ENOUGH_RUNS) return lead > 0;
+  const answer = interview.ask({
+    id: 'even-penalties',
+    code: 'even-penalties',
+    message: `All ${counts.length} penalties are even. Is +2 two seconds, or two cones?`,
+    choices: [
+      { answer: 'seconds', label: 'Two seconds, for one cone' },
+      { answer: 'cones', label: 'Two cones' },
+    ],
+    guess: 'seconds',
+    headerKey,
+  });
+  return answer !== 'cones';
 }
 
 /** A cone does not slow a car, so runs that are two seconds off for each probably include them. */

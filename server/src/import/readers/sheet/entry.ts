@@ -1,5 +1,6 @@
 import { parseDecimal } from '@autocross/rules/decimal';
 import { penalisedMs } from '@autocross/rules/run';
+import { looksLikeCar } from '../../../sport/looks-like';
 import type { ParsedEntry } from '../../../sport/parsed-event';
 import { quoted } from '../../../sport/printable';
 import type { Field } from '../labels';
@@ -17,7 +18,7 @@ const LEAST_PAX_SECONDS = 5;
 /** One row's entry. Only the fields named here are read, so payments and addresses are not kept. */
 export function readEntry(row: Row, columns: Columns): ParsedEntry {
   const cell = (field: Field): string => cellAt(row, columns.fields[field]);
-  const digits = (field: Field): string => cell(field).replace(/[.,]0$/, '');
+  const digits = (field: Field): string => cell(field).replace(/[.,]0$|(?<=^\d)[\s,.](?=\d{3}$)/, '');
   const runs = readRuns(row, columns);
   const paxIsIndex = (parseDecimal(cell('pax')) ?? Infinity) < LEAST_PAX_SECONDS;
   const [, before, place, after] = PLACE.exec(cell('position')) ?? [];
@@ -32,7 +33,8 @@ export function readEntry(row: Row, columns: Columns): ParsedEntry {
     : isScoredOnIndex(row, columns)
       ? [msIn(cell('time')), totalMs]
       : [totalMs, null];
-  const oddMark = readRun(scored, 1)?.oddMark;
+  // A star or brackets cannot change a total.
+  const oddMark = readRun(scored.replace(/\*|^\((.*)\)$/g, '$1'), 1)?.oddMark;
   return {
     name: name.replace(NUMBER_AFTER_NAME, ''),
     town: cell('town') || null,
@@ -60,6 +62,26 @@ export function readEntry(row: Row, columns: Columns): ParsedEntry {
   };
 }
 
+/** Some sheets print the car after the name, in one cell. In a few names, a make is a surname. */
+export function partCarsFromNames(entries: readonly ParsedEntry[]): void {
+  const parted = entries.flatMap(entry => {
+    const words = entry.name.split(/(?:[ ,]+[-–/|(] ?|,? )/);
+    const at = words.findIndex((_, from) => from > 1 && looksLikeCar(words.slice(from).join(' ')));
+    if (entry.car || at < 0) return [];
+    const name = entry.name.slice(
+      0,
+      entry.name.indexOf(words[at]!, words[0]!.length + words[1]!.length),
+    );
+    return {
+      entry,
+      name: name.replace(/[ ,–/|(-]+$/, ''),
+      car: entry.name.slice(name.length).replace(/\)$/, ''),
+    };
+  });
+  if (parted.length <= entries.length / 2) return;
+  for (const { entry, name, car } of parted) Object.assign(entry, { name, car });
+}
+
 /** A total below the raw time beside it has the index in it. */
 export function isScoredOnIndex(row: Row, { fields }: Columns): boolean {
   const [time, total] = [fields.time, fields.total].map(at => msIn(cellAt(row, at)));
@@ -80,11 +102,11 @@ function nameOf({ cells }: Row, { fields }: Columns): string {
 function msIn(text: string): number | null {
   const run = readRun(text, 1);
   if (!run?.rawMs || run.status !== 'timed') return null;
-  return text.includes('+') ? penalisedMs(run.rawMs, run.cones) : run.rawMs;
+  return /^[^(]*\+/.test(text) ? penalisedMs(run.rawMs, run.cones) : run.rawMs;
 }
 
 function readIndex(row: Row, text: string): number | null {
-  const index = parseDecimal(text.replace(/^\*/, ''));
+  const index = parseDecimal(text.normalize('NFKC').replace(/^\*/, ''));
   if (text && index === null) {
     throw refusalAt(row, `${quoted(text)} is not an index, such as 0.825.`);
   }

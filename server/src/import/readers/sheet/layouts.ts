@@ -5,8 +5,9 @@ import { quoted } from '../../../sport/printable';
 import type { Interview } from '../../../sport/question';
 import { GROUP_NAME } from '../indexed-groups';
 import { type Field, fieldColumns, fieldOf, isIdleLabel, labelOf, runLabelOf } from '../labels';
+import { isBlank } from '../run-text';
 import type { Row } from '../table/table';
-import { isTime, mostly, PLACE, TIME_ONLY } from './shapes';
+import { countIn, isPenalty, isTime, mostly, PLACE, TIME_ONLY } from './shapes';
 
 /** A row that may be an entry, and the heading above it. */
 export interface Line {
@@ -42,6 +43,11 @@ const RANKING = /\b(overall|top|ranking|fastest|(raw|pax|index) (times?|results)
 const CLASS_WORD =
   /\b(class(es)?|street|stock|modified|prepared|touring|spec|kart|open|tire|runs)\b/i;
 
+/** A page number, a note or a link. */
+const ASIDE = /^(page \d|[*†] ?\w[^*]*$|notes?\b|trophies\b|(sponsored|presented) by|back to |\d+ (drivers|entries)$)/i;
+/** A car or a town on the line under its driver. */
+const OF_A_DRIVER = /^(19|20)\d\d (?!.*[Cc]lass)[A-Z]\S+ |^[^,]+ [^,]+, [A-Z]{2}$/;
+
 const isRunLabel = (label: string): boolean => label === 'paxtimes' || runLabelOf(label) !== null;
 
 /** How many known labels a row has, if it is a header. */
@@ -61,13 +67,14 @@ export function headerMerit({ cells }: Row): number {
 
 /** Splits a table at its headers. `above` is what comes before the first. */
 export function splitLayouts(
-  rows: readonly Row[],
+  printed: readonly Row[],
   interview: Interview,
 ): { above: Row[]; layouts: Layout[] } {
   const layouts = new Map<string, Layout>();
   const above: Row[] = [];
   const blocks: Block[] = [];
   let heading = '';
+  const rows = withoutAsides(withPenaltiesRaised(printed));
   rows.forEach((row, at) => {
     const block = blocks.at(-1);
     const filled = row.cells.filter(Boolean);
@@ -81,7 +88,7 @@ export function splitLayouts(
       blocks.push({ layout, heading, rows: [] });
     } else if (!block) {
       above.push(row);
-      if (filled.length === 1) heading = filled[0]!;
+      if (filled.length === 1 && !ASIDE.test(filled[0]!)) heading = filled[0]!;
     } else if (isHeading(row, block, rows[at + 1], interview)) {
       heading = filled.join(' - ');
       blocks.push({ layout: block.layout, heading, rows: [] });
@@ -93,6 +100,38 @@ export function splitLayouts(
   const all = [...layouts.values()];
   const filled = all.filter(({ lines }) => lines.length > 0);
   return { above, layouts: filled.length > 0 ? filled : all.slice(0, 1) };
+}
+
+/** Some sheets give each driver a second row, with the cones under their runs. */
+function withPenaltiesRaised(rows: readonly Row[]): readonly Row[] {
+  const isUnder = (at: number): boolean =>
+    !!rows[at]?.cells.every(
+      (text, column) => !text || (isPenalty(text) && isTime(rows[at - 1]?.cells[column] ?? '')),
+    );
+  // A DNF alone on a second row may be one more run.
+  if (!rows.some(({ cells }, at) => isUnder(at) && cells.some(countIn))) return rows;
+  return rows.flatMap((row, at) => {
+    const marks = isUnder(at + 1) ? rows[at + 1]!.cells : [];
+    const cells = row.cells.map((text, column) =>
+      marks[column] ? `${text}+${marks[column]}` : text,
+    );
+    return isUnder(at) ? [] : { ...row, cells };
+  });
+}
+
+/** Rules, notes, and lines that stand between one place and the next are neither classes nor drivers. */
+function withoutAsides(rows: readonly Row[]): Row[] {
+  const headerAt = rows.findIndex(row => headerMerit(row) > 0);
+  const { position = -1 } = fieldColumns(rows[headerAt]?.cells.map(labelOf) ?? []);
+  const places = rows.map(({ cells }) => Number(PLACE.exec(cells[position] ?? '')?.[2]));
+  const isPlacedByClass = places.filter(place => place === 1).length > 1;
+  return rows.filter(({ cells }, at) => {
+    const [text = '', other] = cells.filter(cell => !isBlank(cell.replace(/:/g, '')));
+    if (at <= headerAt || other) return true;
+    const isInClass = isPlacedByClass && places[at + 1] === places[at - 1]! + 1;
+    const namesClass = CLASS_WORD.test(text) || isNationalClass(text) || !text.includes(' ');
+    return text !== '' && !ASIDE.test(text) && !OF_A_DRIVER.test(text) && (namesClass || !isInClass);
+  });
 }
 
 /** A class's heading may stand in the header, over the first columns. */

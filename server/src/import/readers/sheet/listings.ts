@@ -21,7 +21,8 @@ export interface Listing {
   leads: boolean | null;
 }
 
-const SUMMARY = /^((grand|sub)?totals?|sum|average|mean|count)$/;
+const SUMMARY =
+  /^((class|grand|sub)?(totals?|average|avg)|sum|mean|count|f[tp]d|(fastest|top)(raw|pax|time).*)$/;
 const NOT_COMING = /^(cancel|wait|withdr)/i;
 
 /** The entries of a layout. A class may be a column, filled or merged downwards, or a heading. */
@@ -44,7 +45,7 @@ export function readListings({ lines }: Layout, columns: Columns, warnings: stri
     const above = listings.at(-1)?.entry;
     const entered = entry.name !== '' && !NOT_COMING.test(cellAt(row, fields.status));
     if (above && !entry.name && !entry.number && !entry.position && entry.runs.length > 0) {
-      continueEntry(above, entry, startsCourse(above, row, columns));
+      continueEntry(above, entry, startsCourse(row, columns));
     } else if (entered || hasTimes(entry)) {
       const gap = cellAt(row, fields.gapToFirst);
       listings.push({
@@ -59,8 +60,7 @@ export function readListings({ lines }: Layout, columns: Columns, warnings: stri
       });
     }
   }
-  const hasRowsOfRuns = (fields.runNumber ?? fields.session) !== undefined;
-  return hasRowsOfRuns ? joinRows(listings, columns) : listings;
+  return listings;
 }
 
 /** A row with no driver goes on from the one above. */
@@ -71,40 +71,10 @@ function continueEntry(entry: ParsedEntry, more: ParsedEntry, isNewCourse: boole
   entry.runs.push(...more.runs.map(run => ({ ...run, course: run.course + earlier })));
 }
 
-/** With no Day column it is taken to, and the totals later show if the courses are one. */
-function startsCourse({ timeMs }: ParsedEntry, row: Row, { fields }: Columns): boolean {
+/** With no Day column it is taken to, and the totals or the operator later say if the courses are one. */
+function startsCourse(row: Row, { fields, runs }: Columns): boolean {
   if (fields.session !== undefined) return cellAt(row, fields.session) !== '';
-  return timeMs !== null && fields.runNumber === undefined;
-}
-
-/** For a sheet with a row for each run, or for each day. */
-function joinRows(listings: readonly Listing[], { fields }: Columns): Listing[] {
-  const keyOf = ({ heading, classText, entry }: Listing): string =>
-    [heading, classText.toUpperCase(), entry.number, labelOf(entry.name)].join('\n');
-  const sessionOf = ({ row }: Listing): string => cellAt(row, fields.session);
-  const drivers = new Set(listings.map(keyOf)).size;
-  const outings = new Set(listings.map(listing => keyOf(listing) + sessionOf(listing))).size;
-  // Where each driver has one session, it is a heat and not a course.
-  const sessions = outings > drivers * 1.2 ? [...new Set(listings.map(sessionOf))] : [];
-  if (sessions.length === 0 && fields.runNumber === undefined) return [...listings];
-
-  const joined = new Map<string, Listing>();
-  for (const listing of listings) {
-    const { entry } = listing;
-    const course = Math.max(1, sessions.indexOf(sessionOf(listing)) + 1);
-    const runs = entry.runs.map(run => ({ ...run, course }));
-    if (runs.length === 0 && entry.timeMs) {
-      runs.push({ course, rawMs: entry.timeMs, cones: 0, status: 'timed' });
-    }
-    const first = joined.get(keyOf(listing))?.entry;
-    // A PAX time or a total that differs between a driver's rows is one row's, not the entry's.
-    if (!first) joined.set(keyOf(listing), { ...listing, entry: { ...entry, paxMs: null, runs } });
-    else {
-      first.runs.push(...runs);
-      if (first.timeMs !== (entry.timeMs ?? first.timeMs)) first.timeMs = null;
-    }
-  }
-  return [...joined.values()];
+  return fields.runNumber === undefined && runs.length > 1;
 }
 
 /** A driver who changed class on the day is still listed, with no times, in the class they left. */

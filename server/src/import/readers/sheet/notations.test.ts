@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { inspect, questionsOf, standings } from '../../../../test/inspect';
+import { workbook } from '../../../../test/workbook';
 
 const NAMES = ['Ann Lee', 'Bo Diaz', 'Cy Young', 'Di Ames', 'Ed Ross', 'Flo Kent'];
 
@@ -28,7 +29,9 @@ it.each([
   ['T1,C1,T2,C2,Best', best => [best - 1, 1, best, '', best]],
 ])('reads a cone under %s (%#)', async (labels, cells) => {
   const file = sheet(labels, cells);
-  expect(await winner(file, { 'cones-in-brackets': 'added' })).toEqual(CONED);
+  expect(await winner(file, { 'cones-in-brackets': 'added', 'even-penalties': 'seconds' })).toEqual(
+    CONED,
+  );
 });
 
 it('asks whether cones are in the time where runs with cones are all that much slower', async () => {
@@ -105,4 +108,143 @@ it('asks whether a bracketed cone is in the time where there are no totals to sh
 it('asks about cones beside a best time that nothing else checks', async () => {
   const file = 'Class,Driver,Best time,Cones\nAS,Ann Lee,50.123,1\nAS,Bo Diaz,51.5,0';
   expect(await questionsOf(file)).toMatchObject([{ id: 'column-4', guess: 'cones' }]);
+});
+
+const asked = async file => (await questionsOf(file)).map(({ id }) => id);
+
+it.each([
+  ['*', '**', 'mark-*'],
+  ['+', '++', 'mark-+'],
+  [' x1', ' x2', 'mark-xn'],
+])('takes %j for a cone where the totals prove it, and otherwise asks', async (one, two, id) => {
+  const runs = best => [`${best - 2}${one}`, `${best - 3}${two}`, best + 1];
+  const cones = [50.25, '1:48.25+1', '1:47.25+2', '1:51.25+0'];
+  expect(await winner(sheet('R1,R2,R3,Best', best => [...runs(best), best]))).toEqual(cones);
+  const bare = sheet('R1,R2,R3', runs);
+  expect(await asked(bare)).toEqual([id]);
+  expect(await winner(bare, { [id]: 'cone' })).toEqual(cones);
+  expect(await winner(bare, { [id]: 'cone-included' })).toContain('1:43.25+2');
+});
+
+it.each(['%*', '*%', '(%)'])("takes %s on everyone's best run for no penalty", async form => {
+  const file = sheet('R1,R2', best => [`${best + 1}`, form.replace('%', best)]);
+  expect(await winner(file)).toEqual([50.25, '1:51.25+0', '1:50.25+0']);
+});
+
+it('lets the totals say whether even penalties are seconds, and otherwise asks', async () => {
+  const totalled = ms => sheet('Run 1,Best', best => [`${best}+2`, best + ms]);
+  expect(await winner(totalled(2))).toEqual([52.25, '1:50.25+1']);
+  expect(await winner(totalled(4))).toEqual([54.25, '1:50.25+2']);
+  const bare = sheet('Run 1', best => [`${best}+2`]);
+  expect(await asked(bare)).toEqual(['even-penalties']);
+  expect(await winner(bare, { 'even-penalties': 'cones' })).toEqual([54.25, '1:50.25+2']);
+});
+
+const days = (best, more) => [best + 1, best, best + more + 1, best + more];
+const day = (from, more) => sheet('R1,R2', best => days(best, more).slice(from, from + 2));
+
+it.each([
+  ['a leap in the times', sheet('R1,R2,R3,R4', best => days(best, 9)), 9],
+  ['a title over each', `,,Saturday,,Sunday\n${sheet('R1,R2,R3,R4', best => days(best, 0))}`, 0],
+  ['a second row', sheet('R1,R2', best => [best + 1, `${best}\n`, '', best + 1, best]), 0],
+  ['a second table', `${day(0, 0.5)}\nSunday\n${day(2, 0.5)}`, 0.5],
+])('asks whether two courses are added, on %s', async (_, file, more) => {
+  expect(await asked(file)).toEqual(['courses']);
+  expect((await winner(file, { courses: 'added' }))[0]).toBe(100.5 + more);
+  expect((await winner(file, { courses: 'one' }))[0]).toBe(50.25);
+});
+
+it.each([
+  '<td style="text-decoration: line-through">45.100<td>50.100<b>1</b>',
+  '<td class="x out">45.100<td>50.100<br>+1',
+  '<td>45.100<br>DNF<td><i style="display:none">52100</i>50.100<img src="cone.png">',
+])('reads a void run and a cone in %s', async runs => {
+  const page = `<style>td.out { text-decoration: line-through }</style><table>
+    <tr><th>Class<th>Driver<th>Run 1<th>Run 2<th>Best<tr><td>AS<td>Ann Lee${runs}<td>52.100</table>`;
+  expect(await winner(page)).toEqual([52.1, '1:void', '1:50.1+1']);
+});
+
+it.each([
+  ['a row of cones', sheet('R1,R2', best => [best - 5, `${best - 2}\n`, '', 'DNF', 1])],
+  ['a time that stands for a DNF', sheet('R1,R2,Best', best => [99.999, `${best - 2}+1`, best])],
+  ...['DNF', 'Status'].map(label => [
+    `a log of runs, with a ${label} column`,
+    `${sheet(`Run,Time,Cones,${label}`, best => [1, best - 5, 0, 'DNF'])}\n${sheet(`Run,Time,Cones,${label}`, best => [2, best - 2, 1])}`,
+  ]),
+])('reads a void run and a cone from %s', async (_, file) => {
+  expect(await winner(file)).toEqual([50.25, '1:void', '1:48.25+1']);
+});
+
+it.each([
+  ['column-4', sheet('R1,Cones', best => [best, 2])],
+  ['column-4', sheet('R1,Valid,R2', best => [best, 'N', best + 1])],
+  ['column-3', sheet('Runs', best => [`1: ${best}`])],
+  ['column-3', sheet(',Best', best => ['', best]).replaceAll(/ (\w+),/g, ',$1')],
+  ['courses', sheet('Session 1,Session 2', best => [best, best + 0.5])],
+  ['odd-name', sheet('Best', best => [best]).replace(/(Lee|Diaz|Ames),/g, '$1 AS,')],
+  ['mark--n', sheet('R1,Cones,R2,Cones', best => [best - 5, -1, best, 1])],
+  ['column-4', sheet('Best lap,Total time', best => [best, best * 4 + 0.5])],
+])('asks about %s where the usual meaning does not fit', async (id, file) => {
+  expect(await asked(file)).toEqual([id]);
+});
+
+it('refuses a sheet whose runs are not in seconds', async () => {
+  const file = sheet('Run 1', best => [best * 1000]);
+  await expect(inspect(file)).rejects.toThrow('6 of 6 runs are not possible');
+});
+
+it('takes no note, footer or car for a class or a driver', async () => {
+  const lines = [
+    'Pos,Driver,Best',
+    '---,---,---',
+    'AS 0.823',
+    '1,Ann Lee - 2004 Honda S2000,50.1',
+    'Page 2',
+    '2,Bo Diaz (Mazda Miata),51.1',
+    ',Class average,50.6',
+    'BS B Street',
+    '1,Cy Young Audi TT,52.1',
+    'trophy line',
+    '2,Di Ames,53.1',
+    ',"Lake City, OH"',
+    'FTD,Ann Lee,50.1',
+  ];
+  const { results } = await inspect(lines.join('\n'));
+  expect(results.map(({ classCode, name, car }) => [classCode, name, car].join())).toEqual([
+    'AS,Ann Lee,2004 Honda S2000',
+    'AS,Bo Diaz,Mazda Miata',
+    'BS,Cy Young,Audi TT',
+    'BS,Di Ames,',
+  ]);
+});
+
+it('asks which sheets of a workbook are the event, unless one alone has times', async () => {
+  const tab = (name, time) => [
+    ['Driver', 'Run 1'],
+    [name, time],
+  ];
+  const file = workbook({
+    Entries: [['Class', 'Driver']],
+    AS: tab('Ann Lee', 50.1),
+    BS: tab('Bo Diaz', 51.1),
+  });
+  expect(await asked(file)).toEqual(['sheet']);
+  expect(await standings(file, { sheet: 'all' })).toMatchObject([
+    ['AS', 1, 'Ann Lee', 50.1, expect.any(Number)],
+    ['BS', 1, 'Bo Diaz', 51.1, expect.any(Number)],
+  ]);
+});
+
+it('refuses classes that are printed beside the middle of their rows', async () => {
+  const file = sheet('Best', best => [best]).replace(/AS(?!,Cy)/g, '');
+  await expect(inspect(file)).rejects.toThrow('Line 2: the row has no class');
+});
+
+it.each([
+  ['A/S,Ann Lee,50.1 (+1)', 'Best', 50.1],
+  ['A.S.,Ann Lee,40.1', 'Best PAX', null],
+  ['7/AS,Ann Lee,40.1,2,50.1,0', 'R1,Off,R2,Off', 50.1],
+])('reads the winner of AS in %s', async (row, labels, time) => {
+  const [first] = await standings(`Class,Driver,${labels}\n${row}`);
+  expect(first!.slice(0, 4)).toEqual(['AS', 1, 'Ann Lee', time]);
 });

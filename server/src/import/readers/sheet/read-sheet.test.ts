@@ -104,7 +104,7 @@ it("reads a workbook's first sheet of entries, with Excel's dates and times", as
   );
   expect(event.date).toBe('2026-05-17');
   expect(results).toMatchObject([{ name: 'Zoë Park', runs: [{ raw: 62.345 }, { raw: 62.1 }] }]);
-  expect(warnings).toEqual(['Only the first sheet of entries is read. "Raw" is left out.']);
+  expect(warnings).toEqual(['The sheet "Raw" is left out.']);
 });
 
 it('reads a workbook with empty formatted rows, and a note beside the table', async () => {

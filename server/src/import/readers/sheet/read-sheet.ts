@@ -8,7 +8,10 @@ import type { Row } from '../table/table';
 import { settleConeNotation } from './cone-notation';
 import { classesOf } from './classes';
 import { cellAt, columnsOf } from './columns';
+import { settleCourses, suspectSecondCourse } from './courses';
 import { readDetails, readTitles } from './details';
+import { partCarsFromNames } from './entry';
+import { joinRows } from './join-rows';
 import { type Layout, splitLayouts } from './layouts';
 import { dropIdleTwins, readListings } from './listings';
 import {
@@ -22,7 +25,8 @@ import { settleRoles } from './settle-roles';
 const NO_HEADER =
   'The file has no header row with a Driver column and a Class or time column. Export the ' +
   'results by class from the timing software, or use the spreadsheet template.';
-const LIVE_TITLE = /\b(live|unofficial|provisional) (results|timing|standings)\b/i;
+const LIVE_TITLE =
+  /\b(live|unofficial|provisional) (results|timing|standings)\b|\bafter (run \d|\d runs?)\b/i;
 
 export interface TableOptions {
   /** As people call it. Given for a page or a printout, whose titles name its event. */
@@ -54,17 +58,26 @@ export function readTable(rows: Row[], { format, answers = {} }: TableOptions = 
     warnings.push('Runs that are printed with the index in them are left out. The totals stand.');
   }
   const listings = dropIdleTwins(
-    tables.flatMap(({ layout, columns }) => readListings(layout, columns, warnings)),
+    tables.flatMap(({ layout, columns }) => {
+      suspectSecondCourse(layout, columns, above.at(-1));
+      return joinRows(readListings(layout, columns, warnings), columns);
+    }),
   );
   const unread = layouts.filter(layout => !tables.some(table => table.layout === layout));
   refuseUnreadRows(
     [...above, ...unread.flatMap(({ lines }) => lines.map(({ row }) => row))],
     listings,
   );
+  partCarsFromNames(listings.map(({ entry }) => entry));
   refuseUnfitListings(first.layout.header, listings);
-  const titles = format ? above.map(({ cells }) => cells.join(' ')).join('\n') : '';
-  refuseRanking(titles, listings);
+  const titles = above.map(({ cells }) => cells.join(' ')).join('\n');
+  refuseRanking(format ? titles : '', listings);
 
+  settleCourses(
+    tables,
+    listings.map(({ entry }) => entry),
+    interview,
+  );
   settleConeNotation(tables, listings, interview);
   const classes = classesOf(listings, interview);
   interview.close();

@@ -45,6 +45,12 @@ export function refuseUnfitListings(header: Row, listings: readonly Listing[]): 
   if (listings.length > 0 && listings.every(({ classText, heading }) => !classText && !heading)) {
     throw refusalAt(header, 'there is no Class column. Results are imported by class.');
   }
+  const [first] = listings;
+  const named = listings.filter(({ row, classText }) => classText && row.cells.includes(classText));
+  const isMerged = named.length > 0 && named.length * 2 < listings.length;
+  if (isMerged && !first!.classText && !first!.heading) {
+    throw refusalAt(first!.row, 'the row has no class. Put each class on the first of its rows, or on all.');
+  }
   const entries = listings.map(({ entry }) => entry);
   if (!entries.some(hasTimes) && entries.some(({ position }) => position !== null)) {
     throw refusalAt(header, 'there are places but no times. Add a Total column, or Run columns.');

@@ -84,7 +84,7 @@ export function labelledColumns({ labels, lines }: Layout): Column[] {
     const field = fieldOf(label);
     const isRepeated = labels.indexOf(label) !== labels.lastIndexOf(label);
     const isOnlyRuns = COURSE_TIME.test(label) || (isRepeated && /^(time|run)$/.test(label));
-    if (label === 'runs' && !filled.some(isTime)) column.role = 'nothing';
+    if (label === 'runs' && !filled.some(text => /\d[.,]\d\d/.test(text))) column.role = 'nothing';
     else if (runLabelOf(label) || (isOnlyRuns && !hasRuns)) column.role = 'run';
     else if (label === 'paxtimes') column.role = labels[at + 1] === '' ? 'indexedRun' : 'paxTime';
     else if (isPenaltyColumn(column, columns, fields)) column.role = 'penalty';
@@ -117,7 +117,8 @@ function isPenaltyColumn(
   const first = withRole(columns, 'run');
   if (!first) {
     const hasRuns = columns.some(({ label }) => runLabelOf(label));
-    return !hasRuns && fields.time !== undefined && fields.cones === column.at;
+    const isOfTime = fields.cones === column.at || /dnf|off/.test(column.label);
+    return !hasRuns && fields.time !== undefined && isOfTime;
   }
   const run = runBefore(column, columns);
   return run !== undefined && (run === first || columns[first.at + 1]?.role === 'penalty');

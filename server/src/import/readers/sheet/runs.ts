@@ -5,7 +5,7 @@ import type { Row } from '../table/table';
 import { type Columns, type RunColumns, cellAt } from './columns';
 import { countIn, YES } from './shapes';
 
-const BETWEEN_RUNS = /\s*;\s*|,\s+|\s{2,}(?![\s+(])/;
+const BETWEEN_RUNS = /\s*;(?!\s*[+(]\d\d?\b(?![.,:]))\s*|,\s+|\s{2,}(?![\s+(])/;
 const BETWEEN_SPACED_RUNS = /(?<!\+) (?=[[(]?\d+[.,:]\d\d|(?:dn[fs]|off|rrn)\b)/i;
 
 export function readRuns(row: Row, columns: Columns): ParsedRun[] {
@@ -13,8 +13,8 @@ export function readRuns(row: Row, columns: Columns): ParsedRun[] {
   const runs = runTriples === undefined ? columns.runs : triples(row, columns, runTriples);
   return runs.flatMap(run => {
     const cell = cellAt(row, run.time);
-    const isList = /\d[.,]\d\d.*[ ;]\d+[.,:]\d\d|;/.test(cell);
-    if (!isList) return withPenalties(cell, row, run) ?? [];
+    const isList = !run.isNumbered && /\d[.,]\d\d.*[ ;]\d+[.,:]\d\d|;/.test(cell);
+    if (!isList) return withPenalties(cell, row, run, columns) ?? [];
     const texts = cell.split(BETWEEN_RUNS.test(cell) ? BETWEEN_RUNS : BETWEEN_SPACED_RUNS);
     return texts.flatMap(text => readRun(text, run.course) ?? []);
   });
@@ -34,14 +34,15 @@ function withPenalties(
   cell: string,
   row: Row,
   { course, penalties }: RunColumns,
+  { countsUp }: Columns,
 ): ParsedRun | null {
   let addedMs = 0;
   const marks = penalties.map(({ at, role, voids }) => {
     const mark = cellAt(row, at);
     if (voids && /^(n|no|false|0)$/i.test(mark)) return '';
-    if (voids && YES.test(mark)) return 'DNF';
+    if (voids && (YES.test(mark) || countIn(mark))) return 'DNF';
     const count = countIn(mark);
-    if (count === null) return mark;
+    if (count === null || (countsUp && mark.startsWith('-'))) return mark;
     const penaltyMs = count * (role === 'penalty' || role === 'conesIncluded' ? CONE_MS : 1000);
     // A second that makes no whole cone stays in the time.
     const cones = Math.floor(penaltyMs / CONE_MS);
@@ -50,5 +51,7 @@ function withPenalties(
   });
   const run = readRun(cell, course, ...marks);
   if (run?.rawMs) run.rawMs += addedMs;
+  const [, pluses] = /\d(\++)$/.exec(cell) ?? [];
+  if (run && pluses && !countsUp) run.oddMark = pluses;
   return run;
 }

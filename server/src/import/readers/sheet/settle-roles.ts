@@ -1,6 +1,8 @@
 import { addTo } from '@autocross/rules/collections';
 import { printable, quoted } from '../../../sport/printable';
 import type { Interview, Question } from '../../../sport/question';
+import { fieldOf } from '../labels';
+import { readRun } from '../run-text';
 import type { Layout } from './layouts';
 import { type Guess, penaltyUnit, recogniseEntrant, recogniseScoring } from './recognise';
 import {
@@ -11,7 +13,7 @@ import {
   runBefore,
   withRole,
 } from './roles';
-import { isTime } from './shapes';
+import { countIn, isTime } from './shapes';
 
 const CHOICES: readonly (readonly [answer: string, role: Role, label: string])[] = [
   ['driver', 'name', "The driver's name"],
@@ -47,10 +49,18 @@ export function settleRoles(layout: Layout, table: number, interview: Interview)
       if (guess && (!guess.sure || column.misfits)) doubted.push(column);
     }
   }
+  const total = withRole(columns, 'total');
+  const time = total && timeAgainst(total, columns);
+  if (time) {
+    [time.role, total.role] = ['time', 'nothing'];
+    doubted.push(total);
+  }
   const penalties = columns.filter(
     column => column.role === 'penalty' && !doubted.includes(column),
   );
-  const sayCones = penalties.some(({ label }) => label.includes('cone'));
+  const counts = penalties.flatMap(({ filled }) => filled.filter(countIn));
+  // A few even counts under Cones are chance.
+  const sayCones = counts.length < 6 && penalties.some(({ label }) => label.includes('cone'));
   const saySeconds = penalties.some(({ at }) => /sec|\(s\)/i.test(layout.header.cells[at] ?? ''));
   if (saySeconds || (!sayCones && penaltyUnit(penalties, columns) !== 'penalty')) {
     doubted.push(...penalties);
@@ -63,6 +73,20 @@ export function settleRoles(layout: Layout, table: number, interview: Interview)
     for (const column of alike) column.role = role;
   }
   return columns;
+}
+
+/** With no runs to check it, a Total far from the best time beside it may be points, or a sum of laps. */
+function timeAgainst(total: Column, columns: readonly Column[]): Column | undefined {
+  if (withRole(columns, 'run', 'runTriples')) return undefined;
+  return columns.find(({ label, texts }) => {
+    if (!['time', 'total'].includes(fieldOf(label)!)) return false;
+    const ratios = texts.flatMap((text, line) =>
+      isTime(text)
+        ? (readRun(total.texts[line]!, 1)?.rawMs ?? 0) / (readRun(text, 1)?.rawMs ?? NaN) || []
+        : [],
+    );
+    return ratios.filter(ratio => ratio < 0.6 || ratio > 1.2).length > ratios.length / 2;
+  });
 }
 
 function lastResort(column: Column, columns: readonly Column[], { lines }: Layout): Guess | null {

@@ -45,7 +45,7 @@ export const isGroupWord: Shape = text =>
 /** A car as it is marked on its doors: `12 AS`, `12AS` or `AS 12`. */
 export function classAndNumberIn(text: string): { code: string; number: string } | null {
   const [, before, code = '', after] =
-    /^(?:#?(\d{1,4}) ?)?([a-z-]+)(?: #?(\d{1,4}))?$/i.exec(text) ?? [];
+    /^(?:#?(\d{1,4})[ /]?)?([a-z-]+)(?: #?(\d{1,4}))?$/i.exec(text) ?? [];
   const number = before ?? after;
   return number && isNationalClass(code) ? { code, number } : null;
 }

@@ -1,11 +1,11 @@
 import type { ParsedEvent } from '../../../sport/parsed-event';
 import { quoted } from '../../../sport/printable';
-import type { Answers } from '../../../sport/question';
+import { type Answers, Interview } from '../../../sport/question';
 import type { Cell, Page } from '../page';
 import { bestSeparator, readCsv } from '../table/csv';
 import { readFixedWidth } from '../table/fixed-width';
 import { linesOf, refusalAt, type Row, toRow } from '../table/table';
-import { readWorkbook } from '../table/workbook';
+import { readWorkbook, type Worksheet } from '../table/workbook';
 import { headerMerit } from './layouts';
 import { readTable } from './read-sheet';
 import { isTime } from './shapes';
@@ -37,12 +37,44 @@ function refuseStrayCommas(rows: readonly Row[]): void {
 }
 
 export async function readSheetWorkbook(bytes: Buffer, answers: Answers): Promise<ParsedEvent> {
-  const [first, ...others] = (await readWorkbook(bytes)).filter(({ rows }) => rows.some(isHeader));
-  const event = readTable(first?.rows ?? [], { answers });
-  for (const { name } of others) {
-    event.warnings.push(`Only the first sheet of entries is read. ${quoted(name)} is left out.`);
+  const sheets = (await readWorkbook(bytes)).filter(({ rows }) => rows.some(isHeader));
+  const chosen = chooseSheets(sheets, answers);
+  // The sheet's name may be all that gives its class or its day.
+  const rows = chosen.flatMap(({ name, rows }) =>
+    chosen.length > 1 ? rows.toSpliced(rows.findIndex(isHeader), 0, toRow(0, [name])!) : rows,
+  );
+  const event = readTable(rows, { answers });
+  for (const { name } of sheets.filter(sheet => !chosen.includes(sheet))) {
+    event.warnings.push(`The sheet ${quoted(name)} is left out.`);
   }
   return event;
+}
+
+/** The first sheet with times, unless others do more than rank those again. */
+function chooseSheets(sheets: Worksheet[], answers: Answers): Worksheet[] {
+  const timesIn = ({ rows }: Worksheet): string[][] =>
+    rows.map(({ cells }) => cells.filter(isTime)).filter(({ length }) => length > 0);
+  const timed = sheets.filter(sheet => timesIn(sheet).length > 0);
+  const [first = sheets[0], ...later] = timed;
+  const seen = new Set(first && timesIn(first).flat());
+  const isReprint = (sheet: Worksheet): boolean => {
+    const lines = timesIn(sheet);
+    return lines.filter(times => times.some(time => seen.has(time))).length > lines.length / 2;
+  };
+  const own = first ? [first, ...later.filter(sheet => !isReprint(sheet))] : [];
+  if (own.length < 2) return own;
+  const interview = new Interview(answers);
+  const answer = interview.ask({
+    id: 'sheet',
+    code: 'sheet',
+    message: `${own.length} sheets have results of their own. Which are this event's?`,
+    choices: [
+      { answer: 'all', label: 'All of them: they are its classes or its days' },
+      ...own.map(({ name }, at) => ({ answer: `${at + 1}`, label: `Only ${quoted(name)}` })),
+    ],
+  });
+  interview.close();
+  return own.filter((_, at) => answer === 'all' || answer === `${at + 1}`);
 }
 
 /** Reads a page's tables or, if none has a header, its preformatted text. */
