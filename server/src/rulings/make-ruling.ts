@@ -15,7 +15,6 @@ import {
 } from '../identity/ruling';
 import type { Decision, RuledResult } from '../sport/decision';
 import { nameIndexOf } from '../identity/name-index';
-import type { Operator } from '../operators/operator';
 import { readRulings, type StoredRuling } from '../identity/stored-rulings';
 import { bystandersOf } from './bystanders';
 
@@ -33,6 +32,8 @@ export interface Outcome {
 
 type Needs = Pick<Services, 'publisher' | 'clock'>;
 type Draft = Omit<Ruling, 'id'>;
+/** The operator who rules. An owner has no club. */
+type Ruler = { club: string | null };
 
 function requireResults(evidence: Evidence, driver: DriverRecord): NamedResult[] {
   const results = resultsOfDriver(evidence, driver);
@@ -142,7 +143,7 @@ async function outcomeOf(evidence: Evidence, ruling: StoredRuling): Promise<Outc
 
 export async function makeRuling(
   { publisher, clock }: Needs,
-  by: Operator,
+  by: Ruler,
   request: Request,
 ): Promise<Outcome> {
   let ruling!: StoredRuling;
@@ -164,7 +165,7 @@ export async function makeRuling(
   return publisher.withEvidence(evidence => outcomeOf(evidence, ruling));
 }
 
-export async function undoRuling({ publisher }: Needs, by: Operator, id: number): Promise<Outcome> {
+export async function undoRuling({ publisher }: Needs, by: Ruler, id: number): Promise<Outcome> {
   let ruling!: StoredRuling;
   await publisher.amend(async (tx, evidence) => {
     const [deleted] = await tx.delete(driverRulings).where(eq(driverRulings.id, id)).returning();

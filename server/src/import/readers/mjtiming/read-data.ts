@@ -31,7 +31,9 @@ export function readMjtimingData(text: string): ParsedEvent {
   const cellsOf = cellsUnder(header.cells);
   const body = rows
     .slice(headerAt + 1)
-    .filter(({ cells }) => cells.length > 2 && /\d/.test(cells.join()) && cells[0] !== header.cells[0]);
+    .filter(
+      ({ cells }) => cells.length > 2 && /\d/.test(cells.join()) && cells[0] !== header.cells[0],
+    );
   const sets = setsIn(header).filter(column => body.some(({ cells }) => cells[column]));
   const drivers = body.map(({ cells }) => {
     const cell = cellsOf(cells);

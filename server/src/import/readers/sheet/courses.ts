@@ -31,7 +31,9 @@ export function suspectSecondCourse(layout: Layout, columns: Columns, title?: Ro
   const byLabel = runs.findIndex(({ time }, at) => {
     const before = runs[at - 1]?.time;
     if (before === undefined || at < 2 || at > runs.length - 2) return false;
-    const isTitled = [runs[0]!.time, time].every(column => column > 1 && title?.cells[column]) && title!.cells.filter(Boolean).length <= 3;
+    const isTitled =
+      [runs[0]!.time, time].every(column => column > 1 && title?.cells[column]) &&
+      title!.cells.filter(Boolean).length <= 3;
     const followsBest = labels.slice(before + 1, time).some(label => COURSE_TIME.test(label));
     return isTitled || followsBest || stem(time) !== stem(before);
   });
@@ -61,9 +63,13 @@ export function settleCourses(
   interview: Interview,
 ): void {
   const areNamed = tables.some(({ layout: { labels }, columns: { fields, runs } }) => {
-    const own = runs.map(({ time }) => labels[time] ?? '').filter(label => runLabelOf(label)?.number);
+    const own = runs
+      .map(({ time }) => labels[time] ?? '')
+      .filter(label => runLabelOf(label)?.number);
     const isRepeated = new Set(own).size < own.length;
-    const named = [fields.session, ...runs.map(({ time }) => time)].map(at => labels[at ?? -1] ?? '');
+    const named = [fields.session, ...runs.map(({ time }) => time)].map(
+      at => labels[at ?? -1] ?? '',
+    );
     return isRepeated || fields.runTriples !== undefined || named.some(label => COURSE.test(label));
   });
   const second = entries.filter(({ runs }) => runs.some(({ course }) => course > 1));

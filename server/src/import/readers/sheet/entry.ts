@@ -18,7 +18,8 @@ const LEAST_PAX_SECONDS = 5;
 /** One row's entry. Only the fields named here are read, so payments and addresses are not kept. */
 export function readEntry(row: Row, columns: Columns): ParsedEntry {
   const cell = (field: Field): string => cellAt(row, columns.fields[field]);
-  const digits = (field: Field): string => cell(field).replace(/[.,]0$|(?<=^\d)[\s,.](?=\d{3}$)/, '');
+  const digits = (field: Field): string =>
+    cell(field).replace(/[.,]0$|(?<=^\d)[\s,.](?=\d{3}$)/, '');
   const runs = readRuns(row, columns);
   const paxIsIndex = (parseDecimal(cell('pax')) ?? Infinity) < LEAST_PAX_SECONDS;
   const [, before, place, after] = PLACE.exec(cell('position')) ?? [];

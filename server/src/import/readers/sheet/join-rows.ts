@@ -53,7 +53,9 @@ function areRepeated(drivers: readonly Listing[][]): boolean {
 
 /** A word such as DNF on a row of one run is said of that run. */
 function runsOf({ entry: { runs }, row }: Listing, fields: Columns['fields']): ParsedRun[] {
-  const [status = '', total = '', time] = [fields.status, fields.total, fields.time].map(at => cellAt(row, at));
+  const [status = '', total = '', time] = [fields.status, fields.total, fields.time].map(at =>
+    cellAt(row, at),
+  );
   const run = runs[0] ?? readRun(total || time!, 1);
   if (runs.length > 1 || !run) return runs;
   return [{ ...run, status: runStatusOf(status) ?? runStatusOf(total) ?? run.status }];

@@ -44,7 +44,8 @@ const CLASS_WORD =
   /\b(class(es)?|street|stock|modified|prepared|touring|spec|kart|open|tire|runs)\b/i;
 
 /** A page number, a note or a link. */
-const ASIDE = /^(page \d|[*†] ?\w[^*]*$|notes?\b|trophies\b|(sponsored|presented) by|back to |\d+ (drivers|entries)$)/i;
+const ASIDE =
+  /^(page \d|[*†] ?\w[^*]*$|notes?\b|trophies\b|(sponsored|presented) by|back to |\d+ (drivers|entries)$)/i;
 /** A car or a town on the line under its driver. */
 const OF_A_DRIVER = /^(19|20)\d\d (?!.*[Cc]lass)[A-Z]\S+ |^[^,]+ [^,]+, [A-Z]{2}$/;
 
@@ -130,7 +131,9 @@ function withoutAsides(rows: readonly Row[]): Row[] {
     if (at <= headerAt || other) return true;
     const isInClass = isPlacedByClass && places[at + 1] === places[at - 1]! + 1;
     const namesClass = CLASS_WORD.test(text) || isNationalClass(text) || !text.includes(' ');
-    return text !== '' && !ASIDE.test(text) && !OF_A_DRIVER.test(text) && (namesClass || !isInClass);
+    return (
+      text !== '' && !ASIDE.test(text) && !OF_A_DRIVER.test(text) && (namesClass || !isInClass)
+    );
   });
 }
 

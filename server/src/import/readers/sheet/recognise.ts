@@ -68,7 +68,8 @@ export const recogniseEntrant: Recogniser = (column, columns) => {
     return { role: 'name', sure: !label && columns.filter(holdsNames).length === 1 };
   }
   const isRestOfName = !label && before?.role === 'name' && before.at === at - 1;
-  if (isRestOfName && !holdsNames(before) && mostly(filled, looksLikeName)) return perhaps('lastName');
+  if (isRestOfName && !holdsNames(before) && mostly(filled, looksLikeName))
+    return perhaps('lastName');
   const half = lacks('name') && withRole(columns, 'firstName', 'lastName');
   if (half && (lacks('firstName') || lacks('lastName')) && mostly(filled, looksLikeName, 0.8)) {
     if (Math.abs(half.at - at) === 1) return perhaps(lacks('lastName') ? 'lastName' : 'firstName');

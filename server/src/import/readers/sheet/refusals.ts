@@ -49,7 +49,10 @@ export function refuseUnfitListings(header: Row, listings: readonly Listing[]): 
   const named = listings.filter(({ row, classText }) => classText && row.cells.includes(classText));
   const isMerged = named.length > 0 && named.length * 2 < listings.length;
   if (isMerged && !first!.classText && !first!.heading) {
-    throw refusalAt(first!.row, 'the row has no class. Put each class on the first of its rows, or on all.');
+    throw refusalAt(
+      first!.row,
+      'the row has no class. Put each class on the first of its rows, or on all.',
+    );
   }
   const entries = listings.map(({ entry }) => entry);
   if (!entries.some(hasTimes) && entries.some(({ position }) => position !== null)) {
