@@ -1,9 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium, HEADLESS_SHELL, launchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,

@@ -7,7 +7,6 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 180_000,
-    globalSetup: 'server/test/say-what-is-skipped.ts',
     projects: [
       {
         extends: true,
@@ -15,11 +14,12 @@ export default defineConfig({
         test: {
           name: 'shared',
           isolate: false,
+          globalSetup: 'server/test/say-what-is-skipped.ts',
           include: ['{rules,server,test}/**/*.test.ts'],
           exclude: MOCKING,
         },
       },
-      { extends: true, test: { name: 'alone', include: MOCKING, globalSetup: [] } },
+      { extends: true, test: { name: 'alone', include: MOCKING } },
     ],
   },
 });

@@ -57,6 +57,9 @@ test('acceptance 7: a pick outlasts a restart, and cannot change after the lock'
   await entrants.last().click();
   await expect(row(page, 'AS').getByLabel('Saved')).toBeVisible();
 
+  // The app must not hear of the new day before the pick, or it would close the picker by itself.
+  const json = await site.call('GET', '/revision');
+  await page.route('**/api/revision', route => route.fulfill({ json }));
   await page.reload();
   await expect(row(page, 'AS')).toContainText('Bo Diaz');
   await page.waitForLoadState('networkidle');

@@ -10,8 +10,12 @@ test.beforeAll(({ site }) => importShortSeason(site));
 async function doubleTap(control: Locator) {
   await control.tap({ trial: true });
   const { x, y, width, height } = (await control.boundingBox())!;
-  const { touchscreen } = control.page();
-  for (let tap = 0; tap < 2; tap++) await touchscreen.tap(x + width / 2, y + height / 2);
+  const page = control.page();
+  // A busy machine sends the second tap late, so the clock that times the two runs slow meanwhile.
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Animation.setPlaybackRate', { playbackRate: 0.05 });
+  for (let tap = 0; tap < 2; tap++) await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await browser.send('Animation.setPlaybackRate', { playbackRate: 1 });
 }
 
 test('a double tap unfollows one rival, and Undo follows them again', async ({

@@ -87,12 +87,10 @@ test('events are searched, and filtered by year and region', async ({ page, site
 test('scrolling reaches events past the first page', async ({ page, site }) => {
   for (let round = 1; round <= 55; round++) {
     const date = new Date(Date.UTC(2010, 0, round * 7)).toISOString().slice(0, 10);
-    await site.importEvent({
-      name: `League ${round}`,
-      date,
-      classes: { AS: [['Bo Birch', 50 + round]] },
-    });
+    const classes = { AS: [['Bo Birch', 50 + round]] as Entry[] };
+    await site.importEvent({ name: `League ${round}`, date, classes }, { defer: 'true' });
   }
+  await site.call('POST', '/operator/publish', {}, site.operatorToken);
   await page.goto('/events');
   await page.getByRole('searchbox').fill('league');
   await row(page, /^League 55/).hover();

@@ -1,5 +1,5 @@
 import { daysAgo, type Entry } from './support/events';
-import { press } from './support/steps';
+import { press, topToBottom } from './support/steps';
 import { expect, expectAccessible, seen, test } from './support/test';
 
 test.use({ siteName: 'pace' });
@@ -33,7 +33,9 @@ test('a driver alone in class is seen getting quicker, and found in the overall 
   await page.getByRole('button', { name: /^Best drive/ }).click();
   await expect(page.getByTestId('drive')).toContainText('quicker than expected');
   await page.getByRole('button', { name: /^Overall on raw time/ }).click();
-  await expect(page.getByTestId('overall-row').last()).toContainText('Nia North');
+  await expect
+    .poll(async () => (await topToBottom(page.getByTestId('overall-row'))).at(-1))
+    .toContain('Nia North');
   await expectAccessible(page);
   await page.getByRole('searchbox', { name: 'Find a driver' }).fill('birch');
   await expect(page.getByTestId('overall-row')).toHaveText([/Bo Birch/]);

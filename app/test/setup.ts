@@ -28,6 +28,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// React notes the stack at each element that it makes, and Jest asks for a hundred frames.
+Error.stackTraceLimit = 15;
+
 configure({ asyncUtilTimeout: 30_000 });
 
 const { queries, mutations } = queryClient.getDefaultOptions();

@@ -8,6 +8,7 @@ import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
 import { freePort } from '../../server/test/free-port';
+import { BRIEF_NODE_FLAGS } from '../../server/test/programs';
 import { axrFile, type TestEvent } from './events';
 import { Mailbox } from './mailbox';
 
@@ -33,7 +34,7 @@ export class Site {
     this.url = `http://127.0.0.1:${port}`;
     const words = command === 'demo' ? [command, '--no-own-data'] : [command];
     this.server = fork(CLI, [...words, '--data', this.dataDir, '--port', String(port)], {
-      execArgv: ['--import', CLOCK],
+      execArgv: [...BRIEF_NODE_FLAGS, '--import', CLOCK],
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
       env: {
         SMTP_URL: await this.mailbox.open(),
@@ -99,8 +100,8 @@ export class Site {
     return { id: eventId as string, name: name as string };
   }
 
-  importEvent(event: TestEvent) {
-    return this.importFile(`${event.name}.json`, axrFile(event));
+  importEvent(event: TestEvent, given?: Record<string, string>) {
+    return this.importFile(`${event.name}.json`, axrFile(event), given);
   }
 
   async driverId(name: string): Promise<string> {

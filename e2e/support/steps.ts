@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export function button(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -14,6 +14,15 @@ export function press(page: Page, name: string | RegExp) {
 
 export function type(page: Page, name: string, text: string) {
   return field(page, name).fill(text);
+}
+
+/** The rows' text as they lie on screen. A list reuses its rows, so the page holds them in any order. */
+export function topToBottom(rows: Locator) {
+  return rows.evaluateAll(all =>
+    all
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map(row => row.textContent),
+  );
 }
 
 /** Fills in the form that is on screen and sends it. */

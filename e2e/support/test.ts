@@ -73,7 +73,10 @@ export function openTab(page: Page, name: string) {
 export async function expectAccessible(page: Page) {
   // react-native-web gives a modal its role only when it has faded in.
   await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
-  const axe = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']);
+  // The other mode opens a second page, for the sake of frames, which no screen has.
+  const axe = new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']);
   const { violations } = await axe.analyze();
   expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`)).toEqual([]);
 }

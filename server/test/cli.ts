@@ -9,6 +9,7 @@ import { beforeAll, onTestFinished, vi } from 'vitest';
 import { operatorToken } from '../src/data-folder';
 import { caller } from './caller';
 import { createPostgresDatabase, POSTGRES_URL } from './database';
+import { BRIEF_NODE_FLAGS } from './programs';
 
 const ROOT = join(import.meta.dirname, '../..');
 
@@ -67,6 +68,7 @@ export function builtCli() {
 
   function start({ dataDir, env }: Partial<Home>, ...args: string[]) {
     const command = [
+      ...BRIEF_NODE_FLAGS,
       join(outdir, 'autocross.js'),
       ...args,
       ...(dataDir ? ['--data', dataDir] : []),

@@ -3,11 +3,7 @@ import { resolve } from 'node:path';
 import { POSTGRES_BIN } from './postgres-cluster';
 import { hasProgram } from './programs';
 
-let said = false;
-
 export default function sayWhatIsSkipped() {
-  if (said) return;
-  said = true;
   const realFiles = resolve(import.meta.dirname, '../../../shared');
   if (!existsSync(realFiles))
     console.warn(`Skipping the tests on clubs' real files: there is no ${realFiles}.`);

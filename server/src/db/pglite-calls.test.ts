@@ -1,13 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
-import { expect, onTestFinished, test } from 'vitest';
-import { openTestDatabase } from '../../test/database';
+import { expect, onTestFinished } from 'vitest';
+import { openOwnEngine, testOnce as test } from '../../test/database';
 import { faultOf } from './faults';
 
-const openEmbedded = () => openTestDatabase('');
-
 test('queries, errors and transactions cross to the database and back', async () => {
-  const { db, close } = await openEmbedded();
+  const { db, close } = await openOwnEngine();
   onTestFinished(close);
   await db.execute(sql`create table runs (cones int, day date default '2026-05-01')`);
   const log = (on, cones) => on.execute(sql`insert into runs values (${cones})`);
@@ -37,7 +35,7 @@ test('queries, errors and transactions cross to the database and back', async ()
 });
 
 test('closing waits for an open transaction', async () => {
-  const { db, close } = await openEmbedded();
+  const { db, close } = await openOwnEngine();
   let closed;
   const { rows } = await db.transaction(async tx => {
     closed = close();
@@ -49,7 +47,7 @@ test('closing waits for an open transaction', async () => {
 });
 
 test('the connection that follows a restore waits for its commit', async () => {
-  const { db, cutOff, successor, close } = await openEmbedded();
+  const { db, cutOff, successor, close } = await openOwnEngine();
   onTestFinished(close);
   let read;
   await db.transaction(async tx => {

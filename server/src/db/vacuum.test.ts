@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { expect, onTestFinished, test } from 'vitest';
-import { openTestDatabase } from '../../test/database';
+import { expect, onTestFinished } from 'vitest';
+import { openOwnEngine, testOnce as test } from '../../test/database';
 import { reclaimSpace } from './vacuum';
 
 test('rewriting the same rows stops growing the embedded database and its log', async () => {
-  const connection = await openTestDatabase('');
+  const connection = await openOwnEngine();
   onTestFinished(connection.close);
   const { db } = connection;
   await db.execute(sql`

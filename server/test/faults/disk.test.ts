@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { openPglite } from '../../src/db/open-pglite';
 import { tempFolder } from '../cli';
+import { testOnce } from '../database';
 import { everyRow, importSample, ok } from '../sample-data';
 import { startTestServer } from '../server';
 
@@ -15,7 +16,7 @@ async function serveFromDisk() {
   return server;
 }
 
-test('the embedded database syncs each commit to the disk', async () => {
+testOnce('the embedded database syncs each commit to the disk', async () => {
   const user = await (await serveFromDisk()).newUser();
   const fsync = vi.spyOn(fs, 'fsyncSync');
   await ok(user.get('/me'));
@@ -24,28 +25,31 @@ test('the embedded database syncs each commit to the disk', async () => {
   expect(fsync).toHaveBeenCalled();
 });
 
-test('a full disk gives a clear error, and the server recovers once there is room', async () => {
-  const server = await serveFromDisk();
-  const user = await server.newUser();
-  await ok(importSample(server, 1));
+testOnce(
+  'a full disk gives a clear error, and the server recovers once there is room',
+  async () => {
+    const server = await serveFromDisk();
+    const user = await server.newUser();
+    await ok(importSample(server, 1));
 
-  vi.spyOn(console, 'error').mockImplementation(() => {});
-  const full = vi.spyOn(fs, 'writeSync').mockImplementation(() => {
-    throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
-  });
-  const diskFull = { status: 507, body: { message: expect.stringMatching(/disk is full/) } };
-  // The first stops the engine, and the second finds that it cannot start.
-  expect(await user.patch('/me', { tempUnit: 'C' })).toMatchObject(diskFull);
-  expect(await importSample(server, 2)).toMatchObject(diskFull);
-  expect((await ok(server.guest.get('/drivers?q=ann'))).items).toHaveLength(1);
+    vi.spyOn(console, 'error').mockImplementation(() => {});
+    const full = vi.spyOn(fs, 'writeSync').mockImplementation(() => {
+      throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+    });
+    const diskFull = { status: 507, body: { message: expect.stringMatching(/disk is full/) } };
+    // The first stops the engine, and the second finds that it cannot start.
+    expect(await user.patch('/me', { tempUnit: 'C' })).toMatchObject(diskFull);
+    expect(await importSample(server, 2)).toMatchObject(diskFull);
+    expect((await ok(server.guest.get('/drivers?q=ann'))).items).toHaveLength(1);
 
-  full.mockRestore();
-  await expect.poll(async () => (await user.get('/me')).status, { timeout: 50_000 }).toBe(200);
-  expect((await ok(user.get('/me'))).tempUnit).toBe('F');
-  await ok(importSample(server, 2));
-  expect((await ok(server.guest.get('/events'))).total).toBe(2);
-  expect(process.exitCode).toBeFalsy();
-});
+    full.mockRestore();
+    await expect.poll(async () => (await user.get('/me')).status, { timeout: 50_000 }).toBe(200);
+    expect((await ok(user.get('/me'))).tempUnit).toBe('F');
+    await ok(importSample(server, 2));
+    expect((await ok(server.guest.get('/events'))).total).toBe(2);
+    expect(process.exitCode).toBeFalsy();
+  },
+);
 
 // PostgreSQL survives a table that cannot grow. The trigger raises the error that it gives then.
 test('an import that runs out of room halfway leaves nothing, and can be repeated', async () => {

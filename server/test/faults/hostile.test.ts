@@ -5,6 +5,7 @@ import { axrFile } from '../../../e2e/support/events';
 import { Mailbox } from '../../../e2e/support/mailbox';
 import { LIMITS } from '../../src/sport/limits';
 import { builtCli, folderOf } from '../cli';
+import { testOnce } from '../database';
 import { ok } from '../sample-data';
 import { sharedTestServer } from '../server';
 import { workbook } from '../workbook';
@@ -21,7 +22,7 @@ const NAMES = ['<script>alert(1)</script>', '=cmd()'];
 const filled = (start: string, piece: string) =>
   start + piece.repeat(Math.floor((LIMITS.fileBytes - start.length) / piece.length));
 
-test('the largest files past each limit are refused, and the next file is read', async () => {
+testOnce('the largest files past each limit are refused, and the next file is read', async () => {
   const header = 'Class,Driver,Total\n';
   const folder = folderOf({
     'rows.csv': filled(header, 'AS,A,50\n'),

@@ -4,6 +4,7 @@ import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { caller } from '../caller';
 import { builtCli, folderOf, newHome, tempFolder } from '../cli';
+import { POSTGRES_URL, testOnce } from '../database';
 import { POSTGRES_BIN, startPostgresCluster } from '../postgres-cluster';
 import { importSample, ok, sampleEvent, sampleNotebook, signUp, standings } from '../sample-data';
 
@@ -26,7 +27,7 @@ test('imports at once all go in, with a server or without', async () => {
   expect((await standings(guest)).map(driver => driver.events)).toEqual([8, 8, 8]);
 });
 
-test('an embedded database has one server, whose token only its owner can read', async () => {
+testOnce('an embedded database has one server, whose token only its owner can read', async () => {
   const home = await newHome(null);
   const first = await cli.serve(home);
   expect(statSync(join(home.dataDir, 'operator-token')).mode & 0o777).toBe(0o600);
@@ -35,7 +36,7 @@ test('an embedded database has one server, whose token only its owner can read',
   expect(await first.stop('SIGTERM')).toBe(0);
 });
 
-describe.skipIf(!POSTGRES_BIN)('on PostgreSQL', () => {
+describe.skipIf(!POSTGRES_BIN || POSTGRES_URL)('on a PostgreSQL of their own', () => {
   let cluster: Awaited<ReturnType<typeof startPostgresCluster>>;
   beforeAll(async () => void (cluster = await startPostgresCluster()));
   afterAll(() => cluster.remove());

@@ -23,7 +23,7 @@ import { openDatabase } from '../../src/open-database';
 import { MIGRATIONS_DIR } from '../../src/paths';
 import { readSettings } from '../../src/settings';
 import { tempFolder } from '../cli';
-import { openTestDatabase } from '../database';
+import { openTestDatabase, testOnce } from '../database';
 
 const open = (dataDir: string) => openDatabase(readSettings({ dataDir }, {}), createLog('silent'));
 
@@ -69,28 +69,36 @@ test('an upgrade waits for a backup, which restores', async () => {
   expect(statSync(backup).mode & 0o777).toBe(0o600);
 }, 120_000);
 
-test('a folder of another version is refused untouched, with the steps', async () => {
-  const dataDir = tempFolder();
-  await (await open(dataDir)).close();
-  expect(readdirSync(dataDir)).toEqual(['database']);
-  const inFolder = (name: string) => join(dataDir, 'database', name);
-  const stamp = JSON.parse(readFileSync(inFolder('autocross.json'), 'utf8'));
-  const changes = () =>
-    readdirSync(dataDir, { recursive: true }).map(name => statSync(join(dataDir, name)).mtimeMs);
+testOnce(
+  'a folder of another version is refused untouched, with the steps',
+  async () => {
+    const dataDir = tempFolder();
+    await (await open(dataDir)).close();
+    expect(readdirSync(dataDir)).toEqual(['database']);
+    const inFolder = (name: string) => join(dataDir, 'database', name);
+    const stamp = JSON.parse(readFileSync(inFolder('autocross.json'), 'utf8'));
+    const changes = () =>
+      readdirSync(dataDir, { recursive: true }).map(name => statSync(join(dataDir, name)).mtimeMs);
 
-  for (const [stamped, postgres, message] of [
-    [
-      { release: '9.0.0', migrations: 999 },
-      '19',
-      /newer release.*Install that release \(9\.0\.0\)/,
-    ],
-    [{ pglite: '0.5.2' }, '19', /another version of PGlite.*autocross backup.*autocross restore/s],
-    [{}, '17', /another version of PGlite/],
-  ]) {
-    writeFileSync(inFolder('autocross.json'), JSON.stringify({ ...stamp, ...stamped }));
-    writeFileSync(inFolder('PG_VERSION'), `${postgres}\n`);
-    const before = changes();
-    await expect(open(dataDir)).rejects.toThrow(message);
-    expect(changes()).toEqual(before);
-  }
-}, 120_000);
+    for (const [stamped, postgres, message] of [
+      [
+        { release: '9.0.0', migrations: 999 },
+        '19',
+        /newer release.*Install that release \(9\.0\.0\)/,
+      ],
+      [
+        { pglite: '0.5.2' },
+        '19',
+        /another version of PGlite.*autocross backup.*autocross restore/s,
+      ],
+      [{}, '17', /another version of PGlite/],
+    ]) {
+      writeFileSync(inFolder('autocross.json'), JSON.stringify({ ...stamp, ...stamped }));
+      writeFileSync(inFolder('PG_VERSION'), `${postgres}\n`);
+      const before = changes();
+      await expect(open(dataDir)).rejects.toThrow(message);
+      expect(changes()).toEqual(before);
+    }
+  },
+  120_000,
+);

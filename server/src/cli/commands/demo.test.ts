@@ -1,9 +1,10 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { expect, test } from 'vitest';
+import { expect } from 'vitest';
 import { caller } from '../../../test/caller';
 import { builtCli, tempFolder } from '../../../test/cli';
+import { testOnce as test } from '../../../test/database';
 import { importSample, ok } from '../../../test/sample-data';
 import { operatorToken } from '../../data-folder';
 

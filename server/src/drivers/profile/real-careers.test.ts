@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { groupBy } from '@autocross/rules/group-by';
 import { describe, expect, it } from 'vitest';
 import { disagreementsIn } from '../../../test/careers-agree';
+import { testOnce } from '../../../test/database';
 import { REAL_RESULTS } from '../../../test/inspect';
 import { upload } from '../../../test/results';
 import { sharedTestServer } from '../../../test/server';
@@ -68,18 +69,22 @@ describe.skipIf(!existsSync(FOLDER))('careers in the real national results', () 
     }
   }, 600_000);
 
-  it('have figures that agree with each other, with the club files added', async () => {
-    for (const club of ['axware', 'axtime']) {
-      const folder = join(FOLDER, '..', club);
-      for (const file of readdirSync(folder, { recursive: true, withFileTypes: true })) {
-        if (!file.isFile()) continue;
-        const content = readFileSync(join(file.parentPath, file.name));
-        await upload(server, file.name, content, { defer: 'true' });
+  testOnce(
+    'have figures that agree with each other, with the club files added',
+    async () => {
+      for (const club of ['axware', 'axtime']) {
+        const folder = join(FOLDER, '..', club);
+        for (const file of readdirSync(folder, { recursive: true, withFileTypes: true })) {
+          if (!file.isFile()) continue;
+          const content = readFileSync(join(file.parentPath, file.name));
+          await upload(server, file.name, content, { defer: 'true' });
+        }
       }
-    }
-    await server.operator.post('/operator/publish');
-    const archive = await server.services.publisher.archive();
-    expect(archive.events.length).toBeGreaterThan(450);
-    expect(archive.drivers.flatMap(driver => disagreementsIn(archive, driver))).toEqual([]);
-  }, 600_000);
+      await server.operator.post('/operator/publish');
+      const archive = await server.services.publisher.archive();
+      expect(archive.events.length).toBeGreaterThan(450);
+      expect(archive.drivers.flatMap(driver => disagreementsIn(archive, driver))).toEqual([]);
+    },
+    600_000,
+  );
 });
