@@ -1,4 +1,13 @@
-import { field, logRun, runRow, startRun, submitCredentials, type } from './support/steps';
+import {
+  field,
+  logRun,
+  openNewNotebook,
+  runRow,
+  startRun,
+  submitCredentials,
+  type,
+  whileClosed,
+} from './support/steps';
 import { expect, seen, test } from './support/test';
 
 test.use({ siteName: 'accounts' });
@@ -9,10 +18,8 @@ test('an expired session returns to Sign in, and keeps what was queued', async (
   page,
   context,
   site,
-  openAs,
 }) => {
-  const account = await site.signUp();
-  await openAs(account, '/notebook');
+  const account = await openNewNotebook(page, site);
   await expect(seen(page, 'Your notebook is empty')).toBeVisible();
 
   await context.setOffline(true);
@@ -37,9 +44,7 @@ test('a session that expired while the app was closed opens Sign in at launch', 
 }) => {
   await openAs(await site.signUp(), '/');
   await expect(seen(page, 'Claim your driver profile')).toBeVisible();
-  await page.goto('about:blank');
-  await site.setClockAhead(A_YEAR_MS);
-  await page.goto('/');
+  await whileClosed(page, () => site.setClockAhead(A_YEAR_MS));
   await expect(seen(page, 'Your session has expired')).toBeVisible();
 });
 
@@ -61,9 +66,8 @@ test('an expired session keeps the queue for its owner alone', async ({ page, si
   await expect.poll(async () => (await site.notebookOf(back)).runs).toHaveLength(1);
 });
 
-test('what is being typed outlasts an expired session', async ({ page, context, site, openAs }) => {
-  const account = await site.signUp();
-  await openAs(account, '/notebook');
+test('what is being typed outlasts an expired session', async ({ page, context, site }) => {
+  const account = await openNewNotebook(page, site);
   await startRun(page);
   await type(page, 'Notes', 'Half written');
   await context.setOffline(true);

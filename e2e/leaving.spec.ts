@@ -1,16 +1,22 @@
 import type { Page } from '@playwright/test';
-import { field, logRun, press, storedText, submitCredentials, type } from './support/steps';
+import {
+  addClass,
+  deleteAccount,
+  field,
+  logRun,
+  openNewNotebook,
+  press,
+  storedText,
+  submitCredentials,
+  whileClosed,
+} from './support/steps';
 import { expect, openTab, seen, test } from './support/test';
 
 test.use({ siteName: 'accounts' });
 
 async function addOwnClass(page: Page) {
   await openTab(page, 'Tools');
-  await press(page, /^Class:/);
-  await press(page, 'Add your own class');
-  await type(page, 'Class name', 'CLUB');
-  await type(page, 'Index', '0.85');
-  await press(page, 'Add class');
+  await addClass(page, /^Class:/, 'CLUB', '0.85');
 }
 
 async function signIn(page: Page, account: { email: string; password: string }) {
@@ -18,13 +24,6 @@ async function signIn(page: Page, account: { email: string; password: string }) 
   await press(page, 'Sign in');
   await submitCredentials(page, account);
   await expect(page.getByRole('button', { name: 'Add event' })).toBeVisible();
-}
-
-async function whileClosed(page: Page, happen: () => Promise<unknown>) {
-  const url = page.url();
-  await page.goto('about:blank');
-  await happen();
-  await page.goto(url);
 }
 
 test('signing out offline hides a user’s classes, and ends the session on reconnecting', async ({
@@ -70,14 +69,12 @@ test('an account deleted elsewhere is said to be gone, and is wiped', async ({
   expect(await storedText(page)).not.toMatch(new RegExp(`Points 1|CLUB|${account.email}`));
 });
 
-test('a deletion whose reply is lost still wipes the device', async ({ page, site, openAs }) => {
-  await openAs(await site.signUp(), '/notebook');
+test('a deletion whose reply is lost still wipes the device', async ({ page, site }) => {
+  await openNewNotebook(page, site);
   await logRun(page);
   await page.goto('/account');
   await page.route('**/api/account', route => route.fetch().then(() => route.abort()));
-  await press(page, 'Delete account');
-  await type(page, 'Type DELETE to confirm', 'DELETE');
-  await press(page, 'Delete');
+  await deleteAccount(page);
   await expect(seen(page, 'This account was deleted')).toBeVisible();
   expect(await storedText(page)).not.toContain('Points 1');
 });

@@ -4,6 +4,7 @@ import {
   field,
   FRONT_LEFT,
   logRun,
+  openNewNotebook,
   press,
   runRow,
   startRun,
@@ -20,8 +21,7 @@ test('acceptance 8: a run logged offline is pending, then syncs to a second devi
   site,
   openAs,
 }) => {
-  const account = await site.signUp();
-  await openAs(account, '/notebook');
+  const account = await openNewNotebook(page, site);
   await expect(seen(page, 'Your notebook is empty')).toBeVisible();
   await context.setOffline(true);
   await logRun(page);
@@ -38,13 +38,8 @@ test('acceptance 8: a run logged offline is pending, then syncs to a second devi
   await second.context().close();
 });
 
-test('acceptance 9: a raw time of 5 is explained and cannot be saved', async ({
-  page,
-  site,
-  openAs,
-}) => {
-  const account = await site.signUp();
-  await openAs(account, '/notebook');
+test('acceptance 9: a raw time of 5 is explained and cannot be saved', async ({ page, site }) => {
+  const account = await openNewNotebook(page, site);
   await startRun(page);
   await type(page, 'Raw time (s)', '5');
   await expect(seen(page, 'Enter a time from 10 to 600 seconds.')).toBeVisible();
@@ -61,10 +56,8 @@ test('acceptance 9: a raw time of 5 is explained and cannot be saved', async ({
 test('acceptance 12: in bar, a stored 32 psi shows as 2.21 and is still 32', async ({
   page,
   site,
-  openAs,
 }) => {
-  const account = await site.signUp();
-  await openAs(account, '/notebook');
+  const account = await openNewNotebook(page, site);
   await logRun(page);
   const runsUrl = page.url();
   await page.goto('/account');
@@ -82,13 +75,8 @@ test('acceptance 12: in bar, a stored 32 psi shows as 2.21 and is still 32', asy
     .toMatchObject([{ notes: 'Loose', pressuresCold: { fl: 32 } }]);
 });
 
-test('the next run keeps the setup, and leaving or deleting asks first', async ({
-  page,
-  site,
-  openAs,
-}) => {
-  const account = await site.signUp();
-  await openAs(account, '/notebook');
+test('the next run keeps the setup, and leaving or deleting asks first', async ({ page, site }) => {
+  const account = await openNewNotebook(page, site);
   await logRun(page);
   await press(page, 'Add run');
   await expect(field(page, 'Run number')).toHaveValue('2');
@@ -118,12 +106,8 @@ test('the next run keeps the setup, and leaving or deleting asks first', async (
     .toMatchObject([{ deleted: true }, { deleted: true }]);
 });
 
-test('a half-typed run outlasts a reload, until it is discarded', async ({
-  page,
-  site,
-  openAs,
-}) => {
-  await openAs(await site.signUp(), '/notebook');
+test('a half-typed run outlasts a reload, until it is discarded', async ({ page, site }) => {
+  await openNewNotebook(page, site);
   await startRun(page);
   await type(page, 'Notes', 'Half written');
   page.on('dialog', warning => warning.accept());
@@ -137,9 +121,9 @@ test('a half-typed run outlasts a reload, until it is discarded', async ({
   expect(await storedText(page)).not.toContain('Half written');
 });
 
-test('signing out warns of pending entries, and keeps them', async ({ page, site, openAs }) => {
+test('signing out warns of pending entries, and keeps them', async ({ page, site }) => {
   await page.route('**/me/notebook/sync', route => route.fulfill({ status: 503 }));
-  await openAs(await site.signUp(), '/notebook');
+  await openNewNotebook(page, site);
   await logRun(page);
   await page.goto('/account');
   await press(page, 'Sign out');
@@ -182,13 +166,8 @@ test('an editor shows what another device saved, and what is typed over is offer
     .toMatchObject({ cones: 2, notes: 'Pushes in the sweeper', trackTemp: 95 });
 });
 
-test('the year 0027 is refused, and a saved run comes into view', async ({
-  page,
-  site,
-  openAs,
-}) => {
-  const account = await site.signUp();
-  await openAs(account, '/notebook');
+test('the year 0027 is refused, and a saved run comes into view', async ({ page, site }) => {
+  const account = await openNewNotebook(page, site);
   await logRun(page);
   await press(page, 'Edit event');
   await page.getByLabel('Date').fill('0027-05-01');

@@ -137,7 +137,6 @@ test("a club's volunteer goes from an invitation to a published season", async (
 
   await test.step("they settle a driver's report", async () => {
     await openAs(await site.signUp({ claim: 'Ann Lee' }), `${profile}?show=results`, phone);
-    await phone.locator('#drawn-page').waitFor({ state: 'detached' });
     await press(phone, /Points 3/);
     await confirm(phone, 'Report a problem');
     await press(phone, /This result is not mine/);

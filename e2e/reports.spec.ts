@@ -1,5 +1,5 @@
 import { importShortSeason } from './support/season';
-import { button, field, press, submitCredentials, type } from './support/steps';
+import { button, deleteAccount, field, press, submitCredentials, type } from './support/steps';
 import { expect, expectAccessible, seen, test } from './support/test';
 
 test.use({ siteName: 'reports' });
@@ -47,9 +47,7 @@ test("the stores' deletion link deletes an account", async ({ page, site }) => {
   await page.goto('/delete-account');
   await press(page, 'Sign in to delete it');
   await submitCredentials(page, account);
-  await press(page, 'Delete account');
-  await type(page, 'Type DELETE to confirm', 'DELETE');
-  await press(page, 'Delete');
+  await deleteAccount(page);
   await expect(() =>
     expect(site.call('POST', '/auth/login', account)).rejects.toThrow('404'),
   ).toPass();

@@ -1,14 +1,6 @@
 import type { Page } from '@playwright/test';
-import { press, type } from './support/steps';
+import { addClass, press, type } from './support/steps';
 import { expect, expectAccessible, seen, test } from './support/test';
-
-async function addClass(page: Page, field: RegExp, code: string, index: string) {
-  await press(page, field);
-  await press(page, 'Add your own class');
-  await type(page, 'Class name', code);
-  await type(page, 'Index', index);
-  await press(page, 'Add class');
-}
 
 async function enterRun(page: Page) {
   await type(page, 'Raw time (s)', '50.000');

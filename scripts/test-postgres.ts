@@ -4,7 +4,7 @@ import { startPostgresCluster } from '../server/test/postgres-cluster';
 
 const USING_A_DATABASE = ['related', '--run', 'server/test/database.ts'];
 
-const cluster = await startPostgresCluster();
+const cluster = await startPostgresCluster({ fsync: 'off' });
 // Ctrl-C ends Vitest, and the cluster is then removed as usual.
 process.on('SIGINT', () => {});
 const given = process.argv.slice(2);

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 import { type Account, Site } from './site';
+import { appHasTakenOver, openSignedIn } from './steps';
 
 export { expect };
 
@@ -36,12 +37,11 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   page: async ({ page }, provide) => {
     const crashes: Error[] = [];
     page.on('pageerror', error => crashes.push(error));
-    // The page that the server drew has the same text as the app, and nothing to press.
     for (const method of ['goto', 'reload'] as const) {
       const load = page[method].bind(page) as (...args: unknown[]) => ReturnType<Page['goto']>;
       page[method] = async (...args: unknown[]) => {
         const reply = await load(...args);
-        await page.locator('#drawn-page').waitFor({ state: 'detached' });
+        await appHasTakenOver(page);
         return reply;
       };
     }
@@ -50,13 +50,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   },
 
   openAs: async ({ page, site }, provide) => {
-    await provide(async ({ token }, path, device = page) => {
-      const user = await site.call('GET', '/me', undefined, token);
-      const session = JSON.stringify({ state: { token, user, expired: null }, version: 1 });
-      await device.goto(`${site.url}/api/health`);
-      await device.evaluate(value => localStorage.setItem('autocross.session', value), session);
-      await device.goto(site.url + path);
-    });
+    await provide((account, path, device = page) => openSignedIn(device, site, account, path));
   },
 });
 

@@ -23,7 +23,7 @@ function owner(): { uid: number; gid: number } | undefined {
 }
 
 /** A throwaway PostgreSQL server on a free port of the loopback address. */
-export async function startPostgresCluster() {
+export async function startPostgresCluster({ fsync = 'on' } = {}) {
   if (!POSTGRES_BIN) throw new Error('PostgreSQL is not installed: no initdb was found.');
   const dir = mkdtempSync(join(tmpdir(), 'autocross-postgres-'));
   const user = owner();
@@ -32,7 +32,7 @@ export async function startPostgresCluster() {
     promisify(execFile)(join(POSTGRES_BIN, program), ['-D', dir, ...args], { cwd: dir, ...user });
 
   const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k ${dir}`;
+  const options = `-p ${port} -h 127.0.0.1 -k ${dir} -c fsync=${fsync}`;
   const start = () => run('pg_ctl', 'start', '-w', '-l', join(dir, 'log'), '-o', options);
   const crash = () => run('pg_ctl', 'stop', '-w', '-m', 'immediate');
   await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
