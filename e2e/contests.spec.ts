@@ -4,7 +4,7 @@ import type { Site } from './support/site';
 import { press } from './support/steps';
 import { expect, expectAccessible, seen, test } from './support/test';
 
-test.use({ siteName: 'contests', timezoneId: 'Asia/Tokyo' });
+test.use({ timezoneId: 'Asia/Tokyo' });
 
 const DAY_MS = 86_400_000;
 const days = Object.fromEntries(

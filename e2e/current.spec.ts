@@ -3,8 +3,6 @@ import { daysAgo, type Entry } from './support/events';
 import { press, storedText } from './support/steps';
 import { expect, expectAccessible, openTab, seen, test } from './support/test';
 
-test.use({ siteName: 'current' });
-
 const GIVEN = 'Avery Blake Casey Drew Emery Flynn Harper Jules Kendall Logan'.split(' ');
 const field = ['Reed', 'Stone', 'Marsh', 'Quist', 'Vance', 'Wolfe'].flatMap(last =>
   GIVEN.map(given => `${given} ${last}`),

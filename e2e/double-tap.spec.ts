@@ -3,7 +3,7 @@ import { importShortSeason } from './support/season';
 import { button, press, type } from './support/steps';
 import { expect, seen, test } from './support/test';
 
-test.use({ siteName: 'rivals', hasTouch: true });
+test.use({ hasTouch: true });
 test.beforeAll(({ site }) => importShortSeason(site));
 
 /** Two taps on one spot, whatever is there by the second. */

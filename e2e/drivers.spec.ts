@@ -3,8 +3,6 @@ import { daysAgo, type Entry } from './support/events';
 import { button, press } from './support/steps';
 import { expect, expectAccessible, openTab, seen, test } from './support/test';
 
-test.use({ siteName: 'drivers' });
-
 const GIVEN = 'Avery Blake Casey Drew Emery Flynn Harper Jules Kendall Logan Morgan Noor'.split(
   ' ',
 );

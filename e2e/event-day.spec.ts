@@ -4,8 +4,6 @@ import type { Page } from '@playwright/test';
 import { daysAgo } from './support/events';
 import { expect, test } from './support/test';
 
-test.use({ siteName: 'contests' });
-
 const DAY = daysAgo(-2);
 const ABOUT = `Event,Harvest Cup\nDate,${DAY}\nClass,Driver`;
 

@@ -4,8 +4,6 @@ import { daysAgo, type Entry } from './support/events';
 import { press } from './support/steps';
 import { expect, expectAccessible, seen, test } from './support/test';
 
-test.use({ siteName: 'events' });
-
 const row = (page: Page, text: string | RegExp) => page.getByRole('button', { name: text });
 
 async function choose(page: Page, picker: RegExp, option: string | RegExp) {

@@ -10,8 +10,6 @@ import {
 } from './support/steps';
 import { expect, seen, test } from './support/test';
 
-test.use({ siteName: 'accounts' });
-
 const A_YEAR_MS = 365 * 86_400_000;
 
 test('an expired session returns to Sign in, and keeps what was queued', async ({

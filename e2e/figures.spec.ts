@@ -2,8 +2,6 @@ import { daysAgo } from './support/events';
 import { press } from './support/steps';
 import { expect, expectAccessible, openTab, seen, test } from './support/test';
 
-test.use({ siteName: 'profile-figures' });
-
 type Row = [name: string, runs: string, position?: number];
 
 let odd: string;

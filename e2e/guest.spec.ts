@@ -1,7 +1,7 @@
 import { press } from './support/steps';
 import { expect, expectAccessible, openTab, seen, test } from './support/test';
 
-test.use({ siteName: 'demo', serviceWorkers: 'allow' });
+test.use({ command: 'demo', serviceWorkers: 'allow' });
 
 test('a guest tours everything with no wall, and the app contacts only its own server', async ({
   page,

@@ -12,8 +12,6 @@ import {
 } from './support/steps';
 import { expect, openTab, seen, test } from './support/test';
 
-test.use({ siteName: 'accounts' });
-
 async function addOwnClass(page: Page) {
   await openTab(page, 'Tools');
   await addClass(page, /^Class:/, 'CLUB', '0.85');

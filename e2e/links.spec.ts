@@ -1,7 +1,5 @@
 import { expect, expectAccessible, seen, test } from './support/test';
 
-test.use({ siteName: 'links' });
-
 test('an unknown address says so, and leads home', async ({ page }) => {
   await page.goto('/no/such/page');
   await expect(page).toHaveTitle('Not found · Autocross');

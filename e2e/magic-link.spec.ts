@@ -3,8 +3,6 @@ import type { Site } from './support/site';
 import { press, type } from './support/steps';
 import { expect, expectAccessible, seen, test } from './support/test';
 
-test.use({ siteName: 'accounts' });
-
 async function askForLink(page: Page, site: Site, email: string) {
   await type(page, 'E-mail', email);
   await press(page, 'E-mail me a sign-in link');

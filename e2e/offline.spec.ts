@@ -2,7 +2,6 @@ import { importShortSeason } from './support/season';
 import { press, storedText } from './support/steps';
 import { expect, expectAccessible, openTab, seen, test } from './support/test';
 
-test.use({ siteName: 'accounts' });
 test.beforeAll(({ site }) => importShortSeason(site));
 
 test.describe('with the app kept by the browser', () => {

@@ -7,7 +7,7 @@ import type { Site } from './support/site';
 import { button, field, press, type } from './support/steps';
 import { expect, expectAccessible, seen, test } from './support/test';
 
-test.use({ siteName: 'operator', viewport: { width: 1280, height: 800 } });
+test.use({ viewport: { width: 1280, height: 800 } });
 
 const CLUB = 'Lakeside Region';
 

@@ -2,8 +2,6 @@ import { daysAgo, type Entry } from './support/events';
 import { press, topToBottom } from './support/steps';
 import { expect, expectAccessible, seen, test } from './support/test';
 
-test.use({ siteName: 'pace' });
-
 const REGULARS = ['Ann Ames', 'Bo Birch', 'Cy Cole', 'Di Dunn', 'Ed Eames'];
 
 let nia: string;

@@ -3,8 +3,6 @@ import { importShortSeason } from './support/season';
 import { press } from './support/steps';
 import { expect, expectAccessible, openTab, seen, test } from './support/test';
 
-test.use({ siteName: 'profile' });
-
 let avery: string;
 test.beforeAll(async ({ site }) => {
   await importShortSeason(site);

@@ -2,7 +2,6 @@ import { importShortSeason } from './support/season';
 import { button, deleteAccount, field, press, submitCredentials, type } from './support/steps';
 import { expect, expectAccessible, seen, test } from './support/test';
 
-test.use({ siteName: 'reports' });
 test.beforeAll(({ site }) => importShortSeason(site));
 
 test("a driver reports from a result's sheet, and sees the operator's ruling", async ({

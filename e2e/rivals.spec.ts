@@ -4,7 +4,6 @@ import type { Account, Site } from './support/site';
 import { button, press } from './support/steps';
 import { expect, expectAccessible, seen, test } from './support/test';
 
-test.use({ siteName: 'rivals' });
 test.beforeAll(({ site }) => importShortSeason(site));
 
 const rows = (page: Page) => page.getByTestId('rival-row').filter({ visible: true });

@@ -4,9 +4,9 @@ import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
-import { expect } from '@playwright/test';
 import { freePort } from '../../server/test/free-port';
 import { BRIEF_NODE_FLAGS } from '../../server/test/programs';
 import { axrFile, type TestEvent } from './events';
@@ -26,6 +26,7 @@ export class Site {
   readonly mailbox = new Mailbox();
   readonly dataDir = mkdtempSync(join(tmpdir(), 'autocross-e2e-'));
   url = '';
+  private emptyBackup?: Blob;
   private server!: ChildProcess;
   private readonly commands: ChildProcess[] = [];
 
@@ -35,7 +36,7 @@ export class Site {
     const words = command === 'demo' ? [command, '--no-own-data'] : [command];
     this.server = fork(CLI, [...words, '--data', this.dataDir, '--port', String(port)], {
       execArgv: [...BRIEF_NODE_FLAGS, '--import', CLOCK],
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
       env: {
         SMTP_URL: await this.mailbox.open(),
         PUBLIC_URL: this.url,
@@ -43,7 +44,23 @@ export class Site {
         LOG_LEVEL: 'error',
       },
     });
-    await expect(() => this.call('GET', '/health')).toPass({ timeout: 100_000, intervals: [250] });
+    for await (const line of createInterface(this.server.stdout!))
+      if (line.startsWith('Listening')) return void this.server.stdout!.resume();
+    throw new Error('The server did not start.');
+  }
+
+  /** Goes back to how the site was at the first call, far sooner than another could start. */
+  async empty() {
+    const headers = { authorization: `Bearer ${this.operatorToken}`, connection: 'close' };
+    if (this.emptyBackup)
+      await this.call(
+        'POST',
+        '/operator/restore?replace=true',
+        this.emptyBackup,
+        this.operatorToken,
+      );
+    else
+      this.emptyBackup = await (await fetch(`${this.url}/api/operator/backup`, { headers })).blob();
   }
 
   async stop() {
@@ -63,10 +80,10 @@ export class Site {
     await once(this.server, 'message');
   }
 
-  /** Calls the API and throws on a refusal. A string body is sent as a file. */
+  /** Calls the API and throws on a refusal. A string or a blob is sent as a file. */
   // eslint-disable-next-line @typescript-eslint/no-explicit-any
   async call<Reply = any>(method: string, path: string, body?: object | string, token?: string) {
-    const isFile = typeof body === 'string';
+    const isFile = typeof body === 'string' || body instanceof Blob;
     const reply = await fetch(`${this.url}/api${path}`, {
       method,
       body: isFile ? body : JSON.stringify(body),

@@ -6,28 +6,36 @@ import { appHasTakenOver, openSignedIn } from './steps';
 export { expect };
 
 interface Fixtures {
+  /** Each file finds it empty, and its tests share it. */
+  site: Site;
   /** Opens the app at a path, signed in. Pass another context's page for a second device. */
   openAs: (account: Account, path: string, device?: Page) => Promise<void>;
 }
 
 interface WorkerFixtures {
-  /** Each name gets a server of its own, and `demo` gets the demo: `test.use({ siteName })`. */
-  siteName: string;
-  site: Site;
+  /** For the demo: `test.use({ command: 'demo' })`. */
+  command: 'serve' | 'demo';
+  server: { site: Site; usedBy?: string };
 }
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
-  siteName: ['shared', { option: true, scope: 'worker' }],
+  command: ['serve', { option: true, scope: 'worker' }],
 
-  site: [
-    async ({ siteName }, provide) => {
+  server: [
+    async ({ command }, provide) => {
       const site = new Site();
-      await site.start(siteName === 'demo' ? 'demo' : 'serve');
-      await provide(site);
+      await site.start(command);
+      await provide({ site });
       await site.stop();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker', timeout: 300_000 },
   ],
+
+  site: async ({ server, command }, provide, { file }) => {
+    if (command === 'serve' && server.usedBy !== file) await server.site.empty();
+    server.usedBy = file;
+    await provide(server.site);
+  },
 
   baseURL: async ({ site }, provide) => {
     await provide(site.url);
