@@ -1,5 +1,5 @@
 import { INDEX_STRETCHES } from './class-index-table';
-import { groupBy } from './group-by';
+import { groupBy } from './collections';
 
 export interface ClassIndex {
   season: number;

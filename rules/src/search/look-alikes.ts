@@ -1,4 +1,4 @@
-import { groupBy } from '../group-by';
+import { groupBy } from '../collections';
 
 interface Row {
   name: string;

@@ -1,4 +1,4 @@
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { placeOf, townsDiffer } from '../identity/clues';
 import { isCloseEnoughToJoin, likenessOf } from '../identity/likeness';
 import { type Name, parseName } from '../identity/name';

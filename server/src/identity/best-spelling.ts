@@ -1,6 +1,5 @@
-import { best, compareText, sumOf } from '@autocross/rules/collections';
+import { best, compareText, groupBy, sumOf } from '@autocross/rules/collections';
 import { foldedWords } from '@autocross/rules/fold';
-import { groupBy } from '@autocross/rules/group-by';
 import { isKnownGiven } from './likeness';
 import type { Name } from './name';
 

@@ -1,6 +1,5 @@
-import { compareText } from '@autocross/rules/collections';
+import { compareText, groupBy } from '@autocross/rules/collections';
 import type { GiveWayIfDue } from '../give-way';
-import { groupBy } from '@autocross/rules/group-by';
 import { Person, type Context } from './person';
 import type { NameGroup } from './name-groups';
 import { hostOf, modelOf, regionKey, SUPPORT } from './clues';

@@ -1,6 +1,5 @@
-import { addTo } from '@autocross/rules/collections';
+import { addTo, groupBy } from '@autocross/rules/collections';
 import { foldedWords } from '@autocross/rules/fold';
-import { groupBy } from '@autocross/rules/group-by';
 import type { Decision, RuledResult } from '../sport/decision';
 import type { NameIndex, Spelling } from './name-index';
 import type { NamedResult } from './evidence';

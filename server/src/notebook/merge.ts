@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import {
   byKind,
   isRunEntry,

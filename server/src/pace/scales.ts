@@ -1,4 +1,4 @@
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import type { EventPaces } from './event-paces';
 import { type Club, NATIONAL } from './knowledge';
 import type { PaceReplay } from './replay';

@@ -1,5 +1,5 @@
 import { foldedWords } from '@autocross/rules/fold';
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import type { Entry } from '../../archive/archive';
 import { modelOf } from '../../identity/clues';
 import { isSlip } from '../../identity/likeness';

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { describe, expect, it } from 'vitest';
 import { disagreementsIn } from '../../../test/careers-agree';
 import { testOnce } from '../../../test/database';

@@ -1,5 +1,5 @@
 import { seasonOf } from '@autocross/rules/event';
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { z } from 'zod';
 import type { Archive, Entry } from '../../archive/archive';
 import { toHundredths } from '../../ratings/rounding';

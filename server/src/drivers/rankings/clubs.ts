@@ -1,6 +1,5 @@
-import { countOne } from '@autocross/rules/collections';
+import { countOne, groupBy } from '@autocross/rules/collections';
 import { isNationalLevel } from '@autocross/rules/event';
-import { groupBy } from '@autocross/rules/group-by';
 import type { Archive } from '../../archive/archive';
 import { fullClubNames } from '../../archive/club-names';
 import type { Steps } from '../../archive/in-steps';

@@ -1,4 +1,4 @@
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { orderOf } from '@autocross/rules/order';
 import type { Archive } from '../../archive/archive';
 import type { Driver } from '../../sport/driver';

@@ -1,4 +1,4 @@
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { countingRuns } from '@autocross/rules/counting-runs';
 import { bestRuns, CONE_MS, type TimedRun, totalMs } from '@autocross/rules/run';
 import type { ParsedClass, ParsedEntry, ParsedRun } from '../../sport/parsed-event';

@@ -1,4 +1,4 @@
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { penalisedMs } from '@autocross/rules/run';
 import { formatTime, toMs } from '@autocross/rules/time';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { bestEntry } from '@autocross/rules/notebook';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';

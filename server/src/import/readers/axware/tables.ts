@@ -1,4 +1,4 @@
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { byColumn, type Row } from '../page';
 import { type Cells, type Columns, nameLeadingColumns, readHeader } from './columns';
 import { type ClassHeading, readHeading } from './heading';

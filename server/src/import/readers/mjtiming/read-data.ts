@@ -1,4 +1,4 @@
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { UNCLASSED } from '../../../sport/class-codes';
 import type { ParsedEvent } from '../../../sport/parsed-event';
 import { FileRefusal } from '../../../sport/refusal';

@@ -1,4 +1,4 @@
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { type Field, fieldOf, labelOf, type RunLabel, runLabelOf } from '../labels';
 import { runStatusOf } from '../run-text';
 import { joined, type Line, overlap, partAt, type Span, textOf, wordsOf } from './lines';

@@ -1,4 +1,4 @@
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { bareCode, isCountedClass, plainClassCode } from '../../../sport/class-codes';
 import type { ParsedClass, ParsedEntry, ParsedEvent } from '../../../sport/parsed-event';
 import { FileRefusal } from '../../../sport/refusal';

@@ -1,4 +1,4 @@
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { fieldOf, labelOf } from '../labels';
 import { headerOf } from './header';
 import { joined, type Line, overlap, partAt, type Span, wordsOf } from './lines';

@@ -1,4 +1,4 @@
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { hasTimes, type ParsedRun } from '../../../sport/parsed-event';
 import { labelOf } from '../labels';
 import { readRun, runStatusOf } from '../run-text';

@@ -1,5 +1,5 @@
 import { stripVTControlCharacters } from 'node:util';
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { LIMITS, refuseOver } from '../../../sport/limits';
 import { type Row, toRow } from './table';
 

@@ -1,5 +1,5 @@
 import { seasonOf } from '@autocross/rules/event';
-import { groupBy } from '@autocross/rules/group-by';
+import { groupBy } from '@autocross/rules/collections';
 import { filterHistory, type HistoryFilter, totalsOf } from '@autocross/rules/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
