@@ -28,7 +28,8 @@ export function carriedOver(lineup: Lineup, previous: LoadedEvent | undefined): 
 
 /**
  * The signatures that must be identified afresh after a new edition. Times say nothing of who is
- * who, so most live saves have none.
+ * who, so most live saves have none. Final results have all, so that importing an old event again
+ * puts it through today's rules.
  */
 export function changedEntrants(
   details: EventDetails,
@@ -36,7 +37,8 @@ export function changedEntrants(
   previous: LoadedEvent | undefined,
 ): number[] {
   const everyone = [...lineup.signature, ...(previous?.lineup.signature ?? [])];
-  if (!previous || SETTING.some(detail => details[detail] !== previous[detail])) return everyone;
+  if (!previous || details.status === 'final') return everyone;
+  if (SETTING.some(detail => details[detail] !== previous[detail])) return everyone;
   const [had, has] = [entriesIn(previous.lineup), entriesIn(lineup)];
   return everyone.filter((id, row) => driverIds[row] === 0 || had.get(id) !== has.get(id));
 }

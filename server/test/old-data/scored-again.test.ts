@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { previewEvent } from '../../src/corrections/save-event';
+import { nextEditions } from '../../src/corrections/save-event';
 import { originals } from '../../src/db/schema/originals';
 import { readPrinted } from '../../src/store/class-sheets';
 import { readEventRecord } from '../../src/store/event-record';
@@ -24,9 +24,9 @@ async function makeOld(eventId) {
   const { publisher } = server.services;
   await publisher.write(async store => {
     const record = await readEventRecord(store.db, Number(eventId));
-    const { classes } = await previewEvent(store.db, record, await readPrinted(store.db, record));
-    classes[1].results[0].overallPosition = 1;
-    const edition = { record: { ...record, edition: record.edition + 1 }, classes };
+    const classes = await readPrinted(store.db, record);
+    const [edition] = await nextEditions(store.db, [{ record, classes }]);
+    edition.classes[1].results[0].overallPosition = 1;
     await storeEvents(store, [edition], tx => tx.delete(originals));
   });
   await publisher.publish();
