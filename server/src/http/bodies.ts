@@ -30,11 +30,19 @@ export function jsonBody(limit: number): RequestHandler {
     limit,
     verify: (_request, _response, bytes, charset) => refuseCrowdedJson(bytes, charset),
   });
-  // The parser would take in all of a long body before it refused.
-  return (request, response, next) =>
-    Number(request.headers['content-length']) > limit
-      ? next(createHttpError(413, { type: 'entity.too.large', limit }))
-      : read(request, response, next);
+  // The parser would take in all of a long body, at full speed, before it refused.
+  return (request, response, next) => {
+    const refuse = (): void => next(createHttpError(413, { type: 'entity.too.large', limit }));
+    if (Number(request.headers['content-length']) > limit) return refuse();
+    let room = limit;
+    const count = ({ length }: Buffer): void => {
+      if ((room -= length) >= 0) return;
+      request.off('data', count);
+      refuse();
+    };
+    if (request.is('json')) request.on('data', count);
+    read(request, response, error => room < 0 || next(error));
+  };
 }
 
 /** The bytes become `raw` beside the query's fields: the input that `ez.raw({ … })` describes. */

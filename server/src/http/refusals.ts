@@ -5,7 +5,6 @@ import { z } from 'zod';
 import { type Fault, faultOf } from '../db/faults';
 import { FileRefusal } from '../sport/refusal';
 import { servicesOf } from './access';
-import { discardBody } from './slow-callers';
 
 const FAULTS: Record<Fault, [status: number, message: string]> = {
   unreachable: [503, 'The database cannot be reached. Try again shortly.'],
@@ -51,7 +50,6 @@ export function refuse(error: unknown, request: Request, response: Response): vo
     servicesOf(request).log.error({ err: error, method, path }, message);
   }
   if (response.headersSent) return void response.destroy();
-  if (!request.complete) discardBody(request).catch(() => {});
   response
     .status(status)
     .set({ ...headers, 'Cache-Control': 'no-store' })

@@ -21,6 +21,9 @@ export function dropSlowCallers(patienceMs: number): RequestHandler {
         patienceMs,
       ).unref();
       request.once('end', () => clearTimeout(deadline));
+      response.prependOnceListener('finish', () => {
+        if (!request.complete) discardBody(request).catch(() => {});
+      });
     }
     next();
   };
@@ -31,10 +34,10 @@ const discarding = new Mutex();
 const DISCARD_EVERY_MS = 5;
 
 /**
- * A refused body must still be read for its sender to hear the refusal. Node would read hundreds at
+ * An unwanted body must still be read for its sender to hear the reply. Node would read hundreds at
  * full speed, and stop everyone to collect the garbage, so they share one slow pace.
  */
-export async function discardBody(request: Request): Promise<void> {
+async function discardBody(request: Request): Promise<void> {
   const chunks = request[Symbol.asyncIterator]();
   while (!(await chunks.next()).done) await discarding.runExclusive(() => wait(DISCARD_EVERY_MS));
 }

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -60,6 +62,21 @@ test('a body is read only once its sender is admitted, and only as far as its ro
   const asText = JSON.stringify({ note: `\\"${brackets}` });
   expect(await send('/me/notebook/sync', token, asText)).toBe(200);
   expect(await send('/me/rivals', token, asText)).toBe(413);
+});
+
+test.each([
+  ['too long', '/auth/login', 'application/json', 413],
+  ['of another type', '/auth/login', 'text/plain', 400],
+  ['not asked for', '/health', 'application/json', 200],
+])('a body of no stated length that is %s is answered unread', async (_, path, type, status) => {
+  const sent = request(`${server.url}/api${path}`, {
+    method: path === '/health' ? 'GET' : 'POST',
+    headers: { 'content-type': type, 'transfer-encoding': 'chunked' },
+  }).on('error', () => {});
+  sent.write(Buffer.alloc(2 * FORM_BYTES, ' '));
+  const [reply] = await once(sent, 'response');
+  expect(reply.statusCode).toBe(status);
+  sent.destroy();
 });
 
 test('a large upload is refused', async () => {
