@@ -16,6 +16,8 @@ export const COST = {
   nickname: 8,
   /** The word is a class, a region or a car, and no part of the name. */
   detail: 10,
+  /** The end of a word, typed alone. Too many names are one slip from a lone word. */
+  loneEnding: 12,
   slip: 13,
   /** An initial or a suffix was typed that the name lacks. */
   dropped: 13,

@@ -220,3 +220,8 @@ it('gives the head of the whole list, however short a list is asked for and what
   });
   fc.assert(property, { seed: 2027, numRuns: 200 });
 });
+
+it('puts the end of a surname before a slip when it is typed alone', () => {
+  const search = searchAmong(['Ann Ronald', 'Bo McDonald', 'Cy Donaldson']);
+  expect(search('donald').names).toEqual(['Cy Donaldson', 'Bo McDonald', 'Ann Ronald']);
+});

@@ -15,7 +15,7 @@ const NO_DETAIL = -1;
  * One word is usually settled without slips, and any query without the very many unfinished ones.
  */
 const BUDGETS = [COST.unfinishedSlip - 1, NO_MATCH];
-const ONE_WORD_BUDGETS = [COST.slip - 1, ...BUDGETS];
+const ONE_WORD_BUDGETS = [COST.loneEnding - 1, ...BUDGETS];
 
 /** Why a driver was found. */
 export interface Match {

@@ -49,13 +49,14 @@ function termOf(typed: string, names: WordIndex, alone: boolean, most: number): 
   offerWord(typed, 0);
   if (most >= COST.unfinished) names.eachCompletion(typed, word => offer(word, COST.unfinished));
   for (const form of otherFormsOf(typed)) offerWord(form, COST.nickname);
+  const ending = alone ? COST.loneEnding : COST.ending;
+  if (most >= ending) names.eachEnding(typed, word => offer(word, ending));
   if (most >= COST.slip && (!alone || typed.length >= SLIP_ALONE_FROM)) {
     const unfinished = most >= COST.unfinishedSlip && typed.length >= UNFINISHED_SLIP_FROM;
     names.eachSlip(typed, unfinished, (word, whole) => {
       const isInitial = names.lengths[word] === 1;
       if (!isInitial) offer(word, whole ? COST.slip : COST.unfinishedSlip);
     });
-    if (most >= COST.ending) names.eachEnding(typed, word => offer(word, COST.ending));
     if (most >= COST.slippedNickname) {
       for (const form of formsOfSlips(typed)) offerWord(form, COST.slippedNickname);
     }
