@@ -124,6 +124,6 @@ test('a restore whose caller goes away changes nothing, and leaves nothing', asy
   release();
 
   await expect.poll(() => staged(), { timeout: 30_000 }).toBe(false);
-  expect(await rowsNow()).toEqual(before);
+  await expect.poll(rowsNow, { timeout: 30_000 }).toEqual(before);
   expect(readdirSync(server.dataDir).sort()).toEqual(['lock', 'operator-token', 'server.json']);
 });

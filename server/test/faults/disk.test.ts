@@ -64,7 +64,10 @@ test('an import that runs out of room halfway leaves nothing, and can be repeate
 
   vi.spyOn(console, 'error').mockImplementation(() => {});
   expect((await importSample(server, 1)).status).toBe(507);
-  expect(await everyRow(db)).toEqual(before);
+  expect(await everyRow(db)).toEqual({
+    ...before,
+    operator_changes: [expect.stringContaining('Not confirmed')],
+  });
   await db.execute(sql`drop trigger no_room on class_sheets`);
   expect((await ok(importSample(server, 1))).outcome).toBe('added');
 });

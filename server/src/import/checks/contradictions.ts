@@ -13,6 +13,8 @@ const INDEX_WITHIN = 0.001;
 const IMPLIED_INDEX = { least: 0.6, most: 1.05 };
 /** Some clubs multiply a group's index, to keep it out of the overall ranking. */
 const HANDICAP = 2;
+/** A class of this many one-word names has lost a column of first names or surnames. */
+const LEAST_HALVES = 5;
 
 export const CHECKS: readonly Check[] = [
   {
@@ -62,7 +64,10 @@ export const CHECKS: readonly Check[] = [
 ];
 
 function testNames({ entries }: ParsedClass): Tested[] {
+  const areHalves =
+    entries.length >= LEAST_HALVES && entries.every(({ name }) => /^\p{L}+$/u.test(name));
   return entries.map(entry => {
+    if (areHalves) return { entry, fault: 'this is only half of a name' };
     if (looksLikeName(entry.name)) return { entry, fault: null };
     return { entry, fault: entry.name ? 'this is hardly a name' : 'the name is blank' };
   });

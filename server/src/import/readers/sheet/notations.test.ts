@@ -182,6 +182,7 @@ it.each([
   ['column-3', sheet(',Best', best => ['', best]).replaceAll(/ (\w+),/g, ',$1')],
   ['courses', sheet('Session 1,Session 2', best => [best, best + 0.5])],
   ['odd-name', sheet('Best', best => [best]).replace(/(Lee|Diaz|Ames),/g, '$1 AS,')],
+  ['odd-name', sheet('Best', best => [best]).replaceAll(/ \w+,/g, ',')],
   ['mark--n', sheet('R1,Cones,R2,Cones', best => [best - 5, -1, best, 1])],
   ['column-4', sheet('Best lap,Total time', best => [best, best * 4 + 0.5])],
 ])('asks about %s where the usual meaning does not fit', async (id, file) => {
