@@ -19,7 +19,7 @@ function markAddress(): void {
   if (owner && !history.state?.owner) history.replaceState({ ...history.state, owner }, '');
 }
 
-/** Returns the stop. */
+/** Must start listening before the navigator does. Returns the stop. */
 export function guardHistory(container: NavigationContainerRef<StackRoutes>): () => void {
   function turnAway(event: PopStateEvent): void {
     if (!isAnothersAddress()) return;
@@ -31,10 +31,9 @@ export function guardHistory(container: NavigationContainerRef<StackRoutes>): ()
   // The navigator writes each address just after it tells of the change.
   const markSoon = (): void => void setTimeout(markAddress);
   const stopMarking = container.addListener('state', markSoon);
-  markSoon();
-  addEventListener('popstate', turnAway, { capture: true });
+  addEventListener('popstate', turnAway);
   return () => {
     stopMarking();
-    removeEventListener('popstate', turnAway, { capture: true });
+    removeEventListener('popstate', turnAway);
   };
 }

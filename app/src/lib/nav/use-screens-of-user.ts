@@ -4,7 +4,7 @@ import type {
   NavigationState,
   PartialState,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { forgetExpiredSession, useExpiredSession } from '~/store/expired-session';
 import { useSessionStore } from '~/store/session';
 import { guardHistory } from './own-history';
@@ -38,7 +38,7 @@ function reopenScreensOf(owner: string, container: Container): void {
  * opens Sign in, from which the same user returns to where they were.
  */
 export function useScreensOfUser(container: Container): void {
-  useEffect(() => guardHistory(container), [container]);
+  useLayoutEffect(() => guardHistory(container), [container]);
   useEffect(() => {
     let stopWaiting = (): void => {};
     const stop = useSessionStore.subscribe((now, before) => {

@@ -45,7 +45,7 @@ export function DriverRow({ driver, right, ...press }: Props): ReactElement {
       left={<RankBadge rank={driver.rank} />}
       title={
         <View style={styles.title}>
-          <Marked text={driver.name} marks={marks} style={styles.name} />
+          <Marked text={driver.name} marks={marks} style={styles.shrinks} />
           {driver.rank === null ? (
             <Text size={12} color="quiet">
               {t('common.unranked')}
@@ -65,10 +65,13 @@ export function DriverRow({ driver, right, ...press }: Props): ReactElement {
       subtitle={
         <>
           <Line lead={t('drivers.alsoRacedAs')} text={spelling ?? ''} marks={marks} />
-          <Line text={drives} marks={narrowedBy} />
+          <View style={styles.phrases}>
+            <Line text={driver.usualClass ?? ''} marks={narrowedBy} />
+            <Line text={driver.latestCar ?? ''} marks={narrowedBy} />
+          </View>
           <Line lead={t('drivers.hasDriven')} text={earlier.join(', ')} marks={narrowedBy} />
           <Line lead={t('drivers.lastAt')} text={driver.lastEvent ?? ''} marks={[]} />
-          <View style={styles.career}>
+          <View style={styles.phrases}>
             <Line text={driver.region} marks={narrowedBy} size={12} />
             <Line text={career} marks={[]} size={12} />
           </View>
@@ -85,7 +88,7 @@ function holds(text: string, mark: string): boolean {
 }
 
 function Line(props: { lead?: string; text: string; marks: string[]; size?: 12 | 14 }): ReactNode {
-  return props.text !== '' && <Marked size={14} color="quiet" {...props} />;
+  return props.text !== '' && <Marked size={14} color="quiet" style={styles.shrinks} {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -96,6 +99,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  name: { flexShrink: 1 },
-  career: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  shrinks: { flexShrink: 1 },
+  phrases: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
 });

@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: space.lg,
     paddingVertical: space.xs,
+    rowGap: space.xs,
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingRight: space.sm },
   facts: { width: '100%', paddingRight: space.lg },
