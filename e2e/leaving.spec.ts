@@ -51,6 +51,31 @@ test('signing out offline hides a user’s classes, and ends the session on reco
   await expect(seen(page, 'CLUB')).toBeVisible();
 });
 
+test('after signing out, Back leads to nothing that the user looked at', async ({
+  page,
+  site,
+  openAs,
+}) => {
+  const isMarked = () => page.waitForFunction(() => history.state?.owner);
+  await openAs(await site.signUp(), '/drivers?q=before-a-reload');
+  await isMarked();
+  await page.goto('/events?q=in-this-visit');
+  await isMarked();
+  await openTab(page, 'Home');
+  await press(page, 'Account');
+  await press(page, 'Sign out');
+  await expect(page).toHaveURL('/');
+
+  // Home, the events and the drivers.
+  for (let step = 0; step < 3; step++) {
+    await page.goBack();
+    await expect(page).toHaveURL('/');
+    await expect(page).toHaveTitle('Home · Autocross');
+  }
+  await openTab(page, 'Drivers');
+  await expect(page.getByRole('searchbox', { name: 'Search drivers' })).toHaveValue('');
+});
+
 test('an account deleted elsewhere is said to be gone, and is wiped', async ({
   page,
   site,

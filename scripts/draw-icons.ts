@@ -30,6 +30,8 @@ const pictures = [
   // Android masks all but the middle of an adaptive icon, and of the splash.
   { file: 'assets/images/mark.png', size: 1024, svg: drawing(34) },
   { file: 'public/icon.png', size: 512, svg: drawing(6, ORANGE) },
+  // A browser loads this again for each screen, and an SVG would hold the screen up.
+  { file: 'public/favicon.png', size: 48, svg: drawing(0, ORANGE) },
 ];
 
 const app = join(import.meta.dirname, '../app');

@@ -7,7 +7,7 @@
     <meta name="theme-color" content="#C2410C" />
     <meta name="description" content="Autocross results, driver rankings and a run notebook." />
     <title>Autocross</title>
-    <link rel="icon" href="/icon.svg" />
+    <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/icon.png" />
     <link rel="manifest" href="/manifest.json" />
     <style>

@@ -6,10 +6,13 @@ import { ApiError } from './error';
 
 const BAD_GATEWAY = 502;
 
+// A profile is asked for while a finger is still down, and a browser then puts off reading cookies
+// and bodies until the tap has been drawn. So a GET reads neither.
 export const http = axios.create({
   timeout: 15_000,
   responseType: 'text',
   validateStatus: null,
+  withXSRFToken: false,
   transitional: { clarifyTimeoutError: true },
 });
 
@@ -25,7 +28,7 @@ export async function send(request: Request): Promise<Response> {
 }
 
 async function exchange(request: Request, token: string | null): Promise<AxiosResponse<string>> {
-  const body = await request.text();
+  const body = request.method === 'GET' ? '' : await request.text();
   let reply: AxiosResponse<string>;
   try {
     reply = await http.request<string>({

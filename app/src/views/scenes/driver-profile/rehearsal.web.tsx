@@ -51,6 +51,10 @@ export function Rehearsal(): ReactNode {
     if (hasRehearsed) return;
     if (stage) {
       hasRehearsed = true;
+      // Laid out but never painted, which readies its fonts and the browser's own drawing code.
+      document.body.append(stage);
+      stage.getBoundingClientRect();
+      stage.remove();
       return startTransition(() => setStage(undefined));
     }
     const begin = (): void => startTransition(() => setStage(document.createElement('div')));
