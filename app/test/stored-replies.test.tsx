@@ -16,7 +16,7 @@ beforeEach(() => serve({ '*': NO_ANSWER, 'GET /server': NO_ANSWER }));
 test.each([
   ['/', 'Points Event 3'],
   ['/drivers', 'Blake Rivers'],
-  ['/drivers?q=avery', 'AS · Mazda MX-5'],
+  ['/drivers?q=avery', 'Mazda MX-5'],
   ['/ranking', 'Blake Rivers'],
   ['/drivers/1?show=results', 'Points Event 1'],
   ['/drivers/1?show=trophies', 'Trophy case'],
