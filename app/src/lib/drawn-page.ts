@@ -4,3 +4,5 @@ export function takeDrawnReplies(): void {}
 export function replaceDrawnPage(): () => void {
   return () => {};
 }
+
+export const isUnderDrawnPage = (): boolean => false;

@@ -18,6 +18,8 @@ export function takeDrawnReplies(): void {
   }
 }
 
+export const isUnderDrawnPage = (): boolean => document.getElementById(DRAWN_PAGE_ID) !== null;
+
 function scrollerIn(root: Element): Element | undefined {
   return Array.from(root.querySelectorAll('div')).find(
     box => box.scrollHeight > box.clientHeight && getComputedStyle(box).overflowY === 'auto',
