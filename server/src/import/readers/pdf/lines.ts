@@ -72,15 +72,17 @@ export function wordsOf(span: Span, word = /\S+/g): Span[] {
 }
 
 /** Roughly, in widths of a digit. */
-const WIDTHS: readonly (readonly [RegExp, number])[] = [
-  [/['ijl]/, 0.45],
-  [/[ .,:/ftI]/, 0.55],
-  [/[()r-]/, 0.65],
-  [/[cksvxyzJ]/, 0.9],
-  [/[mMW]/, 1.55],
-  [/[A-Zw]/, 1.27],
-];
-const widthOf = (letter: string): number => WIDTHS.find(([like]) => like.test(letter))?.[1] ?? 1;
+const WIDTHS = new Map(
+  Object.entries({
+    wABCDEFGHKLNOPQRSTUVXYZ: 1.27,
+    mMW: 1.55,
+    cksvxyzJ: 0.9,
+    '()r-': 0.65,
+    ' .,:/ftI': 0.55,
+    "'ijl": 0.45,
+  }).flatMap(([letters, width]) => [...letters].map(letter => [letter, width] as const)),
+);
+const widthOf = (letter: string): number => WIDTHS.get(letter) ?? 1;
 
 /** Cells that touch are drawn with no space between them: `Montgomery2017`, `MontgomeryFord`. */
 const UNGLUED = /\p{L}{3,}?(?<!Mac)(?=\d\d|\p{Lu}\p{Ll}|(?<=\p{Ll}|III)\p{Lu})|.+/gu;

@@ -5,7 +5,6 @@ import { quoted } from '../../../sport/printable';
 import type { Interview } from '../../../sport/question';
 import { GROUP_NAME } from '../indexed-groups';
 import { type Field, fieldColumns, fieldOf, isIdleLabel, labelOf, runLabelOf } from '../labels';
-import { isBlank } from '../run-text';
 import type { Row } from '../table/table';
 import { countIn, isPenalty, isTime, mostly, PLACE, TIME_ONLY } from './shapes';
 
@@ -127,7 +126,7 @@ function withoutAsides(rows: readonly Row[]): Row[] {
   const places = rows.map(({ cells }) => Number(PLACE.exec(cells[position] ?? '')?.[2]));
   const isPlacedByClass = places.filter(place => place === 1).length > 1;
   return rows.filter(({ cells }, at) => {
-    const [text = '', other] = cells.filter(cell => !isBlank(cell.replace(/:/g, '')));
+    const [text = '', other] = cells.filter(cell => /[^-–—:=+. ]/.test(cell));
     if (at <= headerAt || other) return true;
     const isInClass = isPlacedByClass && places[at + 1] === places[at - 1]! + 1;
     const namesClass = CLASS_WORD.test(text) || isNationalClass(text) || !text.includes(' ');
