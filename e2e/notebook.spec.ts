@@ -39,7 +39,7 @@ test('acceptance 8: a run logged offline is pending, then syncs to a second devi
 });
 
 test('acceptance 9: a raw time of 5 is explained and cannot be saved', async ({ page, site }) => {
-  const account = await openNewNotebook(page, site);
+  await openNewNotebook(page, site);
   await startRun(page);
   await type(page, 'Raw time (s)', '5');
   await expect(seen(page, 'Enter a time from 10 to 600 seconds.')).toBeVisible();
