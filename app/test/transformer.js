@@ -1,26 +1,28 @@
-// Babel would spend two minutes on the libraries, so esbuild takes those that it can read, and
-// React Native's own files, which are alike on both platforms, go through Babel once.
+// Babel would spend two minutes on the libraries, so esbuild takes those that it can read. The
+// rest go through Babel once for both platforms, unless it must write the platform into them.
 const { createTransformer } = require('babel-jest');
 const { transformSync } = require('esbuild');
 
-const reactNative = new Map();
+const NEEDS_BABEL = /node_modules.@?react-native[\\/]/;
+const bySource = new Map();
 
 module.exports.createTransformer = babelOptions => {
   const babel = createTransformer(babelOptions);
-  const define = { 'process.env.EXPO_OS': JSON.stringify(babelOptions.caller.platform) };
+  const { platform } = babelOptions.caller;
+  const define = { 'process.env.EXPO_OS': JSON.stringify(platform) };
   return {
     getCacheKey: babel.getCacheKey,
     process(source, file, options) {
-      if (/node_modules.@?react-native[\\/]/.test(file)) {
-        if (!reactNative.has(file)) reactNative.set(file, babel.process(source, file, options));
-        return reactNative.get(file);
+      const isLibrary = file.includes('node_modules');
+      if (isLibrary && !NEEDS_BABEL.test(file) && !/@flow|jest\.mock/.test(source)) {
+        const loader = /\.(tsx?)$/.exec(file)?.[1] ?? 'jsx';
+        const { code } = transformSync(source, { loader, define, format: 'cjs', jsx: 'automatic' });
+        return { code };
       }
-      if (!file.includes('node_modules') || /@flow|jest\.mock/.test(source))
-        return babel.process(source, file, options);
-      const loader = /\.(tsx?)$/.exec(file)?.[1] ?? 'jsx';
-      return {
-        code: transformSync(source, { loader, define, format: 'cjs', jsx: 'automatic' }).code,
-      };
+      if (source.includes('EXPO_OS')) return babel.process(source, file, options);
+      const key = `${file}:${source}`;
+      if (!bySource.has(key)) bySource.set(key, babel.process(source, file, options));
+      return bySource.get(key);
     },
   };
 };
