@@ -32,16 +32,22 @@ export function jsonBody(limit: number): RequestHandler {
   });
   // The parser would take in all of a long body, at full speed, before it refused.
   return (request, response, next) => {
-    const refuse = (): void => next(createHttpError(413, { type: 'entity.too.large', limit }));
-    if (Number(request.headers['content-length']) > limit) return refuse();
+    const tooLarge = (): Error => createHttpError(413, { type: 'entity.too.large', limit });
+    if (Number(request.headers['content-length']) > limit) return next(tooLarge());
     let room = limit;
+    let settled = false;
     const count = ({ length }: Buffer): void => {
-      if ((room -= length) >= 0) return;
+      if ((room -= length) < 0) settle(tooLarge());
+    };
+    // Either the count or the parser can finish first, with more of the body still to come.
+    const settle = (error?: unknown): void => {
+      if (settled) return;
+      settled = true;
       request.off('data', count);
-      refuse();
+      next(error);
     };
     if (request.is('json')) request.on('data', count);
-    read(request, response, error => room < 0 || next(error));
+    read(request, response, settle);
   };
 }
 
