@@ -6,7 +6,7 @@ import { publicScale, scaleOrNull } from '../pace-scale';
 import { driverSummary, driverSummarySchema } from '../summary';
 import type { Club } from './clubs';
 import { type BoardFilter, leaderboardsOn, MEASURES } from './leaderboards';
-import { type RankedDriver, rankingsOn } from './rankings';
+import type { RankedDriver } from './rankings';
 
 export const rankingPageSchema = z.object({
   items: z.array(
@@ -38,9 +38,8 @@ export function rankingPage(
 ): z.infer<typeof rankingPageSchema> {
   const { limit } = request;
   const { drivers, by, scale, leftOut, placeOf } = leaderboardsOn(archive, today).board(request);
-  const wantedId = archive.driver(request.driverId ?? 0)?.id ?? 0;
-  const wanted = rankingsOn(archive, today).rankedDriver(wantedId);
-  const at = wanted ? drivers.indexOf(wanted) : -1;
+  const wanted = archive.driver(request.driverId ?? 0);
+  const at = wanted ? drivers.findIndex(({ driver }) => driver === wanted) : -1;
   const offset = at < 0 ? request.offset : at - (at % limit);
   return {
     items: drivers.slice(offset, offset + limit).map(ranked => ({

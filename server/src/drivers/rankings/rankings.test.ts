@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { archiveOf, idOf } from '../../../test/archive';
 import { leaderboardsOn } from './leaderboards';
+import { rankingPage } from './ranking-page';
 import { rankingsOn } from './rankings';
 import { daysAfter } from '../../sport/days-after';
 
@@ -63,4 +64,12 @@ it('counts towards a rank only separate, rated, recent events', async () => {
   expect(rankings.standingOf(idOf(archive, 'Ann')).eventsNeeded).toBe(2);
   expect(rankings.standingOf(idOf(archive, 'Bo')).eventsNeeded).toBe(3);
   expect(rankings.standingOf(9999).eventsNeeded).toBe(3);
+});
+
+it("finds a driver's page after a request from before midnight was answered late", async () => {
+  const archive = await archiveOf(eventsOn('2026-04-01', '2026-05-01', '2026-06-01'));
+  const request = { offset: 0, limit: 2, driverId: idOf(archive, 'Di') };
+  expect(rankingPage(archive, request, '2026-07-02').offset).toBe(2);
+  rankingsOn(archive, '2026-07-01');
+  expect(rankingPage(archive, request, '2026-07-02').offset).toBe(2);
 });
