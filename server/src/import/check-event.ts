@@ -6,6 +6,7 @@ import { type Answers, Interview } from '../sport/question';
 import { CHECKS } from './checks/contradictions';
 import { dropDoubledRows } from './checks/doubled-rows';
 import { holdToLimits } from './checks/hold-to-limits';
+import { askOfOddHabits } from './checks/odd-habits';
 import { settleOddMarks } from './checks/odd-marks';
 import { runCheck } from './checks/run-check';
 import { voidStandInTimes } from './checks/stand-in-times';
@@ -20,10 +21,16 @@ export function checkEvent(read: ParsedEvent, answers: Answers = {}): CheckedEve
   const settled = [...settleOddMarks(event.classes, interview), ...dropDoubledRows(event.classes)];
   // The answers change the totals that are checked.
   interview.close();
+  const habits = askOfOddHabits(event.classes, interview);
   const findings = CHECKS.flatMap(check => runCheck(check, event.classes, interview));
   interview.close();
 
-  const warnings = [...event.warnings, ...settled, ...findings.map(({ message }) => message)];
+  const warnings = [
+    ...event.warnings,
+    ...settled,
+    ...habits,
+    ...findings.map(({ message }) => message),
+  ];
   const shown = warnings.slice(0, LIMITS.warnings).map(text => printable(text, LONGEST_WARNING));
   if (warnings.length > shown.length) {
     shown.push(`${warnings.length - shown.length} more warnings are left out.`);

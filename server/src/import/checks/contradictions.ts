@@ -1,4 +1,4 @@
-import { addTo } from '@autocross/rules/collections';
+import { addTo, groupBy } from '@autocross/rules/collections';
 import { countingRuns, SCORINGS } from '@autocross/rules/counting-runs';
 import { formatIndex } from '@autocross/rules/pax';
 import { CONE_MS, sumMs, totalMs } from '@autocross/rules/run';
@@ -15,6 +15,8 @@ const IMPLIED_INDEX = { least: 0.6, most: 1.05 };
 const HANDICAP = 2;
 /** A class of this many one-word names has lost a column of first names or surnames. */
 const LEAST_HALVES = 5;
+/** A name that more entries of a class share is a team's or a sponsor's. */
+const MOST_NAMESAKES = 3;
 
 export const CHECKS: readonly Check[] = [
   {
@@ -63,12 +65,16 @@ export const CHECKS: readonly Check[] = [
   },
 ];
 
-function testNames({ entries }: ParsedClass): Tested[] {
+function testNames({ entries, counted }: ParsedClass): Tested[] {
+  const byName = groupBy(counted ? entries : [], ({ name }) => name);
   const areHalves =
     entries.length >= LEAST_HALVES && entries.every(({ name }) => /^\p{L}+$/u.test(name));
   return entries.map(entry => {
     if (areHalves) return { entry, fault: 'this is only half of a name' };
-    if (looksLikeName(entry.name)) return { entry, fault: null };
+    if (looksLikeName(entry.name)) {
+      const isShared = (byName.get(entry.name)?.length ?? 0) > MOST_NAMESAKES;
+      return { entry, fault: isShared ? 'too many in the class have this name' : null };
+    }
     return { entry, fault: entry.name ? 'this is hardly a name' : 'the name is blank' };
   });
 }

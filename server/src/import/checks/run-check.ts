@@ -19,6 +19,11 @@ export interface Check {
   byFileOnly?: boolean;
 }
 
+export const AS_PRINTED = {
+  answer: 'as-printed',
+  label: 'The file is right: publish it as printed',
+};
+
 /** More faults than a club's misprints explain, in a whole file and in one class. */
 const failsFile = (faults: number, tested: number): boolean =>
   faults >= 3 ? faults > tested * 0.15 : faults === 2 && tested === 2;
@@ -55,7 +60,7 @@ export function runCheck(
       code,
       message: `In ${count}, ${failure}. ${samples[0]} ${remedy}`,
       samples,
-      choices: [{ answer: 'as-printed', label: 'The file is right: publish it as printed' }],
+      choices: [AS_PRINTED],
     });
   }
   return whole.findings;

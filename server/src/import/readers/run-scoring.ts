@@ -39,12 +39,13 @@ export function totalsGiven(entries: readonly ParsedEntry[]): number {
   return Math.max(...READINGS.map(reading => countAgreeing(entries, reading)));
 }
 
-/** Whether the totals tell a time that has its cones in it from one that does not. */
-export function totalsShowCones(entries: readonly ParsedEntry[]): boolean {
+/** Whether the totals add a run's cones to its time. Null where they do not show. */
+export function totalsAddCones(entries: readonly ParsedEntry[]): boolean | null {
   const [added = 0, included = 0, addedInOne = 0, includedInOne = 0] = READINGS.map(reading =>
     countAgreeing(entries, reading),
   );
-  return Math.max(added, addedInOne) !== Math.max(included, includedInOne);
+  const lead = Math.max(added, addedInOne) - Math.max(included, includedInOne);
+  return lead === 0 ? null : lead > 0;
 }
 
 function countAgreeing(entries: readonly ParsedEntry[], reading: Reading): number {

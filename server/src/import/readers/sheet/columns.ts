@@ -2,6 +2,7 @@ import { type Field, penaltyLabelOf, runLabelOf } from '../labels';
 import { isBlank, readRun } from '../run-text';
 import type { Row } from '../table/table';
 import { type Column, COURSE_TIME, isPenaltyRole, type PenaltyRole, withRole } from './roles';
+import { isTime, mostly } from './shapes';
 
 export interface RunColumns {
   course: number;
@@ -10,6 +11,8 @@ export interface RunColumns {
   time: number;
   /** Set where the label numbers the run, so that a cell holds no other. */
   isNumbered?: boolean;
+  /** Set where a cell lists runs, and a DNF in it is said of the time before it. */
+  voidsKeepTimes?: boolean;
   /** `voids` is set for a column such as "DNF", in which a tick voids the run. */
   penalties: { at: number; role: PenaltyRole; voids?: boolean }[];
 }
@@ -85,7 +88,7 @@ function runColumnsOf(columns: readonly Column[]): RunColumns[] {
   const runs: RunColumns[] = [];
   const numbered = new Set<number>();
   let repeats = 0;
-  for (const { label, at } of columns) {
+  for (const { label, at, filled } of columns) {
     const named = runLabelOf(label);
     const last = runs.at(-1);
     // Run 1 to 3, then Run 1 to 3 again, are two courses.
@@ -103,10 +106,20 @@ function runColumnsOf(columns: readonly Column[]): RunColumns[] {
       number: named?.number ?? (last?.number ?? 0) + 1,
       time: at,
       isNumbered: !!named?.number,
+      voidsKeepTimes: !named?.number && voidsKeepTimes(filled),
       penalties: [],
     });
   }
   return runs;
+}
+
+/** `47.5 DNF` is one run where the cells with a DNF have as many times as the fullest without. */
+function voidsKeepTimes(cells: readonly string[]): boolean {
+  const hasVoid = (text: string): boolean => /\b(dnf|off)\b/i.test(text);
+  const timesIn = (text: string): number => text.split(' ').filter(isTime).length;
+  const counts = cells.filter(text => !hasVoid(text)).map(timesIn);
+  const most = Math.max(0, ...counts);
+  return counts.length > 1 && mostly(cells.filter(hasVoid), text => timesIn(text) === most, 0.6);
 }
 
 const DITTO = /^(["″〃”]|''|ditto)$/i;

@@ -2,7 +2,7 @@ import { CONE_MS, isTimed } from '@autocross/rules/run';
 import type { ParsedEntry } from '../../../sport/parsed-event';
 import { printable, quoted } from '../../../sport/printable';
 import type { Interview } from '../../../sport/question';
-import { conesIncluded, totalsGiven, totalsShowCones } from '../run-scoring';
+import { conesIncluded, totalsAddCones, totalsGiven } from '../run-scoring';
 import { cellAt, type Columns } from './columns';
 import type { Layout } from './layouts';
 import type { Listing } from './listings';
@@ -10,6 +10,8 @@ import type { Listing } from './listings';
 const BRACKETED = /\d ?[([]\+?[1-9]\d?s?[)\]]/;
 /** Fewer runs with cones say nothing of how the sheet writes them. */
 const ENOUGH_RUNS = 3;
+/** In standard deviations. */
+const BEYOND_CHANCE = 2.5;
 
 /** `52.1+2` may be cones or seconds, and `52.1 (1)` mostly has its cone in the time, but not always. */
 export function settleConeNotation(
@@ -27,8 +29,12 @@ export function settleConeNotation(
   if (!hasColumns && areSeconds(entries, headerKey, interview)) {
     for (const entry of entries) entry.runs = asSeconds(entry).runs;
   }
-  const inDoubt = samples.length > 0 || conedRunsAreSlower(entries);
-  if (!inDoubt || totalsShowCones(entries)) return;
+  const added = totalsAddCones(entries);
+  const slowness = slownessOfConedRuns(entries);
+  // A best time that adds no cones either has them in it already, or ignores them.
+  const mayIgnoreCones = added === false && slowness < -BEYOND_CHANCE / 2;
+  const isUnshown = added === null && (samples.length > 0 || slowness > BEYOND_CHANCE);
+  if (!mayIgnoreCones && !isUnshown) return;
   const answer = interview.ask({
     id: 'cones-in-brackets',
     code: 'cones-in-brackets',
@@ -38,11 +44,13 @@ export function settleConeNotation(
       { answer: 'included', label: 'Yes, the time includes them' },
       { answer: 'added', label: 'No, add two seconds for each' },
     ],
-    guess: 'included',
+    guess: mayIgnoreCones ? 'added' : 'included',
     headerKey,
   });
   if (answer === 'included')
     for (const entry of entries) entry.runs = entry.runs.map(conesIncluded);
+  else if (mayIgnoreCones)
+    for (const entry of entries) if (entry.runs.some(isTimed)) entry.timeMs = null;
 }
 
 const asSeconds = (entry: ParsedEntry): ParsedEntry => ({
@@ -70,8 +78,11 @@ function areSeconds(entries: ParsedEntry[], headerKey: string, interview: Interv
   return answer !== 'cones';
 }
 
-/** A cone does not slow a car, so runs that are two seconds off for each probably include them. */
-function conedRunsAreSlower(entries: readonly ParsedEntry[]): boolean {
+/**
+ * A cone does not slow a car, so runs that are two seconds off for each probably include them.
+ * This is how far past half of the runs with cones are that slow, in standard deviations.
+ */
+function slownessOfConedRuns(entries: readonly ParsedEntry[]): number {
   const losses = entries.flatMap(({ runs }) => {
     const timed = runs.filter(isTimed);
     return timed
@@ -83,6 +94,5 @@ function conedRunsAreSlower(entries: readonly ParsedEntry[]): boolean {
       });
   });
   const slower = losses.filter(ms => ms > CONE_MS / 2);
-  // Further past half of them than chance would take it.
-  return slower.length > losses.length / 2 + 1.25 * Math.sqrt(losses.length);
+  return (2 * slower.length - losses.length) / Math.sqrt(losses.length || 1);
 }

@@ -83,6 +83,15 @@ export function partCarsFromNames(entries: readonly ParsedEntry[]): void {
   for (const { entry, name, car } of parted) Object.assign(entry, { name, car });
 }
 
+/** A bare T after full names is a trophy if the first row has one, and no name ends in another initial. */
+export function partTrophiesFromNames(entries: readonly ParsedEntry[]): void {
+  const lettered = entries.filter(({ name }) => / \p{Lu}$/u.test(name));
+  const areTrophies = lettered.every(({ name }) => /\S \S+ T$/.test(name));
+  if (!areTrophies || lettered.length < 2 || lettered[0] !== entries[0]) return;
+  for (const entry of lettered)
+    Object.assign(entry, { name: entry.name.slice(0, -2), trophy: true });
+}
+
 /** A total below the raw time beside it has the index in it. */
 export function isScoredOnIndex(row: Row, { fields }: Columns): boolean {
   const [time, total] = [fields.time, fields.total].map(at => msIn(cellAt(row, at)));

@@ -249,3 +249,27 @@ it.each([
   const [first] = await standings(`Class,Driver,${labels}\n${row}`);
   expect(first!.slice(0, 4)).toEqual(['AS', 1, 'Ann Lee', time]);
 });
+
+it('asks whether a best time ignores cones where runs with cones are no slower', async () => {
+  const file = sheet('Run 1,Run 2,Best raw', best => [`${best - 1}+1`, best, best - 1]);
+  expect(await questionsOf(file)).toMatchObject([{ id: 'cones-in-brackets', guess: 'added' }]);
+  expect(await winner(file, { 'cones-in-brackets': 'added' })).toEqual(CONED);
+  expect((await winner(file, { 'cones-in-brackets': 'included' }))[0]).toBe(49.25);
+});
+
+it.each([
+  ['47.75 DNF 50.25 51.25', [50.25, '1:void', '1:50.25+0', '1:51.25+0']],
+  ['47.75 DNF 50.25', [47.75, '1:47.75+0', '1:void', '1:50.25+0']],
+])("lets the others' count of runs say what the DNF is in %s", async (runs, read) => {
+  const file = sheet('Runs', best => [best < 51 ? runs : `${best} ${best + 1} ${best + 2}`]);
+  expect(await winner(file)).toEqual(read);
+});
+
+it('takes a bare T after names for a trophy, unless other names have initials', async () => {
+  const file = sheet('Best', best => [best]).replace(/Lee|Diaz/g, '$& T');
+  expect((await inspect(file)).results.slice(1, 3)).toMatchObject([
+    { name: 'Bo Diaz', trophy: true },
+    { name: 'Cy Young', trophy: false },
+  ]);
+  expect((await inspect(file.replace('Young', 'Y'))).results[1]!.name).toBe('Bo Diaz T');
+});

@@ -10,7 +10,7 @@ import { classesOf } from './classes';
 import { cellAt, columnsOf } from './columns';
 import { settleCourses, suspectSecondCourse } from './courses';
 import { readDetails, readTitles } from './details';
-import { partCarsFromNames } from './entry';
+import { partCarsFromNames, partTrophiesFromNames } from './entry';
 import { joinRows } from './join-rows';
 import { type Layout, splitLayouts } from './layouts';
 import { dropIdleTwins, readListings } from './listings';
@@ -69,6 +69,7 @@ export function readTable(rows: Row[], { format, answers = {} }: TableOptions = 
     listings,
   );
   partCarsFromNames(listings.map(({ entry }) => entry));
+  partTrophiesFromNames(listings.map(({ entry }) => entry));
   refuseUnfitListings(first.layout.header, listings);
   const titles = above.map(({ cells }) => cells.join(' ')).join('\n');
   refuseRanking(format ? titles : '', listings);

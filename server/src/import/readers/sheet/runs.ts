@@ -15,7 +15,8 @@ export function readRuns(row: Row, columns: Columns): ParsedRun[] {
     const cell = cellAt(row, run.time);
     const isList = !run.isNumbered && /\d[.,]\d\d.*[ ;]\d+[.,:]\d\d|;/.test(cell);
     if (!isList) return withPenalties(cell, row, run, columns) ?? [];
-    const texts = cell.split(BETWEEN_RUNS.test(cell) ? BETWEEN_RUNS : BETWEEN_SPACED_RUNS);
+    const list = run.voidsKeepTimes ? cell.replace(/(?<=\d) (?=(dnf|off)\b)/gi, '+') : cell;
+    const texts = list.split(BETWEEN_RUNS.test(list) ? BETWEEN_RUNS : BETWEEN_SPACED_RUNS);
     return texts.flatMap(text => readRun(text, run.course) ?? []);
   });
 }
