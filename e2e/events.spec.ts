@@ -103,7 +103,10 @@ test('one of 80 classes is found by typing, and stays in the address', async ({ 
   const classes = Object.fromEntries(
     codes.map(code => [code, [[`Driver ${code}x`, 50]] as Entry[]]),
   );
-  const { id } = await site.importEvent({ name: 'Big Meet', date: '2019-09-03', classes });
+  const { id } = await site.importEvent(
+    { name: 'Big Meet', date: '2019-09-03', classes },
+    { answer: 'numbered-classes=as-printed' },
+  );
   await page.goto(`/events/${id}`);
   await row(page, /^Class/).click();
   await page.getByRole('dialog').getByRole('searchbox').fill('k77');

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import type { paths } from '~/lib/api/schema';
 import { http } from '~/lib/api/transport';
@@ -78,7 +79,11 @@ async function answer(config: InternalAxiosRequestConfig) {
 
   const given = replies[call.route] ?? replies['*'];
   const reply = typeof given === 'function' ? await given(call) : given;
-  if (reply === NO_ANSWER) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+  if (reply === NO_ANSWER) {
+    // As on a real network, other replies and timers get their turn first.
+    await setImmediate();
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+  }
   const status = reply instanceof Refusal ? reply.status : 200;
   return { status, statusText: '', data: JSON.stringify(reply), headers: {}, config };
 }
