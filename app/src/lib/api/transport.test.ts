@@ -29,3 +29,20 @@ test('silence means offline, and any answer online', async () => {
   await expect(client.GET('/me')).rejects.toMatchObject({ status: 500 });
   expect(onlineManager.isOnline()).toBe(true);
 });
+
+test('a route that is silent beside one that answers sets off no storm of refetching', async () => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+  serve({ 'GET /health': NO_ANSWER, 'GET /me': aUser() });
+  const states = [];
+  for (let round = 0; round < 5; round++) {
+    await client.GET('/health').catch(() => {});
+    await client.GET('/me');
+    states.push(onlineManager.isOnline());
+  }
+  expect(states).toEqual([true, true, true, false, false]);
+
+  now.mockReturnValue(Date.now() + 2_000);
+  await client.GET('/me');
+  expect(onlineManager.isOnline()).toBe(true);
+  now.mockRestore();
+});

@@ -5,6 +5,7 @@ import { expireSession, useSessionStore } from '~/store/session';
 import { ApiError } from './error';
 
 const BAD_GATEWAY = 502;
+const RETURNS = { most: 3, withinMs: 2_000 };
 
 // A profile is asked for while a finger is still down, and a browser then puts off reading cookies
 // and bodies until the tap has been drawn. So a GET reads neither.
@@ -50,9 +51,27 @@ async function exchange(request: Request, token: string | null): Promise<AxiosRe
   }
   // A proxy's own error page means that the server behind it gave no answer.
   const isFromProxy = reply.status >= BAD_GATEWAY && messageIn(reply) === undefined;
-  onlineManager.setOnline(!isFromProxy);
-  if (isFromProxy) throw new ApiError(0, i18n.t('common.failure.server'));
+  if (isFromProxy) {
+    onlineManager.setOnline(false);
+    throw new ApiError(0, i18n.t('common.failure.server'));
+  }
+  noteAnswer();
   return reply;
+}
+
+let returnTimes: number[] = [];
+
+/**
+ * Coming back online refetches what failed. Where one route is silent and another answers, that
+ * would go round as fast as the line allows, so the app comes back only so often.
+ */
+function noteAnswer(): void {
+  if (onlineManager.isOnline()) return;
+  const now = Date.now();
+  returnTimes = returnTimes.filter(time => Math.abs(now - time) < RETURNS.withinMs);
+  if (returnTimes.length >= RETURNS.most) return;
+  returnTimes.push(now);
+  onlineManager.setOnline(true);
 }
 
 /** Each of our own refusals has one. */
