@@ -1,10 +1,12 @@
 import type { Server, Socket } from 'node:net';
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 
+const APART_MS = 1;
+
 /**
- * Starts reading one new connection in each turn of the event loop. Hundreds at once would make one
- * long turn after another, and a request that is under way takes several.
+ * Starts reading new connections one at a time. Hundreds at once would make one long turn of the
+ * event loop after another, and a request that is under way takes several.
  */
 export function admitInTurn(server: Server): void {
   const line = new Mutex();
@@ -12,7 +14,7 @@ export function admitInTurn(server: Server): void {
     // Node's own listener has just set it flowing, which takes effect in the next tick.
     socket.once('resume', () => {
       socket.pause();
-      void line.runExclusive(() => setImmediate(socket.resume()));
+      void line.runExclusive(() => setTimeout(APART_MS, socket.resume()));
     });
   });
 }
