@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { isRunEntry, type NotebookRecord } from '@autocross/rules/notebook';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { holdUser } from '../accounts/hold-user';
@@ -13,6 +14,17 @@ export const SLICE = 20;
 
 export function* slicesOf<Item>(items: readonly Item[]): Generator<Item[]> {
   for (let start = 0; start < items.length; start += SLICE) yield items.slice(start, start + SLICE);
+}
+
+/** Long enough for all the queries of another's request, which would otherwise each wait for a slice. */
+const REST_MS = 5;
+
+/** For writes, which hold the database several times as long as reads do. */
+export async function* slicesWithRests<Item>(items: readonly Item[]): AsyncGenerator<Item[]> {
+  for (const [at, slice] of [...slicesOf(items)].entries()) {
+    if (at > 0) await setTimeout(REST_MS);
+    yield slice;
+  }
 }
 
 /** What was typed. The rest of a record has a fixed size. */

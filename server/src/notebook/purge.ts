@@ -2,13 +2,13 @@ import { lte, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { notebookRecords } from '../db/schema/notebook-records';
 import type { Services } from '../services';
-import { recordIds, slicesOf, withNotebook } from './held-notebook';
+import { recordIds, slicesWithRests, withNotebook } from './held-notebook';
 
 export const DELETIONS_KEPT_MS = 30 * 24 * 60 * 60_000;
 
 /** With no condition, it empties the notebook. */
 export async function purgeRecords(db: Database, userId: number, condition?: SQL): Promise<void> {
-  for (const ids of slicesOf(await recordIds(db, userId, condition))) {
+  for await (const ids of slicesWithRests(await recordIds(db, userId, condition))) {
     await withNotebook(db, userId, notebook => notebook.purge(ids, condition));
   }
 }

@@ -5,7 +5,7 @@ import { eq, inArray } from 'drizzle-orm';
 import { notebookRecords } from '../db/schema/notebook-records';
 import type { UnsettledEvent } from '../db/schema/notebooks';
 import type { Services } from '../services';
-import { type HeldNotebook, recordIds, slicesOf, withNotebook } from './held-notebook';
+import { type HeldNotebook, recordIds, slicesWithRests, withNotebook } from './held-notebook';
 
 async function settleSlice(
   notebook: HeldNotebook,
@@ -39,7 +39,7 @@ export async function settleRuns(
     const [event] = unsettled;
     const isNext = ({ row }: HeldNotebook): boolean => isDeepStrictEqual(row.unsettled[0], event);
     const runIds = await recordIds(db, userId, eq(notebookRecords.parentId, event.id));
-    for (const slice of slicesOf(runIds)) {
+    for await (const slice of slicesWithRests(runIds)) {
       await withNotebook(db, userId, async notebook => {
         if (isNext(notebook)) await settleSlice(notebook, event, slice, clock.now());
       });

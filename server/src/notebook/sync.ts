@@ -4,7 +4,13 @@ import createHttpError from 'http-errors';
 import { notebookRecords } from '../db/schema/notebook-records';
 import type { Services } from '../services';
 import { formatCursor, latestCursor } from './changes';
-import { type HeldNotebook, SLICE, slicesOf, textBytesOf, withNotebook } from './held-notebook';
+import {
+  type HeldNotebook,
+  SLICE,
+  slicesWithRests,
+  textBytesOf,
+  withNotebook,
+} from './held-notebook';
 import { Merge, parentIdOf } from './merge';
 import { settleRuns } from './settle-runs';
 
@@ -27,7 +33,7 @@ export async function syncNotebook(
   const standing = new Map<string, NotebookRecord>();
   // An event arrives before its runs, and is deleted after them.
   const queue = [...events.filter(e => !e.deleted), ...runs, ...events.filter(e => e.deleted)];
-  for (const slice of slicesOf(queue)) {
+  for await (const slice of slicesWithRests(queue)) {
     for (let merged = false; !merged;) {
       const unsettled = await withNotebook(services.db, userId, async notebook => {
         if (notebook.row.unsettled.length > 0) return notebook.row.unsettled;
