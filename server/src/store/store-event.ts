@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { bulkRows } from '../db/bulk';
 import type { Database } from '../db/database';
@@ -21,7 +22,6 @@ type EditionToPack = { record: EventRecord; classes: readonly ScoredClass[] };
 
 interface PackedEdition extends StoredChange {
   row: Omit<EventRow, 'revision'>;
-  sheets: (typeof classSheets.$inferSelect)[];
 }
 
 function packEdition(
@@ -48,13 +48,24 @@ function packEdition(
       driverIds: packIds(driverIds),
       deleted: false,
     },
-    sheets: classes.map(({ results, ...heading }, index) => ({
-      eventId: record.id,
-      edition: record.edition,
-      firstRow: lineup.classEnd[index - 1] ?? 0,
-      sheet: packSheet({ ...heading, entries: results.map(({ printed }) => printed) }),
-    })),
   };
+}
+
+/** It stops after each, so the database's answers are heard and its next statements sent. */
+async function packSheets(
+  editions: readonly EditionToPack[],
+): Promise<(typeof classSheets.$inferSelect)[]> {
+  const sheets = [];
+  for (const { record, classes } of editions) {
+    let firstRow = 0;
+    for (const { results, ...heading } of classes.filter(scored => scored.results.length)) {
+      await setImmediate();
+      const sheet = packSheet({ ...heading, entries: results.map(({ printed }) => printed) });
+      sheets.push({ eventId: record.id, edition: record.edition, firstRow, sheet });
+      firstRow += results.length;
+    }
+  }
+  return sheets;
 }
 
 function signatureOf({ name, town, region, memberNumber }: SheetEntry): Signature {
@@ -81,6 +92,9 @@ export async function storeEvents(
     );
   }
 
+  // The sheets are compressed while the database writes the rest.
+  const sheets = packSheets(editions);
+  sheets.catch(() => {});
   await store.db.transaction(async tx => {
     const revisions = await recordChanges(tx, packed);
     if (newLabels.added.length) {
@@ -97,8 +111,7 @@ export async function storeEvents(
     for (const row of rows.filter(({ edition }) => edition > 1)) {
       await tx.update(events).set(row).where(eq(events.id, row.id));
     }
-    const sheets = packed.flatMap(edition => edition.sheets);
-    await tx.insert(classSheets).select(bulkRows(classSheets, sheets));
+    await tx.insert(classSheets).select(bulkRows(classSheets, await sheets));
     await alsoWrite?.(tx);
   });
 }
