@@ -11,6 +11,7 @@ import {
 import { useTappedDriver } from '~/hooks/use-driver-link';
 import { keepProfile, useDriverProfile } from '~/hooks/use-driver-profile';
 import { Later } from '~/hooks/use-painted';
+import { afterPaint } from '~/lib/after-paint';
 import { statusOf } from '~/lib/api/error';
 import type { Profile } from '~/lib/api/profiles';
 import type { ScreenProps } from '~/lib/nav/routes';
@@ -80,11 +81,9 @@ export function DriverProfileScreen({
     <>
       {/* The header goes on screen first, the section a frame later, and the rest after that. */}
       <Later isAwaited>
-        <Later>
-          {driver && <TopBar driver={driver} showsName={isNameHidden} />}
-          {profile && <Visit profile={profile} openedAs={driverId} />}
-        </Later>
+        <Later>{driver && <TopBar driver={driver} showsName={isNameHidden} />}</Later>
       </Later>
+      {profile && <Visit profile={profile} openedAs={driverId} />}
       <SavedCopyBanner query={query} />
       <ProfileList
         onNameHidden={setNameHidden}
@@ -112,7 +111,8 @@ export function DriverProfileScreen({
 function Visit({ profile, openedAs }: { profile: Profile; openedAs: string }): null {
   const navigation = useNavigation<ScreenProps<'DriverProfile'>['navigation']>();
   useEffect(() => {
-    rememberDriver(profile, openedAs);
+    // After the header's frame and the chart's, even if the reader has gone back by then.
+    afterPaint(() => afterPaint(() => rememberDriver(profile, openedAs)));
     if (profile.id === openedAs) return;
     keepProfile(profile);
     navigation.setParams({ driverId: profile.id });
