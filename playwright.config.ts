@@ -7,6 +7,8 @@ export default defineConfig({
   workers: Math.min(4, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 20_000 },
+  // CI keeps every core busy. A test that passes only at the second try is listed as flaky: mend it.
+  retries: process.env.CI ? 1 : 0,
   forbidOnly: true,
   reporter: 'list',
   use: {

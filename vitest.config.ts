@@ -5,8 +5,6 @@ const MOCKING = ['server/src/mailer.test.ts'];
 
 export default defineConfig({
   test: {
-    // Workers often wait for a server or a disk, so no core need be kept free.
-    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 180_000,
     projects: [
